@@ -1,0 +1,31 @@
+export const CATEGORY = {
+  MATCHED: 'matched',
+  MISSING: 'missing',
+  EXTRA: 'extra',
+  UNKNOWN: 'unknown',
+};
+
+export const CATEGORIES = Object.values(CATEGORY);
+
+/**
+ * Returns the category of one tag, or `null` for an unread tag that the check does not expect.
+ *
+ * @param {{ isListed: boolean, isInFilter: boolean, isRead: boolean }} tag
+ */
+export const classifyTag = ({ isListed, isInFilter, isRead }) => {
+  if (isInFilter) return isRead ? CATEGORY.MATCHED : CATEGORY.MISSING;
+  if (!isRead) return null;
+  return isListed ? CATEGORY.EXTRA : CATEGORY.UNKNOWN;
+};
+
+export const countCategories = results => {
+  const counts = { matched: 0, missing: 0, extra: 0, unknown: 0 };
+  for (const { category } of results) counts[category] += 1;
+  return counts;
+};
+
+export const getExpectedCount = counts => counts.matched + counts.missing;
+
+/** Rounds down, so that 100 means that nothing is missing. */
+export const getFoundPercent = counts =>
+  counts.missing === 0 ? 100 : Math.floor((counts.matched * 100) / getExpectedCount(counts));

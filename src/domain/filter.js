@@ -1,0 +1,46 @@
+import { createTextNormalizer } from './text';
+
+/**
+ * @typedef {object} Filter `null` accepts every value, and `''` only items that have no value.
+ * @property {?string} group
+ * @property {?string} location
+ */
+
+export const FILTER_FIELDS = ['group', 'location'];
+
+/** @type {Filter} */
+export const WHOLE_FILE_FILTER = { group: null, location: null };
+
+export const isWholeFile = filter => filter.group === null && filter.location === null;
+
+/** Returns a predicate that tells whether an item is inside `filter`. */
+export const createFilterPredicate = ({ group, location }) => {
+  const getKey = createTextNormalizer();
+  const groupKey = getKey(group);
+  const locationKey = getKey(location);
+  return item =>
+    (group === null || getKey(item.group) === groupKey) &&
+    (location === null || getKey(item.location) === locationKey);
+};
+
+/**
+ * Returns the distinct values of `field` in their first spelling, sorted, with `''` last.
+ *
+ * @returns {{ value: string, itemCount: number }[]}
+ */
+export const listFilterValues = (items, field) => {
+  const getKey = createTextNormalizer();
+  const entriesByKey = new Map();
+  for (const item of items) {
+    const key = getKey(item[field]);
+    const entry = entriesByKey.get(key);
+    if (entry) entry.itemCount += 1;
+    else entriesByKey.set(key, { value: item[field] ?? '', itemCount: 1 });
+  }
+
+  const collator = new Intl.Collator('en', { numeric: true });
+  return [...entriesByKey.values()].sort(
+    (first, second) =>
+      Number(!first.value) - Number(!second.value) || collator.compare(first.value, second.value)
+  );
+};

@@ -1,0 +1,126 @@
+/*
+ * The shapes that the app stores. Every time is in epoch milliseconds, and an absent value is
+ * `null`.
+ */
+
+/**
+ * @typedef {object} StockItem Identified by its EPC within an item snapshot.
+ * @property {string} epc Upper-case hexadecimal.
+ * @property {string} stockCode
+ * @property {?string} name
+ * @property {?string} group
+ * @property {?string} location
+ * @property {number} qty Units that the tag stands for.
+ */
+
+/**
+ * @typedef {object} ImportOptions What a refresh needs, besides the mapping, to repeat an import.
+ * @property {?string} sheetName
+ * @property {number} headerRowNumber
+ * @property {string[]} headers
+ * @property {boolean} skipZeroQty
+ */
+
+/**
+ * @typedef {object} StockList
+ * @property {string} id
+ * @property {string} name
+ * @property {'file' | 'sheet'} sourceType
+ * @property {string} sourceRef File name or link.
+ * @property {Object<string, string>} mapping Header text by `StockItem` field name.
+ * @property {ImportOptions} importOptions
+ * @property {string} snapshotId Identifies the immutable items of this version.
+ * @property {number} version
+ * @property {number} rowCount
+ * @property {number} skippedRowCount Source rows that did not become items.
+ * @property {number} lastRefreshedAt When the source was read.
+ * @property {number} createdAt
+ */
+
+/**
+ * @typedef {object} ScanSession
+ * @property {string} id
+ * @property {string} listId
+ * @property {string} listName Copied at the start, because a session outlives its list.
+ * @property {number} listVersion
+ * @property {string} snapshotId
+ * @property {number} skippedRowCount Copied from the list version.
+ * @property {import('./filter').Filter} filter
+ * @property {string} status A `SESSION_STATUS` value.
+ * @property {number} startedAt
+ * @property {?number} finishedAt
+ * @property {{ matched: number, missing: number, extra: number, unknown: number }} counts
+ * @property {{ id: string, finishedAt: number }[]} sourceSessions Origins of carried reads.
+ * @property {number} revision Raised by each change to the results after Finish.
+ */
+
+/**
+ * @typedef {object} TagRead
+ * @property {string} epc
+ * @property {number} firstSeen
+ * @property {number} lastReadAt For a manual find, the time when it was marked.
+ * @property {?number} lastRssi Whole dBm.
+ * @property {number} readCount
+ * @property {boolean} foundManually
+ */
+
+/**
+ * @typedef {object} TagNote
+ * @property {string} reason A `NOTE_REASON` value.
+ * @property {?string} text
+ * @property {number} notedAt
+ */
+
+/**
+ * @typedef {object} SessionResult The item fields of an unknown tag are `null`.
+ * @property {string} category A `CATEGORY` value.
+ * @property {string} epc
+ * @property {?string} stockCode
+ * @property {?string} name
+ * @property {?string} group
+ * @property {?string} location
+ * @property {?number} qty
+ * @property {number} readCount
+ * @property {?number} lastRssi
+ * @property {?number} lastReadAt
+ * @property {boolean} foundManually
+ * @property {?TagNote} note The session's own copy.
+ */
+
+/**
+ * @typedef {object} Reminder
+ * @property {string} id
+ * @property {string} listId
+ * @property {import('./filter').Filter} filter
+ * @property {string} repeat A `REPEAT` value.
+ * @property {?string} date Local `yyyy-MM-dd` of a reminder that occurs once.
+ * @property {number[]} weekdays Days of a weekly reminder; 0 is Sunday.
+ * @property {string} time Local `HH:mm`.
+ * @property {boolean} enabled
+ * @property {number} scheduledAt Time of the last edit. Earlier occurrences are never due.
+ */
+
+export const RECORD_TYPE = {
+  STOCK_LIST: 'stockList',
+  SCAN_SESSION: 'scanSession',
+  REMINDER: 'reminder',
+};
+
+export const SOURCE_TYPE = { FILE: 'file', SHEET: 'sheet' };
+
+export const SESSION_STATUS = {
+  DRAFT: 'draft',
+  SCANNING: 'scanning',
+  PAUSED: 'paused',
+  FINISHED: 'finished',
+};
+
+export const NOTE_REASON = {
+  SOLD: 'sold',
+  REPAIR: 'repair',
+  LOAN: 'loan',
+  OTHER: 'other',
+  NOT_STOCK: 'notStock',
+};
+
+export const REPEAT = { ONCE: 'once', DAILY: 'daily', WEEKLY: 'weekly' };

@@ -1,0 +1,61 @@
+import { AppError } from '../domain/AppError';
+
+const BATCH_SIZE = 500;
+const TIME_SLICE_MS = 30;
+
+export const CANCELLED_CODE = 'cancelled';
+
+/**
+ * @typedef {object} TaskOptions
+ * @property {AbortSignal} [signal]
+ * @property {(fraction: number) => void} [onProgress] Receives values from 0 to 1.
+ */
+
+export const throwIfCancelled = signal => {
+  if (signal?.aborted) throw new AppError(CANCELLED_CODE, 'The task signal was aborted');
+};
+
+export const waitForTimeout = delayMs =>
+  new Promise(resolve => {
+    setTimeout(resolve, delayMs);
+  });
+
+/**
+ * Returns an async function to await between units of work, with the fraction that is done. It
+ * yields to the event loop once per time slice and throws when `signal` is aborted.
+ *
+ * Android suspends timers in the background, so work that must finish there cannot use it.
+ *
+ * @param {TaskOptions} [options]
+ */
+export const createCheckpoint = ({ signal, onProgress } = {}) => {
+  let sliceStartedAt = performance.now();
+  return async fraction => {
+    if (performance.now() - sliceStartedAt >= TIME_SLICE_MS) {
+      onProgress?.(fraction);
+      await waitForTimeout(0);
+      sliceStartedAt = performance.now();
+    }
+    throwIfCancelled(signal);
+  };
+};
+
+/**
+ * Calls `callback(element, index)` for each element without blocking the event loop.
+ *
+ * @param {TaskOptions} [options]
+ */
+export const forEachInBatches = async (elements, callback, options) => {
+  const passCheckpoint = createCheckpoint(options);
+  for (let startIndex = 0; startIndex < elements.length; startIndex += BATCH_SIZE) {
+    await passCheckpoint(startIndex / elements.length);
+    const endIndex = Math.min(startIndex + BATCH_SIZE, elements.length);
+    for (let index = startIndex; index < endIndex; index += 1) callback(elements[index], index);
+  }
+};
+
+/** Returns the options of a step that covers the range `start` to `end` of a task's progress. */
+export const scaleProgress = (options, start, end) => ({
+  signal: options?.signal,
+  onProgress: fraction => options?.onProgress?.(start + fraction * (end - start)),
+});

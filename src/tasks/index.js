@@ -1,0 +1,8 @@
+export {
+  CANCELLED_CODE,
+  createCheckpoint,
+  forEachInBatches,
+  scaleProgress,
+  throwIfCancelled,
+  waitForTimeout,
+} from './batches';
