@@ -1,0 +1,17 @@
+import Papa from 'papaparse';
+
+const LINE_BREAK = '\r\n';
+
+// Some spreadsheets trim a cell first, and some accept the full-width forms of these operators.
+const FORMULA_PATTERN = /^\s*[=+\-@＝＋－＠]/;
+
+/** Returns one terminated line per row. A string that starts like a formula gains an apostrophe. */
+export const serializeCsvLines = rows =>
+  Papa.unparse(rows, { escapeFormulae: FORMULA_PATTERN, newline: LINE_BREAK }) + LINE_BREAK;
+
+/**
+ * Returns a whole CSV file. Without the byte-order mark, Excel does not decode it as UTF-8.
+ *
+ * @param {(string | number | null)[][]} rows The header row, then the data rows.
+ */
+export const serializeCsv = rows => Papa.BYTE_ORDER_MARK + serializeCsvLines(rows);

@@ -1,0 +1,3 @@
+export { serializeCsv } from './csv';
+export { buildExportFileName, sanitizeFileName } from './fileNames';
+export { MIME_TYPE } from './mimeTypes';
