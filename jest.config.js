@@ -14,11 +14,25 @@ const TRANSFORMED_PACKAGES = [
   'uuid',
 ];
 
-module.exports = {
+const SHARED_OPTIONS = {
   preset: '@react-native/jest-preset',
-  testMatch: ['**/*.test.js'],
   modulePathIgnorePatterns: ['<rootDir>/server/'],
   setupFiles: ['react-native-gesture-handler/jestSetup.js', './jest.setup.js'],
-  testTimeout: 60000,
   transformIgnorePatterns: [`node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`],
+};
+
+const createProject = (platform, testMatch) => ({
+  ...SHARED_OPTIONS,
+  displayName: platform,
+  haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
+  testMatch,
+});
+
+// A test runs as iOS. `*.android.test.js` runs as Android, and `*.native.test.js` as both.
+module.exports = {
+  projects: [
+    createProject('ios', ['**/*.test.js', '!**/*.android.test.js']),
+    createProject('android', ['**/*.{android,native}.test.js']),
+  ],
+  testTimeout: 60000,
 };
