@@ -1,0 +1,63 @@
+import { v4 as createUuid } from 'uuid';
+
+import { AppError } from '../domain/AppError';
+import { getChunkKey, getDocumentKey } from './format';
+
+/** Returns a document of `source`, which is a store or a transaction, or throws. */
+export const requireDocument = (source, collection, id) => {
+  const document = source.get(collection, id);
+  if (!document) throw new AppError('record_not_found', `${collection} ${id} does not exist`);
+  return document;
+};
+
+/** Collects the changes of one atomic write. Its reads include those changes. */
+export class Transaction {
+  /** @type {Map<string, { collection: string, id: string, document: ?object }>} */
+  changesByKey = new Map();
+  chunkEntries = [];
+
+  constructor(store) {
+    this.store = store;
+  }
+
+  get(collection, id) {
+    const change = this.changesByKey.get(getDocumentKey(collection, id));
+    return change ? change.document : this.store.get(collection, id);
+  }
+
+  getAll(collection) {
+    const unchangedDocuments = this.store
+      .getAll(collection)
+      .filter(({ id }) => !this.changesByKey.has(getDocumentKey(collection, id)));
+    const changedDocuments = [...this.changesByKey.values()]
+      .filter(change => change.collection === collection && change.document)
+      .map(change => change.document);
+    return [...unchangedDocuments, ...changedDocuments];
+  }
+
+  put(collection, document) {
+    const { id } = document;
+    this.changesByKey.set(getDocumentKey(collection, id), { collection, id, document });
+    return document;
+  }
+
+  delete(collection, id) {
+    if (!this.get(collection, id)) return;
+    this.changesByKey.set(getDocumentKey(collection, id), { collection, id, document: null });
+  }
+
+  /** Adds a chunk to this write and returns its ID. */
+  addChunk(text) {
+    const chunkId = createUuid();
+    this.chunkEntries.push([getChunkKey(chunkId), text]);
+    return chunkId;
+  }
+
+  /** `setMany` cannot remove a key, so a deleted document is stored as `null`. */
+  serializeEntries() {
+    return [
+      ...this.chunkEntries,
+      ...[...this.changesByKey].map(([key, { document }]) => [key, JSON.stringify(document)]),
+    ];
+  }
+}

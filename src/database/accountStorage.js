@@ -1,0 +1,64 @@
+import { AppError } from '../domain/AppError';
+import { splitArray } from './chunks';
+
+// AsyncStorage binds all keys of a call in one statement, and SQLite may allow only 999.
+const MAX_KEYS_PER_CALL = 500;
+
+export const READ_FAILED_CODE = 'storage_read_failed';
+export const WRITE_FAILED_CODE = 'storage_write_failed';
+
+export const getAccountKeyPrefix = accountId => `account/${accountId}/`;
+
+const translateFailure = async (code, operation) => {
+  try {
+    return await operation();
+  } catch (error) {
+    throw new AppError(code, `A storage call failed: ${error.message}`, { cause: error });
+  }
+};
+
+/** Returns the part of `storage` that belongs to one account. Its keys omit the account prefix. */
+export const createAccountStorage = ({ storage, accountId }) => {
+  const prefix = getAccountKeyPrefix(accountId);
+
+  const splitKeys = keys =>
+    splitArray(
+      keys.map(key => prefix + key),
+      MAX_KEYS_PER_CALL
+    );
+
+  return {
+    listKeys: () =>
+      translateFailure(READ_FAILED_CODE, async () => {
+        const keys = await storage.getAllKeys();
+        return keys.filter(key => key.startsWith(prefix)).map(key => key.slice(prefix.length));
+      }),
+
+    /** Returns the parsed JSON value of each key, or `null` for a key that does not exist. */
+    readValues: keys =>
+      translateFailure(READ_FAILED_CODE, async () => {
+        const values = [];
+        for (const batch of splitKeys(keys)) {
+          const textsByKey = await storage.getMany(batch);
+          values.push(...batch.map(key => JSON.parse(textsByKey[key])));
+        }
+        return values;
+      }),
+
+    /** Writes `[key, text]` pairs in one storage transaction. */
+    writeTexts: entries =>
+      translateFailure(WRITE_FAILED_CODE, () =>
+        storage.setMany(Object.fromEntries(entries.map(([key, text]) => [prefix + key, text])))
+      ),
+
+    removeKeys: keys =>
+      translateFailure(WRITE_FAILED_CODE, async () => {
+        for (const batch of splitKeys(keys)) await storage.removeMany(batch);
+      }),
+  };
+};
+
+export const eraseAccountData = async ({ storage, accountId }) => {
+  const accountStorage = createAccountStorage({ storage, accountId });
+  await accountStorage.removeKeys(await accountStorage.listKeys());
+};

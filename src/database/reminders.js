@@ -1,0 +1,22 @@
+import { RECORD_TYPE } from '../domain/records';
+import { deleteRecord } from './deletion';
+import { OPERATION, replaceChange } from './outbox';
+import { requireDocument } from './Transaction';
+
+const recordType = RECORD_TYPE.REMINDER;
+
+export const createReminderRepository = store => ({
+  saveReminder: reminder =>
+    store.commit(transaction => {
+      requireDocument(transaction, RECORD_TYPE.STOCK_LIST, reminder.listId);
+      replaceChange(transaction, {
+        operation: OPERATION.SAVE_REMINDER,
+        recordType,
+        recordId: reminder.id,
+        payload: { reminder },
+      });
+      return transaction.put(recordType, reminder);
+    }),
+
+  deleteReminder: id => deleteRecord(store, recordType, id),
+});

@@ -1,0 +1,86 @@
+import { v4 as createUuid } from 'uuid';
+
+import { RECORD_TYPE } from '../domain/records';
+import { writeChunks } from './chunks';
+import { deleteRecord, releaseSnapshot } from './deletion';
+import { COLLECTION } from './format';
+import { listRecordEntries, OPERATION, replaceChange } from './outbox';
+import { ITEM_CODEC } from './rowCodecs';
+import { createRowReader } from './rowReader';
+import { requireDocument } from './Transaction';
+
+const recordType = RECORD_TYPE.STOCK_LIST;
+
+const putListVersion = (transaction, previousList, fields, { chunkIds, rowCount }) => {
+  const { id, snapshotId: previousSnapshotId, version } = previousList;
+  const snapshotId = createUuid();
+  const list = { ...previousList, ...fields, id, snapshotId, rowCount, version: version + 1 };
+  transaction.put(COLLECTION.ITEMS, { id: snapshotId, chunkIds, rowCount });
+  transaction.put(recordType, list);
+  releaseSnapshot(transaction, previousSnapshotId);
+
+  // The base is the last synced snapshot. It tells the server whether two refreshes conflict.
+  const [waitingEntry] = listRecordEntries(transaction, id, OPERATION.SAVE_LIST);
+  const baseSnapshotId = waitingEntry ? waitingEntry.payload.baseSnapshotId : previousSnapshotId;
+  replaceChange(transaction, {
+    operation: OPERATION.SAVE_LIST,
+    recordType,
+    recordId: id,
+    payload: { stockList: list, baseSnapshotId },
+    chunkIds,
+  });
+  return list;
+};
+
+export const createStockListRepository = store => {
+  const readRows = createRowReader(store, ITEM_CODEC);
+
+  const saveListVersion = (getPreviousList, fields, items, task) =>
+    store.write(async writer => {
+      const chunkIds = await writeChunks(writer, items, ITEM_CODEC, task);
+      const snapshot = { chunkIds, rowCount: items.length };
+      return writer.commit(transaction =>
+        putListVersion(transaction, getPreviousList(transaction), fields, snapshot)
+      );
+    });
+
+  return {
+    createStockList: (fields, items, task) => {
+      const emptyList = { id: createUuid(), snapshotId: null, version: 0 };
+      return saveListVersion(() => emptyList, fields, items, task);
+    },
+
+    replaceStockListItems: (id, fields, items, task) => {
+      const getList = transaction => requireDocument(transaction, recordType, id);
+      return saveListVersion(getList, fields, items, task);
+    },
+
+    renameStockList: (id, name) =>
+      store.commit(transaction => {
+        const list = requireDocument(transaction, recordType, id);
+        replaceChange(transaction, {
+          operation: OPERATION.RENAME_LIST,
+          recordType,
+          recordId: id,
+          payload: { name },
+        });
+        return transaction.put(recordType, { ...list, name });
+      }),
+
+    deleteStockList: id => deleteRecord(store, recordType, id),
+
+    readItems: async (snapshotId, task) => {
+      const { rows } = await readRows(requireDocument(store, COLLECTION.ITEMS, snapshotId), task);
+      return rows;
+    },
+
+    readFileReference: async listId =>
+      store.get(COLLECTION.FILE_REFERENCE, listId)?.reference ?? null,
+
+    saveFileReference: (listId, reference) =>
+      store.commit(transaction => {
+        requireDocument(transaction, recordType, listId);
+        transaction.put(COLLECTION.FILE_REFERENCE, { id: listId, reference });
+      }),
+  };
+};
