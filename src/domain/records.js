@@ -52,6 +52,7 @@
  * @property {{ matched: number, missing: number, extra: number, unknown: number }} counts
  * @property {{ id: string, finishedAt: number }[]} sourceSessions Origins of carried reads.
  * @property {number} revision Raised by each change to the results after Finish.
+ * @property {boolean} isStartedOnDevice Set by the database. Only that device edits the results.
  */
 
 /**
