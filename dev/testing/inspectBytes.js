@@ -1,0 +1,42 @@
+import { AppError } from '../../src/domain/AppError';
+import {
+  checkHasItems,
+  findDefaultTable,
+  guessMapping,
+  listHeaders,
+  readSheets,
+  validateTable,
+} from '../../src/importer';
+
+const summarizeIssue = ({ rowNumber, reason }) => ({ rowNumber, reason });
+
+const importBytes = async (bytes, manualMapping) => {
+  const table = findDefaultTable(await readSheets(bytes));
+  const headers = listHeaders(table);
+  const unknownHeader = Object.values(manualMapping).find(header => !headers.includes(header));
+  if (unknownHeader !== undefined) {
+    throw new AppError('header_not_found', `"${unknownHeader}" is not in: ${headers.join(', ')}`);
+  }
+
+  const mapping = { ...guessMapping(headers), ...manualMapping };
+  const result = await validateTable(table, { mapping });
+  checkHasItems(result);
+  return {
+    ...(table.sheet.name && { sheetName: table.sheet.name }),
+    mapping,
+    items: result.items,
+    invalidRows: result.invalidRows.map(summarizeIssue),
+    duplicateRows: result.duplicateRows.map(row => row.rowNumber),
+    warnings: result.warnings.map(summarizeIssue),
+  };
+};
+
+/**
+ * Imports `bytes` with the app's default choices. The result has the shape of an entry in the
+ * importer's `fixtures/expected.json`; a refusal is `{ error, message }`.
+ */
+export const inspectBytes = (bytes, manualMapping = {}) =>
+  importBytes(bytes, manualMapping).catch(error => {
+    if (!(error instanceof AppError)) throw error;
+    return { error: error.code, message: error.message };
+  });

@@ -1,0 +1,43 @@
+import { readFile } from 'node:fs/promises';
+import path from 'node:path';
+import { parseArgs } from 'node:util';
+
+import { FIELDS } from '../../src/importer';
+import { inspectBytes } from '../testing/inspectBytes';
+
+const USAGE = 'Usage: npm run inspect:import -- [--map field=header]... FILE...';
+
+const parseMappingEntry = entry => {
+  const [, field, header] = entry.match(/^(\w+)=(.+)$/s) ?? [];
+  if (!FIELDS.includes(field)) {
+    throw new Error(`--map needs field=header with one of ${FIELDS.join(', ')}, received ${entry}`);
+  }
+  return [field, header];
+};
+
+const inspectFile = (filePath, mapping) =>
+  // npm runs scripts in the project root, and keeps the caller's directory in INIT_CWD.
+  readFile(path.resolve(process.env.INIT_CWD ?? '', filePath)).then(
+    content => inspectBytes(new Uint8Array(content), mapping),
+    error => ({ error: 'file_unreadable', message: error.message })
+  );
+
+const inspectFiles = async () => {
+  const { values, positionals: filePaths } = parseArgs({
+    allowPositionals: true,
+    options: { map: { type: 'string', multiple: true, default: [] } },
+  });
+  if (filePaths.length === 0) throw new Error(USAGE);
+
+  const mapping = Object.fromEntries(values.map.map(parseMappingEntry));
+  for (const filePath of filePaths) {
+    const result = await inspectFile(filePath, mapping);
+    console.log(JSON.stringify({ file: path.basename(filePath), ...result }));
+    if (result.error) process.exitCode = 1;
+  }
+};
+
+inspectFiles().catch(error => {
+  console.error(error.message);
+  process.exitCode = 2;
+});

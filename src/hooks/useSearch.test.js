@@ -1,0 +1,47 @@
+import { renderHook, waitFor } from '@testing-library/react-native';
+
+import { buildItems } from '../../dev/testing/builders';
+import { useSearch } from './useSearch';
+
+const items = buildItems(2000);
+
+const renderSearch = async query => {
+  const hook = renderHook(props => useSearch(props.rows, props.query), {
+    initialProps: { rows: items, query },
+  });
+  await waitUntilSettled(hook);
+  return hook;
+};
+
+const waitUntilSettled = hook => waitFor(() => expect(hook.result.current.isSearching).toBe(false));
+
+it('returns the same array for a blank query', async () => {
+  const hook = await renderSearch('  ');
+
+  expect(hook.result.current.rows).toBe(items);
+});
+
+it('returns the matches in source order', async () => {
+  const hook = await renderSearch('RG-299');
+
+  expect(hook.result.current.rows).toEqual(items.slice(1990));
+});
+
+it('ends on the matches of the latest query', async () => {
+  const hook = await renderSearch('');
+
+  hook.rerender({ rows: items, query: 'RG' });
+  hook.rerender({ rows: items, query: 'RG-1007' });
+  await waitUntilSettled(hook);
+
+  expect(hook.result.current.rows).toEqual([items[7]]);
+});
+
+it('searches again when the rows change', async () => {
+  const hook = await renderSearch('RG-299');
+
+  hook.rerender({ rows: items.slice(0, 1991), query: 'RG-299' });
+  await waitUntilSettled(hook);
+
+  expect(hook.result.current.rows).toEqual([items[1990]]);
+});

@@ -1,0 +1,29 @@
+import { cleanText, truncateText } from './cellText';
+import { isSheetExportUrl } from './sheetLinks';
+
+const ENCODED_NAME_PATTERN = /filename\*=UTF-8''([^;]+)/i;
+const PLAIN_NAME_PATTERN = /filename="?([^";]+)/i;
+const EXPORT_NAME_PATTERN = /^(.+) - (.+)\.csv$/;
+
+const decodeName = encodedName => {
+  try {
+    return decodeURIComponent(encodedName);
+  } catch {
+    // A percent sign that starts no escape sequence is part of the name.
+    return encodedName;
+  }
+};
+
+/** Returns the file name of a download and, for a Google Sheets export, the name of its tab. */
+export const getDownloadNames = (url, contentDisposition = '') => {
+  const encodedName =
+    contentDisposition.match(ENCODED_NAME_PATTERN)?.[1] ??
+    contentDisposition.match(PLAIN_NAME_PATTERN)?.[1] ??
+    url.split('?')[0].split('/').findLast(Boolean);
+  const fileName = truncateText(cleanText(decodeName(encodedName)));
+
+  const exportMatch = isSheetExportUrl(url) && fileName.match(EXPORT_NAME_PATTERN);
+  return exportMatch
+    ? { fileName: `${exportMatch[1]}.csv`, tabName: exportMatch[2] }
+    : { fileName, tabName: null };
+};

@@ -1,0 +1,27 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { inspectBytes } from '../../dev/testing/inspectBytes';
+import fixtures from './fixtures/expected.json';
+
+const inspectFixture = ({ file, mapping, manualFields = [] }) =>
+  inspectBytes(
+    new Uint8Array(readFileSync(path.join(__dirname, 'fixtures', file))),
+    Object.fromEntries(manualFields.map(field => [field, mapping[field]]))
+  );
+
+const getExpectedError = fixture => fixture.error ?? fixture.alternativeError;
+
+it.each(fixtures.filter(fixture => !getExpectedError(fixture)))('imports $file', async fixture => {
+  const { sheetName, mapping, items, invalidRows, duplicateRows, warnings } = fixture;
+
+  const result = await inspectFixture(fixture);
+
+  expect(result).toEqual({ sheetName, mapping, items, invalidRows, duplicateRows, warnings });
+});
+
+it.each(fixtures.filter(getExpectedError))('refuses $file', async fixture => {
+  const result = await inspectFixture(fixture);
+
+  expect(result.error).toBe(getExpectedError(fixture));
+});

@@ -1,0 +1,88 @@
+export const REQUIRED_FIELDS = ['epc', 'stockCode'];
+export const FIELDS = [...REQUIRED_FIELDS, 'name', 'group', 'location', 'qty'];
+
+const ITEM = '(?:item|product|stock|article|goods|variant|asset|part|ကုန်ပစ္စည်း|ပစ္စည်း|ကုန်)';
+const CODE = '(?:code|no|nr|num|number|id|ကုဒ်|ကုတ်|နံပါတ်|အမှတ်)';
+const NAME = '(?:name|အမည်|နာမည်)';
+const TAG = '(?:tags?|label|chip|uhf|တဂ်)';
+const TAG_SUFFIX = `(?:${TAG}|${CODE}|rfid|hex|value|data|96)*`;
+
+// Each pattern matches a whole header key. Within a field, an earlier pattern wins.
+const HEADER_PATTERNS = {
+  epc: [
+    `(?:rfid|${TAG}|${ITEM})*epcs?${TAG_SUFFIX}`,
+    'electronicproductcode(?:epc)?',
+    `(?:${TAG}|${ITEM})?rfid${TAG_SUFFIX}`,
+    `(?:tag|uhf|တဂ်)${TAG_SUFFIX}`,
+  ],
+  stockCode: [
+    `stock${CODE}`,
+    `${ITEM}?sku${CODE}?`,
+    `${ITEM}(?:code|ကုဒ်|ကုတ်)(?:${CODE}|sku)?`,
+    `(?:internal|${ITEM})?ref(?:erence)?${CODE}?`,
+    `(?:${ITEM}|style|model|design)${CODE}`,
+    `(?:code|plu|ကုဒ်|ကုတ်)${CODE}?`,
+    `${ITEM}?(?:barcode|ean|upc|gtin|ဘားကုဒ်)`,
+  ],
+  name: [
+    `${ITEM}${NAME}`,
+    NAME,
+    `${ITEM}?title|displayname`,
+    'item|product|ကုန်ပစ္စည်း|ပစ္စည်း',
+    `${ITEM}?desc(?:ription)?|particulars|ဖော်ပြချက်|အမျိုးအမည်`,
+  ],
+  group: [
+    `${ITEM}?(?:group|အုပ်စု)${NAME}?`,
+    `${ITEM}?(?:category|categories|အမျိုးအစား)${NAME}?`,
+    `department|dept|collection|${ITEM}?(?:type|class|family)|ဌာန|ကဏ္ဍ`,
+  ],
+  location: [
+    `(?:${ITEM}|storage|store|current|bin|shelf)?(?:location|တည်နေရာ|နေရာ)${NAME}?`,
+    `(?:location|loc|shelf|bin|zone|showcase|counter|rack|tray|area|aisle|room)${CODE}?`,
+    'ကောင်တာ|စင်|ထားသည့်နေရာ',
+    'warehouse|store|branch|shop|site|ဂိုဒေါင်|ဆိုင်ခွဲ|ဆိုင်',
+  ],
+  qty: [
+    `${ITEM}?(?:qty|quantity|အရေအတွက်)(?:pcs|units)?`,
+    '(?:qty|quantity|stock)?onhand(?:qty|quantity|current)?',
+    // Point-of-sale exports add the name of the store.
+    '(?:instock|currentquantity).*',
+    '(?:qty|quantity)(?:instock|available)|(?:available|(?:variant)?inventory)(?:qty|quantity)',
+    'pcs|pieces|units|(?:current|closing)?stock|(?:stock)?balance|(?:ကုန်|စတော့)?လက်ကျန်|ခုရေ',
+  ],
+};
+
+const HEADER_RULES = FIELDS.flatMap(field =>
+  HEADER_PATTERNS[field].map(source => ({ field, pattern: new RegExp(`^(?:${source})$`) }))
+);
+
+// Spaces, ASCII punctuation, general punctuation and the Myanmar section marks.
+const IGNORED_PATTERN = /[\s!-/:-@[-`{-~\u2000-\u206F\u104A\u104B]/g;
+
+const getHeaderKey = header =>
+  header.normalize('NFKC').toLowerCase().replace(/#$/, 'no').replace(IGNORED_PATTERN, '');
+
+/** Returns the header text of each field that one of `headers` names. */
+export const guessMapping = headers => {
+  const keys = headers.map(getHeaderKey);
+  const mapping = {};
+  for (const { field, pattern } of HEADER_RULES) {
+    if (field in mapping) continue;
+    const index = keys.findIndex(key => pattern.test(key));
+    if (index !== -1) mapping[field] = headers[index];
+  }
+  return mapping;
+};
+
+/** Keeps the entries of `savedMapping` that `headers` still has, and guesses those that it lost. */
+export const restoreMapping = (savedMapping, headers) => {
+  const savedHeaders = Object.values(savedMapping);
+  const guessedMapping = guessMapping(headers.filter(header => !savedHeaders.includes(header)));
+  return Object.fromEntries(
+    Object.entries(savedMapping)
+      .map(([field, header]) => [field, headers.includes(header) ? header : guessedMapping[field]])
+      .filter(([, header]) => header)
+  );
+};
+
+export const listUnmappedFields = mapping => REQUIRED_FIELDS.filter(field => !mapping[field]);

@@ -1,0 +1,17 @@
+export { cleanText, truncateText } from './cellText';
+export { diffItems } from './diffItems';
+export {
+  FIELDS,
+  guessMapping,
+  listUnmappedFields,
+  REQUIRED_FIELDS,
+  restoreMapping,
+} from './guessMapping';
+export { HEADER_SEARCH_ROW_COUNT, NO_HEADER_ROW } from './headerRow';
+export { cleanListName, getDefaultListName, isListNameTaken, makeListNameUnique } from './listName';
+export { readSheets } from './readSheets';
+export { findSavedTable, getImportOptions } from './savedTable';
+export { createSheetClient } from './sheetClient';
+export { checkFileSize } from './sizeLimits';
+export { createTable, findDefaultTable, listHeaders } from './table';
+export { checkHasItems, validateTable } from './validateTable';

@@ -1,0 +1,29 @@
+import limits from '../domain/limits.json';
+
+const MYANMAR_ZERO = 0x1040;
+
+// The first group is the whole number. A comma before three digits separates thousands, and a
+// single point is always the decimal mark.
+const QUANTITY_PATTERNS = [
+  /^(\d+)$/,
+  /^([1-9]\d{0,2}(?:,\d{2,3})*,\d{3})(?:\.0+)?$/,
+  /^([1-9]\d{0,2}(?:[\s'’]\d{3})+)(?:[.,]0+)?$/,
+  /^([1-9]\d{0,2}(?:\.\d{3})+),0+$/,
+  /^([1-9]\d{0,2}(?:\.\d{3}){2,})$/,
+  /^[+']?(\d+)(?:[.,]0*)?$/,
+];
+
+const convertMyanmarDigits = text =>
+  text.replace(/[\u1040-\u1049]/g, digit => digit.charCodeAt(0) - MYANMAR_ZERO);
+
+/** Returns the whole number that trimmed `text` holds, or `null` if it holds anything else. */
+export const parseQuantity = text => {
+  const asciiText = convertMyanmarDigits(text);
+  for (const pattern of QUANTITY_PATTERNS) {
+    const match = pattern.exec(asciiText);
+    if (!match) continue;
+    const quantity = Number(match[1].replace(/\D/g, ''));
+    return quantity <= limits.maxQty ? quantity : null;
+  }
+  return null;
+};

@@ -1,0 +1,57 @@
+import { isScientificNotation, normalizeEpc, validateEpc } from '../domain/epc';
+import limits from '../domain/limits.json';
+import { cleanText, truncateText } from './cellText';
+import { FIELDS } from './guessMapping';
+import { parseQuantity } from './parseQuantity';
+
+const DEFAULT_QTY = 1;
+const FORMULA_GUARD_PATTERN = /^="([^"]*)"$/;
+
+const readCell = cell => {
+  const text = cleanText(cell);
+  return text[0] === '=' ? text.replace(FORMULA_GUARD_PATTERN, '$1').trim() : text;
+};
+
+/**
+ * Returns a function that turns the cells of a row into `{ item, warnings }`, or into `{ error }`.
+ * An error or warning is `{ reason, value }`.
+ */
+export const createRowParser = (table, mapping) => {
+  const [epcIndex, stockCodeIndex, nameIndex, groupIndex, locationIndex, qtyIndex] = FIELDS.map(
+    field => table.columns.find(column => column.header === mapping[field])?.index
+  );
+
+  return cells => {
+    const epcText = readCell(cells[epcIndex]);
+    const epc = normalizeEpc(epcText);
+    const stockCode = readCell(cells[stockCodeIndex]);
+    const reason = validateEpc(epc) ?? (stockCode ? null : 'stock_code_empty');
+    // The stock code identifies a row that has no EPC.
+    if (reason) return { error: { reason, value: truncateText(epc ? epcText : stockCode) } };
+
+    const warnings = [];
+    const limitLength = text => {
+      if (text.length <= limits.maxTextLength) return text || null;
+      const value = truncateText(text);
+      warnings.push({ reason: 'text_truncated', value });
+      return value;
+    };
+
+    const qtyText = readCell(cells[qtyIndex]);
+    const qty = qtyText ? parseQuantity(qtyText) : DEFAULT_QTY;
+    if (qty === null) warnings.push({ reason: 'qty_invalid', value: truncateText(qtyText) });
+    if (isScientificNotation(stockCode)) {
+      warnings.push({ reason: 'stock_code_precision_lost', value: stockCode });
+    }
+
+    const item = {
+      epc,
+      stockCode: limitLength(stockCode),
+      name: limitLength(readCell(cells[nameIndex])),
+      group: limitLength(readCell(cells[groupIndex])),
+      location: limitLength(readCell(cells[locationIndex])),
+      qty: qty ?? DEFAULT_QTY,
+    };
+    return { item, warnings };
+  };
+};

@@ -1,0 +1,71 @@
+import Papa from 'papaparse';
+
+import { AppError } from '../domain/AppError';
+import { createCheckpoint } from '../tasks';
+import { containsEpc, HEADER_SEARCH_ROW_COUNT, scoreHeaderCells } from './headerRow';
+import { appendRow } from './sheetRows';
+
+const DELIMITERS = [',', ';', '\t', '|'];
+const SEPARATOR_LINE_PATTERN = /^"?sep=(.)"?[,;\t|]*\n/i;
+const CHUNK_LENGTH = 128 * 1024;
+const EPC_ROW_SCORE = 100;
+
+// Papa's own guess wants equally long rows, which title rows and omitted cells prevent.
+const guessDelimiter = text => {
+  const scores = DELIMITERS.map(delimiter => {
+    const { data } = Papa.parse(text.slice(0, CHUNK_LENGTH), {
+      delimiter,
+      newline: '\n',
+      preview: HEADER_SEARCH_ROW_COUNT,
+    });
+    const otherRecords = data.filter(cells => !containsEpc(cells));
+    const epcRowCount = data.length - otherRecords.length;
+    return epcRowCount * EPC_ROW_SCORE + Math.max(0, ...otherRecords.map(scoreHeaderCells));
+  });
+  return DELIMITERS[scores.indexOf(Math.max(...scores))];
+};
+
+/** Returns the first quote error that made one cell out of several cells or rows. */
+const findUnclosedQuote = ({ data, errors, meta }) => {
+  const isJoinedCell = cell =>
+    cell.includes('"') && (cell.includes(meta.delimiter) || cell.includes('\n'));
+  return errors.find(({ code, row }) => code === 'MissingQuotes' || data[row]?.some(isJoinedCell));
+};
+
+const parseInChunks = (text, delimiter, handleChunk) =>
+  new Promise((resolve, reject) => {
+    Papa.parse(text, {
+      delimiter,
+      newline: '\n',
+      chunkSize: CHUNK_LENGTH,
+      chunk: (chunk, parser) => {
+        parser.pause();
+        handleChunk(chunk).then(parser.resume).catch(reject);
+      },
+      complete: resolve,
+    });
+  });
+
+/** @returns {Promise<import('./sheetRows').Sheet>} */
+export const readDelimitedText = async (fileText, task) => {
+  const normalizedText = fileText.replace(/\r\r\n|\r\n?/g, '\n');
+  const [separatorLine = '', separator] = normalizedText.match(SEPARATOR_LINE_PATTERN) ?? [];
+  const text = normalizedText.slice(separatorLine.length);
+
+  const passCheckpoint = createCheckpoint(task);
+  const rows = [];
+  let recordCount = 0;
+  await parseInChunks(text, separator ?? guessDelimiter(text), async chunk => {
+    const quoteError = findUnclosedQuote(chunk);
+    if (quoteError) {
+      const rowNumber = recordCount + quoteError.row + 1;
+      throw new AppError('file_corrupt', `Row ${rowNumber} has an unterminated quoted field`, {
+        details: { context: 'quote', rowNumber },
+      });
+    }
+    chunk.data.forEach((cells, index) => appendRow(rows, recordCount + index + 1, cells));
+    recordCount += chunk.data.length;
+    await passCheckpoint(chunk.meta.cursor / text.length);
+  });
+  return { name: null, rows };
+};

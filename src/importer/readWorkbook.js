@@ -1,0 +1,99 @@
+import { decodeHTML } from 'entities';
+import { read } from 'xlsx';
+
+import { AppError } from '../domain/AppError';
+import { forEachInBatches, scaleProgress, throwIfCancelled, waitForTimeout } from '../tasks';
+import { cleanText, truncateText } from './cellText';
+import { appendRow } from './sheetRows';
+import { formatCell } from './workbookCells';
+
+const READ_OPTIONS = {
+  dense: true,
+  raw: true,
+  cellNF: true,
+  cellFormula: false,
+  cellHTML: false,
+  cellText: false,
+};
+
+// Long enough for the progress indicator to appear before the JavaScript thread blocks.
+const RENDER_DELAY_MS = 50;
+
+const parseWorkbook = async (content, type, task) => {
+  await waitForTimeout(RENDER_DELAY_MS);
+  throwIfCancelled(task?.signal);
+  try {
+    return read(content, { ...READ_OPTIONS, type });
+  } catch (error) {
+    const code = /password|encrypt/i.test(error.message) ? 'file_encrypted' : 'file_corrupt';
+    throw new AppError(code, `The workbook cannot be parsed: ${error.message}`, { cause: error });
+  }
+};
+
+const fillMergedRows = ({ '!data': grid, '!merges': merges = [] }) => {
+  for (const { s: start, e: end } of merges) {
+    const cell = grid[start.r]?.[start.c];
+    if (!cell) continue;
+    for (const cells of grid.slice(start.r + 1, end.r + 1)) {
+      if (cells) cells[start.c] = cell;
+    }
+  }
+};
+
+const readRows = async (worksheet, getCellText, task) => {
+  const grid = worksheet['!data'] ?? [];
+  fillMergedRows(worksheet);
+  const rows = [];
+  // The keys of a sparse array leave out its empty rows, however many there are.
+  await forEachInBatches(
+    Object.keys(grid),
+    rowIndex => {
+      appendRow(rows, Number(rowIndex) + 1, grid[rowIndex].map(getCellText));
+      grid[rowIndex] = null;
+    },
+    task
+  );
+  return rows;
+};
+
+const readVisibleSheets = async (workbook, getCellText, task) => {
+  const names = workbook.SheetNames.filter(
+    (_, index) => !workbook.Workbook?.Sheets?.[index]?.Hidden
+  );
+  const sheets = [];
+  for (const [index, name] of names.entries()) {
+    // SheetJS leaves out a sheet that it fails to parse.
+    const worksheet = workbook.Sheets[name];
+    if (!worksheet) throw new AppError('file_corrupt', `Sheet "${name}" cannot be parsed`);
+
+    const sheetTask = scaleProgress(task, index / names.length, (index + 1) / names.length);
+    const rows = await readRows(worksheet, getCellText, sheetTask);
+    sheets.push({ name: truncateText(cleanText(name)) || null, rows });
+  }
+  return sheets;
+};
+
+/**
+ * Returns the visible sheets of an XLSX, XLS or SpreadsheetML workbook.
+ *
+ * @param {Uint8Array | string} content
+ * @returns {Promise<import('./sheetRows').Sheet[]>}
+ */
+export const readWorkbook = async (content, task) => {
+  const type = typeof content === 'string' ? 'string' : 'array';
+  const workbook = await parseWorkbook(content, type, task);
+  const date1904 = workbook.Workbook?.WBProps?.date1904;
+  return readVisibleSheets(workbook, cell => formatCell(cell, date1904), task);
+};
+
+/** Returns one sheet for each table of an HTML page. */
+export const readHtmlTables = async (html, task) => {
+  const tableOffset = html.search(/<table/i);
+  if (tableOffset === -1) throw new AppError('file_unsupported', 'The markup has no table element');
+
+  // SheetJS decodes only seven entities. Escaping passes all of them through to `decodeHTML`.
+  const content = `<html>${html.slice(tableOffset).replaceAll('&', '&amp;')}`;
+  const workbook = await parseWorkbook(content, 'string', task);
+  const sheets = await readVisibleSheets(workbook, cell => decodeHTML(cell.v), task);
+  return sheets.length === 1 ? [{ ...sheets[0], name: null }] : sheets;
+};

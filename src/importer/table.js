@@ -1,0 +1,65 @@
+import { utils } from 'xlsx';
+
+import { cleanText, makeTextUnique } from './cellText';
+import { guessMapping } from './guessMapping';
+import { findHeaderRowNumber } from './headerRow';
+
+const SAMPLE_ROW_COUNT = 200;
+
+/**
+ * @typedef {object} Column
+ * @property {number} index Into the cells of a row.
+ * @property {string} header Unique in its table. A column without one has its letter, as `[C]`.
+ * @property {boolean} isNamed
+ * @property {string} sample The first value, or `''`.
+ */
+
+/**
+ * @typedef {object} Table A sheet, split at its header row.
+ * @property {import('./sheetRows').Sheet} sheet
+ * @property {number} headerRowNumber
+ * @property {Column[]} columns
+ * @property {import('./sheetRows').Row[]} rows The rows below the header.
+ */
+
+const listColumns = (headerCells, rows) => {
+  const samples = [];
+  for (const { cells } of rows.slice(0, SAMPLE_ROW_COUNT)) {
+    cells.forEach((cell, index) => {
+      samples[index] ||= cleanText(cell);
+    });
+  }
+
+  const columns = [];
+  const isTaken = header => columns.some(column => column.header === header);
+  for (let index = 0; index < Math.max(headerCells.length, samples.length); index += 1) {
+    const name = cleanText(headerCells[index]);
+    const sample = samples[index] ?? '';
+    if (!name && !sample) continue;
+    const header = makeTextUnique(name || `[${utils.encode_col(index)}]`, isTaken);
+    columns.push({ index, header, isNamed: name !== '', sample });
+  }
+  return columns;
+};
+
+/** @returns {Table} */
+export const createTable = (sheet, headerRowNumber = findHeaderRowNumber(sheet.rows)) => {
+  const headerIndex = sheet.rows.findIndex(row => row.rowNumber === headerRowNumber);
+  const headerCells = sheet.rows[headerIndex]?.cells ?? [];
+  const rows = sheet.rows.slice(headerIndex + 1);
+  return { sheet, headerRowNumber, columns: listColumns(headerCells, rows), rows };
+};
+
+export const listHeaders = table => table.columns.map(column => column.header);
+
+export const listNamedHeaders = table =>
+  table.columns.filter(column => column.isNamed).map(column => column.header);
+
+/** Returns the table of the first sheet with data under an EPC header, else of the first sheet. */
+export const findDefaultTable = sheets => {
+  for (const sheet of sheets) {
+    const table = createTable(sheet);
+    if (table.rows.length > 0 && guessMapping(listHeaders(table)).epc) return table;
+  }
+  return createTable(sheets[0]);
+};
