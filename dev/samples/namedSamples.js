@@ -1,0 +1,55 @@
+import { convertItemsToRows, generateItems } from './generateItems';
+import { CLOTHING_SHOP, MYANMAR_GOLD_SHOP, WATCH_SHOP } from './shops';
+
+const SHOWROOM_HEADERS = {
+  epc: 'RFID Tag',
+  stockCode: 'SKU',
+  name: 'Description',
+  group: 'Category',
+  location: 'Counter',
+};
+
+const MYANMAR_HEADERS = {
+  epc: 'RFID နံပါတ်',
+  stockCode: 'ပစ္စည်းကုဒ်',
+  name: 'ပစ္စည်းအမည်',
+  group: 'အမျိုးအစား',
+  location: 'တည်နေရာ',
+  qty: 'အရေအတွက်',
+};
+
+const defineSample = (fileName, generatorOptions, headersByField) => ({
+  fileName,
+  itemCount: generatorOptions.itemCount,
+  getItems: () => generateItems(generatorOptions),
+  getRows: () => convertItemsToRows(generateItems(generatorOptions), headersByField),
+});
+
+export const SAMPLES = {
+  goldShowroom: defineSample('Gold showroom.xlsx', { itemCount: 3214 }, SHOWROOM_HEADERS),
+  watches: defineSample('Watches.csv', { itemCount: 412, shop: WATCH_SHOP }),
+  myanmarGold: defineSample(
+    'ရွှေဆိုင်.xlsx',
+    { itemCount: 180, shop: MYANMAR_GOLD_SHOP },
+    MYANMAR_HEADERS
+  ),
+  warehouse: defineSample('Clothing warehouse.csv', { itemCount: 120000, shop: CLOTHING_SHOP }),
+};
+
+/** Returns the rows of a hand-kept list that has each kind of problem row once. */
+export const generateRowsWithIssues = (itemCount = 60) => {
+  const items = generateItems({ itemCount });
+  const overridesByIndex = {
+    4: { epc: 'no tag yet' },
+    9: { epc: '3.03426E+23' },
+    16: { stockCode: '' },
+    21: { epc: '48211907' },
+    25: { qty: 'two' },
+    30: { qty: 0 },
+    38: { epc: items[29].epc },
+  };
+  return convertItemsToRows(
+    items.map((item, index) => ({ ...item, ...overridesByIndex[index] })),
+    { ...SHOWROOM_HEADERS, qty: 'Qty' }
+  );
+};
