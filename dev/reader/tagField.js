@@ -1,0 +1,78 @@
+import { listShopEpcs } from './simulatedShop';
+
+export const DEFAULT_READ_RATE = 220;
+export const MAX_READ_RATE = 1300;
+export const DEFAULT_TARGET_RSSI = -58;
+
+const STRAY_READ = { epc: 'E28068940000400C55F0A913', rssi: -32 };
+
+/** Spreads the tags over -39 to -69 dBm, the same way in every run. */
+const getRssi = index => -39 - ((index * 13 + 5) % 31);
+
+/** The tags in range of the antenna: a scripted set, or the shop of the open check. */
+export const createTagField = loadOpenCheck => {
+  let scriptedTags = null;
+  let shop = { sessionId: null, epcs: [] };
+  let readRate = DEFAULT_READ_RATE;
+  let targetRssi = DEFAULT_TARGET_RSSI;
+  let readIndex = 0;
+  let dueReadCount = 0;
+
+  const toRead = (tag, index) =>
+    typeof tag === 'string' ? { epc: tag, rssi: getRssi(index) } : tag;
+
+  const refresh = async () => {
+    if (scriptedTags) return;
+    const previousShop = shop;
+    // The previous check's tags must not answer while this one loads.
+    shop = { ...shop, isLoading: true };
+    const check = await loadOpenCheck();
+    if (check?.session.id !== previousShop.sessionId) readIndex = 0;
+    shop = { sessionId: check?.session.id, epcs: check ? listShopEpcs(check) : [] };
+  };
+
+  return {
+    refresh,
+
+    /** Returns the reads of an inventory that has run for another `elapsedMs`. */
+    readTags: elapsedMs => {
+      const tags = scriptedTags ?? (shop.isLoading ? [] : shop.epcs);
+      const reads = [];
+      if (tags.length > 0) dueReadCount += (readRate * elapsedMs) / 1000;
+      for (; dueReadCount >= 1; dueReadCount -= 1) {
+        const index = readIndex % tags.length;
+        reads.push(toRead(tags[index], index));
+        readIndex += 1;
+      }
+      return reads;
+    },
+
+    readSelectedTags: mask => {
+      const reads = (scriptedTags ?? []).map(toRead).filter(({ epc }) => epc.startsWith(mask));
+      return targetRssi === null ? reads : [{ epc: reads[0]?.epc ?? mask, rssi: targetRssi }];
+    },
+
+    readStrayTag: () => STRAY_READ,
+
+    /** @param {?(string | { epc: string, rssi: number })[]} tags `null` restores the shop. */
+    setTagsInRange: tags => {
+      scriptedTags = tags;
+      targetRssi = tags ? null : DEFAULT_TARGET_RSSI;
+      readIndex = 0;
+      refresh();
+    },
+
+    /** Makes any searched tag answer at `rssi`. With `null`, only a scripted tag answers. */
+    setTargetRssi: rssi => {
+      targetRssi = rssi;
+    },
+
+    setReadRate: readsPerSecond => {
+      if (!(readsPerSecond >= 0 && readsPerSecond <= MAX_READ_RATE)) {
+        const range = `between 0 and ${MAX_READ_RATE}`;
+        throw new RangeError(`readsPerSecond must be ${range}, received ${readsPerSecond}`);
+      }
+      readRate = readsPerSecond;
+    },
+  };
+};

@@ -1,0 +1,154 @@
+import { readUint16BE, toBigEndianBytes } from '../bytes';
+import { STOP_ATTEMPT_COUNT } from '../commandQueue';
+import { createFaultError } from '../errors';
+import { getSelectMask, SELECT } from '../gen2';
+import { MESSAGE } from '../messages';
+
+// Every register that the driver addresses. It only reads the first two; the rest are volatile.
+const REGISTER = {
+  FIRMWARE_VERSION: 0x0008,
+  COUNTRY_INDEX: 0x3014,
+  ANTENNA_ENABLED: 0x3030,
+  DWELL_TIME: 0x3031,
+  POWER: 0x3033,
+  ROUND_CONTROL: 0x3035,
+  SELECT_ENABLED: 0x3140,
+  MASK_BANK: 0x3141,
+  MASK_BIT_OFFSET: 0x3142,
+  MASK_BIT_COUNT: 0x3146,
+  MASK: 0x3147,
+  SELECT_TARGET: 0x3167,
+  SELECT_ACTION: 0x3168,
+  SELECT_DELAY: 0x3169,
+  BANK_READ_ENABLED: 0x3270,
+  DUPLICATE_SUPPRESSION: 0x3900,
+  ENABLED_EVENTS: 0x3906,
+  PACKET_DELAY: 0x3908,
+};
+
+const COMMAND_PREFIX = [0x80, 0xb3];
+const COMMAND = {
+  WRITE: 0x9a06,
+  READ: 0x1471,
+  START_INVENTORY: 0x10a2,
+  START_INVENTORY_WITH_SELECT: 0x10a6,
+  STOP: 0x10ae,
+};
+
+const SELECT_BLOCK_LENGTH = 42;
+const BANK_READ_BLOCK_LENGTH = 7;
+const UNUSED_SELECT_INDEXES = [1, 2, 3, 4, 5, 6];
+const BANK_READ_INDEXES = [0, 1, 2];
+const FIRMWARE_VERSION_LENGTH = 32;
+const MASK_LENGTH = 32;
+const DWELL_TIME_MS = 2000;
+const PACKET_DELAY_MS = 4;
+const KEEP_ALIVE_AND_TAG_RATE_EVENTS = 0b1001;
+// Gen2 session S0; Q from 0 to 15, initially 7; a full Query after each change of Q.
+const DYNAMIC_Q_CONTROL = 0x000630f7;
+const QUERY_SELECTED_TAGS = 3 << 21;
+const EMPTY_QUERIES_PER_ROUND = 8;
+const TOGGLE_TARGET = 1;
+
+// Addresses count bytes, so one write also sets the two registers after ROUND_CONTROL.
+const getRoundSetting = control => [
+  REGISTER.ROUND_CONTROL,
+  [...toBigEndianBytes(control, 4), ...toBigEndianBytes(EMPTY_QUERIES_PER_ROUND, 4), TOGGLE_TARGET],
+];
+
+const INITIAL_SETTINGS = [
+  [REGISTER.ANTENNA_ENABLED, [1]],
+  [REGISTER.DWELL_TIME, toBigEndianBytes(DWELL_TIME_MS, 2)],
+  [REGISTER.DUPLICATE_SUPPRESSION, [0]],
+  [REGISTER.ENABLED_EVENTS, toBigEndianBytes(KEEP_ALIVE_AND_TAG_RATE_EVENTS, 2)],
+  [REGISTER.PACKET_DELAY, [PACKET_DELAY_MS]],
+  ...UNUSED_SELECT_INDEXES.map(index => [
+    REGISTER.SELECT_ENABLED + index * SELECT_BLOCK_LENGTH,
+    [0],
+  ]),
+  ...BANK_READ_INDEXES.map(index => [
+    REGISTER.BANK_READ_ENABLED + index * BANK_READ_BLOCK_LENGTH,
+    [0],
+  ]),
+];
+
+const INVENTORY_SETTINGS = [[REGISTER.SELECT_ENABLED, [0]], getRoundSetting(DYNAMIC_Q_CONTROL)];
+
+const getSearchSettings = epc => {
+  const mask = getSelectMask(epc);
+  return [
+    getRoundSetting(DYNAMIC_Q_CONTROL | QUERY_SELECTED_TAGS),
+    [REGISTER.MASK_BANK, [SELECT.EPC_BANK]],
+    [REGISTER.MASK_BIT_OFFSET, toBigEndianBytes(SELECT.EPC_BIT_OFFSET, 4)],
+    [REGISTER.MASK_BIT_COUNT, [mask.length * 8]],
+    [REGISTER.MASK, Array.from({ length: MASK_LENGTH }, (_, index) => mask[index] ?? 0)],
+    [REGISTER.SELECT_TARGET, [SELECT.TARGET_SL_FLAG]],
+    [REGISTER.SELECT_ACTION, [SELECT.SET_ON_MATCH]],
+    [REGISTER.SELECT_DELAY, [0]],
+    [REGISTER.SELECT_ENABLED, [1]],
+  ];
+};
+
+/** @returns {import('../models').CommandSet} */
+export const createCs710sCommands = ({ sendCommand }) => {
+  let lastSequenceNumber = 0;
+  let startCode = COMMAND.START_INVENTORY;
+
+  const buildCommand = (code, payload = []) => {
+    const sequenceNumber = (lastSequenceNumber + 1) & 0xff;
+    lastSequenceNumber = sequenceNumber;
+    const header = [...COMMAND_PREFIX, ...toBigEndianBytes(code, 2), sequenceNumber];
+    return {
+      data: [...header, ...toBigEndianBytes(payload.length, 2), ...payload],
+      isReply: message => message.code === code && message.sequenceNumber === sequenceNumber,
+    };
+  };
+
+  const accessRegister = async (code, address, byteCount, bytes = []) => {
+    const registerCount = 1;
+    const payload = [registerCount, ...toBigEndianBytes(address, 2), byteCount, ...bytes];
+    const { reply } = await sendCommand(buildCommand(code, payload));
+    return reply.payload;
+  };
+
+  const readRegister = (address, byteCount) => accessRegister(COMMAND.READ, address, byteCount);
+
+  const writeRegisters = async settings => {
+    for (const [address, bytes] of settings) {
+      const [status] = await accessRegister(COMMAND.WRITE, address, bytes.length, bytes);
+      if (status) throw createFaultError(status);
+    }
+  };
+
+  return {
+    initialize: async () => {
+      await sendCommand({ ...buildCommand(COMMAND.STOP), attemptCount: STOP_ATTEMPT_COUNT });
+      const versionBytes = await readRegister(REGISTER.FIRMWARE_VERSION, FIRMWARE_VERSION_LENGTH);
+      const countryBytes = await readRegister(REGISTER.COUNTRY_INDEX, 2);
+      await writeRegisters(INITIAL_SETTINGS);
+      return {
+        firmwareVersion: String.fromCharCode(...versionBytes).split('\0')[0],
+        regionCode: readUint16BE(countryBytes, 0),
+      };
+    },
+    setPower: powerDbm =>
+      writeRegisters([[REGISTER.POWER, toBigEndianBytes(Math.round(powerDbm * 100), 2)]]),
+    configureInventory: () => {
+      startCode = COMMAND.START_INVENTORY;
+      return writeRegisters(INVENTORY_SETTINGS);
+    },
+    configureSearch: epc => {
+      startCode = COMMAND.START_INVENTORY_WITH_SELECT;
+      return writeRegisters(getSearchSettings(epc));
+    },
+    startOperation: () => sendCommand({ ...buildCommand(startCode), attemptCount: 1 }),
+    stopOperation: () => {
+      const { data, isReply } = buildCommand(COMMAND.STOP);
+      return sendCommand({
+        data,
+        isReply: message => isReply(message) || message.type === MESSAGE.OPERATION_END,
+        attemptCount: STOP_ATTEMPT_COUNT,
+      });
+    },
+  };
+};
