@@ -59,11 +59,7 @@ export const openConnection = async (link, { emitter, signal, onUnresponsive }) 
 
   const trigger = createTriggerFilter({
     queryIsPressed: async () => (await sendEvent(EVENT.TRIGGER_STATE)) === 1,
-    onChange: isPressed => {
-      const isInventory = operations.getRequestedOperation()?.targetEpc === null;
-      if (!isPressed && isInventory) requestState({ operation: null }).catch(ignoreError);
-      emitter.emit(READER_EVENT.TRIGGER_CHANGE, isPressed);
-    },
+    onChange: isPressed => emitter.emit(READER_EVENT.TRIGGER_CHANGE, isPressed),
   });
 
   const handleVoltage = createBatteryMonitor({

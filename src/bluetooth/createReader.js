@@ -121,7 +121,7 @@ export const createReader = ({ createBleManager }) => {
     onTag: createSubscriber(READER_EVENT.TAG),
     /** `listener({ epc, rssi })` for each read of the search's target. */
     onSearchRead: createSubscriber(READER_EVENT.SEARCH_READ),
-    /** `listener(isPressed)`. A release ends an inventory, but not a search. */
+    /** `listener(isPressed)`. An operation continues after a release unless it is stopped. */
     onTriggerChange: createSubscriber(READER_EVENT.TRIGGER_CHANGE),
     /** `listener(percent)` */
     onBatteryChange: createSubscriber(READER_EVENT.BATTERY_CHANGE),
