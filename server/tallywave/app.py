@@ -1,0 +1,63 @@
+import asyncio
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import FastAPI
+from fastapi.middleware.gzip import GZipMiddleware
+from sqlalchemy.orm import sessionmaker
+
+from tallywave.accounts.router import router as accounts_router
+from tallywave.clock import Clock
+from tallywave.database import POOL_SIZE, create_database_engine
+from tallywave.error_handlers import add_error_handlers
+from tallywave.errors import (
+    BodyTooLargeError,
+    DatabaseUnavailableError,
+    RequestInvalidError,
+    describe_errors,
+)
+from tallywave.health import router as health_router
+from tallywave.jobs.service import Job, run_scheduler
+from tallywave.mail import Mailer
+from tallywave.rate_limits.service import RATE_LIMIT_CLEANUP_JOB
+from tallywave.settings import Settings
+
+# The rest of the pool serves authentication, rate limits and jobs.
+MAX_CONCURRENT_TRANSACTIONS = POOL_SIZE - 5
+
+
+def create_app(settings: Settings, *, clock: Clock, mailer: Mailer) -> FastAPI:
+    """Build the API. Nothing connects to the database until the app starts."""
+    engine = create_database_engine(settings.database_url)
+    session_factory = sessionmaker(engine, expire_on_commit=False)
+    jobs: list[Job] = [
+        RATE_LIMIT_CLEANUP_JOB,
+    ]
+
+    @asynccontextmanager
+    async def manage_lifespan(_: FastAPI) -> AsyncIterator[None]:
+        with run_scheduler(jobs, session_factory, clock):
+            yield
+        engine.dispose()
+
+    app = FastAPI(
+        title="Tallywave API",
+        version="1.0.0",
+        lifespan=manage_lifespan,
+        openapi_url=None,
+        generate_unique_id_function=lambda route: route.name,
+        responses=describe_errors(BodyTooLargeError, RequestInvalidError, DatabaseUnavailableError),
+    )
+    app.state.settings = settings
+    app.state.clock = clock
+    app.state.mailer = mailer
+    app.state.engine = engine
+    app.state.session_factory = session_factory
+    app.state.transaction_semaphore = asyncio.Semaphore(MAX_CONCURRENT_TRANSACTIONS)
+
+    add_error_handlers(app)
+    app.add_middleware(GZipMiddleware, compresslevel=5)
+
+    app.include_router(health_router)
+    app.include_router(accounts_router)
+    return app

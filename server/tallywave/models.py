@@ -1,0 +1,9 @@
+"""Imports every model module, so that `metadata` describes the whole schema."""
+
+import tallywave.accounts.models
+import tallywave.jobs.models
+import tallywave.password_reset.models
+import tallywave.rate_limits.models
+from tallywave.database import Base
+
+metadata = Base.metadata

@@ -1,0 +1,18 @@
+from typing import Annotated
+
+from pydantic import BaseModel, ConfigDict, StringConstraints
+from pydantic.alias_generators import to_camel
+
+# PostgreSQL cannot store NUL. A constrained string also rejects lone surrogates.
+StoredText = Annotated[str, StringConstraints(pattern=r"^[^\x00-\x1f\x7f]*$")]
+
+
+class ApiModel(BaseModel):
+    """Base of request and response bodies: snake_case in Python, camelCase in JSON."""
+
+    model_config = ConfigDict(
+        alias_generator=to_camel,
+        allow_inf_nan=False,
+        from_attributes=True,
+        validate_by_name=True,
+    )
