@@ -3,8 +3,9 @@ from typing import Annotated
 from pydantic import BaseModel, ConfigDict, StringConstraints
 from pydantic.alias_generators import to_camel
 
-# PostgreSQL cannot store NUL. A constrained string also rejects lone surrogates.
-StoredText = Annotated[str, StringConstraints(pattern=r"^[^\x00-\x1f\x7f]*$")]
+# Of the control characters, the importer keeps only the line feed. A constrained string also
+# rejects lone surrogates, which PostgreSQL cannot store.
+StoredText = Annotated[str, StringConstraints(pattern=r"^[^\x00-\x09\x0b-\x1f\x7f]*$")]
 
 
 class ApiModel(BaseModel):

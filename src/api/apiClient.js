@@ -1,0 +1,68 @@
+import axios from 'axios';
+
+import { throwIfCancelled } from '../tasks';
+import { convertAxiosError } from './apiError';
+
+const REQUEST_TIMEOUT_MS = 15000;
+const RENEWED_TOKEN_HEADER = 'x-renewed-token';
+
+/** Replaces `AbortSignal.any`, which Hermes lacks. `unlinkSignals` removes the listeners. */
+const linkSignals = signals => {
+  const controller = new AbortController();
+  const abortRequest = () => controller.abort();
+  signals.forEach(signal => signal.addEventListener('abort', abortRequest));
+  if (signals.some(signal => signal.aborted)) abortRequest();
+  return {
+    signal: controller.signal,
+    unlinkSignals: () =>
+      signals.forEach(signal => signal.removeEventListener('abort', abortRequest)),
+  };
+};
+
+/**
+ * Creates the HTTP client of one sign-in. Its requests reject with `AppError`.
+ *
+ * @param {object} options
+ * @param {string} options.baseUrl
+ * @param {() => string | null} options.getToken
+ * @param {(token: string) => void} options.onTokenRenewed
+ * @param {() => void} options.onUnauthorized Called once, when the server first refuses the token.
+ * @param {AbortSignal} [options.signal] Cancels every request, and silences both callbacks.
+ * @returns {import('axios').AxiosInstance}
+ */
+export const createApiClient = ({ baseUrl, getToken, onTokenRenewed, onUnauthorized, signal }) => {
+  const api = axios.create({
+    baseURL: baseUrl,
+    timeout: REQUEST_TIMEOUT_MS,
+    transitional: { clarifyTimeoutError: true },
+  });
+  let isTokenRefused = false;
+
+  const prepareRequest = config => {
+    const token = getToken();
+    if (token) config.headers.setAuthorization(`Bearer ${token}`);
+    return { ...config, ...linkSignals([signal, config.signal].filter(Boolean)) };
+  };
+
+  const handleResponse = response => {
+    response.config.unlinkSignals();
+    throwIfCancelled(signal);
+    const renewedToken = response.headers[RENEWED_TOKEN_HEADER];
+    if (renewedToken) onTokenRenewed(renewedToken);
+    return response;
+  };
+
+  const handleError = error => {
+    error.config?.unlinkSignals();
+    throwIfCancelled(signal);
+    if (error.response?.status === 401 && getToken() && !isTokenRefused) {
+      isTokenRefused = true;
+      onUnauthorized();
+    }
+    throw convertAxiosError(error);
+  };
+
+  api.interceptors.request.use(prepareRequest);
+  api.interceptors.response.use(handleResponse, handleError);
+  return api;
+};
