@@ -36,6 +36,9 @@ const ITERATOR_HELPER_SELECTOR =
   'MemberExpression[property.name=/^(map|filter|find|some|every|reduce|forEach|flatMap|take|drop|toArray)$/]' +
   ' > CallExpression.object[arguments.length=0][callee.property.name=/^(keys|values|entries)$/]';
 
+const CONDITIONAL_CHILD_SELECTOR =
+  ":matches(JSXElement, JSXFragment) > JSXExpressionContainer > LogicalExpression[operator='&&']";
+
 const NATIVE_ONLY_PACKAGES = [
   '@dr.pogodin/react-native-fs',
   '@notifee/react-native',
@@ -92,6 +95,7 @@ module.exports = {
     'import/extensions': 'off',
     'import/no-cycle': ['error', { ignoreExternal: true }],
     'import/prefer-default-export': 'off',
+    'jsx-a11y/label-has-associated-control': ['error', { assert: 'either' }],
     'lines-between-class-members': ['error', 'always', { exceptAfterSingleLine: true }],
     'no-await-in-loop': 'off',
     'no-continue': 'off',
@@ -106,7 +110,7 @@ module.exports = {
   },
   overrides: [
     {
-      files: ['index.js', 'src/**'],
+      files: ['./index.js', 'src/**'],
       excludedFiles: ['*.test.js'],
       rules: {
         'import/no-restricted-paths': ['error', { zones: IMPORT_ZONES }],
@@ -125,8 +129,12 @@ module.exports = {
           'ForInStatement',
           'LabeledStatement',
           { selector: ITERATOR_HELPER_SELECTOR, message: HERMES_MESSAGE },
+          {
+            selector: CONDITIONAL_CHILD_SELECTOR,
+            message:
+              "Use a ternary: `&&` can render 0 or '' outside Text, which is an error on a phone.",
+          },
         ],
-        'react/jsx-no-leaked-render': ['error', { validStrategies: ['ternary'] }],
         'react-native/no-color-literals': 'error',
       },
     },

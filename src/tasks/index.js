@@ -6,3 +6,4 @@ export {
   throwIfCancelled,
   waitForTimeout,
 } from './batches';
+export { createEvent } from './events';

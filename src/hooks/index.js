@@ -1,0 +1,10 @@
+export { useAsyncAction } from './useAsyncAction';
+export { useAsyncData } from './useAsyncData';
+export { useCurrentTime } from './useCurrentTime';
+export { useDisclosure } from './useDisclosure';
+export { useEasedValue } from './useEasedValue';
+export { useFormatters } from './useFormatters';
+export { ReducedMotionContext, useReducedMotion } from './useReducedMotion';
+export { useSearch } from './useSearch';
+export { ServicesContext, useServices } from './useServices';
+export { ToastContext, useToast } from './useToast';

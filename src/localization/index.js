@@ -1,0 +1,2 @@
+export { createFormatters } from './formatters';
+export { LANGUAGE_OPTIONS, createI18n } from './i18n';

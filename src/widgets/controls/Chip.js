@@ -1,0 +1,65 @@
+import { View } from 'react-native';
+
+import { RADIUS, createStylesHook, useTheme } from '../../theme';
+import { Icon } from '../display/Icon';
+import { Typography } from '../display/Typography';
+import { Touchable } from './Touchable';
+
+/**
+ * A pill-shaped button.
+ *
+ * @param {object} props
+ * @param {boolean} [props.isSelected] Outlines the chip in the accent colour.
+ * @param {string} [props.tone] A colour token with a tint, for a chip that shows a status.
+ */
+export const Chip = ({
+  label,
+  icon,
+  trailingIcon,
+  isSelected = false,
+  tone,
+  style,
+  ...touchableProps
+}) => {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const color = isSelected ? 'accent' : tone;
+  const toneStyle = tone && {
+    backgroundColor: colors[`${tone}Tint`],
+    borderColor: colors[`${tone}Tint`],
+  };
+
+  return (
+    <Touchable aria-label={label} style={[styles.shrinkable, style]} {...touchableProps}>
+      <View style={[styles.pill, toneStyle, isSelected && styles.selected]}>
+        {icon ? <Icon name={icon} size={16} color={color} /> : null}
+        <Typography
+          variant="captionStrong"
+          color={color}
+          numberOfLines={1}
+          style={styles.shrinkable}
+        >
+          {label}
+        </Typography>
+        {trailingIcon ? <Icon name={trailingIcon} size={16} color={color} /> : null}
+      </View>
+    </Touchable>
+  );
+};
+
+const useStyles = createStylesHook(colors => ({
+  shrinkable: { flexShrink: 1 },
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    minHeight: 34,
+    paddingHorizontal: 12,
+    borderRadius: RADIUS.PILL,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  selected: { borderColor: colors.accent, backgroundColor: colors.accentTint },
+}));

@@ -1,0 +1,62 @@
+import { View } from 'react-native';
+
+import { RADIUS, createStylesHook } from '../../theme';
+import { Typography } from '../display/Typography';
+import { Touchable } from './Touchable';
+
+/**
+ * A bar of tabs, of which one is selected.
+ *
+ * @param {object} props
+ * @param {{ value: unknown, label: string, header?: React.ReactNode, accessibilityLabel?: string }[]} props.options
+ *   `header` is shown above the label.
+ */
+export const SegmentedControl = ({ options, value, onChange, label }) => {
+  const styles = useStyles();
+
+  return (
+    <View role="tablist" aria-label={label} style={styles.bar}>
+      {options.map(option => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="tab"
+            aria-label={option.accessibilityLabel ?? option.label}
+            aria-selected={isSelected}
+            onPress={() => onChange(option.value)}
+            style={[styles.segment, isSelected && styles.selectedSegment]}
+          >
+            {option.header}
+            <Typography
+              variant="label"
+              size={option.header ? 12 : 14}
+              color={isSelected ? 'text' : 'textMuted'}
+              align="center"
+            >
+              {option.label}
+            </Typography>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+};
+
+const useStyles = createStylesHook(colors => ({
+  bar: {
+    flexDirection: 'row',
+    padding: 3,
+    borderRadius: RADIUS.CARD,
+    backgroundColor: colors.surfaceAlt,
+  },
+  segment: {
+    flex: 1,
+    alignItems: 'center',
+    paddingVertical: 4,
+    borderRadius: RADIUS.CARD - 3,
+    borderWidth: 1,
+    borderColor: colors.surfaceAlt,
+  },
+  selectedSegment: { borderColor: colors.border, backgroundColor: colors.surface },
+}));

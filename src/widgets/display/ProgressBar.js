@@ -1,0 +1,34 @@
+import { View } from 'react-native';
+
+import { RADIUS, createStylesHook, useTheme } from '../../theme';
+
+/** A bar that is filled to `fraction`, from 0 to 1. `label` names it for screen readers. */
+export const ProgressBar = ({ fraction, label, color = 'accent' }) => {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const percent = Math.floor(fraction * 100);
+
+  return (
+    <View
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={styles.track}
+    >
+      <View style={[styles.fill, { width: `${percent}%`, backgroundColor: colors[color] }]} />
+    </View>
+  );
+};
+
+const useStyles = createStylesHook(colors => ({
+  track: {
+    alignSelf: 'stretch',
+    height: 6,
+    borderRadius: RADIUS.PILL,
+    backgroundColor: colors.border,
+    overflow: 'hidden',
+  },
+  fill: { flex: 1, borderRadius: RADIUS.PILL },
+}));

@@ -1,0 +1,14 @@
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from './EmptyState';
+
+export const NoMatchState = ({ query }) => {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      icon="magnify"
+      title={t('noMatch.title')}
+      message={t('noMatch.message', { query: query.trim() })}
+    />
+  );
+};

@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { PAGE_MARGIN } from '../../theme';
+import { IconButton } from '../controls/IconButton';
+import { Typography } from '../display/Typography';
+
+/**
+ * @param {object} props
+ * @param {boolean} [props.isRoot] For a tab: a large title and no back button.
+ * @param {React.ReactNode} [props.status] Chips at the page margin.
+ * @param {React.ReactNode} [props.actions] Icon buttons at the edge.
+ */
+export const PageHeader = ({ title, subtitle, isRoot = false, status, actions }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  return (
+    <View style={[styles.header, isRoot && styles.rootHeader, !actions && styles.endMargin]}>
+      {isRoot ? null : (
+        <IconButton
+          icon="arrow-left"
+          label={t('actions.back')}
+          onPress={() => navigation.goBack()}
+        />
+      )}
+      <View style={styles.titles}>
+        <Typography
+          role="heading"
+          aria-level={1}
+          variant={isRoot ? 'title' : 'heading'}
+          numberOfLines={1}
+        >
+          {title}
+        </Typography>
+        {subtitle ? (
+          <Typography variant="caption" color="textMuted" numberOfLines={2}>
+            {subtitle}
+          </Typography>
+        ) : null}
+      </View>
+      {status ? <View style={styles.status}>{status}</View> : null}
+      {actions}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: 64,
+    paddingHorizontal: 2,
+    paddingVertical: 4,
+  },
+  rootHeader: { paddingStart: PAGE_MARGIN },
+  endMargin: { paddingEnd: PAGE_MARGIN },
+  titles: { flex: 1, minWidth: 132 },
+  status: { flexDirection: 'row', alignItems: 'center', flexShrink: 1, marginStart: 4 },
+});

@@ -1,0 +1,5 @@
+export const ReaderChip = () => null;
+export const ReaderPowerChip = () => null;
+export const ReaderSettingsRow = () => null;
+export const ReconnectSheet = () => null;
+export const LowBatteryBanner = () => null;

@@ -1,0 +1,2 @@
+export const OpenSessionCard = () => null;
+export const DeleteSessionSheet = () => null;

@@ -1,0 +1,84 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { FILTER_FIELDS, createFilterPredicate, listFilterValues } from '../../domain/filter';
+import { useDisclosure, useFormatters } from '../../hooks';
+import { Chip } from '../controls/Chip';
+import { BottomSheet } from '../sheets/BottomSheet';
+import { OptionList } from '../sheets/OptionList';
+
+/** Offers only values that have items under the other field's filter. */
+const FilterOptions = ({ items, filter, field, onSelect }) => {
+  const { t } = useTranslation();
+  const { formatFilterValue } = useFormatters();
+
+  const options = useMemo(() => {
+    const candidates = items.filter(createFilterPredicate({ ...filter, [field]: null }));
+    const valueOptions = listFilterValues(candidates, field).map(({ value, itemCount }) => ({
+      value,
+      label: formatFilterValue(value),
+      description: t('itemCount', { count: itemCount }),
+    }));
+    const allOption = {
+      value: null,
+      label: t(`filter.${field}.all`),
+      description: t('itemCount', { count: candidates.length }),
+    };
+    return [allOption, ...valueOptions];
+  }, [items, filter, field, formatFilterValue, t]);
+
+  return <OptionList options={options} value={filter[field]} onSelect={onSelect} />;
+};
+
+const FilterChip = ({ items, filter, field, onChange }) => {
+  const { t } = useTranslation();
+  const { formatFilterValue } = useFormatters();
+  const sheet = useDisclosure();
+  const hasValues = useMemo(() => items.some(item => item[field]), [items, field]);
+  const isSelected = filter[field] !== null;
+
+  const selectValue = value => {
+    sheet.close();
+    onChange({ ...filter, [field]: value });
+  };
+
+  if (!hasValues && !isSelected) return null;
+
+  return (
+    <>
+      <Chip
+        label={
+          isSelected
+            ? t(`filter.${field}.selected`, { value: formatFilterValue(filter[field]) })
+            : t(`filter.${field}.all`)
+        }
+        trailingIcon="chevron-down"
+        isSelected={isSelected}
+        onPress={sheet.open}
+      />
+      <BottomSheet
+        isOpen={sheet.isOpen}
+        onClose={sheet.close}
+        title={t(`filter.${field}.title`)}
+        isScrollable={false}
+      >
+        <FilterOptions items={items} filter={filter} field={field} onSelect={selectValue} />
+      </BottomSheet>
+    </>
+  );
+};
+
+/** The group and location chips. A field that none of `items` fills has no chip. */
+export const FilterChips = ({ items, filter, onChange, style }) => (
+  <View style={[styles.chips, style]}>
+    {FILTER_FIELDS.map(field => (
+      <FilterChip key={field} items={items} filter={filter} field={field} onChange={onChange} />
+    ))}
+  </View>
+);
+
+const styles = StyleSheet.create({
+  // The chips' touch targets extend into the gaps above and below the row.
+  chips: { flexDirection: 'row', gap: 8, marginVertical: -7 },
+});

@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Span } from '../display/Span';
+import { Typography } from '../display/Typography';
+import { EpcText } from './EpcText';
+
+/**
+ * The stock code and name, an optional `detail` line, the EPC, and then `children`. It fills the
+ * free width of a row. An `item` without a stock code is an unknown tag.
+ */
+export const ItemSummary = ({ item, detail, children }) => {
+  const { t } = useTranslation();
+
+  return (
+    <View style={styles.summary}>
+      {item.stockCode ? (
+        <Typography numberOfLines={2}>
+          <Span>{item.stockCode}</Span> {item.name}
+        </Typography>
+      ) : (
+        <Typography>{t('notInList')}</Typography>
+      )}
+      {detail ? (
+        <Typography variant="caption" color="textMuted" numberOfLines={2}>
+          {detail}
+        </Typography>
+      ) : null}
+      <EpcText epc={item.epc} />
+      {children}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  summary: { flex: 1 },
+});

@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { getFoundPercent } from '../../domain/classification';
+import { useFormatters } from '../../hooks';
+import { Icon } from '../display/Icon';
+import { ProgressRing } from '../display/ProgressRing';
+import { Typography } from '../display/Typography';
+import { ListRow } from '../layout/ListRow';
+
+/** A finished session: its share found, list, date, label and missing count. */
+export const SessionRow = ({ session, ...rowProps }) => {
+  const { t } = useTranslation();
+  const { formatAuditLabel, formatDateTime } = useFormatters();
+  const percent = getFoundPercent(session.counts);
+  const isComplete = session.counts.missing === 0;
+
+  return (
+    <ListRow
+      leading={
+        <ProgressRing percent={percent} size={44} strokeWidth={4}>
+          {isComplete ? (
+            <Icon name="check" color="matched" />
+          ) : (
+            <Typography variant="label" size={11} allowFontScaling={false}>
+              {t('percent', { value: percent })}
+            </Typography>
+          )}
+        </ProgressRing>
+      }
+      title={session.listName}
+      subtitle={`${formatDateTime(session.finishedAt)} · ${formatAuditLabel(session.filter)}`}
+      trailing={
+        <Typography
+          variant="captionStrong"
+          color={isComplete ? 'matched' : 'missing'}
+          align="right"
+          style={styles.outcome}
+        >
+          {isComplete
+            ? t('session.allFound')
+            : t('session.missingCount', { value: session.counts.missing })}
+        </Typography>
+      }
+      {...rowProps}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  outcome: { maxWidth: '30%' },
+});

@@ -1,0 +1,3 @@
+export const PendingPaymentBanner = () => null;
+export const SubscriptionSettingsRow = () => null;
+export const SubscriptionRequired = () => null;

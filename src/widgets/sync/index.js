@@ -1,0 +1,3 @@
+export const SyncIndicator = () => null;
+export const SyncSettingsRow = () => null;
+export const SyncRefusalBanner = () => null;
