@@ -1,0 +1,4 @@
+export const signOut =
+  () =>
+  (dispatch, getState, { account }) =>
+    account.changeCredentials(null);

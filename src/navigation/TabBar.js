@@ -1,0 +1,49 @@
+import { View } from 'react-native';
+
+import { createStylesHook } from '../theme';
+import { Icon, Touchable, Typography } from '../widgets';
+
+/** Replaces React Navigation's bar, whose fixed height clips Myanmar labels. */
+export const TabBar = ({ state, descriptors, navigation, insets }) => {
+  const styles = useStyles();
+
+  return (
+    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      {state.routes.map((route, index) => {
+        const { title, icon, selectedIcon } = descriptors[route.key].options;
+        const isSelected = index === state.index;
+        const color = isSelected ? 'accent' : 'textMuted';
+        return (
+          <Touchable
+            key={route.key}
+            role="tab"
+            aria-label={title}
+            aria-selected={isSelected}
+            onPress={() => navigation.navigate(route.name)}
+            style={styles.tab}
+          >
+            <Icon name={isSelected ? selectedIcon : icon} size={24} color={color} />
+            <Typography
+              variant="label"
+              color={color}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.15}
+            >
+              {title}
+            </Typography>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+};
+
+const useStyles = createStylesHook(colors => ({
+  bar: {
+    flexDirection: 'row',
+    borderTopWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  tab: { flex: 1, alignItems: 'center', paddingTop: 9, paddingBottom: 7, gap: 1 },
+}));

@@ -1,0 +1,3 @@
+import { Page, PageHeader } from '../../widgets';
+
+export const SignUpPage = () => <Page header={<PageHeader title="SignUp" />} />;

@@ -1,0 +1,3 @@
+import { Page, PageHeader } from '../../widgets';
+
+export const ColumnMappingPage = () => <Page header={<PageHeader title="ColumnMapping" />} />;

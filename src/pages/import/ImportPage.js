@@ -1,0 +1,3 @@
+import { Page, PageHeader } from '../../widgets';
+
+export const ImportPage = () => <Page header={<PageHeader title="Import" />} />;

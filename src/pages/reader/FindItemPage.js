@@ -1,0 +1,3 @@
+import { Page, PageHeader } from '../../widgets';
+
+export const FindItemPage = () => <Page header={<PageHeader title="FindItem" />} />;

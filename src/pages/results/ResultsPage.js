@@ -1,0 +1,3 @@
+import { Page, PageHeader } from '../../widgets';
+
+export const ResultsPage = () => <Page header={<PageHeader title="Results" />} />;

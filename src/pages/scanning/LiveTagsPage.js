@@ -1,0 +1,3 @@
+import { Page, PageHeader } from '../../widgets';
+
+export const LiveTagsPage = () => <Page header={<PageHeader title="LiveTags" />} />;

@@ -1,0 +1,1 @@
+export const readerReducer = (state = { lastReader: null, powerDbm: 30 }) => state;

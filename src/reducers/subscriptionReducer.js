@@ -1,0 +1,1 @@
+export const subscriptionReducer = (state = {}) => state;

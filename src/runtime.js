@@ -1,0 +1,113 @@
+import { watchReader } from './actions/readerActions';
+import { watchRecords } from './actions/recordActions';
+import { watchReminders } from './actions/reminderActions';
+import { watchScanSession } from './actions/scanActions';
+import { watchSubscription } from './actions/subscriptionActions';
+import { watchSync } from './actions/syncActions';
+import { createApiClient } from './api';
+import { createReader } from './bluetooth';
+import { openDatabase } from './database';
+import { createI18n } from './localization';
+import { settingsChanged } from './reducers/settingsReducer';
+import { createScanner } from './scanning';
+import { selectLanguage } from './selectors/settingsSelectors';
+import { createStore } from './store';
+import { createSyncEngine } from './sync';
+
+// Each thunk subscribes to its services and returns the function that stops it.
+const ACCOUNT_WATCHERS = [
+  watchRecords,
+  watchSync,
+  watchSubscription,
+  watchReader,
+  watchScanSession,
+  watchReminders,
+];
+
+const createAccountServices = async ({ account, api, ...services }) => {
+  const { appState, clock, configuration, createBleManager, network, storage } = services;
+  const database = await openDatabase({ storage, accountId: account.id });
+  const reader = createReader({ createBleManager });
+  return {
+    database,
+    reader,
+    scanner: createScanner({ database, reader, clock }),
+    syncEngine: createSyncEngine({
+      api,
+      database,
+      network,
+      appState,
+      clock,
+      apiBaseUrl: configuration.apiBaseUrl,
+      getToken: account.getToken,
+    }),
+  };
+};
+
+const watchLanguage = (store, { i18n, locale }) => {
+  const unsubscribeStore = store.subscribe(() => {
+    const language = selectLanguage(store.getState());
+    if (language !== i18n.language) i18n.changeLanguage(language);
+  });
+  const updateDeviceLanguage = () =>
+    store.dispatch(settingsChanged({ deviceLanguage: locale.getLanguage() }));
+  const unsubscribeLocale = locale.onChange(updateDeviceLanguage);
+  updateDeviceLanguage();
+
+  return () => {
+    unsubscribeStore();
+    unsubscribeLocale();
+  };
+};
+
+/**
+ * Starts the store and services of one sign-in, or of the signed-out screens when `credentials`
+ * is `null`. Nothing in a runtime outlives `stop()`, so no state passes to the next account.
+ */
+export const startRuntime = async ({
+  deviceServices,
+  credentials,
+  changeCredentials,
+  signOutReason = null,
+  previousEmail = null,
+}) => {
+  const stopController = new AbortController();
+  let token = credentials?.token ?? null;
+  const identity = { id: credentials?.accountId ?? null, email: credentials?.email ?? null };
+  const account = { ...identity, getToken: () => token, changeCredentials };
+
+  const api = createApiClient({
+    baseUrl: deviceServices.configuration.apiBaseUrl,
+    signal: stopController.signal,
+    getToken: account.getToken,
+    onTokenRenewed: renewedToken => {
+      token = renewedToken;
+      // After a failed write the keychain keeps a valid token, which the next launch renews.
+      deviceServices.keychain.saveCredentials({ ...credentials, token }).catch(() => {});
+    },
+    onUnauthorized: () => changeCredentials(null, { signOutReason: 'expired' }),
+  });
+
+  const i18n = createI18n(deviceServices.locale.getLanguage());
+  const baseServices = { ...deviceServices, account, api, i18n };
+  const services = {
+    ...baseServices,
+    ...(credentials && (await createAccountServices(baseServices))),
+  };
+  const { store, persistor } = await createStore(services, {
+    account: { ...identity, signOutReason, previousEmail },
+  });
+
+  const stopFunctions = [watchLanguage(store, services)];
+  if (credentials) stopFunctions.push(...ACCOUNT_WATCHERS.map(watch => store.dispatch(watch())));
+
+  const stopRuntime = async () => {
+    stopController.abort();
+    for (const stopWatcher of stopFunctions.toReversed()) await stopWatcher();
+    await persistor.flush();
+    persistor.pause();
+    await services.database?.close();
+  };
+
+  return { store, services, stop: stopRuntime };
+};

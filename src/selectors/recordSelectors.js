@@ -1,0 +1,26 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import { SESSION_STATUS } from '../domain/records';
+
+export const selectStockList = (state, listId) => state.stockLists[listId];
+
+export const selectScanSession = (state, sessionId) => state.scanSessions[sessionId];
+
+export const selectReminder = (state, reminderId) => state.reminders[reminderId];
+
+/** Most recently refreshed first. */
+export const selectStockLists = createSelector([state => state.stockLists], listsById =>
+  Object.values(listsById).sort((first, second) => second.lastRefreshedAt - first.lastRefreshedAt)
+);
+
+/** Most recently finished first. */
+export const selectFinishedSessions = createSelector([state => state.scanSessions], sessionsById =>
+  Object.values(sessionsById)
+    .filter(session => session.status === SESSION_STATUS.FINISHED)
+    .sort((first, second) => second.finishedAt - first.finishedAt)
+);
+
+/** In order of the time of day. */
+export const selectReminders = createSelector([state => state.reminders], remindersById =>
+  Object.values(remindersById).sort((first, second) => first.time.localeCompare(second.time))
+);

@@ -1,0 +1,3 @@
+export const selectSettings = state => state.settings;
+
+export const selectLanguage = ({ settings }) => settings.language ?? settings.deviceLanguage;
