@@ -1,0 +1,6 @@
+import { onForeground } from './appState';
+
+export const clock = {
+  getTime: () => Date.now(),
+  onChange: onForeground,
+};

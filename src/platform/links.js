@@ -1,0 +1,3 @@
+import { Linking } from 'react-native';
+
+export const links = { openUrl: url => Linking.openURL(url) };

@@ -1,0 +1,12 @@
+import { getPermission, openSettings, requestPermission } from './permission';
+import { observePresses } from './presses';
+import { MAX_TRIGGER_COUNT, replaceTriggers } from './triggers';
+
+export const createNotifications = ({ storage }) => ({
+  getPermission: () => getPermission(storage),
+  requestPermission: () => requestPermission(storage),
+  openSettings,
+  maxTriggerCount: MAX_TRIGGER_COUNT,
+  replaceTriggers,
+  onPress: observePresses(),
+});

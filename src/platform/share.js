@@ -1,0 +1,43 @@
+import {
+  CachesDirectoryPath,
+  mkdir,
+  readDir,
+  unlink,
+  writeFile,
+} from '@dr.pogodin/react-native-fs';
+import { toBase64 } from '@exodus/bytes/base64.js';
+import Share from 'react-native-share';
+
+import { AppError } from '../domain/AppError';
+
+// react-native-share's Android file provider exposes no other private directory.
+const EXPORT_DIRECTORY = `${CachesDirectoryPath}/exports`;
+
+// The receiving app can read a file long after the share sheet has closed.
+const EXPORT_RETENTION_MS = 24 * 60 * 60 * 1000;
+
+const deleteExpiredExports = async () => {
+  for (const { path, mtime } of await readDir(EXPORT_DIRECTORY)) {
+    if (Date.now() - mtime > EXPORT_RETENTION_MS) await unlink(path);
+  }
+};
+
+const toFileUrl = path => `file://${path.split('/').map(encodeURIComponent).join('/')}`;
+
+/** Resolves to false if the share sheet was dismissed. Some Android targets report that too. */
+const shareFile = async ({ fileName, mimeType, content }) => {
+  const path = `${EXPORT_DIRECTORY}/${fileName}`;
+  const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;
+
+  try {
+    await mkdir(EXPORT_DIRECTORY);
+    await deleteExpiredExports();
+    await writeFile(path, toBase64(bytes), 'base64');
+    const result = await Share.open({ url: toFileUrl(path), type: mimeType, failOnCancel: false });
+    return result.success;
+  } catch (cause) {
+    throw new AppError('share_failed', `Sharing "${fileName}" failed: ${cause.message}`, { cause });
+  }
+};
+
+export const share = { shareFile };
