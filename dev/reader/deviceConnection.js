@@ -64,7 +64,7 @@ export const createDeviceConnection = (device, { environment, tagField, consumeF
 
   const eventHandlers = {
     0x8000: () => {
-      const options = { tagField, consumeFault, sendPacket, sendReport };
+      const options = { tagField, consumeFault, schedule, sendPacket, sendReport };
       rfidModule ??= createRfidModule(device.createInterpreter(environment), options);
       poweredOnAt = performance.now();
       sendEvent(0x8000, [0]);

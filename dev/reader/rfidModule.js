@@ -6,6 +6,7 @@ const KEEP_ALIVE_TICK_COUNT = 50;
 // Bounds the burst of reads that follows a suspended timer.
 const MAX_TICK_MS = 250;
 const LATE_ABORT_DELAY_MS = 800;
+const STOP_REPORT_DELAY_MS = 10;
 
 /**
  * @typedef {object} CommandInterpreter The registers and packets of one model.
@@ -25,7 +26,7 @@ const LATE_ABORT_DELAY_MS = 800;
  */
 export const createRfidModule = (
   interpreter,
-  { tagField, consumeFault, sendPacket, sendReport }
+  { tagField, consumeFault, schedule, sendPacket, sendReport }
 ) => {
   let reportTimer = null;
   let abortTimer = null;
@@ -44,7 +45,8 @@ export const createRfidModule = (
   const abortOperation = (replyPackets = []) => {
     const stopReports = isRunning() ? interpreter.encodeStopReports() : [];
     haltOperation();
-    [...replyPackets, ...stopReports].forEach(sendPacket);
+    replyPackets.forEach(sendPacket);
+    stopReports.forEach(packet => schedule(() => sendPacket(packet), STOP_REPORT_DELAY_MS));
   };
 
   const reportReads = reads => {

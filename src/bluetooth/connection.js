@@ -48,6 +48,7 @@ export const openConnection = async (link, { emitter, signal, onUnresponsive }) 
     });
 
   const reportFault = error => {
+    operations.markInterrupted();
     requestState({ operation: null }).catch(ignoreError);
     emitter.emit(READER_EVENT.FAULT, error);
   };
@@ -82,16 +83,22 @@ export const openConnection = async (link, { emitter, signal, onUnresponsive }) 
     else if (read.epc === operation.targetEpc) emitter.emit(READER_EVENT.SEARCH_READ, read);
   };
 
+  const handleOperationEnd = status => {
+    if (status !== 0 && operations.getRequestedOperation()) {
+      reportFault(createFaultError(status, model.errorCodeByStatus[status]));
+    } else if (operations.getRunningOperation()) {
+      restartIfRequested();
+    }
+  };
+
   const handleMessage = message => {
     queue.handleMessage(message);
     if (message.type === MESSAGE.TRIGGER) {
       if (message.isPressed) trigger.handlePress();
       // The reader aborts its operation at a release, including one that the filter ignores.
       else trigger.handleRelease().then(restartIfRequested);
-    } else if (message.type === MESSAGE.OPERATION_END && operations.getRequestedOperation()) {
-      const { status } = message;
-      if (status === 0) restartIfRequested();
-      else reportFault(createFaultError(status, model.errorCodeByStatus[status]));
+    } else if (message.type === MESSAGE.OPERATION_END) {
+      handleOperationEnd(message.status);
     }
   };
 
