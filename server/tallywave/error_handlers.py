@@ -8,7 +8,12 @@ from fastapi.responses import JSONResponse
 from sqlalchemy.exc import OperationalError
 from starlette.exceptions import HTTPException
 
-from tallywave.errors import ApiError, DatabaseUnavailableError, RequestInvalidError
+from tallywave.errors import (
+    ApiError,
+    BodyTooLargeError,
+    DatabaseUnavailableError,
+    RequestInvalidError,
+)
 
 logger = logging.getLogger(__name__)
 
@@ -39,6 +44,8 @@ def add_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(HTTPException)
     async def handle_http_error(_: Request, error: HTTPException) -> JSONResponse:
+        if error.status_code == BodyTooLargeError.status_code:
+            return render_api_error(BodyTooLargeError())
         code = HTTPStatus(error.status_code).name.lower()
         return build_error_response(error.status_code, code, error.detail, error.headers)
 

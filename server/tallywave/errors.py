@@ -30,7 +30,7 @@ class RequestInvalidError(ApiError):
 
 
 class BodyTooLargeError(ApiError):
-    """The request body exceeds the size limit."""
+    """The request body exceeds 2 MiB."""
 
     status_code = 413
     code = "body_too_large"

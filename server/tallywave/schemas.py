@@ -1,7 +1,9 @@
-from typing import Annotated
+from typing import Annotated, Literal
 
 from pydantic import BaseModel, ConfigDict, StringConstraints
 from pydantic.alias_generators import to_camel
+
+Language = Literal["en", "my"]
 
 # Of the control characters, the importer keeps only the line feed. A constrained string also
 # rejects lone surrogates, which PostgreSQL cannot store.
