@@ -7,8 +7,10 @@ from fastapi.middleware.gzip import GZipMiddleware
 from sqlalchemy.orm import sessionmaker
 
 from tallywave.accounts.router import router as accounts_router
+from tallywave.body_limit import BodyLimitMiddleware
 from tallywave.clock import Clock
 from tallywave.database import POOL_SIZE, create_database_engine
+from tallywave.deletion_page.router import router as deletion_page_router
 from tallywave.error_handlers import add_error_handlers
 from tallywave.errors import (
     BodyTooLargeError,
@@ -18,7 +20,10 @@ from tallywave.errors import (
 )
 from tallywave.health import router as health_router
 from tallywave.jobs.service import Job, run_scheduler
+from tallywave.limits import MAX_BODY_BYTES
 from tallywave.mail import Mailer
+from tallywave.password_reset.router import router as password_reset_router
+from tallywave.password_reset.service import RESET_CLEANUP_JOB
 from tallywave.rate_limits.service import RATE_LIMIT_CLEANUP_JOB
 from tallywave.settings import Settings
 
@@ -32,6 +37,7 @@ def create_app(settings: Settings, *, clock: Clock, mailer: Mailer) -> FastAPI:
     session_factory = sessionmaker(engine, expire_on_commit=False)
     jobs: list[Job] = [
         RATE_LIMIT_CLEANUP_JOB,
+        RESET_CLEANUP_JOB,
     ]
 
     @asynccontextmanager
@@ -56,8 +62,11 @@ def create_app(settings: Settings, *, clock: Clock, mailer: Mailer) -> FastAPI:
     app.state.transaction_semaphore = asyncio.Semaphore(MAX_CONCURRENT_TRANSACTIONS)
 
     add_error_handlers(app)
+    app.add_middleware(BodyLimitMiddleware, max_body_size=MAX_BODY_BYTES)
     app.add_middleware(GZipMiddleware, compresslevel=5)
 
     app.include_router(health_router)
     app.include_router(accounts_router)
+    app.include_router(password_reset_router)
+    app.include_router(deletion_page_router)
     return app

@@ -75,6 +75,66 @@ export interface paths {
     patch?: never;
     trace?: never;
   };
+  '/auth/reset': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    /**
+     * Request Reset
+     * @description Mails a code if the account exists. The response is the same either way.
+     */
+    post: operations['request_reset'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/auth/reset/verify': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    /**
+     * Verify Reset Code
+     * @description Checks a code without using it up.
+     */
+    post: operations['verify_reset_code'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/auth/reset/confirm': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    /**
+     * Confirm Reset
+     * @description Sets the password, signs this client in and signs every other one out.
+     */
+    post: operations['confirm_reset'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
 }
 export type webhooks = Record<string, never>;
 export interface components {
@@ -111,6 +171,52 @@ export interface components {
        */
       status: 'ok';
     };
+    /** PendingReset */
+    PendingReset: {
+      /**
+       * Requestid
+       * Format: uuid
+       */
+      requestId: string;
+      /** Expiresinseconds */
+      expiresInSeconds: number;
+    };
+    /** ResetCodeBody */
+    ResetCodeBody: {
+      /**
+       * Requestid
+       * Format: uuid
+       */
+      requestId: string;
+      /** Code */
+      code: string;
+    };
+    /** ResetConfirmationBody */
+    ResetConfirmationBody: {
+      /**
+       * Requestid
+       * Format: uuid
+       */
+      requestId: string;
+      /** Code */
+      code: string;
+      /** Password */
+      password: string;
+    };
+    /** ResetRequestBody */
+    ResetRequestBody: {
+      /**
+       * Email
+       * Format: email
+       */
+      email: string;
+      /**
+       * Language
+       * @default en
+       * @enum {string}
+       */
+      language?: 'en' | 'my';
+    };
     /** SignInBody */
     SignInBody: {
       /**
@@ -142,6 +248,10 @@ export type AccountDeletionBody = components['schemas']['AccountDeletionBody'];
 export type Credentials = components['schemas']['Credentials'];
 export type ErrorBody = components['schemas']['ErrorBody'];
 export type Health = components['schemas']['Health'];
+export type PendingReset = components['schemas']['PendingReset'];
+export type ResetCodeBody = components['schemas']['ResetCodeBody'];
+export type ResetConfirmationBody = components['schemas']['ResetConfirmationBody'];
+export type ResetRequestBody = components['schemas']['ResetRequestBody'];
 export type SignInBody = components['schemas']['SignInBody'];
 export type SignUpBody = components['schemas']['SignUpBody'];
 export type $defs = Record<string, never>;
@@ -164,7 +274,7 @@ export interface operations {
           'application/json': components['schemas']['Health'];
         };
       };
-      /** @description `body_too_large`: The request body exceeds the size limit. */
+      /** @description `body_too_large`: The request body exceeds 2 MiB. */
       413: {
         headers: {
           [name: string]: unknown;
@@ -224,7 +334,7 @@ export interface operations {
           'application/json': components['schemas']['ErrorBody'];
         };
       };
-      /** @description `body_too_large`: The request body exceeds the size limit. */
+      /** @description `body_too_large`: The request body exceeds 2 MiB. */
       413: {
         headers: {
           [name: string]: unknown;
@@ -293,7 +403,7 @@ export interface operations {
           'application/json': components['schemas']['ErrorBody'];
         };
       };
-      /** @description `body_too_large`: The request body exceeds the size limit. */
+      /** @description `body_too_large`: The request body exceeds 2 MiB. */
       413: {
         headers: {
           [name: string]: unknown;
@@ -369,7 +479,7 @@ export interface operations {
           'application/json': components['schemas']['ErrorBody'];
         };
       };
-      /** @description `body_too_large`: The request body exceeds the size limit. */
+      /** @description `body_too_large`: The request body exceeds 2 MiB. */
       413: {
         headers: {
           [name: string]: unknown;
@@ -389,6 +499,184 @@ export interface operations {
       };
       /** @description `rate_limited`: Too many attempts. The Retry-After header gives the delay in seconds. */
       429: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `database_unavailable`: The database did not complete the request. It is safe to retry. */
+      503: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  request_reset: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': components['schemas']['ResetRequestBody'];
+      };
+    };
+    responses: {
+      /** @description Successful Response */
+      202: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['PendingReset'];
+        };
+      };
+      /** @description `body_too_large`: The request body exceeds 2 MiB. */
+      413: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `request_invalid`: A parameter or the body does not match its schema. */
+      422: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `rate_limited`: Too many attempts. The Retry-After header gives the delay in seconds. */
+      429: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `database_unavailable`: The database did not complete the request. It is safe to retry. */
+      503: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  verify_reset_code: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': components['schemas']['ResetCodeBody'];
+      };
+    };
+    responses: {
+      /** @description Successful Response */
+      204: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content?: never;
+      };
+      /** @description `reset_code_invalid`: The code is wrong, expired or used, or its request has no attempts left. */
+      403: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `body_too_large`: The request body exceeds 2 MiB. */
+      413: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `request_invalid`: A parameter or the body does not match its schema. */
+      422: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `database_unavailable`: The database did not complete the request. It is safe to retry. */
+      503: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  confirm_reset: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': components['schemas']['ResetConfirmationBody'];
+      };
+    };
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['Credentials'];
+        };
+      };
+      /** @description `reset_code_invalid`: The code is wrong, expired or used, or its request has no attempts left. */
+      403: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `body_too_large`: The request body exceeds 2 MiB. */
+      413: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `request_invalid`: A parameter or the body does not match its schema. */
+      422: {
         headers: {
           [name: string]: unknown;
         };
