@@ -77,6 +77,12 @@ def client(app):
 
 
 @pytest.fixture
+def other_network_client(app):
+    """A client whose requests appear to come from another address."""
+    return TestClient(app, client=("203.0.113.7", 50000))
+
+
+@pytest.fixture
 def other_worker_client(settings, stand_ins, session_factory):
     """A client of a second app on the same database."""
     with TestClient(create_app_with_stand_ins(settings, stand_ins)) as client:
