@@ -17,6 +17,7 @@ from dev.database import (
 )
 from dev.settings import DevSettings
 from dev.stand_ins import StandIns
+from dev.stores.seeding import restore_ledger
 
 STOP_SIGNALS = (signal.SIGINT, signal.SIGTERM)
 
@@ -50,8 +51,11 @@ def run_server(arguments: argparse.Namespace) -> None:
         else:
             create_database_if_missing(settings.database_url)
         migrate_database(settings.database_url)
+        stand_ins = StandIns()
+        app = create_dev_app(settings, stand_ins)
+        restore_ledger(stand_ins.stores, app.state.session_factory)
         uvicorn.run(
-            create_dev_app(settings, StandIns()),
+            app,
             host=arguments.host,
             port=arguments.port,
             log_level="warning",

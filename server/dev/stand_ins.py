@@ -1,4 +1,5 @@
 from dataclasses import dataclass, field
+from functools import cached_property
 from typing import Annotated, cast
 
 from fastapi import Depends, Request
@@ -6,6 +7,7 @@ from fastapi import Depends, Request
 from dev.clock import AdjustableClock
 from dev.faults import Fault
 from dev.mailbox import Mailbox
+from dev.stores.stores import FakeStores
 
 
 @dataclass(frozen=True)
@@ -15,6 +17,10 @@ class StandIns:
     clock: AdjustableClock = field(default_factory=AdjustableClock)
     mailbox: Mailbox = field(default_factory=Mailbox)
     faults: list[Fault] = field(default_factory=list)
+
+    @cached_property
+    def stores(self) -> FakeStores:
+        return FakeStores(self.clock)
 
 
 async def get_stand_ins(request: Request) -> StandIns:

@@ -26,17 +26,23 @@ from tallywave.password_reset.router import router as password_reset_router
 from tallywave.password_reset.service import RESET_CLEANUP_JOB
 from tallywave.rate_limits.service import RATE_LIMIT_CLEANUP_JOB
 from tallywave.settings import Settings
+from tallywave.subscriptions.router import router as subscriptions_router
+from tallywave.subscriptions.service import create_verification_job
+from tallywave.subscriptions.stores.base import StoreClients
 
 # The rest of the pool serves authentication, rate limits and jobs.
 MAX_CONCURRENT_TRANSACTIONS = POOL_SIZE - 5
 
 
-def create_app(settings: Settings, *, clock: Clock, mailer: Mailer) -> FastAPI:
+def create_app(
+    settings: Settings, *, clock: Clock, mailer: Mailer, store_clients: StoreClients
+) -> FastAPI:
     """Build the API. Nothing connects to the database until the app starts."""
     engine = create_database_engine(settings.database_url)
     session_factory = sessionmaker(engine, expire_on_commit=False)
     jobs: list[Job] = [
         RATE_LIMIT_CLEANUP_JOB,
+        create_verification_job(store_clients, clock),
         RESET_CLEANUP_JOB,
     ]
 
@@ -57,6 +63,7 @@ def create_app(settings: Settings, *, clock: Clock, mailer: Mailer) -> FastAPI:
     app.state.settings = settings
     app.state.clock = clock
     app.state.mailer = mailer
+    app.state.store_clients = store_clients
     app.state.engine = engine
     app.state.session_factory = session_factory
     app.state.transaction_semaphore = asyncio.Semaphore(MAX_CONCURRENT_TRANSACTIONS)
@@ -69,4 +76,5 @@ def create_app(settings: Settings, *, clock: Clock, mailer: Mailer) -> FastAPI:
     app.include_router(accounts_router)
     app.include_router(password_reset_router)
     app.include_router(deletion_page_router)
+    app.include_router(subscriptions_router)
     return app

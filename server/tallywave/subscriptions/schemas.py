@@ -1,0 +1,48 @@
+from datetime import datetime
+from typing import Annotated
+
+from pydantic import ConfigDict, Field, PlainSerializer
+
+from tallywave.schemas import ApiModel
+from tallywave.subscriptions.enums import Plan, RenewalState, Store, SubscriptionStatus
+
+# A signed transaction contains three certificates, and has about 6,000 characters.
+MAX_TOKEN_LENGTH = 16_384
+
+EpochMilliseconds = Annotated[
+    datetime, PlainSerializer(lambda time: round(time.timestamp() * 1000), return_type=int)
+]
+
+
+class Entitlement(ApiModel):
+    """What an account may use at `serverTime`. Times are milliseconds since the epoch."""
+
+    model_config = ConfigDict(json_schema_serialization_defaults_required=True)
+
+    status: SubscriptionStatus
+    server_time: EpochMilliseconds
+    store: Store | None = None
+    plan_id: Plan | None = None
+    next_plan_id: Plan | None = Field(
+        default=None, description="Replaces `planId` at the next renewal."
+    )
+    period_end: EpochMilliseconds | None = Field(
+        default=None, description="Null if the plan has not been paid for."
+    )
+    access_until: EpochMilliseconds | None = Field(
+        default=None, description="The app allows scanning until then, also offline."
+    )
+    renewal_state: RenewalState | None = None
+
+
+class PurchaseSubmission(ApiModel):
+    store: Store
+    token: str = Field(
+        description="Google's purchase token or Apple's signed transaction.",
+        max_length=MAX_TOKEN_LENGTH,
+        pattern=r"^[!-~]+$",
+    )
+
+
+class PendingPurchaseReport(ApiModel):
+    plan_id: Plan

@@ -1,0 +1,129 @@
+import logging
+import time
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from tallywave.accounts.errors import TokenInvalidError
+from tallywave.clock import Clock
+from tallywave.database import SessionFactory
+from tallywave.jobs.service import Job
+from tallywave.subscriptions import grants, purchases
+from tallywave.subscriptions.entitlement import compute_entitlement
+from tallywave.subscriptions.enums import ENTITLED_STATES, Plan, PurchaseState, Store
+from tallywave.subscriptions.errors import (
+    PurchaseBoundError,
+    PurchaseInvalidError,
+    StoreUnavailableError,
+)
+from tallywave.subscriptions.models import PendingGrant, StorePurchase
+from tallywave.subscriptions.schemas import Entitlement
+from tallywave.subscriptions.stores.base import StoreClients, VerifiedPurchase
+
+logger = logging.getLogger(__name__)
+
+JOB_INTERVAL = timedelta(minutes=1)
+# A shutdown waits for the running job. The purchases that are left stay due for the next run.
+MAX_VERIFICATION_SECONDS = 20
+
+
+@dataclass(frozen=True)
+class SubscriptionService:
+    """Opens its own short transactions, so that no connection is held while a store answers."""
+
+    session_factory: SessionFactory
+    store_clients: StoreClients
+    clock: Clock
+
+    def get_entitlement(self, account_id: UUID) -> Entitlement:
+        now = self.clock.get_time()
+        with self.session_factory() as database:
+            # The grant is read first: a payment that commits between the reads deletes it.
+            grant = database.get(PendingGrant, account_id)
+            paid_purchases = purchases.list_paid_purchases(database, account_id)
+        return compute_entitlement(paid_purchases, grant, now)
+
+    def submit_purchase(self, account_id: UUID, store: Store, token: str) -> None:
+        """Verify `token`. Another account's purchase is recorded for that account, then refused."""
+        requested_at = self.clock.get_time()
+        verified = self.store_clients[store].verify_token(token)
+        owner_id = self._record_purchase(verified, account_id, requested_at)
+        if owner_id is None:
+            raise TokenInvalidError
+        if owner_id != account_id:
+            raise PurchaseBoundError
+
+    def report_pending_purchase(self, account_id: UUID, plan_id: Plan) -> None:
+        with self.session_factory.begin() as database:
+            if purchases.lock_first_account(database, account_id) is None:
+                raise TokenInvalidError
+            grants.start_grant(database, account_id, Store.APPLE, plan_id, self.clock.get_time())
+
+    def verify_open_purchases(self, account_id: UUID) -> None:
+        with self.session_factory() as database:
+            open_purchases = purchases.list_open_purchases(database, account_id)
+        for purchase in open_purchases:
+            self._reverify_purchase(purchase)
+
+    def verify_due_purchases(self, account_id: UUID | None = None) -> None:
+        """Verify the due purchases of `account_id`, or of all accounts. A failure is retried."""
+        deadline = time.monotonic() + MAX_VERIFICATION_SECONDS
+        while time.monotonic() < deadline:
+            with self.session_factory.begin() as database:
+                purchase = purchases.claim_due_purchase(database, self.clock.get_time(), account_id)
+            if purchase is None:
+                return
+            try:
+                self._reverify_purchase(purchase)
+            except StoreUnavailableError as error:
+                logger.warning("Verification failed for account %s: %s", purchase.account_id, error)
+
+    def _reverify_purchase(self, purchase: StorePurchase) -> None:
+        requested_at = self.clock.get_time()
+        client = self.store_clients[purchase.store]
+        try:
+            verified = client.fetch_purchase(purchase.external_id, is_sandbox=purchase.is_sandbox)
+        except PurchaseInvalidError as error:
+            logger.warning("Purchase of account %s is unknown: %s", purchase.account_id, error)
+            verified = describe_unknown_purchase(purchase, requested_at)
+        self._record_purchase(verified, purchase.account_id, requested_at)
+
+    def _record_purchase(
+        self, verified: VerifiedPurchase, claimant_id: UUID, requested_at: datetime
+    ) -> UUID | None:
+        with self.session_factory.begin() as database:
+            owner_id = purchases.save_purchase(
+                database,
+                verified,
+                claimant_id,
+                requested_at=requested_at,
+                now=self.clock.get_time(),
+            )
+        # After the commit: an acknowledged purchase is not recovered by the phone or refunded.
+        if owner_id and verified.needs_acknowledgement:
+            try:
+                self.store_clients[verified.store].acknowledge_purchase(verified)
+            except (PurchaseInvalidError, StoreUnavailableError) as error:
+                logger.warning("Acknowledgement failed for account %s: %s", owner_id, error)
+        return owner_id
+
+
+def describe_unknown_purchase(purchase: StorePurchase, now: datetime) -> VerifiedPurchase:
+    """A purchase that its store no longer knows keeps its paid period, and then ends."""
+    is_running = purchase.state in ENTITLED_STATES and now < (purchase.period_end or now)
+    return VerifiedPurchase(
+        store=purchase.store,
+        external_id=purchase.external_id,
+        state=purchase.state if is_running else PurchaseState.ENDED,
+        plan_id=purchase.plan_id,
+        period_end=purchase.period_end,
+        is_renewing=False,
+        is_sandbox=purchase.is_sandbox,
+    )
+
+
+def create_verification_job(store_clients: StoreClients, clock: Clock) -> Job:
+    def verify_due_purchases(session_factory: SessionFactory, _now: datetime) -> None:
+        SubscriptionService(session_factory, store_clients, clock).verify_due_purchases()
+
+    return Job("purchase_verification", JOB_INTERVAL, verify_due_purchases)
