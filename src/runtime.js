@@ -1,6 +1,6 @@
+import { watchNotifications } from './actions/notificationActions';
 import { watchReader } from './actions/readerActions';
 import { watchRecords } from './actions/recordActions';
-import { watchReminders } from './actions/reminderActions';
 import { watchScanSession } from './actions/scanActions';
 import { watchSubscription } from './actions/subscriptionActions';
 import { watchSync } from './actions/syncActions';
@@ -14,15 +14,17 @@ import { selectLanguage } from './selectors/settingsSelectors';
 import { createStore } from './store';
 import { createSyncEngine } from './sync';
 
-// Each thunk subscribes to its services and returns the function that stops it.
-const ACCOUNT_WATCHERS = [
+// Each thunk subscribes to its services, or to the store, and returns the function that stops it.
+const SIGNED_IN_WATCHERS = [
   watchRecords,
   watchSync,
   watchSubscription,
   watchReader,
   watchScanSession,
-  watchReminders,
+  watchNotifications,
 ];
+// Without an account there are no reminders, so this cancels the last account's notifications.
+const SIGNED_OUT_WATCHERS = [watchNotifications];
 
 const createAccountServices = async ({ account, api, ...services }) => {
   const { appState, clock, configuration, createBleManager, network, storage } = services;
@@ -98,8 +100,11 @@ export const startRuntime = async ({
     account: { ...identity, signOutReason, previousEmail },
   });
 
-  const stopFunctions = [watchLanguage(store, services)];
-  if (credentials) stopFunctions.push(...ACCOUNT_WATCHERS.map(watch => store.dispatch(watch())));
+  const watchers = credentials ? SIGNED_IN_WATCHERS : SIGNED_OUT_WATCHERS;
+  const stopFunctions = [
+    watchLanguage(store, services),
+    ...watchers.map(watch => store.dispatch(watch(store.subscribe))),
+  ];
 
   const stopRuntime = async () => {
     stopController.abort();

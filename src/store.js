@@ -43,7 +43,7 @@ const createRootReducer = ({ storage, account }) => {
     ...reducers,
     ...deviceReducers,
     subscription: persistSlice('subscription', accountPrefix),
-    notifications: persistSlice('notifications', accountPrefix, { whitelist: ['dismissedTimes'] }),
+    notifications: persistSlice('notifications', accountPrefix, { whitelist: ['dismissals'] }),
   });
 };
 

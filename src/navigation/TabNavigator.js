@@ -7,6 +7,7 @@ import { SessionsPage } from '../pages/sessions/SessionsPage';
 import { SettingsPage } from '../pages/settings/SettingsPage';
 import { ROUTE } from './routes';
 import { TabBar } from './TabBar';
+import { useReminderPresses } from './useReminderPresses';
 
 const Tab = createBottomTabNavigator();
 
@@ -45,6 +46,7 @@ const renderTabBar = props => <TabBar {...props} />;
 
 export const TabNavigator = () => {
   const { t } = useTranslation();
+  useReminderPresses();
 
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>

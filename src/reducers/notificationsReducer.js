@@ -7,8 +7,8 @@ const notificationsSlice = createSlice({
   initialState: {
     permission: 'undetermined',
     hasScheduleFailed: false,
-    // By reminder ID: the time of the latest occurrence that was dismissed on this phone.
-    dismissedTimes: {},
+    // By reminder ID: `{ time, scheduledAt }` of the latest occurrence dismissed on this phone.
+    dismissals: {},
   },
   reducers: {
     notificationsReconciled: (state, { payload: permission }) => {
@@ -18,13 +18,13 @@ const notificationsSlice = createSlice({
     scheduleFailed: state => {
       state.hasScheduleFailed = true;
     },
-    occurrenceDismissed: (state, { payload: { reminderId, time } }) => {
-      state.dismissedTimes[reminderId] = time;
+    occurrenceDismissed: (state, { payload: { reminder, time } }) => {
+      state.dismissals[reminder.id] = { time, scheduledAt: reminder.scheduledAt };
     },
   },
   extraReducers: builder => {
     builder.addCase(recordsChanged, (state, { payload }) => {
-      for (const id of payload.deletedIds) delete state.dismissedTimes[id];
+      for (const id of payload.deletedIds) delete state.dismissals[id];
     });
   },
 });

@@ -6,8 +6,6 @@ export const selectStockList = (state, listId) => state.stockLists[listId];
 
 export const selectScanSession = (state, sessionId) => state.scanSessions[sessionId];
 
-export const selectReminder = (state, reminderId) => state.reminders[reminderId];
-
 /** Most recently refreshed first. */
 export const selectStockLists = createSelector([state => state.stockLists], listsById =>
   Object.values(listsById).sort((first, second) => second.lastRefreshedAt - first.lastRefreshedAt)
@@ -18,9 +16,4 @@ export const selectFinishedSessions = createSelector([state => state.scanSession
   Object.values(sessionsById)
     .filter(session => session.status === SESSION_STATUS.FINISHED)
     .sort((first, second) => second.finishedAt - first.finishedAt)
-);
-
-/** In order of the time of day. */
-export const selectReminders = createSelector([state => state.reminders], remindersById =>
-  Object.values(remindersById).sort((first, second) => first.time.localeCompare(second.time))
 );

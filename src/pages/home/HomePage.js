@@ -6,6 +6,7 @@ import { ROUTE } from '../../navigation/routes';
 import { selectFinishedSessions, selectStockLists } from '../../selectors/recordSelectors';
 import { Button, Card, Page, PageHeader, SectionHeader, SessionRow } from '../../widgets';
 import { ReaderChip } from '../../widgets/reader';
+import { ReminderCards } from '../../widgets/reminders';
 import { OpenSessionCard } from '../../widgets/scanning';
 import { PendingPaymentBanner } from '../../widgets/subscription';
 import { SyncIndicator } from '../../widgets/sync';
@@ -31,6 +32,7 @@ export const HomePage = () => {
     <Page header={<PageHeader isRoot title={t('common:appName')} status={status} />}>
       <PendingPaymentBanner />
       <OpenSessionCard />
+      <ReminderCards />
       {lists.length > 0 ? <StockListSection lists={lists} /> : <FirstImportPrompt />}
       {recentSessions.length > 0 ? (
         <>

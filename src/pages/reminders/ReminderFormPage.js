@@ -1,3 +1,124 @@
-import { Page, PageHeader } from '../../widgets';
+import { useFormik } from 'formik';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
 
-export const ReminderFormPage = () => <Page header={<PageHeader title="ReminderForm" />} />;
+import { deleteReminder, saveReminder } from '../../actions/reminderActions';
+import { WHOLE_FILE_FILTER } from '../../domain/filter';
+import { getNextOccurrence } from '../../domain/reminderSchedule';
+import { useAsyncAction, useDisclosure, useFormatters, useServices, useToast } from '../../hooks';
+import { selectStockLists } from '../../selectors/recordSelectors';
+import { selectReminder } from '../../selectors/reminderSelectors';
+import {
+  Button,
+  ConfirmSheet,
+  Dropdown,
+  ErrorBanner,
+  FormField,
+  IconButton,
+  Page,
+  PageHeader,
+} from '../../widgets';
+import { SyncRefusalBanner } from '../../widgets/sync';
+import { FilterField } from './FilterField';
+import { buildInitialValues, validateValues } from './reminderValues';
+import { ScheduleFields } from './ScheduleFields';
+
+export const ReminderFormPage = ({ navigation, route }) => {
+  const { t } = useTranslation('reminders');
+  const { clock } = useServices();
+  const { formatDateTime } = useFormatters();
+  const dispatch = useDispatch();
+  const showToast = useToast();
+  const saving = useAsyncAction();
+  const deleteSheet = useDisclosure();
+  const { reminderId } = route.params;
+  const reminder = useSelector(state => selectReminder(state, reminderId));
+  const lists = useSelector(selectStockLists);
+  const [initialValues] = useState(() =>
+    buildInitialValues({ reminder, listId: lists[0].id, now: clock.getTime() })
+  );
+
+  const saveAndClose = async values => {
+    const nextTime = getNextOccurrence(values, clock.getTime());
+    await dispatch(saveReminder(values));
+    showToast(t('form.saved', { time: formatDateTime(nextTime, { isInline: true }) }));
+    navigation.goBack();
+  };
+
+  const deleteAndClose = async () => {
+    await dispatch(deleteReminder(reminderId));
+    showToast(t('delete.done'));
+    navigation.goBack();
+  };
+
+  const form = useFormik({
+    initialValues,
+    validate: values => validateValues(values, clock.getTime()),
+    onSubmit: values => saving.run(() => saveAndClose(values)),
+  });
+  const list = lists.find(({ id }) => id === form.values.listId);
+
+  const changeList = listId => {
+    if (listId !== list?.id) form.setValues({ ...form.values, listId, filter: WHOLE_FILE_FILTER });
+  };
+
+  const deleteButton = (
+    <IconButton icon="trash-can-outline" label={t('delete.action')} onPress={deleteSheet.open} />
+  );
+
+  return (
+    <Page
+      header={
+        <PageHeader
+          title={t(reminderId ? 'editReminder' : 'newReminder')}
+          actions={reminderId ? deleteButton : null}
+        />
+      }
+      primaryAction={
+        <Button label={t('form.save')} isLoading={saving.isRunning} onPress={form.submitForm} />
+      }
+      contentStyle={styles.content}
+    >
+      <ErrorBanner error={saving.error} />
+      {reminderId ? <SyncRefusalBanner recordId={reminderId} /> : null}
+      <FormField label={t('form.list')}>
+        <Dropdown
+          label={t('form.list')}
+          placeholder={t('form.chooseList')}
+          options={lists.map(({ id, name, rowCount }) => ({
+            value: id,
+            label: name,
+            description: t('common:itemCount', { count: rowCount }),
+          }))}
+          value={form.values.listId}
+          onChange={changeList}
+        />
+      </FormField>
+      {list ? (
+        <FilterField
+          key={list.id}
+          list={list}
+          filter={form.values.filter}
+          onChange={filter => form.setFieldValue('filter', filter)}
+        />
+      ) : null}
+      <ScheduleFields form={form} />
+      <ConfirmSheet
+        isDestructive
+        isOpen={deleteSheet.isOpen}
+        onClose={deleteSheet.close}
+        onConfirm={deleteAndClose}
+        icon="trash-can-outline"
+        title={t('delete.title')}
+        message={t('delete.message')}
+        confirmLabel={t('common:actions.delete')}
+      />
+    </Page>
+  );
+};
+
+const styles = StyleSheet.create({
+  content: { gap: 20 },
+});

@@ -1,0 +1,44 @@
+import { useCallback, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { createFilterPredicate } from '../../domain/filter';
+import { useAsyncData, useFormatters, useServices } from '../../hooks';
+import { FilterChips, FormField } from '../../widgets';
+
+/** The filter chips of `list`, with the number of items that the filter selects. */
+export const FilterField = ({ list, filter, onChange }) => {
+  const { t } = useTranslation('reminders');
+  const { formatError } = useFormatters();
+  const { database } = useServices();
+  const { data: items, error } = useAsyncData(
+    useCallback(task => database.readItems(list.snapshotId, task), [database, list.snapshotId])
+  );
+  const itemCount = useMemo(
+    () => items?.filter(createFilterPredicate(filter)).length,
+    [items, filter]
+  );
+
+  if (!items)
+    return (
+      <FormField
+        label={t('form.filter')}
+        hint={t('common:loading')}
+        error={error && formatError(error)}
+      />
+    );
+
+  return (
+    <FormField
+      label={t('form.filter')}
+      hint={t('form.itemCount', { count: itemCount })}
+      error={itemCount === 0 ? t('form.emptyFilter') : null}
+    >
+      <FilterChips items={items} filter={filter} onChange={onChange} style={styles.chips} />
+    </FormField>
+  );
+};
+
+const styles = StyleSheet.create({
+  chips: { marginVertical: -4 },
+});

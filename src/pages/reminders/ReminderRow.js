@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useDispatch } from 'react-redux';
+
+import { saveReminder } from '../../actions/reminderActions';
+import { REPEAT } from '../../domain/records';
+import { getNextOccurrence } from '../../domain/reminderSchedule';
+import { useCurrentTime, useFormatters, useToast } from '../../hooks';
+import { ROUTE } from '../../navigation/routes';
+import { IconTile, ListRow, Toggle, Typography } from '../../widgets';
+import { useScheduleText } from '../../widgets/reminders';
+
+const REPEAT_ICONS = {
+  [REPEAT.ONCE]: 'calendar-outline',
+  [REPEAT.DAILY]: 'repeat',
+  [REPEAT.WEEKLY]: 'calendar-week-outline',
+};
+
+export const ReminderRow = ({ reminder, list }) => {
+  const { t } = useTranslation('reminders');
+  const { formatDateTime, formatError } = useFormatters();
+  const navigation = useNavigation();
+  const dispatch = useDispatch();
+  const showToast = useToast();
+  const scheduleText = useScheduleText(reminder);
+  const nextTime = getNextOccurrence(reminder, useCurrentTime());
+  const isOn = reminder.enabled && nextTime !== null;
+
+  const openForm = () => navigation.navigate(ROUTE.REMINDER_FORM, { reminderId: reminder.id });
+
+  const setEnabled = enabled =>
+    dispatch(saveReminder({ ...reminder, enabled })).catch(error =>
+      showToast(formatError(error), { isError: true })
+    );
+
+  return (
+    <View style={styles.row}>
+      <ListRow
+        leading={
+          <IconTile name={REPEAT_ICONS[reminder.repeat]} tone={isOn ? 'accent' : undefined} />
+        }
+        title={list.name}
+        subtitle={scheduleText}
+        trailing={null}
+        onPress={openForm}
+        style={styles.summary}
+      >
+        <Typography variant="captionStrong" color={isOn ? 'accent' : 'textMuted'}>
+          {isOn
+            ? t('next', { time: formatDateTime(nextTime, { isInline: true }) })
+            : t(nextTime ? 'switchedOff' : 'passed')}
+        </Typography>
+      </ListRow>
+      {/* A reminder that has passed needs a new date before it can be on. */}
+      <Toggle
+        label={`${list.name}, ${scheduleText}`}
+        isOn={isOn}
+        onChange={nextTime ? setEnabled : openForm}
+      />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', paddingEnd: 14 },
+  summary: { flex: 1 },
+});

@@ -1,0 +1,2 @@
+export { ReminderCards } from './ReminderCards';
+export { useScheduleText } from './useScheduleText';
