@@ -35,6 +35,7 @@ const writeBundle = (platform, bundlePath) =>
     '--minify=false',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${bundlePath}.map`,
+    `--assets-dest=${path.join(OUTPUT_DIRECTORY, platform)}`,
   ]);
 
 const assertNoDevModules = bundlePath => {

@@ -20,5 +20,9 @@ it('reports the date of a native change event', () => {
 it("shows a wheel in the app's language and theme", () => {
   const wheel = renderWheel({ language: 'my', colorScheme: 'dark' });
 
-  expect(wheel.props).toMatchObject({ displayIOS: 'spinner', locale: 'my', themeVariant: 'dark' });
+  expect(wheel.props).toMatchObject({
+    displayIOS: 'spinner',
+    locale: 'my_MM',
+    themeVariant: 'dark',
+  });
 });

@@ -2,6 +2,9 @@ import NativeDateTimePicker from '@react-native-community/datetimepicker';
 import { useCallback, useLayoutEffect, useRef } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
+// These locales use the 24-hour clock, as the rest of the app does.
+const IOS_LOCALES_BY_LANGUAGE = { en: 'en_GB', my: 'my_MM' };
+
 const DateTimeDialog = ({ mode, value, minimumDate, onChange, onDismiss }) => {
   // The library resets the open dialog whenever a callback's identity changes.
   const callbacksRef = useRef();
@@ -20,6 +23,7 @@ const DateTimeDialog = ({ mode, value, minimumDate, onChange, onDismiss }) => {
       mode={mode}
       value={value}
       minimumDate={minimumDate}
+      is24Hour
       onValueChange={handleValueChange}
       onDismiss={handleDismiss}
       onError={handleDismiss}
@@ -31,7 +35,7 @@ const DateTimeWheel = ({ language, colorScheme, onChange, ...pickerProps }) => (
   <NativeDateTimePicker
     {...pickerProps}
     display="spinner"
-    locale={language}
+    locale={IOS_LOCALES_BY_LANGUAGE[language]}
     themeVariant={colorScheme}
     onValueChange={(event, date) => onChange(date)}
     style={styles.wheel}

@@ -1,6 +1,6 @@
 import notifee, { EventType } from '@notifee/react-native';
-import EventEmitter from 'eventemitter3';
 
+import { createEvent } from '../../tasks';
 import { parseNotificationData } from './content';
 
 // A press that starts the app can arrive twice: as an event and as the initial notification.
@@ -12,13 +12,13 @@ const DUPLICATE_WINDOW_MS = 15000;
  * without rendering the app.
  */
 export const observePresses = () => {
-  const emitter = new EventEmitter();
+  const pressEvent = createEvent();
   let lastPress = null;
   let undeliveredNotification = null;
 
   const deliverPress = notification => {
     undeliveredNotification = null;
-    const hasListener = emitter.emit('press', parseNotificationData(notification));
+    const hasListener = pressEvent.emit(parseNotificationData(notification));
     if (!hasListener) undeliveredNotification = notification;
   };
 
@@ -40,8 +40,8 @@ export const observePresses = () => {
   });
 
   return listener => {
-    emitter.on('press', listener);
+    const unsubscribe = pressEvent.subscribe(listener);
     if (undeliveredNotification) deliverPress(undeliveredNotification);
-    return () => emitter.off('press', listener);
+    return unsubscribe;
   };
 };
