@@ -1,0 +1,59 @@
+from typing import NamedTuple
+
+from tallywave.change_feed.schemas import ChangePage, Deletion, TagNoteChange
+from tallywave.lists.models import StockList
+from tallywave.lists.schemas import StockListRecord
+from tallywave.reminders.models import Reminder
+from tallywave.reminders.schemas import ReminderRecord
+from tallywave.row_sets.service import truncate_to_chunk_size
+from tallywave.scan_sessions.models import ScanSession
+from tallywave.scan_sessions.schemas import ScanSessionRecord
+from tallywave.schemas import ApiModel
+from tallywave.sync.device_clock import convert_to_milliseconds
+from tallywave.sync.models import SyncedRow, Tombstone
+from tallywave.sync.scope import AccountScope
+from tallywave.tag_notes.models import TagNote
+
+MAX_PAGE_CHANGE_COUNT = 2000
+
+SOURCES_BY_PAGE_FIELD: dict[str, tuple[type[SyncedRow], type[ApiModel]]] = {
+    "stock_lists": (StockList, StockListRecord),
+    "scan_sessions": (ScanSession, ScanSessionRecord),
+    "reminders": (Reminder, ReminderRecord),
+    "tag_notes": (TagNote, TagNoteChange),
+    "deletions": (Tombstone, Deletion),
+}
+
+
+class Change(NamedTuple):
+    number: int
+    page_field: str
+    record: ApiModel
+
+
+def read_changes(scope: AccountScope, cursor: int) -> list[Change]:
+    """Return the first changes after `cursor` in commit order, one more than a page holds."""
+    limit = MAX_PAGE_CHANGE_COUNT + 1
+    changes = [
+        Change(row.change_number, page_field, schema.model_validate(row))
+        for page_field, (model, schema) in SOURCES_BY_PAGE_FIELD.items()
+        for row in scope.database.scalars(
+            scope.select_rows(model).where(model.change_number > cursor).limit(limit)
+        )
+    ]
+    return sorted(changes, key=lambda change: change.number)[:limit]
+
+
+def read_change_page(scope: AccountScope, cursor: int) -> ChangePage:
+    changes = read_changes(scope, cursor)
+    page_changes = truncate_to_chunk_size(changes[:MAX_PAGE_CHANGE_COUNT])
+    records_by_page_field = {
+        page_field: [change.record for change in page_changes if change.page_field == page_field]
+        for page_field in SOURCES_BY_PAGE_FIELD
+    }
+    return ChangePage(
+        **records_by_page_field,
+        cursor=page_changes[-1].number if page_changes else cursor,
+        has_more=len(page_changes) < len(changes),
+        server_time=convert_to_milliseconds(scope.now),
+    )

@@ -1,0 +1,44 @@
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import JSON, CheckConstraint, ForeignKey, UniqueConstraint
+from sqlalchemy.orm import Mapped, mapped_column
+
+from tallywave.row_sets.models import TagRow
+from tallywave.sync.models import MillisecondsColumn, SyncedRow, create_change_feed_index
+
+
+class StockList(SyncedRow):
+    __tablename__ = "stock_lists"
+    __table_args__ = (
+        create_change_feed_index(),
+        CheckConstraint("source_type IN ('file', 'sheet')", "source_type"),
+        CheckConstraint("row_count > 0", "row_count"),
+    )
+
+    id: Mapped[UUID] = mapped_column(primary_key=True)
+    name: Mapped[str]
+    source_type: Mapped[str]
+    source_ref: Mapped[str]
+    mapping: Mapped[dict[str, str | None]] = mapped_column(JSON)
+    import_options: Mapped[dict[str, Any]] = mapped_column(JSON)
+    snapshot_id: Mapped[UUID] = mapped_column(
+        ForeignKey("row_sets.id", ondelete="CASCADE"), unique=True
+    )
+    version: Mapped[int]
+    row_count: Mapped[int]
+    skipped_row_count: Mapped[int]
+    last_refreshed_at: Mapped[MillisecondsColumn]
+    created_at: Mapped[MillisecondsColumn]
+    # `last_refreshed_at` in server time.
+    source_read_at: Mapped[MillisecondsColumn]
+
+
+class StockItem(TagRow):
+    __tablename__ = "stock_items"
+    __table_args__ = (UniqueConstraint("row_set_id", "epc"), CheckConstraint("qty >= 0", "qty"))
+
+    TRANSFER_COLUMNS = ("epc", "stock_code", "name", "group", "location", "qty")
+
+    stock_code: Mapped[str]
+    qty: Mapped[int]

@@ -1,0 +1,36 @@
+"""Field types and bodies that the synced record types share."""
+
+from typing import Annotated, Literal
+from uuid import UUID
+
+from pydantic import Field, StringConstraints
+
+from tallywave import limits
+from tallywave.schemas import ApiModel, StoredText
+
+MAX_INT32 = 2**31 - 1
+MAX_SAFE_JAVASCRIPT_INTEGER = 2**53 - 1
+# A reader reports any tag, and the air protocol allows 31 words of 4 hexadecimal digits.
+MAX_READ_EPC_LENGTH = 128
+
+RecordType = Literal["stockList", "scanSession", "reminder"]
+
+EpochMilliseconds = Annotated[int, Field(ge=0, le=MAX_SAFE_JAVASCRIPT_INTEGER)]
+Count = Annotated[int, Field(ge=0, le=MAX_INT32)]
+ReadEpc = Annotated[str, StringConstraints(pattern=r"^[0-9A-F]+$", max_length=MAX_READ_EPC_LENGTH)]
+CellText = Annotated[StoredText, Field(max_length=limits.MAX_TEXT_LENGTH)]
+ListName = Annotated[StoredText, Field(min_length=1, max_length=limits.MAX_LIST_NAME_LENGTH)]
+
+
+class Filter(ApiModel):
+    """`null` accepts every value, and an empty string only items that have no value."""
+
+    group: CellText | None
+    location: CellText | None
+
+
+class ChangeBody(ApiModel):
+    """A change applies at most once, and never after a higher version with the same ID."""
+
+    change_id: UUID
+    change_version: Count

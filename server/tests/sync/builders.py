@@ -1,0 +1,87 @@
+from uuid import uuid4
+
+DAY_MS = 24 * 60 * 60 * 1000
+
+
+def build_epc(index):
+    return f"3034257BF400B780{index:08X}"
+
+
+def build_item_row(index=0, name="Ruby ring", qty=1):
+    return [build_epc(index), f"RG-{index}", name, "Rings", None, qty]
+
+
+def build_item_rows(row_count):
+    return [build_item_row(index) for index in range(row_count)]
+
+
+def build_result_row(index=0, read_at=None):
+    read_columns = ["missing", 0, None, None] if read_at is None else ["matched", 3, -50, read_at]
+    return [*build_item_row(index), *read_columns, False, None, None, None]
+
+
+def build_change():
+    return {"changeId": str(uuid4()), "changeVersion": 1}
+
+
+def build_list(**overrides):
+    return {
+        "id": str(uuid4()),
+        "name": "Gold showroom",
+        "sourceType": "file",
+        "sourceRef": "stock.csv",
+        "mapping": {"epc": "EPC", "stockCode": "SKU"},
+        "importOptions": {
+            "sheetName": None,
+            "headerRowNumber": 1,
+            "headers": ["EPC", "SKU"],
+            "skipZeroQty": False,
+        },
+        "snapshotId": str(uuid4()),
+        "version": 1,
+        "rowCount": 1,
+        "skippedRowCount": 0,
+        "lastRefreshedAt": 1000,
+        "createdAt": 1000,
+    } | overrides
+
+
+def build_refresh(stock_list, **overrides):
+    return (
+        stock_list | {"snapshotId": str(uuid4()), "version": stock_list["version"] + 1} | overrides
+    )
+
+
+def build_session(rows, **overrides):
+    categories = [row[6] for row in rows]
+    return {
+        "id": str(uuid4()),
+        "listId": str(uuid4()),
+        "listName": "Gold showroom",
+        "listVersion": 1,
+        "snapshotId": str(uuid4()),
+        "skippedRowCount": 0,
+        "filter": {"group": "Rings", "location": ""},
+        "status": "finished",
+        "startedAt": 1000,
+        "finishedAt": 2000,
+        "counts": {
+            name: categories.count(name) for name in ("matched", "missing", "extra", "unknown")
+        },
+        "sourceSessions": [{"id": str(uuid4()), "finishedAt": 500}],
+        "revision": 1,
+    } | overrides
+
+
+def build_reminder(stock_list, **overrides):
+    return {
+        "id": str(uuid4()),
+        "listId": stock_list["id"],
+        "filter": {"group": None, "location": "Safe"},
+        "repeat": "once",
+        "date": "2027-02-01",
+        "weekdays": [],
+        "time": "09:30",
+        "enabled": True,
+        "scheduledAt": 1000,
+    } | overrides
