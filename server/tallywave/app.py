@@ -8,6 +8,7 @@ from sqlalchemy.orm import sessionmaker
 
 from tallywave.accounts.router import router as accounts_router
 from tallywave.body_limit import BodyLimitMiddleware
+from tallywave.change_feed.router import router as change_feed_router
 from tallywave.clock import Clock
 from tallywave.database import POOL_SIZE, create_database_engine
 from tallywave.deletion_page.router import router as deletion_page_router
@@ -21,14 +22,21 @@ from tallywave.errors import (
 from tallywave.health import router as health_router
 from tallywave.jobs.service import Job, run_scheduler
 from tallywave.limits import MAX_BODY_BYTES
+from tallywave.lists.router import router as lists_router
+from tallywave.live_updates.listener import NotificationListener
+from tallywave.live_updates.router import router as live_updates_router
 from tallywave.mail import Mailer
 from tallywave.password_reset.router import router as password_reset_router
 from tallywave.password_reset.service import RESET_CLEANUP_JOB
 from tallywave.rate_limits.service import RATE_LIMIT_CLEANUP_JOB
+from tallywave.reminders.router import router as reminders_router
+from tallywave.row_sets.service import UPLOAD_CLEANUP_JOB
+from tallywave.scan_sessions.router import router as scan_sessions_router
 from tallywave.settings import Settings
 from tallywave.subscriptions.router import router as subscriptions_router
 from tallywave.subscriptions.service import create_verification_job
 from tallywave.subscriptions.stores.base import StoreClients
+from tallywave.tag_notes.router import router as tag_notes_router
 
 # The rest of the pool serves authentication, rate limits and jobs.
 MAX_CONCURRENT_TRANSACTIONS = POOL_SIZE - 5
@@ -40,8 +48,10 @@ def create_app(
     """Build the API. Nothing connects to the database until the app starts."""
     engine = create_database_engine(settings.database_url)
     session_factory = sessionmaker(engine, expire_on_commit=False)
+    notification_listener = NotificationListener(settings.database_url)
     jobs: list[Job] = [
         RATE_LIMIT_CLEANUP_JOB,
+        UPLOAD_CLEANUP_JOB,
         create_verification_job(store_clients, clock),
         RESET_CLEANUP_JOB,
     ]
@@ -49,7 +59,8 @@ def create_app(
     @asynccontextmanager
     async def manage_lifespan(_: FastAPI) -> AsyncIterator[None]:
         with run_scheduler(jobs, session_factory, clock):
-            yield
+            async with notification_listener.run_in_background():
+                yield
         engine.dispose()
 
     app = FastAPI(
@@ -64,6 +75,7 @@ def create_app(
     app.state.clock = clock
     app.state.mailer = mailer
     app.state.store_clients = store_clients
+    app.state.notification_listener = notification_listener
     app.state.engine = engine
     app.state.session_factory = session_factory
     app.state.transaction_semaphore = asyncio.Semaphore(MAX_CONCURRENT_TRANSACTIONS)
@@ -77,4 +89,10 @@ def create_app(
     app.include_router(password_reset_router)
     app.include_router(deletion_page_router)
     app.include_router(subscriptions_router)
+    app.include_router(lists_router)
+    app.include_router(scan_sessions_router)
+    app.include_router(reminders_router)
+    app.include_router(tag_notes_router)
+    app.include_router(change_feed_router)
+    app.include_router(live_updates_router)
     return app

@@ -14,6 +14,7 @@ from tallywave.accounts.passwords import password_context
 from tallywave.accounts.tokens import TokenService
 from tallywave.database import create_database_engine
 from tallywave.models import metadata
+from tests.sync.sync_client import SyncClient
 
 START_TIME = datetime(2027, 1, 4, 9, 0, tzinfo=UTC)
 
@@ -118,3 +119,8 @@ def account(create_account):
 @pytest.fixture
 def other_account(create_account):
     return create_account()
+
+
+@pytest.fixture
+def phone(client, account, clock):
+    return SyncClient(client, account, clock)

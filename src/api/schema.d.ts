@@ -215,6 +215,246 @@ export interface paths {
     patch?: never;
     trace?: never;
   };
+  '/lists': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** Get Lists */
+    get: operations['get_lists'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/lists/{list_id}': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    /**
+     * Save List
+     * @description Creates or refreshes a list, once all items of its snapshot have been uploaded.
+     */
+    put: operations['save_list'];
+    post?: never;
+    /**
+     * Delete List
+     * @description Also deletes the list's items, reminders and notes. Its sessions stay.
+     */
+    delete: operations['delete_list'];
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/lists/{list_id}/name': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    /** Rename List */
+    put: operations['rename_list'];
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/snapshots/{snapshot_id}/chunks/{chunk_index}': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    /** Upload Items */
+    put: operations['upload_items'];
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/snapshots/{snapshot_id}/items': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** Get Items */
+    get: operations['get_items'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/sessions': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** Get Sessions */
+    get: operations['get_sessions'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/sessions/{session_id}': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    /**
+     * Save Session
+     * @description Creates a finished session, once all of its results have been uploaded.
+     */
+    put: operations['save_session'];
+    post?: never;
+    /** Delete Session */
+    delete: operations['delete_session'];
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/sessions/{session_id}/chunks/{chunk_index}': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    /** Upload Results */
+    put: operations['upload_results'];
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/sessions/{session_id}/results': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /**
+     * Get Results
+     * @description Answers 404 unless `revision` is current, so that a download never mixes two revisions.
+     */
+    get: operations['get_results'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    /** Update Results */
+    patch: operations['update_results'];
+    trace?: never;
+  };
+  '/reminders': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** Get Reminders */
+    get: operations['get_reminders'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/reminders/{reminder_id}': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    /** Save Reminder */
+    put: operations['save_reminder'];
+    post?: never;
+    /** Delete Reminder */
+    delete: operations['delete_reminder'];
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/lists/{list_id}/notes': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    /** Save Notes */
+    patch: operations['save_notes'];
+    trace?: never;
+  };
+  '/changes': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /**
+     * Get Changes
+     * @description Returns the current state of what changed after `cursor`, in bounded pages.
+     */
+    get: operations['get_changes'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
 }
 export type webhooks = Record<string, never>;
 export interface components {
@@ -223,6 +463,39 @@ export interface components {
     AccountDeletionBody: {
       /** Password */
       password: string;
+    };
+    /** CategoryCounts */
+    CategoryCounts: {
+      /** Matched */
+      matched: number;
+      /** Missing */
+      missing: number;
+      /** Extra */
+      extra: number;
+      /** Unknown */
+      unknown: number;
+    };
+    /**
+     * ChangePage
+     * @description Pass `cursor` to the next request once the whole page is stored.
+     */
+    ChangePage: {
+      /** Stocklists */
+      stockLists: components['schemas']['StockListRecord'][];
+      /** Scansessions */
+      scanSessions: components['schemas']['ScanSessionRecord'][];
+      /** Reminders */
+      reminders: components['schemas']['ReminderRecord'][];
+      /** Tagnotes */
+      tagNotes: components['schemas']['TagNoteChange'][];
+      /** Deletions */
+      deletions: components['schemas']['Deletion'][];
+      /** Cursor */
+      cursor: number;
+      /** Hasmore */
+      hasMore: boolean;
+      /** Servertime */
+      serverTime: number;
     };
     /** Credentials */
     Credentials: {
@@ -235,6 +508,19 @@ export interface components {
       email: string;
       /** Token */
       token: string;
+    };
+    /** Deletion */
+    Deletion: {
+      /**
+       * Recordtype
+       * @enum {string}
+       */
+      recordType: 'stockList' | 'scanSession' | 'reminder';
+      /**
+       * Recordid
+       * Format: uuid
+       */
+      recordId: string;
     };
     /**
      * Entitlement
@@ -267,6 +553,16 @@ export interface components {
       /** Message */
       message: string;
     };
+    /**
+     * Filter
+     * @description `null` accepts every value, and an empty string only items that have no value.
+     */
+    Filter: {
+      /** Group */
+      group: string | null;
+      /** Location */
+      location: string | null;
+    };
     /** Health */
     Health: {
       /**
@@ -274,6 +570,80 @@ export interface components {
        * @constant
        */
       status: 'ok';
+    };
+    /** ImportOptions */
+    ImportOptions: {
+      /** Sheetname */
+      sheetName: string | null;
+      /** Headerrownumber */
+      headerRowNumber: number;
+      /** Headers */
+      headers: string[];
+      /** Skipzeroqty */
+      skipZeroQty: boolean;
+    };
+    /**
+     * ItemChunk
+     * @description A row is [epc, stockCode, name, group, location, qty].
+     */
+    ItemChunk: {
+      /** Rows */
+      rows: [string, string, string | null, string | null, string | null, number][];
+    };
+    /** ListRenameBody */
+    ListRenameBody: {
+      /**
+       * Changeid
+       * Format: uuid
+       */
+      changeId: string;
+      /** Changeversion */
+      changeVersion: number;
+      /** Name */
+      name: string;
+    };
+    /**
+     * ListSaveBody
+     * @description `baseSnapshotId` is the synced snapshot that a refresh replaces on the phone.
+     */
+    ListSaveBody: {
+      /**
+       * Changeid
+       * Format: uuid
+       */
+      changeId: string;
+      /** Changeversion */
+      changeVersion: number;
+      stockList: components['schemas']['StockListFields'];
+      /** Basesnapshotid */
+      baseSnapshotId: string | null;
+      /** Devicetime */
+      deviceTime: number;
+    };
+    /**
+     * NoteSaveBody
+     * @description A row is [epc, reason, text, notedAt], and three nulls remove the tag's note.
+     *
+     *     The change with the later `changedAt` wins. With `null` the request changes nothing, and the
+     *     change feed delivers the server's notes of these tags again.
+     */
+    NoteSaveBody: {
+      /**
+       * Changeid
+       * Format: uuid
+       */
+      changeId: string;
+      /** Changeversion */
+      changeVersion: number;
+      /** Rows */
+      rows: (
+        | [string, 'sold' | 'repair' | 'loan' | 'other' | 'notStock', string | null, number]
+        | [string, null, null, null]
+      )[];
+      /** Changedat */
+      changedAt: number | null;
+      /** Devicetime */
+      deviceTime: number;
     };
     /** PendingPurchaseReport */
     PendingPurchaseReport: {
@@ -302,6 +672,73 @@ export interface components {
        * @description Google's purchase token or Apple's signed transaction.
        */
       token: string;
+    };
+    /**
+     * ReminderFields
+     * @description `date` and `time` are local to each phone. Weekday 0 is Sunday.
+     */
+    ReminderFields: {
+      /**
+       * Listid
+       * Format: uuid
+       */
+      listId: string;
+      filter: components['schemas']['Filter'];
+      /**
+       * Repeat
+       * @enum {string}
+       */
+      repeat: 'once' | 'daily' | 'weekly';
+      /** Date */
+      date: string | null;
+      /** Weekdays */
+      weekdays: number[];
+      /** Time */
+      time: string;
+      /** Enabled */
+      enabled: boolean;
+      /** Scheduledat */
+      scheduledAt: number;
+    };
+    /** ReminderRecord */
+    ReminderRecord: {
+      /**
+       * Listid
+       * Format: uuid
+       */
+      listId: string;
+      filter: components['schemas']['Filter'];
+      /**
+       * Repeat
+       * @enum {string}
+       */
+      repeat: 'once' | 'daily' | 'weekly';
+      /** Date */
+      date: string | null;
+      /** Weekdays */
+      weekdays: number[];
+      /** Time */
+      time: string;
+      /** Enabled */
+      enabled: boolean;
+      /** Scheduledat */
+      scheduledAt: number;
+      /**
+       * Id
+       * Format: uuid
+       */
+      id: string;
+    };
+    /** ReminderSaveBody */
+    ReminderSaveBody: {
+      /**
+       * Changeid
+       * Format: uuid
+       */
+      changeId: string;
+      /** Changeversion */
+      changeVersion: number;
+      reminder: components['schemas']['ReminderFields'];
     };
     /**
      * RenewalState
@@ -344,6 +781,136 @@ export interface components {
        */
       language?: 'en' | 'my';
     };
+    /**
+     * ResultChunk
+     * @description A row is [epc, stockCode, name, group, location, qty, category, readCount, lastRssi,
+     *     lastReadAt, foundManually, noteReason, noteText, notedAt].
+     */
+    ResultChunk: {
+      /** Rows */
+      rows: [
+        string,
+        string | null,
+        string | null,
+        string | null,
+        string | null,
+        number | null,
+        'matched' | 'missing' | 'extra' | 'unknown',
+        number,
+        number | null,
+        number | null,
+        boolean,
+        ('sold' | 'repair' | 'loan' | 'other' | 'notStock') | null,
+        string | null,
+        number | null,
+      ][];
+    };
+    /**
+     * ResultUpdateBody
+     * @description Replaces the rows with the same EPCs. `revision` is the session's revision afterwards.
+     */
+    ResultUpdateBody: {
+      /** Rows */
+      rows: [
+        string,
+        string | null,
+        string | null,
+        string | null,
+        string | null,
+        number | null,
+        'matched' | 'missing' | 'extra' | 'unknown',
+        number,
+        number | null,
+        number | null,
+        boolean,
+        ('sold' | 'repair' | 'loan' | 'other' | 'notStock') | null,
+        string | null,
+        number | null,
+      ][];
+      /** Revision */
+      revision: number;
+      /** Devicetime */
+      deviceTime: number;
+    };
+    /** ScanSessionFields */
+    ScanSessionFields: {
+      /**
+       * Listid
+       * Format: uuid
+       */
+      listId: string;
+      /** Listname */
+      listName: string;
+      /** Listversion */
+      listVersion: number;
+      /**
+       * Snapshotid
+       * Format: uuid
+       */
+      snapshotId: string;
+      /** Skippedrowcount */
+      skippedRowCount: number;
+      filter: components['schemas']['Filter'];
+      /**
+       * Status
+       * @constant
+       */
+      status: 'finished';
+      /** Startedat */
+      startedAt: number;
+      /** Finishedat */
+      finishedAt: number;
+      counts: components['schemas']['CategoryCounts'];
+      /** Sourcesessions */
+      sourceSessions: components['schemas']['SourceSession'][];
+      /** Revision */
+      revision: number;
+    };
+    /** ScanSessionRecord */
+    ScanSessionRecord: {
+      /**
+       * Listid
+       * Format: uuid
+       */
+      listId: string;
+      /** Listname */
+      listName: string;
+      /** Listversion */
+      listVersion: number;
+      /**
+       * Snapshotid
+       * Format: uuid
+       */
+      snapshotId: string;
+      /** Skippedrowcount */
+      skippedRowCount: number;
+      filter: components['schemas']['Filter'];
+      /**
+       * Status
+       * @constant
+       */
+      status: 'finished';
+      /** Startedat */
+      startedAt: number;
+      /** Finishedat */
+      finishedAt: number;
+      counts: components['schemas']['CategoryCounts'];
+      /** Sourcesessions */
+      sourceSessions: components['schemas']['SourceSession'][];
+      /** Revision */
+      revision: number;
+      /**
+       * Id
+       * Format: uuid
+       */
+      id: string;
+    };
+    /** SessionSaveBody */
+    SessionSaveBody: {
+      scanSession: components['schemas']['ScanSessionFields'];
+      /** Devicetime */
+      deviceTime: number;
+    };
     /** SignInBody */
     SignInBody: {
       /**
@@ -364,6 +931,85 @@ export interface components {
       /** Password */
       password: string;
     };
+    /** SourceSession */
+    SourceSession: {
+      /**
+       * Id
+       * Format: uuid
+       */
+      id: string;
+      /** Finishedat */
+      finishedAt: number;
+    };
+    /** StockListFields */
+    StockListFields: {
+      /** Name */
+      name: string;
+      /**
+       * Sourcetype
+       * @enum {string}
+       */
+      sourceType: 'file' | 'sheet';
+      /** Sourceref */
+      sourceRef: string;
+      /** Mapping */
+      mapping: {
+        [key: string]: string | null;
+      };
+      importOptions: components['schemas']['ImportOptions'];
+      /**
+       * Snapshotid
+       * Format: uuid
+       */
+      snapshotId: string;
+      /** Version */
+      version: number;
+      /** Rowcount */
+      rowCount: number;
+      /** Skippedrowcount */
+      skippedRowCount: number;
+      /** Lastrefreshedat */
+      lastRefreshedAt: number;
+      /** Createdat */
+      createdAt: number;
+    };
+    /** StockListRecord */
+    StockListRecord: {
+      /** Name */
+      name: string;
+      /**
+       * Sourcetype
+       * @enum {string}
+       */
+      sourceType: 'file' | 'sheet';
+      /** Sourceref */
+      sourceRef: string;
+      /** Mapping */
+      mapping: {
+        [key: string]: string | null;
+      };
+      importOptions: components['schemas']['ImportOptions'];
+      /**
+       * Snapshotid
+       * Format: uuid
+       */
+      snapshotId: string;
+      /** Version */
+      version: number;
+      /** Rowcount */
+      rowCount: number;
+      /** Skippedrowcount */
+      skippedRowCount: number;
+      /** Lastrefreshedat */
+      lastRefreshedAt: number;
+      /** Createdat */
+      createdAt: number;
+      /**
+       * Id
+       * Format: uuid
+       */
+      id: string;
+    };
     /**
      * Store
      * @enum {string}
@@ -374,6 +1020,33 @@ export interface components {
      * @enum {string}
      */
     SubscriptionStatus: 'none' | 'active' | 'pending' | 'expired';
+    /**
+     * TagNoteChange
+     * @description A `reason` of `null` means that the tag has no note any more.
+     */
+    TagNoteChange: {
+      /**
+       * Listid
+       * Format: uuid
+       */
+      listId: string;
+      /** Epc */
+      epc: string;
+      /** Reason */
+      reason: ('sold' | 'repair' | 'loan' | 'other' | 'notStock') | null;
+      /** Text */
+      text: string | null;
+      /** Notedat */
+      notedAt: number | null;
+    };
+    /**
+     * UploadState
+     * @description Upload the chunks from `nextChunkIndex` on, then repeat the request. `null` means done.
+     */
+    UploadState: {
+      /** Nextchunkindex */
+      nextChunkIndex: number | null;
+    };
   };
   responses: never;
   parameters: never;
@@ -382,22 +1055,44 @@ export interface components {
   pathItems: never;
 }
 export type AccountDeletionBody = components['schemas']['AccountDeletionBody'];
+export type CategoryCounts = components['schemas']['CategoryCounts'];
+export type ChangePage = components['schemas']['ChangePage'];
 export type Credentials = components['schemas']['Credentials'];
+export type Deletion = components['schemas']['Deletion'];
 export type Entitlement = components['schemas']['Entitlement'];
 export type ErrorBody = components['schemas']['ErrorBody'];
+export type Filter = components['schemas']['Filter'];
 export type Health = components['schemas']['Health'];
+export type ImportOptions = components['schemas']['ImportOptions'];
+export type ItemChunk = components['schemas']['ItemChunk'];
+export type ListRenameBody = components['schemas']['ListRenameBody'];
+export type ListSaveBody = components['schemas']['ListSaveBody'];
+export type NoteSaveBody = components['schemas']['NoteSaveBody'];
 export type PendingPurchaseReport = components['schemas']['PendingPurchaseReport'];
 export type PendingReset = components['schemas']['PendingReset'];
 export type Plan = components['schemas']['Plan'];
 export type PurchaseSubmission = components['schemas']['PurchaseSubmission'];
+export type ReminderFields = components['schemas']['ReminderFields'];
+export type ReminderRecord = components['schemas']['ReminderRecord'];
+export type ReminderSaveBody = components['schemas']['ReminderSaveBody'];
 export type RenewalState = components['schemas']['RenewalState'];
 export type ResetCodeBody = components['schemas']['ResetCodeBody'];
 export type ResetConfirmationBody = components['schemas']['ResetConfirmationBody'];
 export type ResetRequestBody = components['schemas']['ResetRequestBody'];
+export type ResultChunk = components['schemas']['ResultChunk'];
+export type ResultUpdateBody = components['schemas']['ResultUpdateBody'];
+export type ScanSessionFields = components['schemas']['ScanSessionFields'];
+export type ScanSessionRecord = components['schemas']['ScanSessionRecord'];
+export type SessionSaveBody = components['schemas']['SessionSaveBody'];
 export type SignInBody = components['schemas']['SignInBody'];
 export type SignUpBody = components['schemas']['SignUpBody'];
+export type SourceSession = components['schemas']['SourceSession'];
+export type StockListFields = components['schemas']['StockListFields'];
+export type StockListRecord = components['schemas']['StockListRecord'];
 export type Store = components['schemas']['Store'];
 export type SubscriptionStatus = components['schemas']['SubscriptionStatus'];
+export type TagNoteChange = components['schemas']['TagNoteChange'];
+export type UploadState = components['schemas']['UploadState'];
 export type $defs = Record<string, never>;
 export interface operations {
   check_health: {
@@ -1107,6 +1802,1196 @@ export interface operations {
       };
       /** @description `store_unreachable`: The store gave no usable answer. It is safe to retry. */
       502: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `database_unavailable`: The database did not complete the request. It is safe to retry. */
+      503: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  get_lists: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['StockListRecord'][];
+        };
+      };
+      /** @description `token_invalid`: The bearer token is missing, malformed, expired or revoked. */
+      401: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `record_not_found`: The account has no record with this ID. */
+      404: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `body_too_large`: The request body exceeds 2 MiB. */
+      413: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `request_invalid`: A parameter or the body does not match its schema. */
+      422: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `database_unavailable`: The database did not complete the request. It is safe to retry. */
+      503: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  save_list: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        list_id: string;
+      };
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': components['schemas']['ListSaveBody'];
+      };
+    };
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['UploadState'];
+        };
+      };
+      /** @description `token_invalid`: The bearer token is missing, malformed, expired or revoked. */
+      401: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `record_not_found`: The account has no record with this ID. */
+      404: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `upload_conflict`: The request does not continue the upload or revision that the server holds. */
+      409: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `body_too_large`: The request body exceeds 2 MiB. */
+      413: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `request_invalid`: A parameter or the body does not match its schema. */
+      422: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `database_unavailable`: The database did not complete the request. It is safe to retry. */
+      503: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  delete_list: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        list_id: string;
+      };
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      204: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content?: never;
+      };
+      /** @description `token_invalid`: The bearer token is missing, malformed, expired or revoked. */
+      401: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `record_not_found`: The account has no record with this ID. */
+      404: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `body_too_large`: The request body exceeds 2 MiB. */
+      413: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `request_invalid`: A parameter or the body does not match its schema. */
+      422: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `database_unavailable`: The database did not complete the request. It is safe to retry. */
+      503: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  rename_list: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        list_id: string;
+      };
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': components['schemas']['ListRenameBody'];
+      };
+    };
+    responses: {
+      /** @description Successful Response */
+      204: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content?: never;
+      };
+      /** @description `token_invalid`: The bearer token is missing, malformed, expired or revoked. */
+      401: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `record_not_found`: The account has no record with this ID. */
+      404: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `body_too_large`: The request body exceeds 2 MiB. */
+      413: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `request_invalid`: A parameter or the body does not match its schema. */
+      422: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `database_unavailable`: The database did not complete the request. It is safe to retry. */
+      503: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  upload_items: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        snapshot_id: string;
+        chunk_index: number;
+      };
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': components['schemas']['ItemChunk'];
+      };
+    };
+    responses: {
+      /** @description Successful Response */
+      204: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content?: never;
+      };
+      /** @description `token_invalid`: The bearer token is missing, malformed, expired or revoked. */
+      401: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `record_not_found`: The account has no record with this ID. */
+      404: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `upload_conflict`: The request does not continue the upload or revision that the server holds. */
+      409: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `body_too_large`: The request body exceeds 2 MiB. */
+      413: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `request_invalid`: A parameter or the body does not match its schema. */
+      422: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `database_unavailable`: The database did not complete the request. It is safe to retry. */
+      503: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  get_items: {
+    parameters: {
+      query?: {
+        offset?: number;
+      };
+      header?: never;
+      path: {
+        snapshot_id: string;
+      };
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ItemChunk'];
+        };
+      };
+      /** @description `token_invalid`: The bearer token is missing, malformed, expired or revoked. */
+      401: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `record_not_found`: The account has no record with this ID. */
+      404: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `body_too_large`: The request body exceeds 2 MiB. */
+      413: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `request_invalid`: A parameter or the body does not match its schema. */
+      422: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `database_unavailable`: The database did not complete the request. It is safe to retry. */
+      503: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  get_sessions: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ScanSessionRecord'][];
+        };
+      };
+      /** @description `token_invalid`: The bearer token is missing, malformed, expired or revoked. */
+      401: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `record_not_found`: The account has no record with this ID. */
+      404: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `body_too_large`: The request body exceeds 2 MiB. */
+      413: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `request_invalid`: A parameter or the body does not match its schema. */
+      422: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `database_unavailable`: The database did not complete the request. It is safe to retry. */
+      503: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  save_session: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        session_id: string;
+      };
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': components['schemas']['SessionSaveBody'];
+      };
+    };
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['UploadState'];
+        };
+      };
+      /** @description `token_invalid`: The bearer token is missing, malformed, expired or revoked. */
+      401: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `record_not_found`: The account has no record with this ID. */
+      404: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `upload_conflict`: The request does not continue the upload or revision that the server holds. */
+      409: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `body_too_large`: The request body exceeds 2 MiB. */
+      413: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `request_invalid`: A parameter or the body does not match its schema. */
+      422: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `database_unavailable`: The database did not complete the request. It is safe to retry. */
+      503: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  delete_session: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        session_id: string;
+      };
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      204: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content?: never;
+      };
+      /** @description `token_invalid`: The bearer token is missing, malformed, expired or revoked. */
+      401: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `record_not_found`: The account has no record with this ID. */
+      404: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `body_too_large`: The request body exceeds 2 MiB. */
+      413: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `request_invalid`: A parameter or the body does not match its schema. */
+      422: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `database_unavailable`: The database did not complete the request. It is safe to retry. */
+      503: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  upload_results: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        session_id: string;
+        chunk_index: number;
+      };
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': components['schemas']['ResultChunk'];
+      };
+    };
+    responses: {
+      /** @description Successful Response */
+      204: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content?: never;
+      };
+      /** @description `token_invalid`: The bearer token is missing, malformed, expired or revoked. */
+      401: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `record_not_found`: The account has no record with this ID. */
+      404: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `upload_conflict`: The request does not continue the upload or revision that the server holds. */
+      409: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `body_too_large`: The request body exceeds 2 MiB. */
+      413: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `request_invalid`: A parameter or the body does not match its schema. */
+      422: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `database_unavailable`: The database did not complete the request. It is safe to retry. */
+      503: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  get_results: {
+    parameters: {
+      query: {
+        revision: number;
+        offset?: number;
+      };
+      header?: never;
+      path: {
+        session_id: string;
+      };
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ResultChunk'];
+        };
+      };
+      /** @description `token_invalid`: The bearer token is missing, malformed, expired or revoked. */
+      401: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `record_not_found`: The account has no record with this ID. */
+      404: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `body_too_large`: The request body exceeds 2 MiB. */
+      413: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `request_invalid`: A parameter or the body does not match its schema. */
+      422: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `database_unavailable`: The database did not complete the request. It is safe to retry. */
+      503: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  update_results: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        session_id: string;
+      };
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': components['schemas']['ResultUpdateBody'];
+      };
+    };
+    responses: {
+      /** @description Successful Response */
+      204: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content?: never;
+      };
+      /** @description `token_invalid`: The bearer token is missing, malformed, expired or revoked. */
+      401: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `record_not_found`: The account has no record with this ID. */
+      404: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `upload_conflict`: The request does not continue the upload or revision that the server holds. */
+      409: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `body_too_large`: The request body exceeds 2 MiB. */
+      413: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `request_invalid`: A parameter or the body does not match its schema. */
+      422: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `database_unavailable`: The database did not complete the request. It is safe to retry. */
+      503: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  get_reminders: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ReminderRecord'][];
+        };
+      };
+      /** @description `token_invalid`: The bearer token is missing, malformed, expired or revoked. */
+      401: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `record_not_found`: The account has no record with this ID. */
+      404: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `body_too_large`: The request body exceeds 2 MiB. */
+      413: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `request_invalid`: A parameter or the body does not match its schema. */
+      422: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `database_unavailable`: The database did not complete the request. It is safe to retry. */
+      503: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  save_reminder: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        reminder_id: string;
+      };
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': components['schemas']['ReminderSaveBody'];
+      };
+    };
+    responses: {
+      /** @description Successful Response */
+      204: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content?: never;
+      };
+      /** @description `token_invalid`: The bearer token is missing, malformed, expired or revoked. */
+      401: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `record_not_found`: The account has no record with this ID. */
+      404: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `body_too_large`: The request body exceeds 2 MiB. */
+      413: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `request_invalid`: A parameter or the body does not match its schema. */
+      422: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `database_unavailable`: The database did not complete the request. It is safe to retry. */
+      503: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  delete_reminder: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        reminder_id: string;
+      };
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      204: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content?: never;
+      };
+      /** @description `token_invalid`: The bearer token is missing, malformed, expired or revoked. */
+      401: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `record_not_found`: The account has no record with this ID. */
+      404: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `body_too_large`: The request body exceeds 2 MiB. */
+      413: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `request_invalid`: A parameter or the body does not match its schema. */
+      422: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `database_unavailable`: The database did not complete the request. It is safe to retry. */
+      503: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  save_notes: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        list_id: string;
+      };
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': components['schemas']['NoteSaveBody'];
+      };
+    };
+    responses: {
+      /** @description Successful Response */
+      204: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content?: never;
+      };
+      /** @description `token_invalid`: The bearer token is missing, malformed, expired or revoked. */
+      401: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `record_not_found`: The account has no record with this ID. */
+      404: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `body_too_large`: The request body exceeds 2 MiB. */
+      413: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `request_invalid`: A parameter or the body does not match its schema. */
+      422: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `database_unavailable`: The database did not complete the request. It is safe to retry. */
+      503: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  get_changes: {
+    parameters: {
+      query?: {
+        cursor?: number;
+      };
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ChangePage'];
+        };
+      };
+      /** @description `token_invalid`: The bearer token is missing, malformed, expired or revoked. */
+      401: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `body_too_large`: The request body exceeds 2 MiB. */
+      413: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `request_invalid`: A parameter or the body does not match its schema. */
+      422: {
         headers: {
           [name: string]: unknown;
         };
