@@ -1,0 +1,40 @@
+import { createEvent } from '../../src/tasks';
+import { createMemoryStorage } from '../standIns/memoryStorage';
+import { TEST_TIME } from './builders';
+
+/** Adds `onChange(listener)`, and `emitChange(value)` for the test to call. */
+const addChangeEvent = service => {
+  const { emit, subscribe } = createEvent();
+  return { ...service, onChange: subscribe, emitChange: emit };
+};
+
+const createMemoryKeychain = () => {
+  let storedCredentials = null;
+  return {
+    readCredentials: async () => storedCredentials,
+    saveCredentials: async credentials => {
+      storedCredentials = credentials;
+    },
+    clearCredentials: async () => {
+      storedCredentials = null;
+    },
+  };
+};
+
+/** Returns in-memory device services for Jest. */
+export const createTestServices = overrides => ({
+  appState: addChangeEvent(),
+  clock: addChangeEvent({ getTime: () => TEST_TIME }),
+  configuration: { apiBaseUrl: 'http://127.0.0.1:8000' },
+  keychain: createMemoryKeychain(),
+  locale: addChangeEvent({ getLanguage: () => 'en' }),
+  network: addChangeEvent(),
+  notifications: {
+    maxTriggerCount: 50,
+    getPermission: jest.fn(async () => 'granted'),
+    requestPermission: jest.fn(async () => 'granted'),
+    replaceTriggers: jest.fn(async () => {}),
+  },
+  storage: createMemoryStorage(),
+  ...overrides,
+});
