@@ -1,10 +1,9 @@
 import { createDeviceConnection } from './deviceConnection';
+import { BATTERY_MILLIVOLTS } from './devices';
 import { formatHex } from './encoding';
 import { createFakeBluetooth } from './fakeBleManager';
 import { createFaultQueue } from './faults';
 import { createTagField } from './tagField';
-
-export const BATTERY_MILLIVOLTS = { CHARGED: 3995, LOW: 3340, FAULT: 0xffff };
 
 /**
  * A phone's Bluetooth stack with a CS108 and a CS710S in range, simulated at the byte level. The

@@ -1,3 +1,4 @@
+import { BATTERY_MILLIVOLTS } from './devices';
 import {
   encodeBigEndian,
   encodeNotifications,
@@ -10,6 +11,7 @@ import { assertProtocol, FAULT } from './faults';
 import { createRfidModule } from './rfidModule';
 
 const DEFAULT_MTU = 23;
+const LOAD_DROP_MILLIVOLTS = 110;
 const RESPONSE_DELAY_MS = 30;
 const REPEATED_RELEASE_DELAY_MS = 500;
 // The documented 3 s, less an allowance for timer granularity.
@@ -62,6 +64,12 @@ export const createDeviceConnection = (device, { environment, tagField, consumeF
     rfidModule = null;
   };
 
+  const measureBattery = () => {
+    const { batteryMillivolts } = environment;
+    const isUnderLoad = rfidModule?.isRunning() && batteryMillivolts !== BATTERY_MILLIVOLTS.FAULT;
+    return isUnderLoad ? batteryMillivolts - LOAD_DROP_MILLIVOLTS : batteryMillivolts;
+  };
+
   const eventHandlers = {
     0x8000: () => {
       const options = { tagField, consumeFault, schedule, sendPacket, sendReport };
@@ -84,7 +92,7 @@ export const createDeviceConnection = (device, { environment, tagField, consumeF
       sendEvent(0x8002, [isRefused ? 0xff : 0]);
       if (!isRefused) rfidModule.handleCommand(command);
     },
-    0xa000: () => sendEvent(0xa000, encodeBigEndian(environment.batteryMillivolts, 2)),
+    0xa000: () => sendEvent(0xa000, encodeBigEndian(measureBattery(), 2)),
     0xa001: () => sendEvent(0xa001, [Number(environment.isTriggerPressed)]),
   };
 

@@ -1,6 +1,9 @@
 import { createCs108Interpreter } from './cs108Interpreter';
 import { createCs710sInterpreter } from './cs710sInterpreter';
 
+/** Voltages of an idle reader. */
+export const BATTERY_MILLIVOLTS = { CHARGED: 3995, LOW: 3445, FAULT: 0xffff };
+
 /** The two readers that are in range of the simulated phone. */
 export const SIMULATED_DEVICES = {
   cs108: {

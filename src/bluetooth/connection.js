@@ -10,22 +10,13 @@ import { createUplinkDecoder } from './uplinkDecoder';
 const POWER_ON_DELAY_MS = 3000;
 const BATTERY_POLL_INTERVAL_MS = 5000;
 
-export const READER_EVENT = {
-  TAG: 'tag',
-  SEARCH_READ: 'searchRead',
-  TRIGGER_CHANGE: 'triggerChange',
-  BATTERY_CHANGE: 'batteryChange',
-  FAULT: 'fault',
-  DISCONNECT: 'disconnect',
-};
-
 export const ignoreError = () => {};
 
 /**
- * Initializes the reader at the other end of `link`, and emits its `READER_EVENT`s on `emitter`
- * until `signal` aborts. It calls `onUnresponsive` when the reader cannot be stopped.
+ * Initializes the reader at the other end of `link`, and emits `events` until `signal` aborts.
+ * It calls `onUnresponsive` when the reader cannot be stopped.
  */
-export const openConnection = async (link, { emitter, signal, onUnresponsive }) => {
+export const openConnection = async (link, { events, signal, onUnresponsive }) => {
   const { model } = link;
   const queue = createCommandQueue({ writeFrame: link.writeFrame, signal });
   const commands = model.createCommands(queue);
@@ -43,14 +34,14 @@ export const openConnection = async (link, { emitter, signal, onUnresponsive }) 
   /** A failure leaves no operation running, so it is also emitted for callers that rely on one. */
   const requestState = changes =>
     operations.requestState(changes).catch(error => {
-      if (!signal.aborted) emitter.emit(READER_EVENT.FAULT, error);
+      if (!signal.aborted) events.fault.emit(error);
       throw error;
     });
 
   const reportFault = error => {
     operations.markInterrupted();
     requestState({ operation: null }).catch(ignoreError);
-    emitter.emit(READER_EVENT.FAULT, error);
+    events.fault.emit(error);
   };
 
   const restartIfRequested = () => {
@@ -60,11 +51,11 @@ export const openConnection = async (link, { emitter, signal, onUnresponsive }) 
 
   const trigger = createTriggerFilter({
     queryIsPressed: async () => (await sendEvent(EVENT.TRIGGER_STATE)) === 1,
-    onChange: isPressed => emitter.emit(READER_EVENT.TRIGGER_CHANGE, isPressed),
+    onChange: isPressed => events.triggerChange.emit(isPressed),
   });
 
   const handleVoltage = createBatteryMonitor({
-    onChange: percent => emitter.emit(READER_EVENT.BATTERY_CHANGE, percent),
+    onChange: percent => events.batteryChange.emit(percent),
     onFault: reportFault,
   });
 
@@ -78,9 +69,9 @@ export const openConnection = async (link, { emitter, signal, onUnresponsive }) 
   const handleTag = read => {
     const operation = operations.getRunningOperation();
     if (operation === null) return;
-    if (operation.targetEpc === null) emitter.emit(READER_EVENT.TAG, read);
+    if (operation.targetEpc === null) events.tag.emit(read);
     // The reader's Select filter also lets other tags through.
-    else if (read.epc === operation.targetEpc) emitter.emit(READER_EVENT.SEARCH_READ, read);
+    else if (read.epc === operation.targetEpc) events.searchRead.emit(read);
   };
 
   const handleOperationEnd = status => {

@@ -1,11 +1,10 @@
 import { Mutex } from 'async-mutex';
-import EventEmitter from 'eventemitter3';
 
 import { AppError } from '../domain/AppError';
 import { DEFAULT_POWER_DBM, MAX_POWER_DBM, MIN_POWER_DBM } from '../domain/readerPower';
-import { CANCELLED_CODE, throwIfCancelled } from '../tasks';
+import { CANCELLED_CODE, createEvent, throwIfCancelled } from '../tasks';
 import { POWERED_ON } from './adapterState';
-import { ignoreError, openConnection, READER_EVENT } from './connection';
+import { ignoreError, openConnection } from './connection';
 import { createDiscovery } from './discovery';
 import { convertBleError, READER_ERROR } from './errors';
 import { openLink } from './link';
@@ -15,7 +14,14 @@ const RECONNECT_DELAY_MS = 2000;
 
 /** The app's interface to a handheld reader. It creates the BLE manager on first use. */
 export const createReader = ({ createBleManager }) => {
-  const emitter = new EventEmitter();
+  const events = {
+    tag: createEvent(),
+    searchRead: createEvent(),
+    triggerChange: createEvent(),
+    batteryChange: createEvent(),
+    fault: createEvent(),
+    disconnect: createEvent(),
+  };
   const connectMutex = new Mutex();
   let manager = null;
   let connectController = null;
@@ -36,13 +42,13 @@ export const createReader = ({ createBleManager }) => {
       linkController.abort();
       if (!connection) return;
       connection = null;
-      emitter.emit(READER_EVENT.DISCONNECT, { isExpected: connectSignal.aborted });
+      events.disconnect.emit({ isExpected: connectSignal.aborted });
     };
     connectSignal.addEventListener('abort', closeLink);
 
     try {
       const link = await openLink(getManager(), deviceId, { signal, onLost: closeLink });
-      const opened = await openConnection(link, { emitter, signal, onUnresponsive: closeLink });
+      const opened = await openConnection(link, { events, signal, onUnresponsive: closeLink });
       await opened.requestState({ powerDbm });
       throwIfCancelled(signal);
       connection = opened;
@@ -60,11 +66,11 @@ export const createReader = ({ createBleManager }) => {
     connectController?.abort();
     connectController = new AbortController();
     const { signal } = connectController;
+    onAttempt?.(1);
 
     return connectMutex.runExclusive(async () => {
       for (let attempt = 1; !connection; attempt += 1) {
-        throwIfCancelled(signal);
-        onAttempt?.(attempt);
+        if (attempt > 1) onAttempt?.(attempt);
         await attemptConnection(deviceId, signal).catch(error => {
           if (attempt >= attemptCount) throw error;
           return waitForDelay(RECONNECT_DELAY_MS, signal);
@@ -97,13 +103,6 @@ export const createReader = ({ createBleManager }) => {
     if (connection) await requestState({});
   };
 
-  const createSubscriber = event => listener => {
-    emitter.on(event, listener);
-    return () => {
-      emitter.off(event, listener);
-    };
-  };
-
   return {
     scan: createDiscovery(getManager),
     connect,
@@ -118,17 +117,17 @@ export const createReader = ({ createBleManager }) => {
     /** Also ends a search. It never rejects, because a reader that cannot stop is disconnected. */
     stopInventory: () => requestState({ operation: null }).catch(ignoreError),
     /** `listener({ epc, rssi })` for each inventory read. */
-    onTag: createSubscriber(READER_EVENT.TAG),
+    onTag: events.tag.subscribe,
     /** `listener({ epc, rssi })` for each read of the search's target. */
-    onSearchRead: createSubscriber(READER_EVENT.SEARCH_READ),
+    onSearchRead: events.searchRead.subscribe,
     /** `listener(isPressed)`. An operation continues after a release unless it is stopped. */
-    onTriggerChange: createSubscriber(READER_EVENT.TRIGGER_CHANGE),
+    onTriggerChange: events.triggerChange.subscribe,
     /** `listener(percent)` */
-    onBatteryChange: createSubscriber(READER_EVENT.BATTERY_CHANGE),
+    onBatteryChange: events.batteryChange.subscribe,
     /** `listener(error)`. A fault ends the operation and keeps the connection. */
-    onFault: createSubscriber(READER_EVENT.FAULT),
+    onFault: events.fault.subscribe,
     /** `listener({ isExpected })`; it is expected after a call to `disconnect` or `connect`. */
-    onDisconnect: createSubscriber(READER_EVENT.DISCONNECT),
+    onDisconnect: events.disconnect.subscribe,
     onBluetoothOn: listener => {
       const subscription = getManager().onStateChange(state => {
         if (state === POWERED_ON) listener();

@@ -1,1 +1,5 @@
-export const createReaderStandIn = () => ({});
+import { createReaderSimulation } from '../../reader';
+import { loadOpenCheck } from '../../standIns/loadOpenCheck';
+
+export const createReaderStandIn = ({ storage, keychain }) =>
+  createReaderSimulation({ loadOpenCheck: () => loadOpenCheck({ storage, keychain }) });

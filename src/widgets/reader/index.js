@@ -1,5 +1,6 @@
-export const ReaderChip = () => null;
-export const ReaderPowerChip = () => null;
-export const ReaderSettingsRow = () => null;
-export const ReconnectSheet = () => null;
-export const LowBatteryBanner = () => null;
+export { LowBatteryBanner } from './LowBatteryBanner';
+export { PowerControl } from './PowerControl';
+export { ReaderChip } from './ReaderChip';
+export { ReaderPowerChip } from './ReaderPowerChip';
+export { ReaderSettingsRow } from './ReaderSettingsRow';
+export { ReconnectSheet } from './ReconnectSheet';
