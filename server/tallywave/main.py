@@ -11,6 +11,7 @@ from tallywave.app import create_app
 from tallywave.clock import SystemClock
 from tallywave.mail import SmtpMailer, SmtpSettings
 from tallywave.settings import EnvironmentSettings, Settings
+from tallywave.subscriptions.stores.factory import StoreSettings, create_store_clients
 
 # Uvicorn stops, rather than restarts the worker, when a worker exits with this status.
 STARTUP_FAILURE_STATUS = 3
@@ -43,4 +44,5 @@ def create_production_app() -> FastAPI:
         load_settings(Settings),
         clock=SystemClock(),
         mailer=SmtpMailer(load_settings(SmtpSettings)),
+        store_clients=create_store_clients(load_settings(StoreSettings)),
     )
