@@ -1,1 +1,100 @@
-export const watchSubscription = () => () => () => {};
+import {
+  fetchEntitlement,
+  postPendingPurchase,
+  postPurchase,
+  reverifyEntitlement,
+} from '../api/subscriptionApi';
+import { SUBSCRIPTION_PHASE } from '../domain/entitlement';
+import { entitlementReceived, pendingPurchaseReported } from '../reducers/subscriptionReducer';
+import { selectEntitlement, selectUnreportedPlanId } from '../selectors/subscriptionSelectors';
+
+const PAYMENT_FAILURE_PHASES = [SUBSCRIPTION_PHASE.GRACE_PERIOD, SUBSCRIPTION_PHASE.SUSPENDED];
+
+/** Stores the response of `sendRequest`, unless a concurrent request has stored a newer one. */
+const requestEntitlement =
+  (sendRequest, body) =>
+  async (dispatch, getState, { api, clock }) => {
+    const initialEntitlement = selectEntitlement(getState());
+    const entitlement = await sendRequest(api, body);
+
+    const storedEntitlement = selectEntitlement(getState());
+    const isStale =
+      storedEntitlement !== initialEntitlement &&
+      storedEntitlement.serverTime > entitlement.serverTime;
+    if (!isStale) dispatch(entitlementReceived({ entitlement, deviceTime: clock.getTime() }));
+  };
+
+/** Has the server verify `purchase`. It stays unfinished in the store until that succeeds. */
+export const submitPurchase =
+  purchase =>
+  async (dispatch, getState, { payments }) => {
+    await dispatch(
+      requestEntitlement(postPurchase, { store: payments.getStore(), token: purchase.token })
+    );
+    if (!purchase.isFinished) await payments.finishPurchase(purchase);
+  };
+
+export const reportPendingPurchase = () => async (dispatch, getState) => {
+  const planId = selectUnreportedPlanId(getState());
+  if (planId === null) return;
+  await dispatch(requestEntitlement(postPendingPurchase, { planId }));
+  dispatch(pendingPurchaseReported());
+};
+
+/** Submits the purchases that are pending, or were paid but never reached the server. */
+const recoverPurchases =
+  () =>
+  async (dispatch, getState, { payments }) => {
+    await dispatch(reportPendingPurchase());
+    const { purchases } = await payments.getStatus();
+    const unfinishedPurchases = purchases.filter(purchase => !purchase.isFinished);
+    await Promise.all(unfinishedPurchases.map(purchase => dispatch(submitPurchase(purchase))));
+  };
+
+/** Asks the server for the entitlement. Never rejects: resolves to whether the server answered. */
+export const refreshSubscription = () => dispatch =>
+  dispatch(requestEntitlement(fetchEntitlement)).then(
+    () => true,
+    () => false
+  );
+
+/** Has the server ask the stores now, and resolves to the new entitlement. */
+export const reverifySubscription = () => async (dispatch, getState) => {
+  await dispatch(requestEntitlement(reverifyEntitlement));
+  return selectEntitlement(getState());
+};
+
+/** Retry check: asks this phone's store, then the server, and resolves to the new entitlement. */
+export const recheckPayment = () => async dispatch => {
+  await dispatch(recoverPurchases());
+  return dispatch(reverifySubscription());
+};
+
+/** Failures are ignored: the stored entitlement stays valid, and the next check repeats the work. */
+const checkInBackground = () => (dispatch, getState) => {
+  const { renewalState } = selectEntitlement(getState()) ?? {};
+  const thunks = [refreshSubscription(), recoverPurchases()];
+  // A payment method is corrected in the store's own app, which creates no new purchase.
+  if (PAYMENT_FAILURE_PHASES.includes(renewalState)) thunks.push(reverifySubscription());
+  return Promise.allSettled(thunks.map(thunk => dispatch(thunk)));
+};
+
+/** Checks at launch, on each return to the foreground or to a network, and on a store's event. */
+export const watchSubscription =
+  () =>
+  (dispatch, getState, { clock, network, payments }) => {
+    const runCheck = () => dispatch(checkInBackground());
+    let wasOnline = true;
+
+    const stopFunctions = [
+      clock.onChange(runCheck),
+      payments.onChange(runCheck),
+      network.onChange(isOnline => {
+        if (isOnline && !wasOnline) runCheck();
+        wasOnline = isOnline;
+      }),
+    ];
+    runCheck();
+
+    return () => stopFunctions.forEach(stop => stop());
+  };

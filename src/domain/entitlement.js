@@ -5,13 +5,26 @@ export const SUBSCRIPTION_STATUS = Object.freeze({
   EXPIRED: 'expired',
 });
 
-export const RENEWAL_STATE = Object.freeze({
+/** A status in the detail that the screens explain. The first four are the API's `renewalState`. */
+export const SUBSCRIPTION_PHASE = Object.freeze({
   RENEWING: 'renewing',
+  /** Renewal is off, and the paid period is still running. */
   CANCELLED: 'cancelled',
   /** The renewal payment failed, and the store still grants access. */
   GRACE_PERIOD: 'grace_period',
   /** Paused or on hold: no access, but the store can resume billing. */
   SUSPENDED: 'suspended',
+  /** The period has ended, and access continues until the renewal is confirmed. */
+  RENEWAL_DUE: 'renewal_due',
+  /** Access ran out on this phone before the server could confirm the renewal. */
+  UNCONFIRMED: 'unconfirmed',
+  PENDING: 'pending',
+  /** A pending payment did not clear in time. */
+  UNPAID: 'unpaid',
+  EXPIRED: 'expired',
+  NONE: 'none',
+  /** The server has never answered on this phone. */
+  UNKNOWN: 'unknown',
 });
 
 export const PLAN = Object.freeze({ MONTHLY: 'monthly', YEARLY: 'yearly' });
@@ -31,9 +44,17 @@ export const MANAGE_SUBSCRIPTION_URL = Object.freeze({
 export const hasScanAccess = (entitlement, serverTime) =>
   serverTime < (entitlement?.accessUntil ?? -Infinity);
 
-/** Returns the status at `serverTime` (ms), or null if the server has never answered. */
-export const getSubscriptionStatus = (entitlement, serverTime) => {
-  if (!entitlement) return null;
-  const hasLapsed = entitlement.accessUntil !== null && !hasScanAccess(entitlement, serverTime);
-  return hasLapsed ? SUBSCRIPTION_STATUS.EXPIRED : entitlement.status;
+/** Returns the SUBSCRIPTION_PHASE that `entitlement` has reached at `serverTime` (ms). */
+export const getSubscriptionPhase = (entitlement, serverTime) => {
+  if (!entitlement) return SUBSCRIPTION_PHASE.UNKNOWN;
+  const { status, periodEnd, renewalState } = entitlement;
+  const hasAccess = hasScanAccess(entitlement, serverTime);
+
+  if (status === SUBSCRIPTION_STATUS.NONE) return SUBSCRIPTION_PHASE.NONE;
+  if (renewalState === SUBSCRIPTION_PHASE.SUSPENDED) return SUBSCRIPTION_PHASE.SUSPENDED;
+  if (periodEnd === null) return hasAccess ? SUBSCRIPTION_PHASE.PENDING : SUBSCRIPTION_PHASE.UNPAID;
+  if (renewalState === SUBSCRIPTION_PHASE.RENEWING && serverTime >= periodEnd) {
+    return hasAccess ? SUBSCRIPTION_PHASE.RENEWAL_DUE : SUBSCRIPTION_PHASE.UNCONFIRMED;
+  }
+  return hasAccess ? renewalState : SUBSCRIPTION_PHASE.EXPIRED;
 };

@@ -41,18 +41,18 @@ const convertPurchase = ({ isPending, isEntitled, ...fields }) => {
  * `purchase_refused`, `plan_unavailable`, `plan_already_owned` or `store_failed`.
  *
  * @param {object} options
- * @param {'google' | 'apple'} options.store
+ * @param {() => 'google' | 'apple'} options.getStore
  * @param {object} options.billing The StoreBilling native module.
  * @param {(listener: () => void) => () => void} options.onChange Subscribes to purchases that
  *   change outside a call of `purchase`, such as a pending payment that clears.
  */
-export const createPayments = ({ store, billing, onChange }) => {
+export const createPayments = ({ getStore, billing, onChange }) => {
   /** @returns {Promise<Plan[]>} The plans that this storefront sells, yearly first. */
   const getPlans = async () => {
     const productIds = Object.values(PRODUCT_ID_BY_PLAN);
     const products = await callBilling(billing.getProducts(productIds));
     if (products.length === 0) {
-      throw new AppError('plan_unavailable', `Store ${store} has none of productIds ${productIds}`);
+      throw new AppError('plan_unavailable', `The store has none of productIds ${productIds}`);
     }
     return Object.entries(PRODUCT_ID_BY_PLAN).flatMap(([id, productId]) =>
       products
@@ -84,14 +84,14 @@ export const createPayments = ({ store, billing, onChange }) => {
 
   /** @returns {Promise<StoreStatus>} The App Store prompts for credentials first. */
   const restore = async () => {
-    if (store === STORE.APPLE) await callBilling(billing.syncPurchases());
+    if (getStore() === STORE.APPLE) await callBilling(billing.syncPurchases());
     return getStatus();
   };
 
   /** Confirms that the server has recorded a purchase. With Google, the server itself does so. */
   const finishPurchase = async ({ id }) => {
-    if (store === STORE.APPLE) await callBilling(billing.finishTransaction(id));
+    if (getStore() === STORE.APPLE) await callBilling(billing.finishTransaction(id));
   };
 
-  return { store, getPlans, purchase, restore, getStatus, finishPurchase, onChange };
+  return { getStore, getPlans, purchase, restore, getStatus, finishPurchase, onChange };
 };

@@ -6,7 +6,7 @@ import { createPayments } from './createPayments';
 const { StoreBilling } = NativeModules;
 
 export const payments = createPayments({
-  store: Platform.OS === 'ios' ? STORE.APPLE : STORE.GOOGLE,
+  getStore: () => (Platform.OS === 'ios' ? STORE.APPLE : STORE.GOOGLE),
   billing: StoreBilling,
   onChange: listener => {
     const emitter = new NativeEventEmitter(StoreBilling);

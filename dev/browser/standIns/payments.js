@@ -1,1 +1,1 @@
-export const createPaymentsStandIn = () => ({});
+export { createFakePayments as createPaymentsStandIn } from '../../payments';

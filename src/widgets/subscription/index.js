@@ -1,3 +1,5 @@
-export const PendingPaymentBanner = () => null;
-export const SubscriptionSettingsRow = () => null;
-export const SubscriptionRequired = () => null;
+export { ManageSubscriptionButton } from './ManageSubscriptionButton';
+export { PendingPaymentBanner } from './PendingPaymentBanner';
+export { SubscriptionRequired } from './SubscriptionRequired';
+export { SubscriptionSettingsRow } from './SubscriptionSettingsRow';
+export { useEntitlementText } from './useEntitlementText';

@@ -1,0 +1,1 @@
+export { createFakePayments } from './createFakePayments';

@@ -1,0 +1,40 @@
+import { hasScanAccess, PLAN, STORE, SUBSCRIPTION_PHASE, SUBSCRIPTION_STATUS } from './entitlement';
+
+const MONTHS_PER_YEAR = 12;
+
+/** Returns the store that has been paid for the current period or can still charge, or null. */
+export const getBillingStore = (entitlement, serverTime) => {
+  const isSuspended = entitlement?.renewalState === SUBSCRIPTION_PHASE.SUSPENDED;
+  return isSuspended || hasScanAccess(entitlement, serverTime) ? entitlement.store : null;
+};
+
+/**
+ * Returns the error code of the reason why a purchase on this phone could bill the account twice,
+ * or null. A plan change is safe only in the store account that owns the current plan.
+ *
+ * @param {object} entitlement A fresh answer of the server.
+ * @param {{ store: string, status: string }} storeAccount This phone's store, and what it owns.
+ */
+export const findPurchaseConflict = (entitlement, { store, status }) => {
+  if (status === SUBSCRIPTION_STATUS.PENDING) return 'payment_already_pending';
+
+  const billingStore = getBillingStore(entitlement, entitlement.serverTime);
+  if (billingStore === null) return null;
+  if (billingStore !== store) return 'subscription_in_other_store';
+  if (entitlement.renewalState === SUBSCRIPTION_PHASE.SUSPENDED) return 'subscription_suspended';
+  if (entitlement.status === SUBSCRIPTION_STATUS.PENDING) {
+    // The App Store never reports that a pending purchase was declined, so it can be repeated.
+    return store === STORE.APPLE ? null : 'payment_already_pending';
+  }
+  return status === SUBSCRIPTION_STATUS.ACTIVE ? null : 'subscription_in_other_store_account';
+};
+
+/** Returns the whole percentage that the yearly plan saves over twelve monthly payments. */
+export const calculateYearlySaving = plans => {
+  const [yearlyPlan, monthlyPlan] = [PLAN.YEARLY, PLAN.MONTHLY].map(planId =>
+    plans.find(plan => plan.id === planId)
+  );
+  if (!yearlyPlan || !monthlyPlan) return 0;
+  const monthlyTotal = monthlyPlan.price * MONTHS_PER_YEAR;
+  return Math.max(0, Math.floor((100 * (monthlyTotal - yearlyPlan.price)) / monthlyTotal));
+};
