@@ -43,7 +43,7 @@ export const createBrowserServices = async () => {
     locale: createLocale(),
     network: createNetwork(),
     notifications: createNotifications(clock),
-    payments: createPaymentsStandIn({ apiBaseUrl, storage }),
+    payments: createPaymentsStandIn({ apiBaseUrl, storage, keychain }),
     permissions: createPermissions(),
     share: createShare(),
     sheetClient: createSheetClientStandIn({ apiBaseUrl }),

@@ -7,4 +7,5 @@ export { useFormatters } from './useFormatters';
 export { ReducedMotionContext, useReducedMotion } from './useReducedMotion';
 export { useSearch } from './useSearch';
 export { ServicesContext, useServices } from './useServices';
+export { useSubscription } from './useSubscription';
 export { ToastContext, useToast } from './useToast';
