@@ -1,1 +1,1 @@
-export const createScanner = () => ({});
+export { createScanner } from './createScanner';

@@ -1,0 +1,5 @@
+import { SESSION_STATUS } from './records';
+
+/** Tells whether `session` was started and not finished. An untouched draft is not resumable. */
+export const isResumable = ({ status }) =>
+  status === SESSION_STATUS.SCANNING || status === SESSION_STATUS.PAUSED;
