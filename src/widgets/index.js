@@ -37,6 +37,7 @@ export { OptionSheet } from './sheets/OptionSheet';
 export { ProgressSheet } from './sheets/ProgressSheet';
 export { SheetHost } from './sheets/SheetHost';
 export { CATEGORY_ICONS, CategoryIcon } from './stock/CategoryIcon';
+export { CategoryTabs } from './stock/CategoryTabs';
 export { EpcText } from './stock/EpcText';
 export { FilterChips } from './stock/FilterChips';
 export { ItemSummary } from './stock/ItemSummary';
