@@ -1,0 +1,30 @@
+import { AppError } from './AppError';
+import { CATEGORY } from './classification';
+import limits from './limits.json';
+import { NOTE_REASON } from './records';
+
+const REASONS_BY_CATEGORY = {
+  [CATEGORY.MISSING]: [NOTE_REASON.SOLD, NOTE_REASON.REPAIR, NOTE_REASON.LOAN, NOTE_REASON.OTHER],
+  [CATEGORY.UNKNOWN]: [NOTE_REASON.NOT_STOCK],
+};
+
+export const listNoteReasons = category => REASONS_BY_CATEGORY[category] ?? [];
+
+export const canHoldNote = category => category in REASONS_BY_CATEGORY;
+
+/**
+ * Returns a note. Only the reason "other" has text, and it requires some.
+ *
+ * @returns {import('./records').TagNote}
+ */
+export const createTagNote = ({ reason, text }, notedAt) => {
+  if (reason !== NOTE_REASON.OTHER) return { reason, text: null, notedAt };
+
+  if (text.length === 0 || text.length > limits.maxNoteLength) {
+    throw new AppError(
+      'note_text_invalid',
+      `text must have 1 to ${limits.maxNoteLength} characters, received ${text.length}`
+    );
+  }
+  return { reason, text, notedAt };
+};
