@@ -1,0 +1,150 @@
+import { read, utils } from 'xlsx';
+
+import { buildEpc, buildResult, buildScanSession, TEST_TIME } from '../../dev/testing/builders';
+import { CATEGORY } from '../domain/classification';
+import { NOTE_REASON } from '../domain/records';
+import { createI18n } from '../localization';
+import { buildResultsReport } from './resultsReport';
+
+const buildMissing = overrides => buildResult({ category: CATEGORY.MISSING, ...overrides });
+
+const buildManyResults = resultCount =>
+  Array.from({ length: resultCount }, (_, index) => buildResult({ epc: buildEpc(index) }));
+
+const writeReport = async (
+  results,
+  { language = 'en', session = buildScanSession(), task } = {}
+) => {
+  const { t } = createI18n(language);
+  const bytes = await buildResultsReport({ session, results, label: 'Whole file', t }, task);
+  return read(bytes, { cellStyles: true });
+};
+
+const readRecords = async (results, sheetName) =>
+  utils.sheet_to_json((await writeReport(results)).Sheets[sheetName]);
+
+const readSummaryRows = async (results, options) =>
+  utils.sheet_to_json((await writeReport(results, options)).Sheets.Summary, { header: 1 });
+
+describe('the workbook', () => {
+  it.each([
+    ['en', ['Summary', 'By stock code', 'Matched', 'Missing', 'Extra', 'Unknown']],
+    ['my', ['အနှစ်ချုပ်', 'ပစ္စည်းကုဒ်အလိုက်', 'ကိုက်ညီ', 'ပျောက်နေ', 'အပို', 'အမည်မသိ']],
+  ])('names its six sheets in the language %s', async (language, expectedNames) => {
+    const workbook = await writeReport([buildResult()], { language });
+
+    expect(workbook.SheetNames).toEqual(expectedNames);
+  });
+
+  it.each([
+    '300833112233445566778899',
+    '000123',
+    '1E5',
+    '=HYPERLINK("x")',
+    '<b>&amp; "18"',
+    '_x0041_',
+    'constructor',
+    'ရွှေလက်စွပ် 💍',
+  ])('keeps %j as a text cell', async stockCode => {
+    const workbook = await writeReport([buildResult({ stockCode })]);
+
+    const { t: type, v: value, f: formula } = workbook.Sheets.Matched.A2;
+    expect({ type, value, formula }).toEqual({ type: 's', value: stockCode, formula: undefined });
+  });
+
+  it('makes the EPC column wider than 24 digits', async () => {
+    const workbook = await writeReport([buildResult()]);
+
+    expect(workbook.Sheets.Unknown['!cols'][0].width).toBeGreaterThan(24);
+  });
+
+  it('writes every row in order across batches', async () => {
+    const results = buildManyResults(1234);
+
+    const records = await readRecords(results, 'Matched');
+
+    expect(records.map(record => record.EPC)).toEqual(results.map(result => result.epc));
+  });
+
+  it('stops when it is cancelled after its first progress', async () => {
+    const controller = new AbortController();
+    const task = { signal: controller.signal, onProgress: () => controller.abort() };
+
+    const writing = writeReport(buildManyResults(50000), { task });
+
+    await expect(writing).rejects.toMatchObject({ code: 'cancelled' });
+  });
+});
+
+describe('the summary sheet', () => {
+  it('totals each category in tags and units', async () => {
+    const results = [buildResult({ qty: 4 }), buildMissing({ qty: 2 }), buildMissing()];
+
+    expect(await readSummaryRows(results)).toEqual(
+      expect.arrayContaining([
+        ['Expected', 3, 7],
+        ['Matched', 1, 4],
+        ['Missing', 2, 3],
+      ])
+    );
+  });
+
+  it('rounds the share found down', async () => {
+    const results = [...buildManyResults(999), buildMissing()];
+
+    expect(await readSummaryRows(results)).toContainEqual(['Found', 0.99]);
+  });
+
+  it('states how many rows the import left out', async () => {
+    const session = buildScanSession({ skippedRowCount: 3 });
+
+    const rows = await readSummaryRows([buildResult()], { session });
+
+    expect(rows).toContainEqual(['Rows left out at import', 3]);
+  });
+
+  it('names the sessions that reads were carried over from', async () => {
+    const session = buildScanSession({ sourceSessions: [{ id: 'a', finishedAt: TEST_TIME }] });
+
+    const rows = await readSummaryRows([buildResult()], { session });
+
+    expect(rows).toContainEqual(['Includes the check of', '2027-01-10 09:00']);
+  });
+});
+
+describe('the tables', () => {
+  it('give expected, found and short for a stock code', async () => {
+    const results = [buildResult({ qty: 4 }), buildMissing({ qty: 2 })];
+
+    expect(await readRecords(results, 'By stock code')).toEqual([
+      {
+        'Stock code': 'RG-1000',
+        Name: 'Ruby ring 18K',
+        'Tags expected': 2,
+        'Tags found': 1,
+        'Tags short': 1,
+        'Units expected': 6,
+        'Units found': 4,
+        'Units short': 2,
+      },
+    ]);
+  });
+
+  it('give the reason, text and time of a note', async () => {
+    const note = { reason: NOTE_REASON.OTHER, text: 'At the photographer', notedAt: TEST_TIME };
+
+    expect(await readRecords([buildMissing({ note })], 'Missing')).toMatchObject([
+      { Note: 'Other', 'Note text': 'At the photographer', 'Noted on': '2027-01-10 09:00' },
+    ]);
+  });
+
+  it('mark only manual finds as marked', async () => {
+    const results = [buildResult(), buildResult({ epc: buildEpc(1), foundManually: true })];
+
+    const records = await readRecords(results, 'Matched');
+
+    expect(records.filter(record => record['Marked as found'])).toMatchObject([
+      { EPC: buildEpc(1) },
+    ]);
+  });
+});

@@ -1,0 +1,123 @@
+import { strFromU8, unzipSync } from 'fflate';
+import writeExcelFile from 'write-excel-file/universal-single-thread';
+import {
+  findElement,
+  getCellAddress,
+  getChildElements,
+  replaceElement,
+} from 'write-excel-file/utility';
+
+import { createCheckpoint } from '../tasks';
+import { createRowSerializer, serializeSharedString } from './rowMarkup';
+import { createZipWriter } from './zipWriter';
+
+/**
+ * @typedef {object} Table A worksheet with a header row and one row per record.
+ * @property {string} name
+ * @property {{ title: string, width: number, getValue: Function }[]} columns At most 26.
+ * @property {object[]} records
+ */
+
+const BATCH_SIZE = 200;
+const SHARED_STRINGS_PATH = 'xl/sharedStrings.xml';
+// The rest of the progress belongs to the shared strings.
+const ROWS_PROGRESS_SHARE = 0.85;
+
+export const HEADER_STYLE = { fontWeight: 'bold', backgroundColor: '#E9EEF6' };
+
+const buildHeaderSheet = ({ name, columns, records }) => ({
+  sheet: name,
+  data: [columns.map(({ title }) => ({ value: title, ...HEADER_STYLE }))],
+  columns: columns.map(({ width }) => ({ width })),
+  stickyRowsCount: 1,
+  autoFilter: {
+    from: { row: 1, column: 1 },
+    to: { row: records.length + 1, column: columns.length },
+  },
+});
+
+/** Returns the XML parts, by path, of the workbook without its tables' records. */
+const writeTemplateParts = async (firstSheet, tables) => {
+  const buffer = await writeExcelFile([
+    firstSheet,
+    ...tables.map(buildHeaderSheet),
+  ]).toArrayBuffer();
+  const entries = Object.entries(unzipSync(new Uint8Array(buffer)));
+  return new Map(entries.map(([path, bytes]) => [path, strFromU8(bytes)]));
+};
+
+const extendDimension = (sheetXml, { columns, records }) => {
+  const range = `A1:${getCellAddress(records.length, columns.length - 1)}`;
+  return replaceElement(
+    sheetXml,
+    findElement(sheetXml, 'dimension'),
+    `<dimension ref="${range}"/>`
+  );
+};
+
+/**
+ * Returns the bytes of an XLSX workbook. write-excel-file builds a whole workbook in memory in one
+ * blocking call, so it receives everything but the records, which are appended in batches.
+ *
+ * @param {object} firstSheet A small sheet in the format of write-excel-file.
+ * @param {Table[]} tables
+ * @param {import('../tasks/batches').TaskOptions} [options]
+ */
+export const writeWorkbook = async (firstSheet, tables, options) => {
+  const passCheckpoint = createCheckpoint(options);
+  const parts = await writeTemplateParts(firstSheet, tables);
+  const tablePaths = tables.map((_, index) => `xl/worksheets/sheet${index + 2}.xml`);
+  const zip = createZipWriter();
+
+  const appendToPart = async ({ path, xml, closingTag, elements, serialize, getProgress }) => {
+    const entry = zip.openEntry(path);
+    const insertionIndex = xml.lastIndexOf(closingTag);
+    entry.write(xml.slice(0, insertionIndex));
+    for (let startIndex = 0; startIndex < elements.length; startIndex += BATCH_SIZE) {
+      await passCheckpoint(getProgress(startIndex));
+      const batch = elements.slice(startIndex, startIndex + BATCH_SIZE);
+      entry.write(batch.map((element, index) => serialize(element, startIndex + index)).join(''));
+    }
+    entry.end(xml.slice(insertionIndex));
+  };
+
+  for (const [path, xml] of parts) {
+    if (path !== SHARED_STRINGS_PATH && !tablePaths.includes(path)) zip.openEntry(path).end(xml);
+  }
+
+  const stringsXml = parts.get(SHARED_STRINGS_PATH);
+  const { serializeRow, listNewStrings } = createRowSerializer(
+    getChildElements(stringsXml, findElement(stringsXml, 'sst')).length
+  );
+  const countRecords = someTables =>
+    someTables.reduce((sum, { records }) => sum + records.length, 0);
+
+  for (const [tableIndex, table] of tables.entries()) {
+    const writtenCount = countRecords(tables.slice(0, tableIndex));
+    await appendToPart({
+      path: tablePaths[tableIndex],
+      xml: extendDimension(parts.get(tablePaths[tableIndex]), table),
+      closingTag: '</sheetData>',
+      elements: table.records,
+      serialize: (record, index) =>
+        serializeRow(
+          table.columns.map(column => column.getValue(record)),
+          index + 2
+        ),
+      getProgress: index => (ROWS_PROGRESS_SHARE * (writtenCount + index)) / countRecords(tables),
+    });
+  }
+
+  const strings = listNewStrings();
+  await appendToPart({
+    path: SHARED_STRINGS_PATH,
+    xml: stringsXml,
+    closingTag: '</sst>',
+    elements: strings,
+    serialize: serializeSharedString,
+    getProgress: index =>
+      ROWS_PROGRESS_SHARE + ((1 - ROWS_PROGRESS_SHARE) * index) / strings.length,
+  });
+
+  return zip.closeArchive();
+};

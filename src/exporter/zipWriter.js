@@ -1,0 +1,29 @@
+import { Buffer } from 'buffer';
+import { strToU8, Zip, ZipDeflate } from 'fflate';
+
+// Level 1 already shrinks worksheet XML about sixfold, and higher levels are much slower.
+const DEFLATE_OPTIONS = { level: 1 };
+
+/** Returns a writer that compresses text as it arrives, so that only the archive is in memory. */
+export const createZipWriter = () => {
+  const chunks = [];
+  const zip = new Zip((error, chunk) => {
+    if (error) throw error;
+    chunks.push(chunk);
+  });
+
+  return {
+    openEntry: path => {
+      const entry = new ZipDeflate(path, DEFLATE_OPTIONS);
+      zip.add(entry);
+      return {
+        write: text => entry.push(strToU8(text)),
+        end: text => entry.push(strToU8(text), true),
+      };
+    },
+    closeArchive: () => {
+      zip.end();
+      return Buffer.concat(chunks);
+    },
+  };
+};
