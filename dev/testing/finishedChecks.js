@@ -5,7 +5,9 @@ import { createTestStore } from './testStore';
 /** Returns a test store's services with one list, and helpers that store lists and results. */
 export const setUpFinishedChecks = async () => {
   const syncEngine = {};
-  const { store, services } = await createTestStore({ syncEngine });
+  const { store, persistor, services } = await createTestStore({ syncEngine });
+  // An injected storage fault must not hit the store's own first write.
+  await persistor.flush();
   const { database } = services;
   const offlineSessionIds = new Set();
 
