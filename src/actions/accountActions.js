@@ -1,4 +1,67 @@
+import {
+  sendAccountDeletion,
+  sendResetCode,
+  sendResetConfirmation,
+  sendResetRequest,
+  sendSignIn,
+  sendSignUp,
+} from '../api/accountApi';
+import { pendingResetChanged } from '../reducers/passwordResetReducer';
+import { selectPendingReset } from '../selectors/accountSelectors';
+import { selectLanguage } from '../selectors/settingsSelectors';
+
+const EXPIRY_SIGN_OUT = { signOutReason: 'expired' };
+const DELETION_SIGN_OUT = { signOutReason: 'deleted', shouldEraseData: true };
+
+const authenticateWith =
+  (sendRequest, body) =>
+  async (dispatch, getState, { account, api }) => {
+    const credentials = await sendRequest(api, body);
+    dispatch(pendingResetChanged(null));
+    await account.changeCredentials(credentials);
+  };
+
+export const signIn = ({ email, password }) => authenticateWith(sendSignIn, { email, password });
+
+export const signUp = ({ email, password }) => authenticateWith(sendSignUp, { email, password });
+
+/** The account's data, unsynced work included, stays on the phone for its next sign-in. */
 export const signOut =
   () =>
   (dispatch, getState, { account }) =>
     account.changeCredentials(null);
+
+/** Returns the options of `changeCredentials` after a 401 with `errorCode`. */
+export const getSignOutOptions = errorCode =>
+  errorCode === 'account_deleted' ? DELETION_SIGN_OUT : EXPIRY_SIGN_OUT;
+
+export const deleteAccount =
+  password =>
+  async (dispatch, getState, { account, api }) => {
+    await sendAccountDeletion(api, { password });
+    await account.changeCredentials(null, DELETION_SIGN_OUT);
+  };
+
+export const requestPasswordReset =
+  email =>
+  async (dispatch, getState, { api, clock }) => {
+    const language = selectLanguage(getState());
+    const { requestId, expiresInSeconds } = await sendResetRequest(api, { email, language });
+    const expiresAt = clock.getTime() + expiresInSeconds * 1000;
+    dispatch(pendingResetChanged({ email, requestId, expiresAt }));
+  };
+
+export const verifyResetCode =
+  code =>
+  async (dispatch, getState, { api }) => {
+    const { requestId } = selectPendingReset(getState());
+    await sendResetCode(api, { requestId, code });
+  };
+
+/** Signs this phone in, and every other phone of the account out. */
+export const confirmPasswordReset =
+  ({ code, password }) =>
+  (dispatch, getState) => {
+    const { requestId } = selectPendingReset(getState());
+    return dispatch(authenticateWith(sendResetConfirmation, { requestId, code, password }));
+  };

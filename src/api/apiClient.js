@@ -26,7 +26,7 @@ const linkSignals = signals => {
  * @param {string} options.baseUrl
  * @param {() => string | null} options.getToken
  * @param {(token: string) => void} options.onTokenRenewed
- * @param {() => void} options.onUnauthorized Called once, when the server first refuses the token.
+ * @param {(errorCode: string) => void} options.onUnauthorized Called on the first 401 only.
  * @param {AbortSignal} [options.signal] Cancels every request, and silences both callbacks.
  * @returns {import('axios').AxiosInstance}
  */
@@ -55,11 +55,12 @@ export const createApiClient = ({ baseUrl, getToken, onTokenRenewed, onUnauthori
   const handleError = error => {
     error.config?.unlinkSignals();
     throwIfCancelled(signal);
-    if (error.response?.status === 401 && getToken() && !isTokenRefused) {
+    const appError = convertAxiosError(error);
+    if (appError.details.status === 401 && getToken() && !isTokenRefused) {
       isTokenRefused = true;
-      onUnauthorized();
+      onUnauthorized(appError.code);
     }
-    throw convertAxiosError(error);
+    throw appError;
   };
 
   api.interceptors.request.use(prepareRequest);

@@ -18,7 +18,8 @@ const getErrorCode = error => {
  */
 export const convertAxiosError = error => {
   const { status, data, headers } = error.response ?? {};
+  const retryAfterMinutes = Math.ceil(Number(headers?.['retry-after']) / 60) || undefined;
   return new AppError(getErrorCode(error), data?.message ?? error.message, {
-    details: { status, retryAfterSeconds: Number(headers?.['retry-after']) || undefined },
+    details: { status, retryAfterMinutes },
   });
 };

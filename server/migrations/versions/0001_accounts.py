@@ -16,6 +16,7 @@ def upgrade() -> None:
         sa.Column("token_version", sa.Integer(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
     )
+    op.create_table("deleted_accounts", sa.Column("id", sa.Uuid(), primary_key=True))
     op.create_table(
         "reset_requests",
         sa.Column("id", sa.Uuid(), primary_key=True),
@@ -39,5 +40,8 @@ def upgrade() -> None:
 
 
 def downgrade() -> None:
-    for table_name in ("job_runs", "rate_limit_counters", "reset_requests", "accounts"):
-        op.drop_table(table_name)
+    op.drop_table("job_runs")
+    op.drop_table("rate_limit_counters")
+    op.drop_table("reset_requests")
+    op.drop_table("deleted_accounts")
+    op.drop_table("accounts")

@@ -17,3 +17,11 @@ class Account(Base):
     # A token is valid only while it carries this value.
     token_version: Mapped[int] = mapped_column(default=1)
     created_at: Mapped[datetime]
+
+
+class DeletedAccount(Base):
+    """Tells phones to erase their copy. A missing account cannot, since a restore can lose one."""
+
+    __tablename__ = "deleted_accounts"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True)

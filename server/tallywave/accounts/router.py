@@ -2,7 +2,12 @@ from fastapi import APIRouter
 
 from tallywave.accounts import service
 from tallywave.accounts.dependencies import CurrentAccount, TokenServiceDep
-from tallywave.accounts.errors import CredentialsInvalidError, EmailTakenError, TokenInvalidError
+from tallywave.accounts.errors import (
+    CredentialsInvalidError,
+    EmailInvalidError,
+    EmailTakenError,
+    TokenInvalidError,
+)
 from tallywave.accounts.passwords import hash_password
 from tallywave.accounts.schemas import AccountDeletionBody, Credentials, SignInBody, SignUpBody
 from tallywave.dependencies import CurrentTime, DatabaseDep
@@ -13,7 +18,9 @@ from tallywave.rate_limits.service import RateLimitedError
 router = APIRouter(tags=["accounts"], responses=describe_errors(RateLimitedError))
 
 
-@router.post("/auth/signup", status_code=201, responses=describe_errors(EmailTakenError))
+@router.post(
+    "/auth/signup", status_code=201, responses=describe_errors(EmailInvalidError, EmailTakenError)
+)
 def sign_up(
     body: SignUpBody,
     database: DatabaseDep,
@@ -26,7 +33,7 @@ def sign_up(
     return tokens.issue_credentials(account)
 
 
-@router.post("/auth/signin", responses=describe_errors(CredentialsInvalidError))
+@router.post("/auth/signin", responses=describe_errors(EmailInvalidError, CredentialsInvalidError))
 def sign_in(
     body: SignInBody, database: DatabaseDep, rate_limiter: RateLimiterDep, tokens: TokenServiceDep
 ) -> Credentials:

@@ -1,13 +1,23 @@
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import AfterValidator, EmailStr, Field
+from email_validator import EmailNotValidError, validate_email
+from pydantic import AfterValidator, Field
 
-from tallywave.limits import MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH
+from tallywave.accounts.errors import EmailInvalidError
+from tallywave.limits import MAX_PASSWORD_LENGTH, MAX_TEXT_LENGTH, MIN_PASSWORD_LENGTH
 from tallywave.schemas import ApiModel
 
-# EmailStr removes surrounding spaces.
-Email = Annotated[EmailStr, AfterValidator(lambda email: email.lower())]
+
+def normalize_email(email: str) -> str:
+    """Raise an error with its own code, which the app shows under the e-mail field."""
+    try:
+        return validate_email(email.strip().lower(), check_deliverability=False).normalized
+    except EmailNotValidError as error:
+        raise EmailInvalidError from error
+
+
+Email = Annotated[str, Field(max_length=MAX_TEXT_LENGTH), AfterValidator(normalize_email)]
 Password = Annotated[str, Field(min_length=1, max_length=MAX_PASSWORD_LENGTH)]
 NewPassword = Annotated[str, Field(min_length=MIN_PASSWORD_LENGTH, max_length=MAX_PASSWORD_LENGTH)]
 

@@ -7,7 +7,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from tallywave.accounts.errors import CredentialsInvalidError, EmailTakenError
-from tallywave.accounts.models import Account
+from tallywave.accounts.models import Account, DeletedAccount
 from tallywave.accounts.passwords import verify_password
 from tallywave.accounts.tokens import publish_token_revocation
 from tallywave.rate_limits.service import RateLimit, RateLimiter
@@ -52,5 +52,6 @@ def authenticate_account(
 
 def delete_account(database: Session, account_id: UUID) -> None:
     database.execute(delete(Account).where(Account.id == account_id))
+    database.execute(insert(DeletedAccount).values(id=account_id).on_conflict_do_nothing())
     publish_token_revocation(database, account_id)
     logger.info("Deleted account %s", account_id)

@@ -6,8 +6,8 @@ import jwt
 from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
-from tallywave.accounts.errors import TokenInvalidError
-from tallywave.accounts.models import Account
+from tallywave.accounts.errors import AccountDeletedError, TokenInvalidError
+from tallywave.accounts.models import Account, DeletedAccount
 from tallywave.accounts.schemas import Credentials
 from tallywave.clock import Clock
 from tallywave.database import SessionFactory
@@ -59,15 +59,20 @@ class TokenService:
         except jwt.InvalidTokenError as error:
             raise TokenInvalidError from error
 
+        account = self._load_account(UUID(claims["sub"]))
         now = self.clock.get_time()
-        if now.timestamp() >= claims["exp"]:
-            raise TokenInvalidError
-        with self.session_factory() as database:
-            account = database.get(Account, UUID(claims["sub"]))
-        if account is None or account.token_version != claims["ver"]:
+        if now.timestamp() >= claims["exp"] or account.token_version != claims["ver"]:
             raise TokenInvalidError
         token_age = now - datetime.fromtimestamp(claims["iat"], UTC)
         return VerifiedToken(account, is_renewal_due=token_age >= TOKEN_RENEWAL_AGE)
+
+    def _load_account(self, account_id: UUID) -> Account:
+        with self.session_factory() as database:
+            if account := database.get(Account, account_id):
+                return account
+            if database.get(DeletedAccount, account_id):
+                raise AccountDeletedError
+        raise TokenInvalidError
 
     def _load_key(self) -> jwt.Key:
         return jwt.Key.load(self.settings.token_secret.get_secret_value(), TOKEN_ALGORITHM)

@@ -9,7 +9,7 @@ from fastapi.responses import HTMLResponse
 from jinja2 import Environment, FileSystemLoader, StrictUndefined
 from pydantic import ValidationError
 
-from tallywave.accounts.errors import CredentialsInvalidError
+from tallywave.accounts.errors import CredentialsInvalidError, EmailInvalidError
 from tallywave.accounts.schemas import SignInBody
 from tallywave.accounts.service import authenticate_account, delete_account
 from tallywave.dependencies import DatabaseDep
@@ -61,7 +61,7 @@ def submit_deletion_form(
     try:
         form = SignInBody(email=email, password=password)
         account = authenticate_account(database, rate_limiter, form.email, form.password)
-    except ValidationError:
+    except (EmailInvalidError, ValidationError):
         return render_page(language, email=email, error=CredentialsInvalidError())
     except (CredentialsInvalidError, RateLimitedError) as error:
         return render_page(language, email=email, error=error)

@@ -4,6 +4,7 @@ from uuid import uuid4
 from fastapi import APIRouter, BackgroundTasks, Depends
 
 from tallywave.accounts.dependencies import TokenServiceDep
+from tallywave.accounts.errors import EmailInvalidError
 from tallywave.accounts.schemas import Credentials
 from tallywave.accounts.service import PASSWORD_ATTEMPTS_PER_EMAIL
 from tallywave.dependencies import (
@@ -37,7 +38,7 @@ async def create_reset_service(
 ResetServiceDep = Annotated[ResetService, Depends(create_reset_service)]
 
 
-@router.post("", status_code=202, responses=describe_errors(RateLimitedError))
+@router.post("", status_code=202, responses=describe_errors(EmailInvalidError, RateLimitedError))
 def request_reset(
     body: ResetRequestBody,
     resets: ResetServiceDep,

@@ -55,7 +55,7 @@ def test_sign_up_limits_the_password_length(client, password_length, expected_st
     "email", ["", "owner", "owner@shop", "a@shop.example\nBcc: b@shop.example"]
 )
 def test_sign_up_rejects_a_malformed_email(client, email):
-    assert sign_up(client, email=email).json()["code"] == "request_invalid"
+    assert sign_up(client, email=email).json()["code"] == "email_invalid"
 
 
 def test_sign_in_ignores_case_and_surrounding_spaces_in_the_email(client):

@@ -3,8 +3,10 @@ from datetime import timedelta
 import jwt
 import psycopg
 import pytest
+from sqlalchemy import delete
 
 from tallywave.accounts.dependencies import RENEWED_TOKEN_HEADER, CurrentAccount
+from tallywave.accounts.models import Account
 from tallywave.accounts.tokens import TOKEN_RENEWAL_AGE, TOKEN_REVOCATION_CHANNEL, TOKEN_TTL
 from tests.accounts.requests import delete_account
 from tests.password_reset.requests import confirm_reset, start_reset
@@ -47,6 +49,21 @@ def test_token_signed_with_another_secret_is_refused(send_token, account):
 @pytest.mark.parametrize("token", ["x", "a.b.c", "e30.e30."])
 def test_malformed_token_is_refused(send_token, token):
     assert send_token(token).json()["code"] == "token_invalid"
+
+
+@pytest.mark.parametrize("age", [timedelta(), TOKEN_TTL])
+def test_token_of_a_deleted_account_reports_the_deletion(client, send_token, clock, account, age):
+    delete_account(client, account)
+    clock.advance_time(age)
+
+    assert send_token(account.token).json()["code"] == "account_deleted"
+
+
+def test_account_lost_in_a_restore_is_not_reported_as_deleted(send_token, session_factory, account):
+    with session_factory.begin() as database:
+        database.execute(delete(Account))
+
+    assert send_token(account.token).json()["code"] == "token_invalid"
 
 
 def test_recent_token_is_not_renewed(send_token, clock, account):

@@ -1,3 +1,89 @@
-import { Page, PageHeader } from '../../widgets';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import { object } from 'yup';
 
-export const SignInPage = () => <Page header={<PageHeader title="SignIn" />} />;
+import { signIn } from '../../actions/accountActions';
+import { ROUTE } from '../../navigation/routes';
+import { selectAccount } from '../../selectors/accountSelectors';
+import { Banner, Button, ErrorBanner, Logo, Page, Typography } from '../../widgets';
+import { CredentialFields } from './CredentialFields';
+import { EMAIL_SCHEMA, PASSWORD_SCHEMA } from './fieldSchemas';
+import { LanguageSwitch } from './LanguageSwitch';
+import { useAuthForm } from './useAuthForm';
+
+const SCHEMA = object({ email: EMAIL_SCHEMA, password: PASSWORD_SCHEMA });
+const TONES_BY_SIGN_OUT_REASON = { expired: 'warning', deleted: 'extra' };
+
+export const SignInPage = ({ navigation }) => {
+  const { t } = useTranslation('auth');
+  const dispatch = useDispatch();
+  const { signOutReason, previousEmail } = useSelector(selectAccount);
+  const form = useAuthForm({
+    schema: SCHEMA,
+    initialValues: { email: previousEmail ?? '', password: '' },
+    onSubmit: values => dispatch(signIn(values)),
+  });
+  const openPage = routeName => navigation.navigate(routeName, { email: form.values.email });
+
+  return (
+    <Page contentStyle={styles.content}>
+      <LanguageSwitch style={styles.trailing} />
+      <View style={styles.brand}>
+        <Logo size={60} />
+        <Typography role="heading" aria-level={1} variant="title" size={32} style={styles.name}>
+          {t('common:appName')}
+        </Typography>
+        <Typography color="textMuted">{t('signIn.tagline')}</Typography>
+      </View>
+      {signOutReason ? (
+        <Banner
+          role="status"
+          tone={TONES_BY_SIGN_OUT_REASON[signOutReason]}
+          title={t(`signIn.${signOutReason}.title`)}
+          message={t(`signIn.${signOutReason}.message`)}
+        />
+      ) : null}
+      <View style={styles.form}>
+        <CredentialFields form={form} />
+        <Button
+          isCompact
+          variant="text"
+          label={t('signIn.forgotPassword')}
+          style={styles.trailing}
+          onPress={() => openPage(ROUTE.RESET_PASSWORD)}
+        />
+        <ErrorBanner error={form.formError} style={styles.error} />
+        <Button label={t('signIn.submit')} {...form.submitButtonProps} />
+      </View>
+      <View style={styles.footer}>
+        <Typography size={14} color="textMuted">
+          {t('signIn.newUser')}
+        </Typography>
+        <Button
+          isCompact
+          variant="text"
+          label={t('signUp.title')}
+          onPress={() => openPage(ROUTE.SIGN_UP)}
+        />
+      </View>
+    </Page>
+  );
+};
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: 24, paddingTop: 8 },
+  trailing: { alignSelf: 'flex-end' },
+  brand: { paddingBottom: 12 },
+  name: { marginTop: 16 },
+  form: { paddingTop: 12 },
+  error: { marginBottom: 12 },
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: 6,
+    marginTop: 'auto',
+  },
+});

@@ -1,3 +1,46 @@
-import { Page, PageHeader } from '../../widgets';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useDispatch } from 'react-redux';
+import { object } from 'yup';
 
-export const SignUpPage = () => <Page header={<PageHeader title="SignUp" />} />;
+import { signUp } from '../../actions/accountActions';
+import { LegalLinks, PageHeader, Typography } from '../../widgets';
+import { CredentialFields } from './CredentialFields';
+import { EMAIL_SCHEMA, NEW_PASSWORD_SCHEMA } from './fieldSchemas';
+import { FormPage } from './FormPage';
+import { useAuthForm } from './useAuthForm';
+
+const SCHEMA = object({ email: EMAIL_SCHEMA, password: NEW_PASSWORD_SCHEMA });
+
+export const SignUpPage = ({ route }) => {
+  const { t } = useTranslation('auth');
+  const dispatch = useDispatch();
+  const form = useAuthForm({
+    schema: SCHEMA,
+    initialValues: { email: route.params.email, password: '' },
+    onSubmit: values => dispatch(signUp(values)),
+  });
+
+  return (
+    <FormPage
+      form={form}
+      header={<PageHeader title={t('signUp.title')} />}
+      icon="storefront-outline"
+      heading={t('signUp.heading')}
+      message={t('signUp.message')}
+      submitLabel={t('signUp.title')}
+    >
+      <CredentialFields form={form} isNewPassword />
+      <View style={styles.agreement}>
+        <Typography variant="caption" color="textMuted" align="center">
+          {t('signUp.agreement')}
+        </Typography>
+        <LegalLinks />
+      </View>
+    </FormPage>
+  );
+};
+
+const styles = StyleSheet.create({
+  agreement: { marginTop: 'auto' },
+});

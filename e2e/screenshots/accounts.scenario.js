@@ -1,0 +1,81 @@
+import {
+  getField,
+  openDeleteAccountPage,
+  readMailedCode,
+  resetPasswordByApi,
+  submitAccountDeletion,
+  submitResetCode,
+  submitSignIn,
+} from '../support/accounts';
+import { advanceTime, getText, pressButton } from '../support/app';
+import { test } from '../support/fixtures';
+import { captureScreen } from './captureScreen';
+
+const HOUR_MS = 3600000;
+
+const captureWithText = async (page, text, name) => {
+  await getText(page, text).waitFor();
+  await captureScreen(page, name);
+};
+
+test.describe('signed out', () => {
+  test.use({ isSignedIn: false });
+
+  test('Sign in', async ({ page }) => {
+    await captureScreen(page, 'sign-in-empty');
+
+    await submitSignIn(page, { email: 'shop@example.com', password: 'wrong password' });
+    await captureWithText(page, "don't match", 'sign-in-error');
+
+    await page.context().setOffline(true);
+    await pressButton(page, 'Sign in');
+    await captureWithText(page, 'No connection', 'sign-in-offline');
+  });
+
+  test('Sign up', async ({ page }) => {
+    await pressButton(page, 'Create account');
+    await captureWithText(page, 'One account per shop', 'sign-up-empty');
+
+    await getField(page, 'E-mail').fill('shop@example');
+    await getField(page, 'Password').fill('short');
+    await pressButton(page, 'Create account');
+    await captureWithText(page, 'Use at least', 'sign-up-invalid');
+  });
+
+  test('Reset password', async ({ page, server, account }) => {
+    await getField(page, 'E-mail').fill(account.email);
+    await pressButton(page, 'Forgot password?');
+    await captureWithText(page, 'Step 1 of 3', 'reset-password-request');
+
+    await pressButton(page, 'Send code');
+    await captureWithText(page, 'Step 2 of 3', 'reset-password-code');
+
+    await submitResetCode(page, '12345678');
+    await captureWithText(page, 'That code is wrong', 'reset-password-wrong-code');
+
+    await submitResetCode(page, await readMailedCode(server));
+    await captureWithText(page, 'Step 3 of 3', 'reset-password-new');
+
+    await advanceTime(page, HOUR_MS);
+    await getField(page, 'New password').fill('a new password');
+    await pressButton(page, 'Save and sign in');
+    await captureWithText(page, 'Your code has expired', 'reset-password-expired');
+  });
+});
+
+test('Sign in after a revoked token', async ({ page, server, account }) => {
+  await resetPasswordByApi(server, account);
+  await captureWithText(page, 'You were signed out', 'sign-in-expired');
+});
+
+test('Delete account', async ({ page, account }) => {
+  await openDeleteAccountPage(page);
+  await captureScreen(page, 'delete-account-summary');
+
+  await submitAccountDeletion(page, 'wrong password');
+  await captureWithText(page, "don't match", 'delete-account-error');
+
+  await getField(page, 'Password').fill(account.password);
+  await pressButton(page, 'Delete permanently');
+  await captureWithText(page, 'Your account was deleted', 'sign-in-deleted');
+});

@@ -1,0 +1,3 @@
+export const selectAccount = state => state.account;
+
+export const selectPendingReset = state => state.passwordReset.pendingReset;
