@@ -1,4 +1,5 @@
 import { watchNotifications } from './actions/notificationActions';
+import { getSignOutOptions } from './actions/accountActions';
 import { watchReader } from './actions/readerActions';
 import { watchRecords } from './actions/recordActions';
 import { watchScanSession } from './actions/scanActions';
@@ -87,7 +88,7 @@ export const startRuntime = async ({
       // After a failed write the keychain keeps a valid token, which the next launch renews.
       deviceServices.keychain.saveCredentials({ ...credentials, token }).catch(() => {});
     },
-    onUnauthorized: () => changeCredentials(null, { signOutReason: 'expired' }),
+    onUnauthorized: errorCode => changeCredentials(null, getSignOutOptions(errorCode)),
   });
 
   const i18n = createI18n(deviceServices.locale.getLanguage());

@@ -34,6 +34,7 @@ const createRootReducer = ({ storage, account }) => {
 
   const deviceReducers = {
     settings: persistSlice('settings', 'device/', { blacklist: ['deviceLanguage'] }),
+    passwordReset: persistSlice('passwordReset', 'device/'),
     reader: persistSlice('reader', 'device/', { whitelist: ['lastReader', 'powerDbm'] }),
   };
   if (!account.id) return combineReducers({ ...reducers, ...deviceReducers });

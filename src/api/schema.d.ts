@@ -769,10 +769,7 @@ export interface components {
     };
     /** ResetRequestBody */
     ResetRequestBody: {
-      /**
-       * Email
-       * Format: email
-       */
+      /** Email */
       email: string;
       /**
        * Language
@@ -913,20 +910,14 @@ export interface components {
     };
     /** SignInBody */
     SignInBody: {
-      /**
-       * Email
-       * Format: email
-       */
+      /** Email */
       email: string;
       /** Password */
       password: string;
     };
     /** SignUpBody */
     SignUpBody: {
-      /**
-       * Email
-       * Format: email
-       */
+      /** Email */
       email: string;
       /** Password */
       password: string;
@@ -1164,6 +1155,15 @@ export interface operations {
           'application/json': components['schemas']['Credentials'];
         };
       };
+      /** @description `email_invalid`: The email is not a deliverable address. */
+      400: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
       /** @description `email_taken`: An account with this email already exists. */
       409: {
         headers: {
@@ -1233,6 +1233,15 @@ export interface operations {
           'application/json': components['schemas']['Credentials'];
         };
       };
+      /** @description `email_invalid`: The email is not a deliverable address. */
+      400: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
       /** @description `credentials_invalid`: No account has this email and password. */
       403: {
         headers: {
@@ -1300,7 +1309,7 @@ export interface operations {
         };
         content?: never;
       };
-      /** @description `token_invalid`: The bearer token is missing, malformed, expired or revoked. */
+      /** @description `token_invalid`: The bearer token is missing, malformed, expired or revoked (or: `account_deleted`). */
       401: {
         headers: {
           [name: string]: unknown;
@@ -1376,6 +1385,15 @@ export interface operations {
         };
         content: {
           'application/json': components['schemas']['PendingReset'];
+        };
+      };
+      /** @description `email_invalid`: The email is not a deliverable address. */
+      400: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
         };
       };
       /** @description `body_too_large`: The request body exceeds 2 MiB. */
@@ -1552,7 +1570,7 @@ export interface operations {
           'application/json': components['schemas']['Entitlement'];
         };
       };
-      /** @description `token_invalid`: The bearer token is missing, malformed, expired or revoked. */
+      /** @description `token_invalid`: The bearer token is missing, malformed, expired or revoked (or: `account_deleted`). */
       401: {
         headers: {
           [name: string]: unknown;
@@ -1621,7 +1639,7 @@ export interface operations {
           'application/json': components['schemas']['ErrorBody'];
         };
       };
-      /** @description `token_invalid`: The bearer token is missing, malformed, expired or revoked. */
+      /** @description `token_invalid`: The bearer token is missing, malformed, expired or revoked (or: `account_deleted`). */
       401: {
         headers: {
           [name: string]: unknown;
@@ -1708,7 +1726,7 @@ export interface operations {
           'application/json': components['schemas']['Entitlement'];
         };
       };
-      /** @description `token_invalid`: The bearer token is missing, malformed, expired or revoked. */
+      /** @description `token_invalid`: The bearer token is missing, malformed, expired or revoked (or: `account_deleted`). */
       401: {
         headers: {
           [name: string]: unknown;
@@ -1764,7 +1782,7 @@ export interface operations {
           'application/json': components['schemas']['Entitlement'];
         };
       };
-      /** @description `token_invalid`: The bearer token is missing, malformed, expired or revoked. */
+      /** @description `token_invalid`: The bearer token is missing, malformed, expired or revoked (or: `account_deleted`). */
       401: {
         headers: {
           [name: string]: unknown;
@@ -1838,7 +1856,7 @@ export interface operations {
           'application/json': components['schemas']['StockListRecord'][];
         };
       };
-      /** @description `token_invalid`: The bearer token is missing, malformed, expired or revoked. */
+      /** @description `token_invalid`: The bearer token is missing, malformed, expired or revoked (or: `account_deleted`). */
       401: {
         headers: {
           [name: string]: unknown;
@@ -1909,7 +1927,7 @@ export interface operations {
           'application/json': components['schemas']['UploadState'];
         };
       };
-      /** @description `token_invalid`: The bearer token is missing, malformed, expired or revoked. */
+      /** @description `token_invalid`: The bearer token is missing, malformed, expired or revoked (or: `account_deleted`). */
       401: {
         headers: {
           [name: string]: unknown;
@@ -1983,7 +2001,7 @@ export interface operations {
         };
         content?: never;
       };
-      /** @description `token_invalid`: The bearer token is missing, malformed, expired or revoked. */
+      /** @description `token_invalid`: The bearer token is missing, malformed, expired or revoked (or: `account_deleted`). */
       401: {
         headers: {
           [name: string]: unknown;
@@ -2052,7 +2070,7 @@ export interface operations {
         };
         content?: never;
       };
-      /** @description `token_invalid`: The bearer token is missing, malformed, expired or revoked. */
+      /** @description `token_invalid`: The bearer token is missing, malformed, expired or revoked (or: `account_deleted`). */
       401: {
         headers: {
           [name: string]: unknown;
@@ -2122,7 +2140,7 @@ export interface operations {
         };
         content?: never;
       };
-      /** @description `token_invalid`: The bearer token is missing, malformed, expired or revoked. */
+      /** @description `token_invalid`: The bearer token is missing, malformed, expired or revoked (or: `account_deleted`). */
       401: {
         headers: {
           [name: string]: unknown;
@@ -2200,7 +2218,7 @@ export interface operations {
           'application/json': components['schemas']['ItemChunk'];
         };
       };
-      /** @description `token_invalid`: The bearer token is missing, malformed, expired or revoked. */
+      /** @description `token_invalid`: The bearer token is missing, malformed, expired or revoked (or: `account_deleted`). */
       401: {
         headers: {
           [name: string]: unknown;
@@ -2265,7 +2283,7 @@ export interface operations {
           'application/json': components['schemas']['ScanSessionRecord'][];
         };
       };
-      /** @description `token_invalid`: The bearer token is missing, malformed, expired or revoked. */
+      /** @description `token_invalid`: The bearer token is missing, malformed, expired or revoked (or: `account_deleted`). */
       401: {
         headers: {
           [name: string]: unknown;
@@ -2336,7 +2354,7 @@ export interface operations {
           'application/json': components['schemas']['UploadState'];
         };
       };
-      /** @description `token_invalid`: The bearer token is missing, malformed, expired or revoked. */
+      /** @description `token_invalid`: The bearer token is missing, malformed, expired or revoked (or: `account_deleted`). */
       401: {
         headers: {
           [name: string]: unknown;
@@ -2410,7 +2428,7 @@ export interface operations {
         };
         content?: never;
       };
-      /** @description `token_invalid`: The bearer token is missing, malformed, expired or revoked. */
+      /** @description `token_invalid`: The bearer token is missing, malformed, expired or revoked (or: `account_deleted`). */
       401: {
         headers: {
           [name: string]: unknown;
@@ -2480,7 +2498,7 @@ export interface operations {
         };
         content?: never;
       };
-      /** @description `token_invalid`: The bearer token is missing, malformed, expired or revoked. */
+      /** @description `token_invalid`: The bearer token is missing, malformed, expired or revoked (or: `account_deleted`). */
       401: {
         headers: {
           [name: string]: unknown;
@@ -2559,7 +2577,7 @@ export interface operations {
           'application/json': components['schemas']['ResultChunk'];
         };
       };
-      /** @description `token_invalid`: The bearer token is missing, malformed, expired or revoked. */
+      /** @description `token_invalid`: The bearer token is missing, malformed, expired or revoked (or: `account_deleted`). */
       401: {
         headers: {
           [name: string]: unknown;
@@ -2628,7 +2646,7 @@ export interface operations {
         };
         content?: never;
       };
-      /** @description `token_invalid`: The bearer token is missing, malformed, expired or revoked. */
+      /** @description `token_invalid`: The bearer token is missing, malformed, expired or revoked (or: `account_deleted`). */
       401: {
         headers: {
           [name: string]: unknown;
@@ -2702,7 +2720,7 @@ export interface operations {
           'application/json': components['schemas']['ReminderRecord'][];
         };
       };
-      /** @description `token_invalid`: The bearer token is missing, malformed, expired or revoked. */
+      /** @description `token_invalid`: The bearer token is missing, malformed, expired or revoked (or: `account_deleted`). */
       401: {
         headers: {
           [name: string]: unknown;
@@ -2771,7 +2789,7 @@ export interface operations {
         };
         content?: never;
       };
-      /** @description `token_invalid`: The bearer token is missing, malformed, expired or revoked. */
+      /** @description `token_invalid`: The bearer token is missing, malformed, expired or revoked (or: `account_deleted`). */
       401: {
         headers: {
           [name: string]: unknown;
@@ -2836,7 +2854,7 @@ export interface operations {
         };
         content?: never;
       };
-      /** @description `token_invalid`: The bearer token is missing, malformed, expired or revoked. */
+      /** @description `token_invalid`: The bearer token is missing, malformed, expired or revoked (or: `account_deleted`). */
       401: {
         headers: {
           [name: string]: unknown;
@@ -2905,7 +2923,7 @@ export interface operations {
         };
         content?: never;
       };
-      /** @description `token_invalid`: The bearer token is missing, malformed, expired or revoked. */
+      /** @description `token_invalid`: The bearer token is missing, malformed, expired or revoked (or: `account_deleted`). */
       401: {
         headers: {
           [name: string]: unknown;
@@ -2972,7 +2990,7 @@ export interface operations {
           'application/json': components['schemas']['ChangePage'];
         };
       };
-      /** @description `token_invalid`: The bearer token is missing, malformed, expired or revoked. */
+      /** @description `token_invalid`: The bearer token is missing, malformed, expired or revoked (or: `account_deleted`). */
       401: {
         headers: {
           [name: string]: unknown;

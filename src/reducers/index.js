@@ -1,5 +1,6 @@
 import { accountReducer } from './accountReducer';
 import { notificationsReducer } from './notificationsReducer';
+import { passwordResetReducer } from './passwordResetReducer';
 import { readerReducer } from './readerReducer';
 import { remindersReducer, scanSessionsReducer, stockListsReducer } from './recordReducers';
 import { scanReducer } from './scanReducer';
@@ -10,6 +11,7 @@ import { syncReducer } from './syncReducer';
 export const reducers = {
   account: accountReducer,
   notifications: notificationsReducer,
+  passwordReset: passwordResetReducer,
   reader: readerReducer,
   reminders: remindersReducer,
   scan: scanReducer,
