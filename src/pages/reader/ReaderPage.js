@@ -7,9 +7,9 @@ import { useAsyncAction } from '../../hooks';
 import { ROUTE } from '../../navigation/routes';
 import { selectReaderState } from '../../selectors/readerSelectors';
 import { Button, Chip, Page, PageHeader } from '../../widgets';
-import { ConnectedReader } from './ConnectedReader';
-import { ReaderActivity } from './ReaderActivity';
-import { ReaderDiscovery } from './ReaderDiscovery';
+import { ConnectedReader } from './connection/ConnectedReader';
+import { ReaderActivity } from './connection/ReaderActivity';
+import { ReaderDiscovery } from './connection/ReaderDiscovery';
 
 export const ReaderPage = () => {
   const { t } = useTranslation('reader');

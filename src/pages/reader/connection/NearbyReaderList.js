@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { selectReaderState } from '../../selectors/readerSelectors';
-import { useTheme } from '../../theme';
-import { Card, IconTile, ListRow, SectionHeader, Typography } from '../../widgets';
+import { selectReaderState } from '../../../selectors/readerSelectors';
+import { useTheme } from '../../../theme';
+import { Card, IconTile, ListRow, SectionHeader, Typography } from '../../../widgets';
 
 const SIGNAL_LEVELS = [
   { id: 'strong', minRssi: -65, icon: 'signal-cellular-3', tone: 'matched' },

@@ -3,12 +3,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { disconnectReader } from '../../actions/readerActions';
-import { useServices } from '../../hooks';
-import { faultChanged } from '../../reducers/readerReducer';
-import { selectIsBatteryLow, selectReaderState } from '../../selectors/readerSelectors';
-import { Button, Card, ErrorBanner, IconTile, ListRow, Page, Typography } from '../../widgets';
-import { LowBatteryBanner } from '../../widgets/reader';
+import { disconnectReader } from '../../../actions/readerActions';
+import { useServices } from '../../../hooks';
+import { faultChanged } from '../../../reducers/readerReducer';
+import { selectIsBatteryLow, selectReaderState } from '../../../selectors/readerSelectors';
+import { Button, Card, ErrorBanner, IconTile, ListRow, Page, Typography } from '../../../widgets';
+import { LowBatteryBanner } from '../../../widgets/reader';
 import { PowerSection } from './PowerSection';
 import { ReaderDetailsSheet } from './ReaderDetailsSheet';
 

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button, EmptyState, ErrorBanner, Page } from '../../widgets';
+import { Button, EmptyState, ErrorBanner, Page } from '../../../widgets';
 import { DiscoveryError } from './DiscoveryError';
-import { ReaderIllustration } from './illustrations/ReaderIllustration';
+import { ReaderIllustration } from '../illustrations/ReaderIllustration';
 import { NearbyReaderList } from './NearbyReaderList';
 import { PowerSection } from './PowerSection';
 import { ReaderActivity } from './ReaderActivity';

@@ -1,8 +1,8 @@
 import { ActivityIndicator } from 'react-native';
 
-import { useTheme } from '../../theme';
-import { EmptyState } from '../../widgets';
-import { ReaderIllustration } from './illustrations/ReaderIllustration';
+import { useTheme } from '../../../theme';
+import { EmptyState } from '../../../widgets';
+import { ReaderIllustration } from '../illustrations/ReaderIllustration';
 
 /** Fills the page while the phone searches for a reader or connects to one. */
 export const ReaderActivity = ({ title, message }) => {

@@ -1,9 +1,9 @@
 import { useCallback, useEffect, useState } from 'react';
 import { useDispatch } from 'react-redux';
 
-import { scanForReaders } from '../../actions/readerActions';
-import { READER_ERROR } from '../../bluetooth';
-import { useAsyncData, useServices } from '../../hooks';
+import { scanForReaders } from '../../../actions/readerActions';
+import { READER_ERROR } from '../../../bluetooth';
+import { useAsyncData, useServices } from '../../../hooks';
 
 // A reader advertises many times a second, with a signal that varies by a few dB.
 const MIN_RSSI_CHANGE_DB = 5;

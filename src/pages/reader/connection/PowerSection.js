@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { Card, SectionHeader } from '../../widgets';
-import { PowerControl } from '../../widgets/reader';
+import { Card, SectionHeader } from '../../../widgets';
+import { PowerControl } from '../../../widgets/reader';
 
 export const PowerSection = () => {
   const { t } = useTranslation('reader');

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { useFormatters } from '../../hooks';
-import { BottomSheet, Card, ListRow, Typography } from '../../widgets';
+import { useFormatters } from '../../../hooks';
+import { BottomSheet, Card, ListRow, Typography } from '../../../widgets';
 
 const FIELDS = [
   'modelName',

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { READER_ERROR } from '../../bluetooth';
-import { useAsyncAction, useFormatters, useServices } from '../../hooks';
-import { Button, EmptyState, ErrorBanner, Page } from '../../widgets';
+import { READER_ERROR } from '../../../bluetooth';
+import { useAsyncAction, useFormatters, useServices } from '../../../hooks';
+import { Button, EmptyState, ErrorBanner, Page } from '../../../widgets';
 
 // The errors that a page of the system's settings can remove.
 const REMEDIES = {
