@@ -1,0 +1,22 @@
+import { createContext, useContext, useMemo, useState } from 'react';
+
+/**
+ * @typedef {object} ImportDraft The parsed source that the import screens share. It is too large
+ *   for Redux or route parameters. The Import page releases it when it closes.
+ * @property {import('../actions/importActions').Source} source
+ * @property {import('../importer/table').Table} table
+ * @property {object[]} [issueGroups] For the problem-row list.
+ */
+
+const ImportDraftContext = createContext(null);
+
+export const ImportDraftProvider = ({ children }) => {
+  const [draft, setDraft] = useState(null);
+  const value = useMemo(() => ({ draft, setDraft }), [draft]);
+  return <ImportDraftContext value={value}>{children}</ImportDraftContext>;
+};
+
+export const useImportDraft = () => useContext(ImportDraftContext);
+
+/** Returns the draft as it was on mount, so that a page can still render while it closes. */
+export const useInitialImportDraft = () => useState(useImportDraft().draft)[0];
