@@ -3,6 +3,7 @@ from fastapi import FastAPI
 from dev.account_router import router as account_router
 from dev.control_router import router as control_router
 from dev.faults import FaultMiddleware
+from dev.sheet_router import create_sheet_router
 from dev.stand_ins import StandIns
 from dev.stores.router import router as store_router
 from tallywave.app import create_app
@@ -26,5 +27,6 @@ def create_dev_app(settings: Settings, stand_ins: StandIns) -> FastAPI:
     app.add_middleware(FaultMiddleware, faults=stand_ins.faults)
     app.include_router(account_router)
     app.include_router(control_router)
+    app.include_router(create_sheet_router())
     app.include_router(store_router)
     return app

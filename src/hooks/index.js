@@ -4,6 +4,7 @@ export { useCurrentTime } from './useCurrentTime';
 export { useDisclosure } from './useDisclosure';
 export { useEasedValue } from './useEasedValue';
 export { useFormatters } from './useFormatters';
+export { ImportDraftProvider, useImportDraft, useInitialImportDraft } from './useImportDraft';
 export { ReducedMotionContext, useReducedMotion } from './useReducedMotion';
 export { useSearch } from './useSearch';
 export { ServicesContext, useServices } from './useServices';

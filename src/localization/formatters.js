@@ -71,6 +71,10 @@ export const createFormatters = ({ i18n, language, clock }) => {
 
     /** Looks for `errors.<code>` in every namespace, and interpolates `error.details`. */
     formatError: error =>
-      t([`errors.${error.code}`, 'errors.unexpected'], { ns: NAMESPACES, replace: error.details }),
+      t([`errors.${error.code}`, 'errors.unexpected'], {
+        ns: NAMESPACES,
+        replace: error.details,
+        context: error.details?.context,
+      }),
   };
 };

@@ -2,7 +2,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useMemo } from 'react';
 
-import { useReducedMotion, useServices } from '../hooks';
+import { ImportDraftProvider, useReducedMotion, useServices } from '../hooks';
 import { DeleteAccountPage } from '../pages/auth/DeleteAccountPage';
 import { ResetPasswordPage } from '../pages/auth/ResetPasswordPage';
 import { SignInPage } from '../pages/auth/SignInPage';
@@ -74,11 +74,13 @@ export const RootNavigator = () => {
     <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
       <ToastProvider>
         <SheetHost>
-          <Stack.Navigator screenOptions={screenOptions}>
-            {Object.entries(pages).map(([name, component]) => (
-              <Stack.Screen key={name} name={name} component={component} />
-            ))}
-          </Stack.Navigator>
+          <ImportDraftProvider>
+            <Stack.Navigator screenOptions={screenOptions}>
+              {Object.entries(pages).map(([name, component]) => (
+                <Stack.Screen key={name} name={name} component={component} />
+              ))}
+            </Stack.Navigator>
+          </ImportDraftProvider>
         </SheetHost>
       </ToastProvider>
     </NavigationContainer>
