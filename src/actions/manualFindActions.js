@@ -26,7 +26,7 @@ export const loadMissingItems =
   sessionId =>
   async (dispatch, getState, { database, scanner, syncEngine }) => {
     if (!isFinished(database, sessionId)) {
-      return scanner.getSession(sessionId).listRows(CATEGORY.MISSING);
+      return scanner.getSession(sessionId).listRows({ category: CATEGORY.MISSING });
     }
     const results = await syncEngine.loadResults(sessionId);
     return results.filter(({ category }) => category === CATEGORY.MISSING);

@@ -22,20 +22,16 @@ const getSourceSessions = (database, sessionIds, now) => {
 };
 
 /**
- * Loads a session into the scanner, and resolves to its ID.
+ * Opens a draft session, and resolves to its ID.
  *
- * @param {object} request `{ listId, filter }` for a new check, `{ sourceSessionIds }` for a
- *   Recount or Combine, or `{ sessionId }` to resume. The first two reject with
- *   `scan_session_conflict` while a session is open, unless `replacedSessionId` names it.
+ * @param {object} request `{ listId, filter }` for a new check, or `{ sourceSessionIds }` for a
+ *   Recount or Combine. It is refused with `scan_session_conflict` while a session is open, unless
+ *   `replacedSessionId` names that session.
  * @param {import('../tasks/batches').TaskOptions} [task]
  */
-export const openScanSession =
-  ({ sessionId, sourceSessionIds, listId, filter, replacedSessionId }, task) =>
+export const createScanSession =
+  ({ sourceSessionIds, listId, filter, replacedSessionId }, task) =>
   async (dispatch, getState, { clock, database, scanner, syncEngine }) => {
-    if (sessionId) {
-      await scanner.resumeSession(sessionId, task);
-      return sessionId;
-    }
     if (!sourceSessionIds) {
       const list = getList(database, listId);
       return scanner.createSession({ list, filter, replacedSessionId }, task);
@@ -51,6 +47,11 @@ export const openScanSession =
     };
     return scanner.createSession(options, task);
   };
+
+export const resumeScanSession =
+  (sessionId, task) =>
+  (dispatch, getState, { scanner }) =>
+    scanner.resumeSession(sessionId, task);
 
 export const finishScanSession =
   (sessionId, task) =>

@@ -24,6 +24,16 @@ export class CategoryCounter {
     return { ...this.#totalCounts };
   }
 
+  /** Tells whether the expected items are in more than one location. */
+  hasSeveralLocations() {
+    let locationCount = 0;
+    for (const { counts } of this.#progressByLocationKey.values()) {
+      if (getExpectedCount(counts) > 0) locationCount += 1;
+      if (locationCount > 1) return true;
+    }
+    return false;
+  }
+
   /** @returns {LocationProgress[]} The locations that hold expected items, incomplete ones first. */
   listLocations() {
     const incomplete = [];

@@ -1,5 +1,6 @@
 import { CATEGORY } from '../domain/classification';
 import { SESSION_STATUS } from '../domain/records';
+import { createSearchPredicate } from '../domain/search';
 import { forEachInBatches } from '../tasks';
 import { buildResult, buildResults } from './buildResults';
 import { JournalWriter } from './JournalWriter';
@@ -64,16 +65,21 @@ export class OpenSession {
     return this.#tagIndex.listRecentEpcs().map(epc => buildResult(this.#tagIndex, epc));
   }
 
-  /** Resolves to the items now in `category`, in source order. An unknown tag has only `epc`. */
-  async listRows(category, task) {
-    if (category === CATEGORY.UNKNOWN) {
-      return this.#tagIndex.listUnknownEpcs().map(epc => ({ epc }));
-    }
+  /**
+   * Resolves to the items that are now in `category` and match the search `query`, in source
+   * order. The row of an unknown tag has only `epc`.
+   */
+  async listRows({ category, query = '' }, task) {
+    const candidates =
+      category === CATEGORY.UNKNOWN
+        ? this.#tagIndex.listUnknownEpcs().map(epc => ({ epc }))
+        : this.#items;
+    const isMatch = createSearchPredicate(query);
     const rows = [];
-    const collectRow = item => {
-      if (this.#tagIndex.getCategory(item.epc) === category) rows.push(item);
+    const collectRow = row => {
+      if (this.#tagIndex.getCategory(row.epc) === category && isMatch(row)) rows.push(row);
     };
-    await forEachInBatches(this.#items, collectRow, task);
+    await forEachInBatches(candidates, collectRow, task);
     return rows;
   }
 

@@ -92,7 +92,15 @@ describe('listRows', () => {
 
     reader.emitTags([EPC_A, EPC_C, UNLISTED_EPC]);
 
-    expect(listEpcs(await session.listRows(category))).toEqual([epc]);
+    expect(listEpcs(await session.listRows({ category }))).toEqual([epc]);
+  });
+
+  it('keeps only the rows that match the query', async () => {
+    const { session } = await createScanningFixture();
+
+    const rows = await session.listRows({ category: CATEGORY.MISSING, query: 'rg-1001' });
+
+    expect(listEpcs(rows)).toEqual([EPC_B]);
   });
 });
 

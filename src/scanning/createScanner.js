@@ -1,11 +1,10 @@
 import { Mutex } from 'async-mutex';
-import EventEmitter from 'eventemitter3';
 import throttle from 'lodash.throttle';
 
 import { AppError } from '../domain/AppError';
 import { isResumable } from '../domain/openSession';
 import { RECORD_TYPE, SESSION_STATUS } from '../domain/records';
-import { scaleProgress } from '../tasks';
+import { createEvent, scaleProgress } from '../tasks';
 import { InventoryController } from './InventoryController';
 import { buildDraft, loadOpenSession, saveDraft } from './sessionLoading';
 
@@ -25,7 +24,8 @@ const createNotOpenError = sessionId =>
 
 /** Returns the owner of this device's open session, of which there is at most one. */
 export const createScanner = ({ database, reader, clock }) => {
-  const events = new EventEmitter();
+  const progressEvent = createEvent();
+  const newTagEvent = createEvent();
   const lifecycleMutex = new Mutex();
   let session = null;
   let inventory = null;
@@ -40,7 +40,7 @@ export const createScanner = ({ database, reader, clock }) => {
       errorCode: inventory.error && (inventory.error.code ?? 'unexpected'),
     };
 
-  const emitProgress = throttle(() => events.emit('progress', getProgress()), PROGRESS_INTERVAL_MS);
+  const emitProgress = throttle(() => progressEvent.emit(getProgress()), PROGRESS_INTERVAL_MS);
 
   const reportChange = ({ isUrgent }) => {
     emitProgress();
@@ -49,12 +49,7 @@ export const createScanner = ({ database, reader, clock }) => {
 
   const reportNewTag = () => {
     emitProgress();
-    events.emit('newTag');
-  };
-
-  const subscribe = eventName => listener => {
-    events.on(eventName, listener);
-    return () => events.off(eventName, listener);
+    newTagEvent.emit();
   };
 
   const setSession = nextSession => {
@@ -154,8 +149,8 @@ export const createScanner = ({ database, reader, clock }) => {
     getSession,
     getProgress,
     /** `listener(progress)` is throttled for reads, and immediate for any other change. */
-    onProgress: subscribe('progress'),
-    onNewTag: subscribe('newTag'),
+    onProgress: progressEvent.subscribe,
+    onNewTag: newTagEvent.subscribe,
 
     close: async () => {
       await inventory?.pause();

@@ -1,3 +1,109 @@
-import { Page, PageHeader } from '../../widgets';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useCallback, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
 
-export const LiveTagsPage = () => <Page header={<PageHeader title="LiveTags" />} />;
+import { pauseScan } from '../../actions/scanActions';
+import { CATEGORY } from '../../domain/classification';
+import { countReadTags } from '../../domain/openSession';
+import { ROUTE } from '../../navigation/routes';
+import {
+  CATEGORY_ICONS,
+  CategoryTabs,
+  EmptyState,
+  ItemTable,
+  LoadingState,
+  NoMatchState,
+  Page,
+  PageHeader,
+  SearchField,
+} from '../../widgets';
+import { ReaderChip, ReconnectSheet } from '../../widgets/reader';
+import { LiveTagRow } from './LiveTagRow';
+import { ScanButton } from './ScanButton';
+import { ScanErrorBanner } from './ScanErrorBanner';
+import { useLiveRows } from './useLiveRows';
+import { useOpenSession } from './useOpenSession';
+
+const NoRowsState = ({ category, count, query, isLoading }) => {
+  const { t } = useTranslation('scanning');
+  if (count > 0)
+    return query.trim() && !isLoading ? <NoMatchState query={query} /> : <LoadingState />;
+
+  const tone = category === CATEGORY.MISSING ? CATEGORY.MATCHED : category;
+  return (
+    <EmptyState
+      icon={CATEGORY_ICONS[tone]}
+      tone={tone}
+      title={t(`live.empty.${category}.title`)}
+      message={t(`live.empty.${category}.message`)}
+    />
+  );
+};
+
+const LiveTagsView = ({ session, progress, initialCategory }) => {
+  const { t } = useTranslation('scanning');
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const [category, setCategory] = useState(initialCategory);
+  const [query, setQuery] = useState('');
+  const { counts, errorCode, readRate, status } = progress;
+  const count = counts[category];
+  const rows = useLiveRows(session, { category, count, query });
+
+  const renderRow = useCallback(
+    item => {
+      const findItem = () => {
+        // The inventory must stop before the search starts, because a stop also ends a search.
+        dispatch(pauseScan());
+        navigation.navigate(ROUTE.FIND_ITEM, { sessionId: session.id, epc: item.epc });
+      };
+      return <LiveTagRow item={item} onFind={category === CATEGORY.MISSING ? findItem : null} />;
+    },
+    [category, dispatch, navigation, session]
+  );
+
+  return (
+    <Page
+      isScrollable={false}
+      header={
+        <PageHeader
+          title={session.getRecord().listName}
+          subtitle={t(`panel.status.${status}`, { readRate })}
+          status={<ReaderChip />}
+        />
+      }
+      primaryAction={<ScanButton />}
+    >
+      <ScanErrorBanner errorCode={errorCode} />
+      <CategoryTabs counts={counts} category={category} onChange={setCategory} />
+      <SearchField value={query} onChangeText={setQuery} placeholder={t('live.search')} />
+      <ItemTable
+        key={category}
+        rows={rows ?? []}
+        renderRow={renderRow}
+        emptyState={
+          <NoRowsState category={category} count={count} query={query} isLoading={rows === null} />
+        }
+      />
+      <ReconnectSheet tagCount={countReadTags(counts)} />
+    </Page>
+  );
+};
+
+/** The tags behind a counter of the open session, which keeps scanning underneath. */
+export const LiveTagsPage = ({ route: { params } }) => {
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const { session, progress } = useOpenSession(params.sessionId);
+
+  useEffect(() => {
+    if (isFocused && !session) navigation.goBack();
+  }, [isFocused, navigation, session]);
+
+  return session ? (
+    <LiveTagsView session={session} progress={progress} initialCategory={params.category} />
+  ) : (
+    <Page />
+  );
+};

@@ -1,3 +1,13 @@
-import { Page, PageHeader } from '../../widgets';
+import { NewSessionGate } from './NewSessionGate';
+import { OpenSessionLoader } from './OpenSessionLoader';
 
-export const ScanSessionPage = () => <Page header={<PageHeader title="ScanSession" />} />;
+/**
+ * Takes `{ listId, filter }` for a new check, `{ sourceSessionIds }` for a Recount or Combine, or
+ * `{ sessionId }` to resume. The first two become the third once their session exists.
+ */
+export const ScanSessionPage = ({ route: { params } }) =>
+  params.sessionId ? (
+    <OpenSessionLoader key={params.sessionId} sessionId={params.sessionId} />
+  ) : (
+    <NewSessionGate request={params} />
+  );

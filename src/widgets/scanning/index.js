@@ -1,2 +1,5 @@
-export const OpenSessionCard = () => null;
-export const DeleteSessionSheet = () => null;
+export { DeleteSessionSheet } from './DeleteSessionSheet';
+export { DiscardSessionSheet } from './DiscardSessionSheet';
+export { OpenSessionCard } from './OpenSessionCard';
+export { OpenSessionRow } from './OpenSessionRow';
+export { SessionAgeBanner } from './SessionAgeBanner';

@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+
+import { pauseScan } from '../../actions/scanActions';
+import { finishScanSession } from '../../actions/sessionActions';
+import { useAsyncAction, useDisclosure, useFormatters } from '../../hooks';
+import { Button, ConfirmSheet, ProgressSheet } from '../../widgets';
+import { FinishSheet } from './FinishSheet';
+
+/** Finishes at once when every item is found, and otherwise after a confirmation. */
+export const FinishButton = ({ session }) => {
+  const { t } = useTranslation('scanning');
+  const dispatch = useDispatch();
+  const { formatError } = useFormatters();
+  const confirmSheet = useDisclosure();
+  const finishing = useAsyncAction();
+
+  // Returns no promise, so that a confirmation closes before the progress sheet opens.
+  const finishSession = () => {
+    finishing.run(task => dispatch(finishScanSession(session.id, task)));
+  };
+
+  const requestFinish = () => {
+    dispatch(pauseScan());
+    if (session.counter.getCounts().missing > 0) confirmSheet.open();
+    else finishSession();
+  };
+
+  return (
+    <>
+      <Button
+        variant="secondary"
+        icon="flag-checkered"
+        label={t('actions.finish')}
+        isLoading={finishing.isRunning}
+        onPress={requestFinish}
+      />
+      <FinishSheet
+        counter={session.counter}
+        isOpen={confirmSheet.isOpen}
+        onClose={confirmSheet.close}
+        onConfirm={finishSession}
+      />
+      <ProgressSheet action={finishing} title={t('finish.running')} message={t('finish.saving')} />
+      <ConfirmSheet
+        isOpen={finishing.error !== null}
+        onClose={finishing.clearError}
+        onConfirm={finishSession}
+        icon="alert"
+        title={t('finish.failed')}
+        message={finishing.error ? formatError(finishing.error) : null}
+        confirmLabel={t('common:actions.retry')}
+      />
+    </>
+  );
+};

@@ -1,0 +1,57 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useCallback, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { releaseScanSession, resumeScanSession } from '../../actions/sessionActions';
+import { SESSION_STATUS } from '../../domain/records';
+import { useAsyncData } from '../../hooks';
+import { ROUTE } from '../../navigation/routes';
+import { selectScanSession } from '../../selectors/recordSelectors';
+import { LoadingState } from '../../widgets';
+import { GatePage } from './GatePage';
+import { ScanView } from './ScanView';
+import { SessionError } from './SessionError';
+import { useOpenSession } from './useOpenSession';
+
+/** Shows the session `sessionId` while it is open, and leaves once it is finished or discarded. */
+export const OpenSessionLoader = ({ sessionId }) => {
+  const { t } = useTranslation('scanning');
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const { session, progress } = useOpenSession(sessionId);
+  const storedStatus = useSelector(state => selectScanSession(state, sessionId)?.status);
+
+  const loading = useAsyncData(
+    useCallback(task => dispatch(resumeScanSession(sessionId, task)), [dispatch, sessionId])
+  );
+  const shouldLeave = isFocused && !session && !loading.isLoading && !loading.error;
+
+  useEffect(() => {
+    if (!shouldLeave) return;
+    if (storedStatus === SESSION_STATUS.FINISHED) {
+      navigation.replace(ROUTE.RESULTS, { sessionId, isEditable: true });
+    } else {
+      navigation.goBack();
+    }
+  }, [navigation, sessionId, shouldLeave, storedStatus]);
+
+  useEffect(
+    () => () => {
+      dispatch(releaseScanSession(sessionId));
+    },
+    [dispatch, sessionId]
+  );
+
+  if (session) return <ScanView session={session} progress={progress} />;
+
+  return (
+    <GatePage>
+      {loading.error ? <SessionError error={loading.error} onRetry={loading.reload} /> : null}
+      {loading.isLoading ? (
+        <LoadingState message={t('preparing')} progress={loading.progress} />
+      ) : null}
+    </GatePage>
+  );
+};

@@ -1,0 +1,86 @@
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+
+import { getExpectedCount, getFoundPercent } from '../../domain/classification';
+import { SESSION_STATUS } from '../../domain/records';
+import { useFormatters } from '../../hooks';
+import { createStylesHook, RADIUS } from '../../theme';
+import { Icon, ProgressRing, Typography } from '../../widgets';
+import { FittedNumber } from './FittedNumber';
+
+const MAX_RING_SIZE = 128;
+const RING_WIDTH_RATIO = 0.33;
+
+const STATUS_ICONS = {
+  [SESSION_STATUS.DRAFT]: 'circle-outline',
+  [SESSION_STATUS.SCANNING]: 'access-point',
+  [SESSION_STATUS.PAUSED]: 'pause',
+};
+
+/** The share of the expected items that is found, large enough to read at arm's length. */
+export const ProgressPanel = ({ progress: { counts, readRate, status } }) => {
+  const { t } = useTranslation('scanning');
+  const styles = useStyles();
+  const { formatNumber } = useFormatters();
+  const ringSize = Math.min(MAX_RING_SIZE, useWindowDimensions().width * RING_WIDTH_RATIO);
+  const percent = getFoundPercent(counts);
+  const statusColor = status === SESSION_STATUS.SCANNING ? 'panelAccent' : 'onPanelMuted';
+
+  return (
+    <View style={styles.panel}>
+      <ProgressRing
+        percent={percent}
+        size={ringSize}
+        strokeWidth={12}
+        color="panelMatched"
+        trackColor="panelTrack"
+      >
+        <Typography
+          variant="bodyStrong"
+          size={ringSize / 4.5}
+          color="onPanel"
+          allowFontScaling={false}
+        >
+          {t('common:percent', { value: percent })}
+        </Typography>
+      </ProgressRing>
+      <View style={styles.summary}>
+        <FittedNumber variant="display" color="onPanel" text={formatNumber(counts.matched)} />
+        <Typography color="onPanelMuted">
+          {t('panel.ofExpected', { value: getExpectedCount(counts) })}
+        </Typography>
+        <View style={styles.status}>
+          <Icon name={STATUS_ICONS[status]} size={16} color={statusColor} />
+          <Typography variant="captionStrong" color={statusColor} style={styles.statusText}>
+            {t(`panel.status.${status}`, { readRate })}
+          </Typography>
+        </View>
+      </View>
+    </View>
+  );
+};
+
+const useStyles = createStylesHook(colors => ({
+  panel: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 16,
+    padding: 16,
+    borderRadius: RADIUS.CARD,
+    backgroundColor: colors.panel,
+  },
+  summary: { flex: 1 },
+  status: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'flex-start',
+    gap: 6,
+    maxWidth: '100%',
+    minHeight: 28,
+    marginTop: 10,
+    paddingHorizontal: 10,
+    borderRadius: RADIUS.CARD,
+    backgroundColor: colors.panelTrack,
+  },
+  statusText: { flexShrink: 1, fontVariant: ['tabular-nums'] },
+}));

@@ -1,0 +1,39 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { countReadTags } from '../../domain/openSession';
+import { SESSION_STATUS } from '../../domain/records';
+import { Banner } from '../../widgets';
+import { LowBatteryBanner } from '../../widgets/reader';
+import { SessionAgeBanner } from '../../widgets/scanning';
+import { PendingPaymentBanner } from '../../widgets/subscription';
+import { ScanErrorBanner } from './ScanErrorBanner';
+import { useHasScanAccess } from './useHasScanAccess';
+
+/** The notices that apply to the open session, most urgent first. */
+export const ScanBanners = memo(({ session, status, errorCode }) => {
+  const { t } = useTranslation('scanning');
+  const hasAccess = useHasScanAccess();
+  const record = session.getRecord();
+  const isCarriedDraft = status === SESSION_STATUS.DRAFT && record.sourceSessions.length > 0;
+
+  return (
+    <>
+      <ScanErrorBanner errorCode={errorCode} />
+      {hasAccess ? null : (
+        <Banner icon="lock" title={t('noAccess.title')} message={t('noAccess.message')} />
+      )}
+      <LowBatteryBanner />
+      <PendingPaymentBanner />
+      <SessionAgeBanner session={record} />
+      {isCarriedDraft ? (
+        <Banner
+          tone="extra"
+          icon="call-merge"
+          title={t('carried.title', { count: countReadTags(record.counts) })}
+          message={t('carried.message')}
+        />
+      ) : null}
+    </>
+  );
+});

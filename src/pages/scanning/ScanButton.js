@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { pauseScan, startScan } from '../../actions/scanActions';
+import { ROUTE } from '../../navigation/routes';
+import { selectIsReaderConnected, selectIsReaderConnecting } from '../../selectors/readerSelectors';
+import { selectIsScanning } from '../../selectors/scanSelectors';
+import { Button } from '../../widgets';
+import { useHasScanAccess } from './useHasScanAccess';
+
+/** Start or Pause. While something prevents a start, it leads to the screen that resolves it. */
+export const ScanButton = memo(() => {
+  const { t } = useTranslation('scanning');
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const hasAccess = useHasScanAccess();
+  const isScanning = useSelector(selectIsScanning);
+  const isConnected = useSelector(selectIsReaderConnected);
+  const isConnecting = useSelector(selectIsReaderConnecting);
+
+  if (isScanning) {
+    return <Button icon="pause" label={t('actions.pause')} onPress={() => dispatch(pauseScan())} />;
+  }
+  if (!hasAccess) {
+    return (
+      <Button
+        label={t('actions.subscribe')}
+        onPress={() => navigation.navigate(ROUTE.SUBSCRIPTION)}
+      />
+    );
+  }
+  if (!isConnected) {
+    return (
+      <Button
+        icon="bluetooth"
+        label={t(isConnecting ? 'actions.connecting' : 'actions.connect')}
+        isLoading={isConnecting}
+        onPress={() => navigation.navigate(ROUTE.READER)}
+      />
+    );
+  }
+  return <Button icon="play" label={t('actions.start')} onPress={() => dispatch(startScan())} />;
+});

@@ -1,0 +1,65 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { pauseScan } from '../../actions/scanActions';
+import { deleteScanSession } from '../../actions/sessionActions';
+import { useDisclosure, useToast } from '../../hooks';
+import { settingsChanged } from '../../reducers/settingsReducer';
+import { Chip, IconButton } from '../../widgets';
+import { ReaderPowerChip } from '../../widgets/reader';
+import { DiscardSessionSheet } from '../../widgets/scanning';
+
+/** The beep, the reader's power and Discard. */
+export const ScanToolbar = memo(({ session }) => {
+  const { t } = useTranslation('scanning');
+  const dispatch = useDispatch();
+  const showToast = useToast();
+  const discardSheet = useDisclosure();
+  const isSoundOn = useSelector(state => state.settings.isScanSoundOn);
+
+  const requestDiscard = () => {
+    dispatch(pauseScan());
+    discardSheet.open();
+  };
+
+  const discardSession = async () => {
+    await dispatch(deleteScanSession(session.id));
+    showToast(t('discard.done'));
+  };
+
+  return (
+    <View style={styles.toolbar}>
+      <View style={styles.chips}>
+        <Chip
+          role="switch"
+          aria-checked={isSoundOn}
+          icon={isSoundOn ? 'volume-high' : 'volume-off'}
+          label={t('sound')}
+          isSelected={isSoundOn}
+          onPress={() => dispatch(settingsChanged({ isScanSoundOn: !isSoundOn }))}
+        />
+        <ReaderPowerChip />
+      </View>
+      <IconButton
+        icon="trash-can-outline"
+        color="textMuted"
+        label={t('discard.open')}
+        onPress={requestDiscard}
+      />
+      <DiscardSessionSheet
+        session={session.getRecord()}
+        isOpen={discardSheet.isOpen}
+        onClose={discardSheet.close}
+        onConfirm={discardSession}
+      />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  // The touch targets extend into the gaps around the row.
+  toolbar: { flexDirection: 'row', marginVertical: -7, marginEnd: -10 },
+  chips: { flex: 1, flexDirection: 'row', gap: 8 },
+});

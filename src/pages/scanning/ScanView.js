@@ -1,0 +1,86 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { countReadTags } from '../../domain/openSession';
+import { useFormatters } from '../../hooks';
+import { ROUTE } from '../../navigation/routes';
+import { Button, ItemTable, Page, PageHeader, SectionHeader } from '../../widgets';
+import { ReaderChip, ReconnectSheet } from '../../widgets/reader';
+import { CategoryCounters } from './CategoryCounters';
+import { FinishButton } from './FinishButton';
+import { LocationRow } from './LocationRow';
+import { NoTagsCard } from './NoTagsCard';
+import { ProgressPanel } from './ProgressPanel';
+import { RecentTagRow } from './RecentTagRow';
+import { ScanBanners } from './ScanBanners';
+import { ScanButton } from './ScanButton';
+import { ScanToolbar } from './ScanToolbar';
+import { useReaderControl } from './useReaderControl';
+
+// Every row can be new on each update, so the table mounts little more than the visible ones.
+const TABLE_WINDOW_SIZE = 2;
+
+const renderTag = result => <RecentTagRow {...result} />;
+const renderLocation = ({ location, counts }) => <LocationRow location={location} {...counts} />;
+const getLocationKey = ({ location }) => `location/${location}`;
+
+export const ScanView = ({ session, progress }) => {
+  const { t } = useTranslation('scanning');
+  const navigation = useNavigation();
+  const { formatAuditLabel } = useFormatters();
+  const [isByLocation, setIsByLocation] = useState(false);
+  const { listName, filter } = session.getRecord();
+  useReaderControl();
+
+  const openLiveTags = useCallback(
+    category => navigation.navigate(ROUTE.LIVE_TAGS, { sessionId: session.id, category }),
+    [navigation, session]
+  );
+
+  const tableHeader = (
+    <>
+      <ScanBanners session={session} status={progress.status} errorCode={progress.errorCode} />
+      <ProgressPanel progress={progress} />
+      <CategoryCounters counts={progress.counts} onSelect={openLiveTags} />
+      <ScanToolbar session={session} />
+      <SectionHeader title={t(isByLocation ? 'locations.title' : 'recentTags.title')}>
+        {session.counter.hasSeveralLocations() ? (
+          <Button
+            isCompact
+            variant="text"
+            label={t(isByLocation ? 'recentTags.show' : 'locations.show')}
+            onPress={() => setIsByLocation(!isByLocation)}
+          />
+        ) : null}
+      </SectionHeader>
+    </>
+  );
+
+  const tableProps = isByLocation
+    ? {
+        rows: session.counter.listLocations(),
+        renderRow: renderLocation,
+        getRowKey: getLocationKey,
+      }
+    : { rows: session.listRecentResults(), renderRow: renderTag };
+
+  return (
+    <Page
+      isScrollable={false}
+      header={
+        <PageHeader title={listName} subtitle={formatAuditLabel(filter)} status={<ReaderChip />} />
+      }
+      primaryAction={<ScanButton />}
+      secondaryAction={<FinishButton session={session} />}
+    >
+      <ItemTable
+        header={tableHeader}
+        emptyState={<NoTagsCard />}
+        windowSize={TABLE_WINDOW_SIZE}
+        {...tableProps}
+      />
+      <ReconnectSheet tagCount={countReadTags(progress.counts)} />
+    </Page>
+  );
+};

@@ -1,0 +1,79 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ROUTE } from '../../navigation/routes';
+import { Banner, Button, Chip, Icon, ItemTable, Page, PageHeader, SessionRow } from '../../widgets';
+import { SessionCounts } from './SessionCounts';
+
+const MIN_SOURCE_COUNT = 2;
+
+/** Lets the user choose among `sessions` those of one list that a new session starts from. */
+export const CombineSelection = ({ sessions, onClose }) => {
+  const { t } = useTranslation('sessions');
+  const navigation = useNavigation();
+  const [selectedIds, setSelectedIds] = useState([]);
+  const selectedSessions = sessions.filter(({ id }) => selectedIds.includes(id));
+  const canCombine = selectedSessions.length >= MIN_SOURCE_COUNT;
+
+  const combineSessions = () => {
+    const sourceSessionIds = selectedSessions.map(({ id }) => id);
+    navigation.navigate(ROUTE.SCAN_SESSION, { sourceSessionIds });
+    onClose();
+  };
+
+  const renderRow = session => {
+    const isSelected = selectedIds.includes(session.id);
+    const otherIds = selectedIds.filter(id => id !== session.id);
+    return (
+      <SessionRow
+        session={session}
+        role="checkbox"
+        aria-checked={isSelected}
+        isDisabled={selectedSessions.some(({ listId }) => listId !== session.listId)}
+        onPress={() => setSelectedIds(isSelected ? otherIds : [...otherIds, session.id])}
+        trailing={
+          <Icon
+            name={isSelected ? 'checkbox-marked' : 'checkbox-blank-outline'}
+            size={26}
+            color={isSelected ? 'accent' : 'textMuted'}
+          />
+        }
+      >
+        <SessionCounts counts={session.counts} />
+      </SessionRow>
+    );
+  };
+
+  return (
+    <Page
+      isScrollable={false}
+      header={
+        <PageHeader
+          isRoot
+          title={t('combine.title')}
+          status={<Chip icon="close" label={t('common:actions.cancel')} onPress={onClose} />}
+        />
+      }
+      primaryAction={
+        <Button
+          icon="call-merge"
+          label={
+            canCombine
+              ? t('combine.confirm', { count: selectedSessions.length })
+              : t('combine.choose')
+          }
+          isDisabled={!canCombine}
+          onPress={combineSessions}
+        />
+      }
+    >
+      <ItemTable
+        rows={sessions}
+        renderRow={renderRow}
+        getRowKey={({ id }) => id}
+        header={<Banner tone="extra" message={t('combine.message')} />}
+      />
+    </Page>
+  );
+};

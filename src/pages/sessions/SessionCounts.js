@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { CATEGORIES } from '../../domain/classification';
+import { useFormatters } from '../../hooks';
+import { CATEGORY_ICONS, Icon, Typography } from '../../widgets';
+
+/** The four counts on one line. A category without tags is muted. */
+export const SessionCounts = ({ counts }) => {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
+
+  return (
+    <View style={styles.counts}>
+      {CATEGORIES.map(category => {
+        const color = counts[category] > 0 ? category : 'textMuted';
+        const countText = formatNumber(counts[category]);
+        return (
+          <View
+            key={category}
+            role="img"
+            aria-label={`${t(`category.${category}`)}: ${countText}`}
+            style={styles.count}
+          >
+            <Icon name={CATEGORY_ICONS[category]} size={15} color={color} />
+            <Typography variant="captionStrong" color={color}>
+              {countText}
+            </Typography>
+          </View>
+        );
+      })}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  counts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12, marginTop: 4 },
+  count: { flexDirection: 'row', alignItems: 'center', gap: 3 },
+});

@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+
+import { deleteScanSession } from '../../actions/sessionActions';
+import { useFormatters, useToast } from '../../hooks';
+import { ConfirmSheet } from '../sheets/ConfirmSheet';
+
+/** Confirms and deletes a finished session. `session` may be absent while the sheet is closed. */
+export const DeleteSessionSheet = ({ session, isOpen, onClose, onDeleted }) => {
+  const { t } = useTranslation('sessions');
+  const dispatch = useDispatch();
+  const showToast = useToast();
+  const { formatDateTime } = useFormatters();
+
+  const deleteSession = async () => {
+    await dispatch(deleteScanSession(session.id));
+    showToast(t('delete.done'));
+    onDeleted?.();
+  };
+
+  const message =
+    session &&
+    t('delete.message', {
+      listName: session.listName,
+      time: formatDateTime(session.finishedAt, { isInline: true }),
+    });
+
+  return (
+    <ConfirmSheet
+      isDestructive
+      isOpen={isOpen}
+      onClose={onClose}
+      onConfirm={deleteSession}
+      icon="trash-can-outline"
+      title={t('delete.title')}
+      message={message}
+      confirmLabel={t('delete.confirm')}
+    />
+  );
+};
