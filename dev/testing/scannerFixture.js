@@ -1,8 +1,7 @@
-import EventEmitter from 'eventemitter3';
-
 import { openDatabase } from '../../src/database';
 import { WHOLE_FILE_FILTER } from '../../src/domain/filter';
 import { createScanner } from '../../src/scanning';
+import { createEvent } from '../../src/tasks';
 import { createMemoryStorage } from '../standIns/memoryStorage';
 import { buildEpc, buildItems, buildStockList, TEST_TIME } from './builders';
 
@@ -11,41 +10,44 @@ export const ITEMS = buildItems(3, index => ({ location: index < 2 ? 'L1' : 'L2'
 export const [EPC_A, EPC_B, EPC_C] = ITEMS.map(({ epc }) => epc);
 export const UNLISTED_EPC = buildEpc(0xffff);
 
-const createReaderStub = () => {
-  const events = new EventEmitter();
-  const subscribe = eventName => listener => {
-    events.on(eventName, listener);
-    return () => events.off(eventName, listener);
+export const createReaderStub = () => {
+  const events = {
+    tag: createEvent(),
+    disconnect: createEvent(),
+    fault: createEvent(),
+    triggerChange: createEvent(),
   };
   return {
     startInventory: jest.fn(async () => {}),
     stopInventory: jest.fn(async () => {}),
-    onTag: subscribe('tag'),
-    onDisconnect: subscribe('disconnect'),
-    onFault: subscribe('fault'),
-    onTriggerChange: subscribe('triggerChange'),
-    emit: (eventName, payload) => events.emit(eventName, payload),
-    emitTags: (epcs, rssi = -50) => epcs.forEach(epc => events.emit('tag', { epc, rssi })),
+    onTag: events.tag.subscribe,
+    onDisconnect: events.disconnect.subscribe,
+    onFault: events.fault.subscribe,
+    onTriggerChange: events.triggerChange.subscribe,
+    emit: (eventName, payload) => events[eventName].emit(payload),
+    emitTags: (epcs, rssi = -50) => epcs.forEach(epc => events.tag.emit({ epc, rssi })),
   };
 };
 
-/** Returns a scanner on the real database, with a reader stub and a settable `clock.time`. */
+/** Returns a clock whose `time` a test can assign. */
+export const createSettableClock = () => {
+  const clock = { time: TEST_TIME, getTime: () => clock.time };
+  return clock;
+};
+
+export const createList = (database, items = ITEMS) => {
+  const { id, snapshotId, version, rowCount, ...fields } = buildStockList();
+  return database.createStockList(fields, items);
+};
+
+/** Returns a scanner on the real database, with a reader stub. */
 export const createScannerFixture = async (storage = createMemoryStorage()) => {
   const database = await openDatabase({ storage, accountId: 'account-1' });
-  const reader = createReaderStub();
-  const clock = { time: TEST_TIME, getTime: () => clock.time };
-  const scanner = createScanner({ database, reader, clock });
+  const services = { storage, database, reader: createReaderStub(), clock: createSettableClock() };
 
   return {
-    storage,
-    database,
-    reader,
-    clock,
-    scanner,
-    createList: (items = ITEMS) => {
-      const { id, snapshotId, version, rowCount, ...fields } = buildStockList();
-      return database.createStockList(fields, items);
-    },
+    ...services,
+    scanner: createScanner(services),
     /** Returns the fixture that a launch after a kill at this moment would have. */
     relaunch: () => createScannerFixture(createMemoryStorage(storage.getEntries())),
   };
@@ -54,7 +56,7 @@ export const createScannerFixture = async (storage = createMemoryStorage()) => {
 /** Adds a list and a draft session on it to `createScannerFixture`. */
 export const createDraftFixture = async ({ items, filter = WHOLE_FILE_FILTER } = {}) => {
   const fixture = await createScannerFixture();
-  const list = await fixture.createList(items);
+  const list = await createList(fixture.database, items);
   const sessionId = await fixture.scanner.createSession({ list, filter });
   return { ...fixture, list, sessionId, session: fixture.scanner.getSession(sessionId) };
 };

@@ -1,6 +1,7 @@
 import { TEST_TIME } from '../../dev/testing/builders';
 import {
   createDraftFixture,
+  createList,
   createScannerFixture,
   createScanningFixture,
   EPC_A,
@@ -23,9 +24,12 @@ const listSessionIds = database =>
 
 describe('createSession', () => {
   it('rejects a filter that matches no item', async () => {
-    const { createList, scanner } = await createScannerFixture();
+    const { database, scanner } = await createScannerFixture();
 
-    const creating = scanner.createSession({ list: await createList(), filter: EMPTY_FILTER });
+    const creating = scanner.createSession({
+      list: await createList(database),
+      filter: EMPTY_FILTER,
+    });
 
     await expect(creating).rejects.toMatchObject({ code: 'scan_filter_empty' });
   });
@@ -57,8 +61,8 @@ describe('createSession', () => {
   });
 
   it('stores nothing when it is cancelled while the draft is being saved', async () => {
-    const { createList, database, scanner } = await createScannerFixture();
-    const list = await createList();
+    const { database, scanner } = await createScannerFixture();
+    const list = await createList(database);
     const controller = new AbortController();
     database.onChange(() => controller.abort());
 

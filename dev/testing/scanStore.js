@@ -1,0 +1,46 @@
+import { watchScanSession } from '../../src/actions/scanActions';
+import { createScanSession } from '../../src/actions/sessionActions';
+import { WHOLE_FILE_FILTER } from '../../src/domain/filter';
+import { entitlementReceived } from '../../src/reducers/subscriptionReducer';
+import { createScanner } from '../../src/scanning';
+import { buildEntitlement } from './buildEntitlement';
+import { TEST_TIME } from './builders';
+import { createList, createReaderStub, createSettableClock } from './scannerFixture';
+import { createTestStore } from './testStore';
+
+/** Returns a subscribed store with one list and a running `watchScanSession`, and its services. */
+export const createScanStore = async () => {
+  const { store, services } = await createTestStore({
+    clock: createSettableClock(),
+    keepAwake: { activate: jest.fn(), deactivate: jest.fn() },
+    reader: createReaderStub(),
+    sound: { playBeep: jest.fn() },
+  });
+  const { database, reader } = services;
+  const scanner = createScanner(services);
+  Object.assign(services, { scanner, syncEngine: { loadResults: database.readResults } });
+
+  const entitlement = buildEntitlement({ serverTime: TEST_TIME });
+  store.dispatch(entitlementReceived({ entitlement, deviceTime: TEST_TIME }));
+  const list = await createList(database);
+
+  const createSession = (request = { listId: list.id, filter: WHOLE_FILE_FILTER }) =>
+    store.dispatch(createScanSession(request));
+
+  /** Opens a session, reads `epcs`, and resolves to the ID of the session, which keeps scanning. */
+  const scanTags = async (epcs, request) => {
+    const sessionId = await createSession(request);
+    await scanner.start();
+    reader.emitTags(epcs);
+    return sessionId;
+  };
+
+  const runCheck = async (epcs, request) => {
+    const sessionId = await scanTags(epcs, request);
+    await scanner.finishSession(sessionId);
+    return sessionId;
+  };
+
+  const stopWatcher = store.dispatch(watchScanSession());
+  return { ...services, store, list, stopWatcher, createSession, scanTags, runCheck };
+};

@@ -1,0 +1,103 @@
+import { TEST_TIME } from '../../dev/testing/builders';
+import { EPC_A, EPC_B, EPC_C } from '../../dev/testing/scannerFixture';
+import { createScanStore } from '../../dev/testing/scanStore';
+import { CATEGORY } from '../domain/classification';
+import { NOTE_REASON } from '../domain/records';
+import { loadMissingItems, markItemFound, undoItemFound } from './manualFindActions';
+
+jest.useFakeTimers();
+afterEach(() => jest.clearAllTimers());
+
+const UNREAD = { rssi: null, readCount: 0 };
+
+const listMissingEpcs = async (store, sessionId) =>
+  (await store.dispatch(loadMissingItems(sessionId))).map(({ epc }) => epc);
+
+describe.each([
+  ['an open session', false],
+  ['a finished session', true],
+])('in %s', (_, isFinished) => {
+  const createFixture = async () => {
+    const { database, runCheck, scanner, scanTags, store } = await createScanStore();
+    const sessionId = await (isFinished ? runCheck : scanTags)([EPC_A]);
+    const readFinalResult = async epc => {
+      if (!isFinished) await scanner.finishSession(sessionId);
+      return (await database.readResults(sessionId)).find(result => result.epc === epc);
+    };
+    return { store, sessionId, readFinalResult };
+  };
+
+  it('removes a found item from the missing items', async () => {
+    const { store, sessionId } = await createFixture();
+
+    await store.dispatch(markItemFound({ sessionId, epc: EPC_B, ...UNREAD }));
+
+    expect(await listMissingEpcs(store, sessionId)).toEqual([EPC_C]);
+  });
+
+  it('stores a find as a manual match with the reads of the search', async () => {
+    const { readFinalResult, store, sessionId } = await createFixture();
+
+    await store.dispatch(markItemFound({ sessionId, epc: EPC_B, rssi: -38.4, readCount: 7 }));
+
+    expect(await readFinalResult(EPC_B)).toMatchObject({
+      category: CATEGORY.MATCHED,
+      foundManually: true,
+      lastRssi: -38,
+      lastReadAt: TEST_TIME,
+      readCount: 7,
+    });
+  });
+
+  it('returns the item to missing on undo', async () => {
+    const { readFinalResult, store, sessionId } = await createFixture();
+    await store.dispatch(markItemFound({ sessionId, epc: EPC_B, rssi: -38, readCount: 7 }));
+
+    await store.dispatch(undoItemFound({ sessionId, epc: EPC_B }));
+
+    expect(await readFinalResult(EPC_B)).toMatchObject({
+      category: CATEGORY.MISSING,
+      foundManually: false,
+      lastRssi: null,
+      lastReadAt: null,
+      readCount: 0,
+    });
+  });
+
+  it('leaves a tag that the inventory read unchanged', async () => {
+    const { readFinalResult, store, sessionId } = await createFixture();
+
+    await store.dispatch(markItemFound({ sessionId, epc: EPC_A, ...UNREAD }));
+    await store.dispatch(undoItemFound({ sessionId, epc: EPC_A }));
+
+    expect(await readFinalResult(EPC_A)).toMatchObject({
+      category: CATEGORY.MATCHED,
+      readCount: 1,
+    });
+  });
+});
+
+it('restores a find and an undo of an open session from the journal', async () => {
+  const { createSession, scanner, store } = await createScanStore();
+  const sessionId = await createSession();
+  await store.dispatch(markItemFound({ sessionId, epc: EPC_A, ...UNREAD }));
+  await store.dispatch(markItemFound({ sessionId, epc: EPC_B, rssi: -40, readCount: 3 }));
+  await store.dispatch(undoItemFound({ sessionId, epc: EPC_B }));
+  await scanner.close();
+
+  await scanner.resumeSession(sessionId);
+
+  expect(await listMissingEpcs(store, sessionId)).toEqual([EPC_B, EPC_C]);
+});
+
+it("restores the list's note when a find in a finished session is undone", async () => {
+  const { database, list, runCheck, store } = await createScanStore();
+  const note = { reason: NOTE_REASON.REPAIR, text: null, notedAt: TEST_TIME - 1000 };
+  await database.saveTagNotes(list.id, [[EPC_B, note]], note.notedAt);
+  const sessionId = await runCheck([EPC_A]);
+  await store.dispatch(markItemFound({ sessionId, epc: EPC_B, ...UNREAD }));
+
+  await store.dispatch(undoItemFound({ sessionId, epc: EPC_B }));
+
+  expect((await database.readTagNotes(list.id)).get(EPC_B)).toEqual(note);
+});

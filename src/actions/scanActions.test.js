@@ -1,0 +1,107 @@
+import { EPC_A, EPC_B, EPC_C } from '../../dev/testing/scannerFixture';
+import { createScanStore } from '../../dev/testing/scanStore';
+import { SESSION_STATUS } from '../domain/records';
+import { settingsChanged } from '../reducers/settingsReducer';
+import { selectIsScanning, selectResumableSession } from '../selectors/scanSelectors';
+import { selectEntitlement } from '../selectors/subscriptionSelectors';
+import { pauseScan, startScan, watchScanSession, watchScanTrigger } from './scanActions';
+
+jest.useFakeTimers();
+afterEach(() => jest.clearAllTimers());
+
+describe('startScan', () => {
+  it('does not start after the subscription has ended', async () => {
+    const { clock, createSession, reader, store } = await createScanStore();
+    await createSession();
+    clock.time = selectEntitlement(store.getState()).accessUntil;
+
+    await store.dispatch(startScan());
+
+    expect(reader.startInventory).not.toHaveBeenCalled();
+  });
+});
+
+describe('watchScanTrigger', () => {
+  it.each([
+    ['keeps scanning after a short pull', [100], true],
+    ['pauses on a second pull', [100, 100], false],
+    ['pauses when a held trigger is released', [2000], false],
+  ])('%s', async (_, pullDurationsMs, isScanning) => {
+    const { createSession, reader, store } = await createScanStore();
+    await createSession();
+    store.dispatch(watchScanTrigger());
+
+    for (const durationMs of pullDurationsMs) {
+      reader.emit('triggerChange', true);
+      await jest.advanceTimersByTimeAsync(durationMs);
+      reader.emit('triggerChange', false);
+    }
+
+    expect(reader.startInventory).toHaveBeenCalledTimes(1);
+    expect(selectIsScanning(store.getState())).toBe(isScanning);
+  });
+});
+
+describe('watchScanSession', () => {
+  it('keeps the screen awake while scanning', async () => {
+    const { keepAwake, scanTags } = await createScanStore();
+
+    await scanTags([EPC_A]);
+    await jest.advanceTimersByTimeAsync(2000);
+
+    expect(keepAwake.activate).toHaveBeenCalledTimes(1);
+    expect(keepAwake.deactivate).not.toHaveBeenCalled();
+  });
+
+  it('lets the screen sleep on pause', async () => {
+    const { keepAwake, scanTags, store } = await createScanStore();
+    await scanTags([EPC_A]);
+
+    await store.dispatch(pauseScan());
+
+    expect(keepAwake.deactivate).toHaveBeenCalledTimes(1);
+  });
+
+  it.each([
+    ['beeps once for a burst of new tags', true, [EPC_B, EPC_C], 1],
+    ['is silent for a repeat read', true, [EPC_A], 0],
+    ['is silent when muted', false, [EPC_B], 0],
+  ])('%s', async (_, isScanSoundOn, epcs, beepCount) => {
+    const { reader, scanTags, sound, store } = await createScanStore();
+    await scanTags([EPC_A]);
+    await jest.advanceTimersByTimeAsync(1000);
+    sound.playBeep.mockClear();
+    store.dispatch(settingsChanged({ isScanSoundOn }));
+
+    reader.emitTags(epcs);
+
+    expect(sound.playBeep).toHaveBeenCalledTimes(beepCount);
+  });
+
+  it.each([
+    ['the app enters the background', ({ appState }) => appState.emitChange(false)],
+    ['the runtime stops', ({ stopWatcher }) => stopWatcher()],
+  ])('pauses and stores the reads when %s', async (_, interrupt) => {
+    const fixture = await createScanStore();
+    await fixture.scanTags([EPC_A]);
+
+    interrupt(fixture);
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(selectResumableSession(fixture.store.getState())).toMatchObject({
+      status: SESSION_STATUS.PAUSED,
+      counts: { matched: 1 },
+    });
+  });
+
+  it('deletes a leftover draft when it starts', async () => {
+    const { createSession, stopWatcher, store } = await createScanStore();
+    await createSession();
+    await stopWatcher();
+
+    store.dispatch(watchScanSession());
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(store.getState().scanSessions).toEqual({});
+  });
+});
