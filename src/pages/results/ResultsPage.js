@@ -1,3 +1,85 @@
-import { Page, PageHeader } from '../../widgets';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 
-export const ResultsPage = () => <Page header={<PageHeader title="Results" />} />;
+import { useDisclosure, useFormatters } from '../../hooks';
+import { selectScanSession } from '../../selectors/recordSelectors';
+import { Button, EmptyState, IconButton, MenuSheet, Page, PageHeader } from '../../widgets';
+import { DeleteSessionSheet } from '../../widgets/scanning';
+import { LoadedResults } from './LoadedResults';
+import { PendingResults } from './PendingResults';
+import { useSessionResults } from './useSessionResults';
+
+const SessionResults = ({ session, isEditable, header }) => {
+  const loader = useSessionResults(session);
+  const pageProps = { session, isEditable, header };
+
+  return loader.data ? (
+    <LoadedResults {...pageProps} results={loader.data.results} totals={loader.data.totals} />
+  ) : (
+    <PendingResults {...pageProps} loader={loader} />
+  );
+};
+
+/** Route parameters: `sessionId`, and `isEditable` when Finish opens the page. */
+export const ResultsPage = ({ route }) => {
+  const { sessionId, isEditable = false } = route.params;
+  const { t } = useTranslation('results');
+  const { formatAuditLabel } = useFormatters();
+  const navigation = useNavigation();
+  const menu = useDisclosure();
+  const deleteSheet = useDisclosure();
+
+  // The header and the closing delete sheet still describe a session after it is deleted.
+  const storedSession = useSelector(state => selectScanSession(state, sessionId));
+  const [initialSession] = useState(storedSession);
+  const session = storedSession ?? initialSession;
+
+  const menuButton = (
+    <IconButton icon="dots-vertical" label={t('common:actions.more')} onPress={menu.open} />
+  );
+  const header = (
+    <PageHeader
+      title={t('title')}
+      subtitle={`${session.listName} · ${formatAuditLabel(session.filter)}`}
+      actions={storedSession ? menuButton : null}
+    />
+  );
+  const deleteCommand = {
+    icon: 'trash-can-outline',
+    label: t('common:actions.delete'),
+    isDestructive: true,
+    onPress: deleteSheet.open,
+  };
+
+  return (
+    <>
+      {storedSession ? (
+        <SessionResults key={sessionId} session={session} isEditable={isEditable} header={header} />
+      ) : (
+        <Page header={header}>
+          <EmptyState
+            icon="trash-can-outline"
+            title={t('deleted.title')}
+            message={t('deleted.message')}
+          >
+            <Button label={t('common:actions.close')} onPress={() => navigation.goBack()} />
+          </EmptyState>
+        </Page>
+      )}
+      <MenuSheet
+        isOpen={menu.isOpen}
+        onClose={menu.close}
+        title={t('menuTitle')}
+        commands={[deleteCommand]}
+      />
+      <DeleteSessionSheet
+        session={session}
+        isOpen={deleteSheet.isOpen}
+        onClose={deleteSheet.close}
+        onDeleted={() => navigation.goBack()}
+      />
+    </>
+  );
+};

@@ -1,1 +1,1 @@
-export const FoundShareChart = () => null;
+export { FoundShareChart } from './FoundShareChart';

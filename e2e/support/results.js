@@ -1,0 +1,57 @@
+import { readFile } from 'node:fs/promises';
+
+import { expect } from '@playwright/test';
+import Papa from 'papaparse';
+import { read, utils } from 'xlsx';
+
+import { getSheet, pressButton } from './app';
+
+const getResultsTab = (page, category) =>
+  page.getByRole('tab', { name: new RegExp(`^${category}: `, 'i') });
+
+const shareFile = async (page, buttonName) => {
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    pressButton(page, buttonName),
+  ]);
+  return { fileName: download.suggestedFilename(), bytes: await readFile(await download.path()) };
+};
+
+/** `category` is `'matched'`, `'missing'`, `'extra'` or `'unknown'`. */
+export const openResultsTab = (page, category) => getResultsTab(page, category).click();
+
+/** Checks the tabs of the categories that `counts` names, such as `{ matched: 2, missing: 1 }`. */
+export const expectResultCounts = async (page, counts) => {
+  for (const [category, count] of Object.entries(counts)) {
+    const expectedName = new RegExp(`: ${count.toLocaleString('en')}$`);
+    await expect(getResultsTab(page, category)).toHaveAccessibleName(expectedName);
+  }
+};
+
+/** Returns the tag rows of the open tab, or only those that contain `text`. */
+export const getResultRows = (page, text) =>
+  page.getByTestId('result-row').filter({ visible: true, hasText: text });
+
+/** Gives the row that contains `text` the note `reasonLabel`, such as "At repair". */
+export const noteResult = async (page, text, reasonLabel) => {
+  await getResultRows(page, text).getByText(text).click();
+  await pressButton(getSheet(page), reasonLabel);
+  await expect(getResultRows(page, text)).toContainText(reasonLabel);
+};
+
+/** Presses Export CSV. `rows` are objects by column name. */
+export const exportCsv = async page => {
+  const file = await shareFile(page, 'Export CSV');
+  const { data, meta } = Papa.parse(file.bytes.toString(), { header: true, skipEmptyLines: true });
+  return { ...file, columns: meta.fields, rows: data };
+};
+
+/** Presses Share. `sheets` holds each sheet's rows of cell values, by sheet name. */
+export const shareReport = async page => {
+  const file = await shareFile(page, 'Share');
+  const entries = Object.entries(read(file.bytes).Sheets).map(([name, sheet]) => [
+    name,
+    utils.sheet_to_json(sheet, { header: 1 }),
+  ]);
+  return { ...file, sheets: Object.fromEntries(entries) };
+};

@@ -1,0 +1,74 @@
+import { openDatabase } from '../../src/database';
+import { classifyTag } from '../../src/domain/classification';
+import { createFilterPredicate, WHOLE_FILE_FILTER } from '../../src/domain/filter';
+import { SESSION_STATUS } from '../../src/domain/records';
+import { createMemoryStorage } from '../../dev/standIns/memoryStorage';
+import { buildResult, buildScanSession, buildStockList } from '../../dev/testing/builders';
+
+const CHECK_DURATION_MS = 360000;
+const UNKNOWN_FIELDS = { stockCode: null, name: null, group: null, location: null, qty: null };
+
+const buildSession = (list, { filter = WHOLE_FILE_FILTER, ageMs = 0, sourceSessions = [] }) =>
+  buildScanSession({
+    listId: list.id,
+    listName: list.name,
+    snapshotId: list.snapshotId,
+    skippedRowCount: list.skippedRowCount,
+    startedAt: Date.now() - ageMs - CHECK_DURATION_MS,
+    finishedAt: Date.now() - ageMs,
+    filter,
+    sourceSessions: sourceSessions.map(({ id, finishedAt }) => ({ id, finishedAt })),
+  });
+
+const classifyReads = (items, readEpcs, filter) => {
+  const isInFilter = createFilterPredicate(filter);
+  const unlistedEpcs = new Set(readEpcs);
+  const itemResults = items.map(item => {
+    const isRead = unlistedEpcs.delete(item.epc);
+    const category = classifyTag({ isListed: true, isInFilter: isInFilter(item), isRead });
+    return buildResult({ ...item, category, lastReadAt: null });
+  });
+  return [
+    ...itemResults.filter(result => result.category),
+    ...[...unlistedEpcs].map(epc => buildResult({ ...UNKNOWN_FIELDS, epc, category: 'unknown' })),
+  ];
+};
+
+const createSeeder = database => ({
+  database,
+
+  addList: (items, overrides) => {
+    const { id, snapshotId, ...fields } = buildStockList(overrides);
+    return database.createStockList(fields, items);
+  },
+
+  addFinishedCheck: async (list, readEpcs, options = {}) => {
+    const session = buildSession(list, options);
+    const items = await database.readItems(list.snapshotId);
+    return database.finishScanSession(session, classifyReads(items, readEpcs, session.filter));
+  },
+
+  addPausedCheck: async (list, readEpcs, options = {}) => {
+    const session = {
+      ...buildSession(list, options),
+      status: SESSION_STATUS.PAUSED,
+      finishedAt: null,
+    };
+    const read = { firstSeen: Date.now(), lastReadAt: Date.now(), lastRssi: -50, readCount: 1 };
+    await database.saveOpenSession(session);
+    const journal = await database.openJournal(session.id);
+    await journal.append(
+      readEpcs.map(epc => ({ ...read, epc, foundManually: false })),
+      session
+    );
+  },
+});
+
+/** Stores the lists and checks that `addRecords(seeder)` adds on the phone, and restarts the app. */
+export const seedPhone = async ({ page, account }, addRecords) => {
+  const storage = createMemoryStorage();
+  await addRecords(createSeeder(await openDatabase({ storage, accountId: account.accountId })));
+
+  await page.evaluate(values => window.standIns.storage.setMany(values), storage.getEntries());
+  await page.reload();
+};

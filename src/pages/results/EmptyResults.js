@@ -1,0 +1,66 @@
+import { useTranslation } from 'react-i18next';
+
+import { CATEGORIES, CATEGORY, countCategories } from '../../domain/classification';
+import { isWholeFile } from '../../domain/filter';
+import { useSearch } from '../../hooks';
+import { Button, CATEGORY_ICONS, EmptyState, NoMatchState } from '../../widgets';
+
+// An empty Missing tab is good news, and an empty Matched tab is not.
+const EMPTY_APPEARANCES = {
+  [CATEGORY.MATCHED]: { icon: 'tag-off-outline' },
+  [CATEGORY.MISSING]: { icon: CATEGORY_ICONS.matched, tone: CATEGORY.MATCHED },
+  [CATEGORY.EXTRA]: { icon: CATEGORY_ICONS.extra, tone: CATEGORY.EXTRA },
+  [CATEGORY.UNKNOWN]: { icon: CATEGORY_ICONS.unknown, tone: CATEGORY.UNKNOWN },
+};
+
+/** A search with no match in the current view, which leads to the tabs that have one. */
+const NoMatchInView = ({ results, query, onOpenCategory }) => {
+  const { t } = useTranslation('results');
+  const { rows, isSearching } = useSearch(results, query);
+  if (isSearching || rows.length === 0) return <NoMatchState query={query} />;
+
+  const counts = countCategories(rows);
+  return (
+    <EmptyState icon="magnify" title={t('noMatchHere.title')}>
+      {CATEGORIES.filter(category => counts[category] > 0).map(category => (
+        <Button
+          key={category}
+          variant="secondary"
+          label={t('noMatchHere.show', {
+            value: counts[category],
+            category: t(`common:category.${category}`),
+          })}
+          onPress={() => onOpenCategory(category)}
+        />
+      ))}
+    </EmptyState>
+  );
+};
+
+export const EmptyResults = ({ session, results, view, query, onOpenCategory }) => {
+  const { t } = useTranslation('results');
+  const { category, scope } = view;
+
+  if (query.trim()) {
+    return <NoMatchInView results={results} query={query} onOpenCategory={onOpenCategory} />;
+  }
+  if (scope) {
+    return (
+      <EmptyState
+        icon="filter-outline"
+        title={t('empty.scope.title')}
+        message={t('empty.scope.message')}
+      />
+    );
+  }
+
+  const key =
+    category === CATEGORY.EXTRA && isWholeFile(session.filter) ? 'wholeFileExtra' : category;
+  return (
+    <EmptyState
+      {...EMPTY_APPEARANCES[category]}
+      title={t(`empty.${key}.title`)}
+      message={t(`empty.${key}.message`)}
+    />
+  );
+};

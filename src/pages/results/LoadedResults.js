@@ -1,0 +1,78 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { shareResultsCsv, shareResultsReport } from '../../actions/resultActions';
+import { Button, Page, ProgressSheet } from '../../widgets';
+import { NoteSheet } from './NoteSheet';
+import { ResultList } from './ResultList';
+import { ResultSummary } from './ResultSummary';
+import { useResultExport } from './useResultExport';
+import { useRowSelection } from './useRowSelection';
+
+/** The page once its rows are in memory: the list, the exports and the editing of notes. */
+export const LoadedResults = ({ session, results, totals, isEditable, header }) => {
+  const { t } = useTranslation('results');
+  const exporter = useResultExport(session, results);
+  const selection = useRowSelection();
+  const [rowsToNote, setRowsToNote] = useState(null);
+
+  const finishNoting = () => {
+    setRowsToNote(null);
+    selection.stop();
+  };
+
+  const exportActions = {
+    primaryAction: (
+      <Button
+        icon="file-export-outline"
+        label={t('export.csv')}
+        onPress={() => exporter.shareFile(shareResultsCsv)}
+      />
+    ),
+    secondaryAction: (
+      <Button
+        variant="secondary"
+        icon="share-variant"
+        label={t('common:actions.share')}
+        onPress={() => exporter.shareFile(shareResultsReport)}
+      />
+    ),
+  };
+  const selectionActions = {
+    primaryAction: (
+      <Button
+        icon="note-edit-outline"
+        label={t('notes.addToSelected')}
+        isDisabled={selection.epcs.size === 0}
+        onPress={() => setRowsToNote(results.filter(row => selection.epcs.has(row.epc)))}
+      />
+    ),
+    secondaryAction: (
+      <Button variant="secondary" label={t('common:actions.cancel')} onPress={selection.stop} />
+    ),
+  };
+
+  return (
+    <Page
+      header={header}
+      isScrollable={false}
+      {...(selection.isActive ? selectionActions : exportActions)}
+    >
+      <ResultList
+        session={session}
+        results={results}
+        isEditable={isEditable}
+        summary={<ResultSummary session={session} totals={totals} isEditable={isEditable} />}
+        selection={selection}
+        onEditNotes={setRowsToNote}
+      />
+      <NoteSheet
+        session={session}
+        rows={rowsToNote}
+        onClose={() => setRowsToNote(null)}
+        onSaved={finishNoting}
+      />
+      <ProgressSheet action={exporter} title={t('export.title')} message={t('export.progress')} />
+    </Page>
+  );
+};

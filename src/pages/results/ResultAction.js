@@ -1,0 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+
+import { undoItemFound } from '../../actions/manualFindActions';
+import { CATEGORY } from '../../domain/classification';
+import { useFormatters, useToast } from '../../hooks';
+import { ROUTE } from '../../navigation/routes';
+import { Button } from '../../widgets';
+
+/** Find item on a missing row, Undo on a manual find, and nothing on any other row. */
+export const ResultAction = ({ result: { category, epc, foundManually }, sessionId }) => {
+  const { t } = useTranslation('results');
+  const { formatError } = useFormatters();
+  const navigation = useNavigation();
+  const dispatch = useDispatch();
+  const showToast = useToast();
+
+  const undoFind = () =>
+    dispatch(undoItemFound({ sessionId, epc })).then(
+      () => showToast(t('manualFindUndone')),
+      error => showToast(formatError(error), { isError: true })
+    );
+
+  if (category === CATEGORY.MISSING) {
+    return (
+      <Button
+        isCompact
+        variant="tonal"
+        icon="radar"
+        label={t('common:actions.findItem')}
+        onPress={() => navigation.navigate(ROUTE.FIND_ITEM, { sessionId, epc })}
+      />
+    );
+  }
+  return foundManually ? (
+    <Button isCompact variant="secondary" label={t('common:actions.undo')} onPress={undoFind} />
+  ) : null;
+};

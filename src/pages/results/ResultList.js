@@ -1,0 +1,117 @@
+import { useCallback, useState } from 'react';
+
+import { loadOtherListNames, loadPreviousOutcomes } from '../../actions/resultHintActions';
+import { CATEGORY } from '../../domain/classification';
+import { useSearch } from '../../hooks';
+import { CategoryTabs, ItemTable, LoadingState } from '../../widgets';
+import { EmptyResults } from './EmptyResults';
+import { ListCaption } from './ListCaption';
+import { ResultRow } from './ResultRow';
+import { RollUpRow } from './RollUpRow';
+import { useResultHints } from './useResultHints';
+import { useResultRows } from './useResultRows';
+import { ViewControls } from './ViewControls';
+
+const getRowKey = row => row.epc ?? `${row.field}:${row.rollUp.key}`;
+
+const createTagView = (missingCount, scope = null) => ({
+  rollUpField: null,
+  category: missingCount > 0 ? CATEGORY.MISSING : CATEGORY.MATCHED,
+  scope,
+});
+
+/** The tabs, search and rows of a session, which scroll together with `summary`. */
+export const ResultList = ({ session, results, isEditable, summary, selection, onEditNotes }) => {
+  const [view, setView] = useState(() => createTagView(session.counts.missing));
+  const [query, setQuery] = useState('');
+  const list = useResultRows(results, view);
+  const { rows, isSearching } = useSearch(list.rows, query);
+
+  const previousOutcomes = useResultHints(loadPreviousOutcomes, {
+    session,
+    results,
+    isNeeded: view.category === CATEGORY.MISSING,
+  });
+  const otherListNames = useResultHints(loadOtherListNames, {
+    session,
+    results,
+    isNeeded: view.category === CATEGORY.UNKNOWN,
+  });
+
+  const changeView = patch => {
+    selection.stop();
+    setView({ ...view, ...patch });
+  };
+  const openCategory = category => changeView({ category, rollUpField: null });
+  const openRollUp = useCallback(({ field, rollUp: { key, value, shortTags } }) => {
+    setQuery('');
+    setView(createTagView(shortTags, { field, key, value }));
+  }, []);
+
+  const { isActive: isSelecting, epcs: selectedEpcs, toggleEpc } = selection;
+  const renderRow = useCallback(
+    row =>
+      row.rollUp ? (
+        <RollUpRow row={row} onPress={openRollUp} />
+      ) : (
+        <ResultRow
+          result={row}
+          session={session}
+          previousOutcome={previousOutcomes?.get(row.epc)}
+          otherListName={otherListNames?.get(row.epc)}
+          isEditable={isEditable}
+          isSelecting={isSelecting}
+          isSelected={selectedEpcs.has(row.epc)}
+          onToggle={toggleEpc}
+          onEditNotes={onEditNotes}
+        />
+      ),
+    [
+      isEditable,
+      isSelecting,
+      onEditNotes,
+      openRollUp,
+      otherListNames,
+      previousOutcomes,
+      selectedEpcs,
+      session,
+      toggleEpc,
+    ]
+  );
+
+  const header = (
+    <>
+      {/* The keyboard leaves no room for both the summary and the matches. */}
+      {query ? null : summary}
+      <CategoryTabs
+        counts={session.counts}
+        category={view.rollUpField ? null : view.category}
+        onChange={openCategory}
+      />
+      <ViewControls view={view} query={query} onChangeView={changeView} onChangeQuery={setQuery} />
+      <ListCaption view={view} rows={rows} selection={selection} isEditable={isEditable} />
+    </>
+  );
+  const emptyState =
+    list.isLoading || isSearching ? (
+      <LoadingState />
+    ) : (
+      <EmptyResults
+        session={session}
+        results={results}
+        view={list.view}
+        query={query}
+        onOpenCategory={category => changeView({ category, rollUpField: null, scope: null })}
+      />
+    );
+
+  return (
+    <ItemTable
+      rows={rows}
+      renderRow={renderRow}
+      getRowKey={getRowKey}
+      header={header}
+      emptyState={emptyState}
+    />
+  );
+};

@@ -1,0 +1,66 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useFormatters } from '../../hooks';
+import { Icon, ProgressBar, Span, Touchable, Typography } from '../../widgets';
+
+/** @param {{ measure: 'tags' | 'units', found: number, short: number }} props */
+const MeasureLine = ({ measure, found, short }) => {
+  const { t } = useTranslation('results');
+
+  return (
+    <View style={styles.line}>
+      <Typography variant="caption" color="textMuted" style={styles.fill}>
+        {t(`rollUp.${measure}`, { found, count: found + short })}
+      </Typography>
+      <Typography variant="captionStrong" color={short > 0 ? 'missing' : 'matched'}>
+        {short > 0 ? t('rollUp.short', { value: short }) : t('rollUp.complete')}
+      </Typography>
+    </View>
+  );
+};
+
+/** One stock code, group or location: expected, found and short. Pressing it shows its tags. */
+export const RollUpRow = memo(({ row, onPress }) => {
+  const { formatFilterValue } = useFormatters();
+  const { value, foundTags, shortTags, foundUnits, shortUnits } = row.rollUp;
+  const title = formatFilterValue(value);
+  const hasDistinctUnits = foundUnits !== foundTags || shortUnits !== shortTags;
+
+  return (
+    <Touchable testID="roll-up-row" onPress={() => onPress(row)} style={styles.row}>
+      <View style={styles.content}>
+        <Typography numberOfLines={2}>
+          <Span>{title}</Span> {row.name}
+        </Typography>
+        <View aria-hidden>
+          <ProgressBar
+            fraction={foundTags / (foundTags + shortTags)}
+            label={title}
+            color="matched"
+          />
+        </View>
+        <MeasureLine measure="tags" found={foundTags} short={shortTags} />
+        {hasDistinctUnits ? (
+          <MeasureLine measure="units" found={foundUnits} short={shortUnits} />
+        ) : null}
+      </View>
+      <Icon name="chevron-right" color="textMuted" />
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingStart: 14,
+    paddingEnd: 8,
+    paddingVertical: 10,
+  },
+  content: { flex: 1, gap: 5 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  fill: { flex: 1 },
+});

@@ -1,0 +1,57 @@
+import { useCallback } from 'react';
+
+import { listCategoryResults, orderForReview } from '../../domain/resultOrder';
+import { createRollUpKeyGetter, rollUpResults } from '../../domain/rollUps';
+import { useAsyncData } from '../../hooks';
+import { forEachInBatches } from '../../tasks';
+
+/**
+ * @typedef {object} ResultView What the list shows.
+ * @property {?string} rollUpField One row per value of this field, or `null` for one per tag.
+ * @property {string} category The category of the tags.
+ * @property {?{ field: string, key: string, value: string }} scope Limits the tags to a roll-up.
+ */
+
+const NO_ROWS = [];
+
+const listTagRows = async (results, { category, scope }, task) => {
+  const getKey = scope && createRollUpKeyGetter(scope.field);
+  const scopedResults = scope ? results.filter(result => getKey(result) === scope.key) : results;
+  return orderForReview(await listCategoryResults(scopedResults, category, task));
+};
+
+const listRollUpRows = async (results, field, task) => {
+  const rows = [];
+  // `useSearch` reads `stockCode` and `name`.
+  const addRow = rollUp =>
+    rows.push({
+      field,
+      rollUp,
+      stockCode: rollUp.value,
+      name: field === 'stockCode' ? rollUp.name : null,
+    });
+  await forEachInBatches(await rollUpResults(results, field, task), addRow, task);
+  return rows;
+};
+
+/**
+ * Returns the rows of `view`: session results, or objects with a `rollUp`. The previous view's
+ * rows stay for one time slice, so that a quick change shows no loading state.
+ *
+ * @param {ResultView} view
+ */
+export const useResultRows = (results, view) => {
+  const loadRows = useCallback(
+    async task => ({
+      view,
+      rows: await (view.rollUpField
+        ? listRollUpRows(results, view.rollUpField, task)
+        : listTagRows(results, view, task)),
+    }),
+    [results, view]
+  );
+  const { data, progress } = useAsyncData(loadRows);
+
+  const isLoading = !data || (data.view !== view && progress !== null);
+  return isLoading ? { rows: NO_ROWS, view, isLoading } : { ...data, isLoading };
+};
