@@ -33,7 +33,7 @@ export const SAMPLES = {
     { itemCount: 180, shop: MYANMAR_GOLD_SHOP },
     MYANMAR_HEADERS
   ),
-  warehouse: defineSample('Clothing warehouse.csv', { itemCount: 120000, shop: CLOTHING_SHOP }),
+  warehouse: defineSample('Clothing warehouse.csv', { itemCount: 100000, shop: CLOTHING_SHOP }),
 };
 
 /** Returns the rows of a hand-kept list that has each kind of problem row once. */

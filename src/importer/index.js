@@ -8,10 +8,17 @@ export {
   restoreMapping,
 } from './guessMapping';
 export { HEADER_SEARCH_ROW_COUNT, NO_HEADER_ROW } from './headerRow';
-export { cleanListName, getDefaultListName, isListNameTaken, makeListNameUnique } from './listName';
+export {
+  cleanListName,
+  getDefaultListName,
+  isListNameTaken,
+  makeListNameUnique,
+  removeExtension,
+} from './listName';
 export { readSheets } from './readSheets';
 export { findSavedTable, getImportOptions } from './savedTable';
 export { createSheetClient } from './sheetClient';
-export { checkFileSize } from './sizeLimits';
+export { checkFileSize, STATED_LIMITS } from './sizeLimits';
 export { createTable, findDefaultTable, listHeaders } from './table';
-export { checkHasItems, validateTable } from './validateTable';
+export { createTemplate } from './template';
+export { checkHasItems, groupRowIssues, validateTable } from './validateTable';

@@ -4,9 +4,10 @@ import limits from '../domain/limits.json';
 import { normalizeText } from '../domain/text';
 import { cleanText, makeTextUnique, truncateText } from './cellText';
 
-const EXTENSION_PATTERN = /\.[a-z]{3,4}$/i;
 // Leaves room for the date and a copy number.
 const MAX_BASE_NAME_LENGTH = limits.maxListNameLength - 20;
+
+export const removeExtension = fileName => fileName.replace(/\.[a-z]{3,4}$/i, '');
 
 /** Returns `name` as it is stored: on one line, with single spaces. */
 export const cleanListName = name => cleanText(name).replace(/\s+/g, ' ');
@@ -23,6 +24,6 @@ export const makeListNameUnique = (name, takenNames) =>
 
 /** Returns the file name without its extension, plus the local date of `importedAt`. */
 export const getDefaultListName = (fileName, importedAt, takenNames) => {
-  const baseName = truncateText(fileName.replace(EXTENSION_PATTERN, ''), MAX_BASE_NAME_LENGTH);
+  const baseName = truncateText(removeExtension(fileName), MAX_BASE_NAME_LENGTH);
   return makeListNameUnique(`${baseName} ${format(importedAt, 'yyyy-MM-dd')}`, takenNames);
 };

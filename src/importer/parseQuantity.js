@@ -5,7 +5,6 @@ const MYANMAR_ZERO = 0x1040;
 // The first group is the whole number. A comma before three digits separates thousands, and a
 // single point is always the decimal mark.
 const QUANTITY_PATTERNS = [
-  /^(\d+)$/,
   /^([1-9]\d{0,2}(?:,\d{2,3})*,\d{3})(?:\.0+)?$/,
   /^([1-9]\d{0,2}(?:[\s'’]\d{3})+)(?:[.,]0+)?$/,
   /^([1-9]\d{0,2}(?:\.\d{3})+),0+$/,

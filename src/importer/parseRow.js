@@ -12,6 +12,23 @@ const readCell = cell => {
   return text[0] === '=' ? text.replace(FORMULA_GUARD_PATTERN, '$1').trim() : text;
 };
 
+const readQuantity = cell => {
+  const text = readCell(cell);
+  return text ? parseQuantity(text) : DEFAULT_QTY;
+};
+
+const memoizeByCell = readValue => {
+  const valuesByCell = new Map();
+  return cell => {
+    let value = valuesByCell.get(cell);
+    if (value === undefined) {
+      value = readValue(cell);
+      valuesByCell.set(cell, value);
+    }
+    return value;
+  };
+};
+
 /**
  * Returns a function that turns the cells of a row into `{ item, warnings }`, or into `{ error }`.
  * An error or warning is `{ reason, value }`.
@@ -20,6 +37,10 @@ export const createRowParser = (table, mapping) => {
   const [epcIndex, stockCodeIndex, nameIndex, groupIndex, locationIndex, qtyIndex] = FIELDS.map(
     field => table.columns.find(column => column.header === mapping[field])?.index
   );
+  // These columns repeat a few values. Their items also share one string for each value.
+  const readRepeatedCell = memoizeByCell(readCell);
+  const readRepeatedQuantity = memoizeByCell(readQuantity);
+  const maxCellCount = (table.sheet.isDelimited && table.headerCells.length) || Infinity;
 
   return cells => {
     const epcText = readCell(cells[epcIndex]);
@@ -37,19 +58,24 @@ export const createRowParser = (table, mapping) => {
       return value;
     };
 
-    const qtyText = readCell(cells[qtyIndex]);
-    const qty = qtyText ? parseQuantity(qtyText) : DEFAULT_QTY;
-    if (qty === null) warnings.push({ reason: 'qty_invalid', value: truncateText(qtyText) });
+    const qty = readRepeatedQuantity(cells[qtyIndex]);
+    if (qty === null) {
+      warnings.push({ reason: 'qty_invalid', value: truncateText(readCell(cells[qtyIndex])) });
+    }
     if (isScientificNotation(stockCode)) {
       warnings.push({ reason: 'stock_code_precision_lost', value: stockCode });
+    }
+    const surplusCell = cells.length > maxCellCount && cells.slice(maxCellCount).find(cleanText);
+    if (surplusCell) {
+      warnings.push({ reason: 'cells_shifted', value: truncateText(readCell(surplusCell)) });
     }
 
     const item = {
       epc,
       stockCode: limitLength(stockCode),
       name: limitLength(readCell(cells[nameIndex])),
-      group: limitLength(readCell(cells[groupIndex])),
-      location: limitLength(readCell(cells[locationIndex])),
+      group: limitLength(readRepeatedCell(cells[groupIndex])),
+      location: limitLength(readRepeatedCell(cells[locationIndex])),
       qty: qty ?? DEFAULT_QTY,
     };
     return { item, warnings };

@@ -67,5 +67,5 @@ export const readDelimitedText = async (fileText, task) => {
     recordCount += chunk.data.length;
     await passCheckpoint(chunk.meta.cursor / text.length);
   });
-  return { name: null, rows };
+  return { name: null, rows, isDelimited: true };
 };

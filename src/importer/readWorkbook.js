@@ -1,34 +1,11 @@
 import { decodeHTML } from 'entities';
-import { read } from 'xlsx';
 
 import { AppError } from '../domain/AppError';
-import { forEachInBatches, scaleProgress, throwIfCancelled, waitForTimeout } from '../tasks';
+import { forEachInBatches, scaleProgress } from '../tasks';
 import { cleanText, truncateText } from './cellText';
+import { parseWorkbook } from './parseWorkbook';
 import { appendRow } from './sheetRows';
 import { formatCell } from './workbookCells';
-
-const READ_OPTIONS = {
-  dense: true,
-  raw: true,
-  cellNF: true,
-  cellFormula: false,
-  cellHTML: false,
-  cellText: false,
-};
-
-// Long enough for the progress indicator to appear before the JavaScript thread blocks.
-const RENDER_DELAY_MS = 50;
-
-const parseWorkbook = async (content, type, task) => {
-  await waitForTimeout(RENDER_DELAY_MS);
-  throwIfCancelled(task?.signal);
-  try {
-    return read(content, { ...READ_OPTIONS, type });
-  } catch (error) {
-    const code = /password|encrypt/i.test(error.message) ? 'file_encrypted' : 'file_corrupt';
-    throw new AppError(code, `The workbook cannot be parsed: ${error.message}`, { cause: error });
-  }
-};
 
 const fillMergedRows = ({ '!data': grid, '!merges': merges = [] }) => {
   for (const { s: start, e: end } of merges) {
@@ -80,8 +57,7 @@ const readVisibleSheets = async (workbook, getCellText, task) => {
  * @returns {Promise<import('./sheetRows').Sheet[]>}
  */
 export const readWorkbook = async (content, task) => {
-  const type = typeof content === 'string' ? 'string' : 'array';
-  const workbook = await parseWorkbook(content, type, task);
+  const workbook = await parseWorkbook(content, task);
   const date1904 = workbook.Workbook?.WBProps?.date1904;
   return readVisibleSheets(workbook, cell => formatCell(cell, date1904), task);
 };
@@ -93,7 +69,7 @@ export const readHtmlTables = async (html, task) => {
 
   // SheetJS decodes only seven entities. Escaping passes all of them through to `decodeHTML`.
   const content = `<html>${html.slice(tableOffset).replaceAll('&', '&amp;')}`;
-  const workbook = await parseWorkbook(content, 'string', task);
+  const workbook = await parseWorkbook(content, task);
   const sheets = await readVisibleSheets(workbook, cell => decodeHTML(cell.v), task);
   return sheets.length === 1 ? [{ ...sheets[0], name: null }] : sheets;
 };

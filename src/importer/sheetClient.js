@@ -4,6 +4,7 @@ import { AppError } from '../domain/AppError';
 import limits from '../domain/limits.json';
 import { throwIfCancelled } from '../tasks';
 import { getDownloadNames } from './downloadNames';
+import { getSignature } from './fileFormat';
 import { listDownloadUrls } from './sheetLinks';
 import { checkFileSize } from './sizeLimits';
 
@@ -14,13 +15,11 @@ const NOT_PUBLIC_CODE = 'sheet_not_public';
 // Google answers 400 when the tab no longer exists.
 const NOT_PUBLIC_STATUSES = [400, 401, 403, 404, 410];
 const HTML_START_PATTERN = /^\s*<(?:!doctype html|html)/i;
-const HTML_START_LENGTH = 256;
 
 // Some stock systems serve an HTML table as an Excel file.
 const isWebPage = (contentType, bytes) =>
   contentType.includes('text/html') ||
-  (!contentType.includes('excel') &&
-    HTML_START_PATTERN.test(String.fromCharCode(...bytes.subarray(0, HTML_START_LENGTH))));
+  (!contentType.includes('excel') && HTML_START_PATTERN.test(getSignature(bytes)));
 
 const convertRequestError = (error, isTimedOut) => {
   const options = { cause: error };

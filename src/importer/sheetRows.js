@@ -11,6 +11,7 @@ import { checkColumnCount, checkRowCount } from './sizeLimits';
  * @typedef {object} Sheet
  * @property {?string} name `null` in formats that have no sheet names.
  * @property {Row[]} rows Without empty rows.
+ * @property {boolean} [isDelimited] In delimited text, an unquoted delimiter can shift cells.
  */
 
 /** Appends a row to `rows` unless it is empty, and enforces the row and column limits. */

@@ -1,12 +1,23 @@
 import { AppError } from '../domain/AppError';
 import limits from '../domain/limits.json';
 
-// The XML of a real 10 MB workbook takes 50 to 130 MB.
-export const MAX_EXPANDED_BYTES = 200 * 1024 * 1024;
+const BYTES_PER_MEGABYTE = 1024 * 1024;
+
+// The XML of a real workbook compresses to between a fifth and a fifteenth of its size.
+export const MAX_EXPANDED_BYTES = 200 * BYTES_PER_MEGABYTE;
+
+export const STATED_LIMITS = {
+  megabytes: limits.maxImportBytes / BYTES_PER_MEGABYTE,
+  expandedMegabytes: MAX_EXPANDED_BYTES / BYTES_PER_MEGABYTE,
+  rowCount: limits.maxItemCount,
+  columnCount: limits.maxColumnCount,
+};
 
 const createLimitCheck = (name, limit) => value => {
   if (value > limit) {
-    throw new AppError('file_too_large', `${name} must be at most ${limit}, received ${value}`);
+    throw new AppError('file_too_large', `${name} must be at most ${limit}, received ${value}`, {
+      details: STATED_LIMITS,
+    });
   }
 };
 

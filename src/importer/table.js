@@ -18,6 +18,7 @@ const SAMPLE_ROW_COUNT = 200;
  * @typedef {object} Table A sheet, split at its header row.
  * @property {import('./sheetRows').Sheet} sheet
  * @property {number} headerRowNumber
+ * @property {string[]} headerCells
  * @property {Column[]} columns
  * @property {import('./sheetRows').Row[]} rows The rows below the header.
  */
@@ -47,7 +48,7 @@ export const createTable = (sheet, headerRowNumber = findHeaderRowNumber(sheet.r
   const headerIndex = sheet.rows.findIndex(row => row.rowNumber === headerRowNumber);
   const headerCells = sheet.rows[headerIndex]?.cells ?? [];
   const rows = sheet.rows.slice(headerIndex + 1);
-  return { sheet, headerRowNumber, columns: listColumns(headerCells, rows), rows };
+  return { sheet, headerRowNumber, headerCells, columns: listColumns(headerCells, rows), rows };
 };
 
 export const listHeaders = table => table.columns.map(column => column.header);

@@ -92,3 +92,20 @@ export const checkHasItems = ({ items, skippedRowCount }) => {
     throw new AppError('no_valid_rows', `None of the ${skippedRowCount} data rows is valid`);
   }
 };
+
+/**
+ * Returns the kinds of issue that a `ValidationResult` has, each with its rows in order.
+ *
+ * @returns {{ kind: 'invalid' | 'duplicate' | 'warning', issues: RowIssue[] }[]}
+ */
+export const groupRowIssues = ({ invalidRows, duplicateRows, warnings, shortEpcRows }) =>
+  [
+    { kind: 'invalid', issues: invalidRows },
+    { kind: 'duplicate', issues: duplicateRows },
+    {
+      kind: 'warning',
+      issues: [...warnings, ...shortEpcRows].sort(
+        (first, second) => first.rowNumber - second.rowNumber
+      ),
+    },
+  ].filter(({ issues }) => issues.length > 0);

@@ -1,0 +1,41 @@
+import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding-lite.js';
+
+import { AppError } from '../domain/AppError';
+
+const SIGNATURE_LENGTH = 32;
+// eslint-disable-next-line no-control-regex -- Images and archives start with control bytes.
+const UNSUPPORTED_PATTERN = /^%PDF|^\{\\rtf|[\x01-\x08\x0E-\x1F]/;
+const MARKUP_PATTERN = /^\s*<(?:[!?]|(?:html|head|meta|style|body|div|table|workbook)\b)/i;
+const SPREADSHEET_ML_PATTERN = /<(?:\w+:)?Workbook\s[^>]*office:spreadsheet/;
+
+/** Returns the first bytes of a file, one character for each. */
+export const getSignature = bytes => String.fromCharCode(...bytes.subarray(0, SIGNATURE_LENGTH));
+
+export const isZipArchive = bytes => getSignature(bytes).startsWith('PK\x03\x04');
+
+/** An XLS workbook, or an encrypted XLSX workbook. */
+export const isCompoundFile = bytes => getSignature(bytes).startsWith('\xD0\xCF\x11\xE0');
+
+export const isMarkup = text => MARKUP_PATTERN.test(text);
+
+export const isSpreadsheetMl = text => SPREADSHEET_ML_PATTERN.test(text);
+
+/** Decodes UTF-8, or UTF-16 with a byte-order mark, and refuses everything else. */
+export const decodeText = bytes => {
+  const encoding = getBOMEncoding(bytes) ?? 'utf-8';
+  const isUtf8 = encoding === 'utf-8';
+  if (isUtf8 && UNSUPPORTED_PATTERN.test(getSignature(bytes))) {
+    throw new AppError('file_unsupported', 'The file is neither a workbook nor text');
+  }
+
+  try {
+    const text = new TextDecoder(encoding, { fatal: true }).decode(bytes);
+    // Latin text in a wider encoding decodes without an error, with NUL between the letters.
+    if (text.slice(0, SIGNATURE_LENGTH).includes('\0')) throw new TypeError('The text holds NUL');
+    return text;
+  } catch (error) {
+    throw new AppError('file_encoding_invalid', `The file encoding is not ${encoding}`, {
+      cause: error,
+    });
+  }
+};
