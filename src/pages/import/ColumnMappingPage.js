@@ -1,3 +1,128 @@
-import { Page, PageHeader } from '../../widgets';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
 
-export const ColumnMappingPage = () => <Page header={<PageHeader title="ColumnMapping" />} />;
+import { createStockList, planListUpdate } from '../../actions/listActions';
+import limits from '../../domain/limits.json';
+import { useAsyncAction, useInitialImportDraft, useToast } from '../../hooks';
+import { cleanListName, getDefaultListName, listUnmappedFields } from '../../importer';
+import { ROUTE } from '../../navigation/routes';
+import { selectStockList, selectStockLists } from '../../selectors/recordSelectors';
+import {
+  Banner,
+  BottomSheet,
+  Button,
+  ErrorBanner,
+  LoadingState,
+  Page,
+  PageHeader,
+  ProgressSheet,
+  TextField,
+} from '../../widgets';
+import { ListUpdateSheet } from '../../widgets/lists';
+import { MappingFields } from './MappingFields';
+import { useMappingForm } from './useMappingForm';
+import { ValidationSummary } from './ValidationSummary';
+
+const ValidationStatus = ({ form }) => {
+  const { t } = useTranslation('import');
+  const [unmappedField] = listUnmappedFields(form.mapping);
+
+  if (unmappedField) return <Banner message={t(`mapping.unmapped.${unmappedField}`)} />;
+  if (!form.result || form.progress !== null) {
+    return <LoadingState message={t('mapping.checking')} progress={form.progress} />;
+  }
+  return (
+    <ValidationSummary
+      result={form.result}
+      skipZeroQty={form.skipZeroQty}
+      onChangeSkipZeroQty={form.setSkipZeroQty}
+    />
+  );
+};
+
+/** Saves the import draft as a new list, or as the next version of `route.params.listId`. */
+export const ColumnMappingPage = ({ navigation, route }) => {
+  const { t } = useTranslation('import');
+  const dispatch = useDispatch();
+  const showToast = useToast();
+  const { source, table } = useInitialImportDraft();
+  const list = useSelector(state => selectStockList(state, route.params?.listId));
+  const takenNames = useSelector(selectStockLists).map(({ name }) => name);
+  const form = useMappingForm({ source, table }, list);
+  const saving = useAsyncAction();
+  const [defaultName] = useState(() =>
+    getDefaultListName(source.fileName, source.readAt, takenNames)
+  );
+  const [name, setName] = useState(defaultName);
+  const [update, setUpdate] = useState(null);
+
+  const saveList = async task => {
+    const listName = cleanListName(name) || defaultName;
+    const savedList = await dispatch(createStockList(listName, form.version, task));
+    showToast(t('mapping.saved'));
+    navigation.popToTop();
+    navigation.navigate(ROUTE.LIST_DETAIL, { listId: savedList.id });
+  };
+
+  const reviewChanges = async task =>
+    setUpdate(await dispatch(planListUpdate(list, form.version, task)));
+
+  const saveLabel = form.version
+    ? t('mapping.save', { count: form.result.items.length })
+    : t('common:actions.save');
+  const sheetName = table.sheet.name;
+
+  return (
+    <Page
+      header={
+        <PageHeader
+          title={t('mapping.title')}
+          subtitle={t(sheetName ? 'steps.mappingOfSheet' : 'steps.mapping', { sheetName })}
+        />
+      }
+      primaryAction={
+        <Button
+          label={list ? t('mapping.review') : saveLabel}
+          isDisabled={!form.version}
+          isLoading={saving.isRunning}
+          onPress={() => saving.run(list ? reviewChanges : saveList)}
+        />
+      }
+    >
+      <MappingFields table={table} mapping={form.mapping} onChange={form.mapField} />
+      <ValidationStatus form={form} />
+      {list ? (
+        <ListUpdateSheet
+          list={list}
+          update={update}
+          onClose={() => setUpdate(null)}
+          onUpdated={() => navigation.popTo(ROUTE.LIST_DETAIL, { listId: list.id })}
+        />
+      ) : (
+        <TextField
+          label={t('lists:name.label')}
+          placeholder={defaultName}
+          value={name}
+          onChangeText={setName}
+          maxLength={limits.maxListNameLength}
+          enterKeyHint="done"
+        />
+      )}
+      <ProgressSheet
+        action={saving}
+        title={t(list ? 'lists:refresh.comparing' : 'mapping.saving')}
+        message={t('mapping.wait')}
+      />
+      <BottomSheet
+        isOpen={saving.error}
+        onClose={saving.clearError}
+        icon="alert-circle-outline"
+        tone="missing"
+        title={t('mapping.notSaved')}
+      >
+        <ErrorBanner error={saving.error} />
+      </BottomSheet>
+    </Page>
+  );
+};

@@ -1,3 +1,75 @@
-import { Page, PageHeader } from '../../widgets';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
 
-export const ImportIssuesPage = () => <Page header={<PageHeader title="ImportIssues" />} />;
+import { shareRowIssues } from '../../actions/importActions';
+import { useAsyncAction, useFormatters, useInitialImportDraft } from '../../hooks';
+import {
+  Button,
+  ErrorBanner,
+  ItemTable,
+  Page,
+  PageHeader,
+  ProgressSheet,
+  SegmentedControl,
+  Typography,
+} from '../../widgets';
+import { IssueRow } from './IssueRow';
+
+const renderIssue = issue => <IssueRow issue={issue} />;
+
+// A row can have several warnings with the same reason.
+const getIssueKey = (issue, index) => String(index);
+
+export const ImportIssuesPage = ({ route }) => {
+  const { t } = useTranslation('import');
+  const { formatNumber } = useFormatters();
+  const dispatch = useDispatch();
+  const sharing = useAsyncAction();
+  const { source, issueGroups } = useInitialImportDraft();
+  const [selectedKind, setSelectedKind] = useState(route.params.kind);
+
+  const tabs = issueGroups.map(({ kind, issues }) => ({
+    value: kind,
+    label: t(`issues.${kind}.tab`),
+    accessibilityLabel: t(`summary.${kind}`, { count: issues.length }),
+    header: <Typography variant="heading">{formatNumber(issues.length)}</Typography>,
+  }));
+
+  return (
+    <Page
+      isScrollable={false}
+      header={<PageHeader title={t('issues.title')} subtitle={source.fileName} />}
+      primaryAction={
+        <Button
+          icon="share-variant"
+          label={t('issues.share')}
+          isLoading={sharing.isRunning}
+          onPress={() => sharing.run(task => dispatch(shareRowIssues(source, issueGroups, task)))}
+        />
+      }
+    >
+      {tabs.length > 1 ? (
+        <SegmentedControl
+          label={t('issues.title')}
+          options={tabs}
+          value={selectedKind}
+          onChange={setSelectedKind}
+        />
+      ) : null}
+      <ErrorBanner error={sharing.error} />
+      <ItemTable
+        key={selectedKind}
+        rows={issueGroups.find(({ kind }) => kind === selectedKind).issues}
+        renderRow={renderIssue}
+        getRowKey={getIssueKey}
+        header={
+          <Typography variant="caption" color="textMuted">
+            {t(`issues.${selectedKind}.hint`)}
+          </Typography>
+        }
+      />
+      <ProgressSheet action={sharing} title={t('issues.share')} message={t('mapping.wait')} />
+    </Page>
+  );
+};

@@ -1,3 +1,104 @@
-import { Page, PageHeader } from '../../widgets';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 
-export const ListDetailPage = () => <Page header={<PageHeader title="ListDetail" />} />;
+import { createFilterPredicate, WHOLE_FILE_FILTER } from '../../domain/filter';
+import { useAsyncData, useDisclosure, useFormatters, useServices } from '../../hooks';
+import { ROUTE } from '../../navigation/routes';
+import { selectStockList } from '../../selectors/recordSelectors';
+import {
+  Button,
+  EmptyState,
+  ErrorState,
+  IconButton,
+  LoadingState,
+  Page,
+  PageHeader,
+} from '../../widgets';
+import { ItemBrowser } from './ItemBrowser';
+import { ListMenu } from './ListMenu';
+import { RefreshSheets } from './RefreshSheets';
+import { useListRefresh } from './useListRefresh';
+
+const DeletedList = () => {
+  const { t } = useTranslation('lists');
+  return (
+    <Page header={<PageHeader title={t('title')} />}>
+      <EmptyState icon="delete-outline" title={t('deleted.title')} message={t('deleted.message')} />
+    </Page>
+  );
+};
+
+const ListDetail = ({ list }) => {
+  const { t } = useTranslation('lists');
+  const { formatDateTime } = useFormatters();
+  const { database } = useServices();
+  const navigation = useNavigation();
+  const menu = useDisclosure();
+  const refresh = useListRefresh(list);
+  const [filter, setFilter] = useState(WHOLE_FILE_FILTER);
+
+  const { data: items, ...loading } = useAsyncData(
+    useCallback(task => database.readItems(list.snapshotId, task), [database, list.snapshotId])
+  );
+  const filteredItems = useMemo(
+    () => items?.filter(createFilterPredicate(filter)),
+    [items, filter]
+  );
+
+  const renderContent = () => {
+    if (loading.error) return <ErrorState error={loading.error} onRetry={loading.reload} />;
+    if (!items) return <LoadingState progress={loading.progress} />;
+    return (
+      <ItemBrowser
+        list={list}
+        items={items}
+        filteredItems={filteredItems}
+        filter={filter}
+        onChangeFilter={setFilter}
+        onReviewSkippedRows={refresh.remapList}
+      />
+    );
+  };
+
+  const header = (
+    <PageHeader
+      title={list.name}
+      subtitle={t('home:listSummary', {
+        count: list.rowCount,
+        time: formatDateTime(list.lastRefreshedAt, { isInline: true }),
+      })}
+      actions={
+        <>
+          <IconButton icon="refresh" label={t('refresh.action')} onPress={refresh.refreshList} />
+          <IconButton icon="dots-vertical" label={t('common:actions.more')} onPress={menu.open} />
+        </>
+      }
+    />
+  );
+
+  return (
+    <Page
+      isScrollable={false}
+      header={header}
+      primaryAction={
+        <Button
+          icon="play"
+          label={t('startCheck', { count: filteredItems?.length ?? list.rowCount })}
+          isDisabled={!filteredItems?.length}
+          onPress={() => navigation.navigate(ROUTE.SCAN_SESSION, { listId: list.id, filter })}
+        />
+      }
+    >
+      {renderContent()}
+      <ListMenu list={list} isOpen={menu.isOpen} onClose={menu.close} onRemap={refresh.remapList} />
+      <RefreshSheets list={list} refresh={refresh} />
+    </Page>
+  );
+};
+
+export const ListDetailPage = ({ route }) => {
+  const list = useSelector(state => selectStockList(state, route.params.listId));
+  return list ? <ListDetail key={list.id} list={list} /> : <DeletedList />;
+};

@@ -1,0 +1,29 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Dropdown, Typography } from '../../widgets';
+
+/** A card row with a label and `hint` at the start, and a `Dropdown` at the end. */
+export const DropdownRow = ({ label, hint, isInvalid = false, ...dropdownProps }) => (
+  <View style={styles.row}>
+    <View style={styles.half}>
+      <Typography variant="bodyStrong">{label}</Typography>
+      <Typography variant="caption" color={isInvalid ? 'missing' : 'textMuted'} numberOfLines={1}>
+        {hint}
+      </Typography>
+    </View>
+    <View style={styles.half}>
+      <Dropdown label={label} isInvalid={isInvalid} {...dropdownProps} />
+    </View>
+  </View>
+);
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: 14,
+    paddingVertical: 6,
+  },
+  half: { flex: 1 },
+});

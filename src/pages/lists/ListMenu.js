@@ -1,0 +1,69 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+
+import { deleteStockList } from '../../actions/listActions';
+import { useDisclosure, useToast } from '../../hooks';
+import { ROUTE } from '../../navigation/routes';
+import { BottomSheet, ConfirmSheet, MenuSheet } from '../../widgets';
+import { RenameForm } from './RenameForm';
+
+export const ListMenu = ({ list, isOpen, onClose, onRemap }) => {
+  const { t } = useTranslation('lists');
+  const navigation = useNavigation();
+  const dispatch = useDispatch();
+  const showToast = useToast();
+  const renameSheet = useDisclosure();
+  const deleteSheet = useDisclosure();
+
+  const deleteList = async () => {
+    await dispatch(deleteStockList(list.id));
+    showToast(t('delete.done'));
+    navigation.goBack();
+  };
+
+  const commands = [
+    { icon: 'pencil-outline', label: t('rename.action'), onPress: renameSheet.open },
+    {
+      icon: 'table-edit',
+      label: t('remap.action'),
+      description: t('remap.description'),
+      onPress: onRemap,
+    },
+    {
+      icon: 'file-replace-outline',
+      label: t('changeSource'),
+      description: list.sourceRef,
+      onPress: () => navigation.navigate(ROUTE.IMPORT, { listId: list.id }),
+    },
+    {
+      icon: 'delete-outline',
+      label: t('common:actions.delete'),
+      isDestructive: true,
+      onPress: deleteSheet.open,
+    },
+  ];
+
+  return (
+    <>
+      <MenuSheet isOpen={isOpen} onClose={onClose} title={list.name} commands={commands} />
+      <BottomSheet
+        isOpen={renameSheet.isOpen}
+        onClose={renameSheet.close}
+        title={t('rename.title')}
+      >
+        <RenameForm list={list} onRenamed={renameSheet.close} />
+      </BottomSheet>
+      <ConfirmSheet
+        isDestructive
+        isOpen={deleteSheet.isOpen}
+        onClose={deleteSheet.close}
+        onConfirm={deleteList}
+        icon="delete-outline"
+        title={t('delete.title', { name: list.name })}
+        message={t('delete.message', { count: list.rowCount })}
+        confirmLabel={t('delete.confirm')}
+      />
+    </>
+  );
+};

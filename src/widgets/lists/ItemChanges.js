@@ -1,0 +1,78 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useFormatters } from '../../hooks';
+import { SegmentedControl } from '../controls/SegmentedControl';
+import { Typography } from '../display/Typography';
+import { Card } from '../layout/Card';
+import { ItemSummary } from '../stock/ItemSummary';
+
+const COLORS_BY_KIND = { added: 'matched', removed: 'missing', changed: 'extra' };
+const KINDS_BY_IMPORTANCE = ['removed', 'added', 'changed'];
+const MAX_ROW_COUNT = 30;
+
+const ChangeRow = ({ item, previousItem, fields = [] }) => {
+  const { t } = useTranslation('lists');
+  return (
+    <View style={styles.row}>
+      <ItemSummary item={item}>
+        {fields.map(field => (
+          <Typography key={field} variant="caption" color="extra" numberOfLines={3}>
+            {t('update.fieldChange', {
+              field: t(`import:fields.${field}`),
+              previousValue: previousItem[field] ?? t('common:filter.noValue'),
+              value: item[field] ?? t('common:filter.noValue'),
+            })}
+          </Typography>
+        ))}
+      </ItemSummary>
+    </View>
+  );
+};
+
+/** The counts of an `ItemDiff` as tabs, above the first items of the selected kind. */
+export const ItemChanges = ({ diff }) => {
+  const { t } = useTranslation('lists');
+  const { formatNumber } = useFormatters();
+  const [kind, setKind] = useState(KINDS_BY_IMPORTANCE.find(name => diff[name].length > 0));
+
+  if (!kind) return <Typography variant="bodyStrong">{t('update.sameItems')}</Typography>;
+
+  const tabs = Object.entries(COLORS_BY_KIND).map(([value, color]) => ({
+    value,
+    label: t(`update.${value}`),
+    accessibilityLabel: `${t(`update.${value}`)}: ${formatNumber(diff[value].length)}`,
+    header: (
+      <Typography variant="heading" color={color}>
+        {formatNumber(diff[value].length)}
+      </Typography>
+    ),
+  }));
+  const changes = diff[kind]
+    .slice(0, MAX_ROW_COUNT)
+    .map(entry => (kind === 'changed' ? entry : { item: entry }));
+  const hiddenCount = diff[kind].length - changes.length;
+
+  return (
+    <>
+      <SegmentedControl label={t('update.title')} options={tabs} value={kind} onChange={setKind} />
+      <Card hasRows>
+        {changes.map(change => (
+          <ChangeRow key={change.item.epc} {...change} />
+        ))}
+        {changes.length === 0 || hiddenCount > 0 ? (
+          <View style={styles.row}>
+            <Typography color="textMuted">
+              {hiddenCount > 0 ? t('update.more', { hiddenCount }) : t('update.none')}
+            </Typography>
+          </View>
+        ) : null}
+      </Card>
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', paddingHorizontal: 14, paddingVertical: 10 },
+});

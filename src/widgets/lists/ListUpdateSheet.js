@@ -1,0 +1,94 @@
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+
+import { updateStockList } from '../../actions/listActions';
+import { useAsyncAction, useToast } from '../../hooks';
+import { Button } from '../controls/Button';
+import { ProgressBar } from '../display/ProgressBar';
+import { Typography } from '../display/Typography';
+import { Banner } from '../feedback/Banner';
+import { ErrorBanner } from '../feedback/ErrorBanner';
+import { BottomSheet } from '../sheets/BottomSheet';
+import { ItemChanges } from './ItemChanges';
+
+const UpdateSummary = ({ list, update: { diff, version } }) => {
+  const { t } = useTranslation('lists');
+  const { items, skippedRowCount } = version.result;
+  return (
+    <>
+      {diff.isLargeRemoval ? (
+        <Banner
+          tone="missing"
+          message={t('update.largeRemoval', {
+            count: list.rowCount,
+            removedCount: diff.removed.length,
+          })}
+        />
+      ) : null}
+      <Typography color="textMuted">
+        {t('update.summary', { count: items.length })}
+        {skippedRowCount > 0 ? ` ${t('update.skipped', { count: skippedRowCount })}` : null}
+      </Typography>
+      <ItemChanges diff={diff} />
+    </>
+  );
+};
+
+/**
+ * Shows what a `ListUpdate` would change, and applies it on confirmation. It is open while `update`
+ * is set.
+ */
+export const ListUpdateSheet = ({ list, update, onClose, onUpdated }) => {
+  const { t } = useTranslation('lists');
+  const dispatch = useDispatch();
+  const showToast = useToast();
+  const saving = useAsyncAction();
+  const isLargeRemoval = update?.diff.isLargeRemoval;
+
+  const closeSheet = () => {
+    saving.cancel();
+    saving.clearError();
+    onClose();
+  };
+
+  const applyUpdate = () =>
+    saving.run(async task => {
+      await dispatch(updateStockList(list.id, update.version, task));
+      showToast(t('update.done'));
+      onClose();
+      onUpdated?.();
+    });
+
+  const footer = (
+    <>
+      <ErrorBanner error={saving.error} />
+      {saving.progress === null ? null : (
+        <ProgressBar fraction={saving.progress} label={t('import:mapping.saving')} />
+      )}
+      <Button
+        variant={isLargeRemoval ? 'danger' : 'primary'}
+        label={
+          isLargeRemoval
+            ? t('update.confirmRemoval', { count: update.diff.removed.length })
+            : t('update.confirm')
+        }
+        isLoading={saving.isRunning}
+        onPress={applyUpdate}
+      />
+      <Button variant="secondary" label={t('update.keep')} onPress={closeSheet} />
+    </>
+  );
+
+  return (
+    <BottomSheet
+      isOpen={update}
+      onClose={closeSheet}
+      icon={isLargeRemoval ? 'alert' : 'refresh'}
+      tone={isLargeRemoval ? 'missing' : 'accent'}
+      title={t(isLargeRemoval ? 'update.largeRemovalTitle' : 'update.title')}
+      footer={footer}
+    >
+      {update ? <UpdateSummary list={list} update={update} /> : null}
+    </BottomSheet>
+  );
+};

@@ -1,0 +1,1 @@
+export { ListUpdateSheet } from './ListUpdateSheet';
