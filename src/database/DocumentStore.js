@@ -2,6 +2,7 @@ import { Mutex } from 'async-mutex';
 import { v4 as createUuid } from 'uuid';
 
 import { AppError } from '../domain/AppError';
+import { createEvent } from '../tasks';
 import { READ_FAILED_CODE, WRITE_FAILED_CODE } from './accountStorage';
 import {
   CHUNK_KEY_PREFIX,
@@ -30,7 +31,7 @@ export class DocumentStore {
   #referenceCountsByChunkKey = new Map();
   #garbageKeys = new Set();
   #activeWrites = new Set();
-  #listeners = new Set();
+  #commitEvent = createEvent();
   #commitMutex = new Mutex();
   #editMutex = new Mutex();
   #isClosed = false;
@@ -68,10 +69,7 @@ export class DocumentStore {
 
   /** Calls `listener` with the `{ collection, id, document }` changes of each commit. */
   onCommit(listener) {
-    this.#listeners.add(listener);
-    return () => {
-      this.#listeners.delete(listener);
-    };
+    return this.#commitEvent.subscribe(listener);
   }
 
   async readChunk(chunkId) {
@@ -147,8 +145,7 @@ export class DocumentStore {
       ...transaction.serializeEntries(),
     ]);
     transaction.changesByKey.forEach((change, key) => this.#applyChange(key, change));
-    const changes = [...transaction.changesByKey.values()];
-    this.#listeners.forEach(listener => listener(changes));
+    this.#commitEvent.emit([...transaction.changesByKey.values()]);
     return result;
   }
 

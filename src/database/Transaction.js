@@ -3,10 +3,13 @@ import { v4 as createUuid } from 'uuid';
 import { AppError } from '../domain/AppError';
 import { getChunkKey, getDocumentKey } from './format';
 
+/** The server uses the same code. */
+export const NOT_FOUND_CODE = 'record_not_found';
+
 /** Returns a document of `source`, which is a store or a transaction, or throws. */
 export const requireDocument = (source, collection, id) => {
   const document = source.get(collection, id);
-  if (!document) throw new AppError('record_not_found', `${collection} ${id} does not exist`);
+  if (!document) throw new AppError(NOT_FOUND_CODE, `${collection} ${id} does not exist`);
   return document;
 };
 

@@ -1,6 +1,6 @@
 import { RECORD_TYPE, SESSION_STATUS } from '../domain/records';
 import { COLLECTION } from './format';
-import { enqueueChange, listRecordEntries, OPERATION } from './outbox';
+import { enqueueChange, getListName, hasOutboxEntry, listRecordEntries, OPERATION } from './outbox';
 
 const isOpenSession = session => session.status !== SESSION_STATUS.FINISHED;
 
@@ -12,29 +12,43 @@ const OWNED_COLLECTIONS = [
   COLLECTION.RESULTS,
 ];
 
-/** Deletes the items of `snapshotId` unless a list or an open session uses them. */
-export const releaseSnapshot = (transaction, snapshotId) => {
-  const records = [
+export const listUsedSnapshotIds = transaction =>
+  [
     ...transaction.getAll(COLLECTION.STOCK_LIST),
     ...transaction.getAll(COLLECTION.SCAN_SESSION).filter(isOpenSession),
-  ];
-  if (!records.some(record => record.snapshotId === snapshotId)) {
+  ].map(record => record.snapshotId);
+
+/** Deletes the items of `snapshotId` unless a list or an open session uses them. */
+export const releaseSnapshot = (transaction, snapshotId) => {
+  if (!listUsedSnapshotIds(transaction).includes(snapshotId)) {
     transaction.delete(COLLECTION.ITEMS, snapshotId);
   }
 };
 
+const enqueueDeletion = (transaction, recordType, record) =>
+  enqueueChange(transaction, {
+    operation: OPERATION.DELETE,
+    recordType,
+    recordId: record.id,
+    payload: { listName: getListName(transaction, record) },
+  });
+
 /** Deletes a record from this device, with its dependent data and its waiting changes. */
 export const removeRecord = (transaction, recordType, id) => {
-  const snapshotId = transaction.get(recordType, id)?.snapshotId;
-  transaction
-    .getAll(COLLECTION.REMINDER)
-    .filter(reminder => reminder.listId === id)
-    .forEach(reminder => removeRecord(transaction, RECORD_TYPE.REMINDER, reminder.id));
+  const record = transaction.get(recordType, id);
+  const reminders = record ? transaction.getAll(COLLECTION.REMINDER) : [];
+  for (const reminder of reminders.filter(({ listId }) => listId === id)) {
+    // With an edit waiting, the server may still have the reminder under another list.
+    const hasWaitingEdit = hasOutboxEntry(transaction, reminder.id);
+    removeRecord(transaction, RECORD_TYPE.REMINDER, reminder.id);
+    if (hasWaitingEdit) enqueueDeletion(transaction, RECORD_TYPE.REMINDER, reminder);
+  }
+
   [recordType, ...OWNED_COLLECTIONS].forEach(collection => transaction.delete(collection, id));
   listRecordEntries(transaction, id).forEach(entry =>
     transaction.delete(COLLECTION.OUTBOX, entry.id)
   );
-  if (snapshotId) releaseSnapshot(transaction, snapshotId);
+  if (record?.snapshotId) releaseSnapshot(transaction, record.snapshotId);
 };
 
 /** Deletes a record from this device and enqueues its deletion from the account. */
@@ -44,10 +58,5 @@ export const deleteRecord = (store, recordType, id) =>
     if (!record) return;
     removeRecord(transaction, recordType, id);
     if (recordType === RECORD_TYPE.SCAN_SESSION && isOpenSession(record)) return;
-    enqueueChange(transaction, {
-      operation: OPERATION.DELETE,
-      recordType,
-      recordId: id,
-      payload: { listId: record.listId, listName: record.name ?? record.listName },
-    });
+    enqueueDeletion(transaction, recordType, record);
   });

@@ -1,3 +1,4 @@
-export { eraseAccountData, getAccountKeyPrefix } from './accountStorage';
+export { eraseAccountData, getAccountKeyPrefix, READ_FAILED_CODE } from './accountStorage';
 export { openDatabase } from './openDatabase';
 export { OPERATION } from './outbox';
+export { NOT_FOUND_CODE } from './Transaction';

@@ -1,9 +1,12 @@
 import { RECORD_TYPE } from '../domain/records';
 import { createAccountStorage } from './accountStorage';
 import { DocumentStore } from './DocumentStore';
+import { createDownloadRepository } from './downloads';
 import { COLLECTION } from './format';
 import { openJournal } from './journal';
+import { createOutbox } from './outbox';
 import { createReminderRepository } from './reminders';
+import { createRemoteChangeRepository } from './remoteChanges';
 import { createScanSessionRepository } from './scanSessions';
 import { createStockListRepository } from './stockLists';
 import { createTagNoteRepository } from './tagNotes';
@@ -36,6 +39,11 @@ export const openDatabase = async ({ storage, accountId }) => {
     openJournal: (sessionId, task) => openJournal(store, sessionId, task),
     readTagNotes: tagNotes.readTagNotes,
     saveTagNotes: tagNotes.saveTagNotes,
+
+    // Only the sync engine uses these three.
+    outbox: createOutbox(store),
+    downloads: createDownloadRepository(store),
+    remoteChanges: createRemoteChangeRepository(store, tagNotes.applyRemoteNotes),
 
     getRecords: recordType => store.getAll(recordType),
     getRecord: (recordType, id) => store.get(recordType, id),

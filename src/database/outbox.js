@@ -13,8 +13,9 @@ export const OPERATION = {
 };
 
 /**
- * @typedef {object} OutboxEntry One immutable change that the server has not confirmed.
- * @property {string} id Lets the server recognize a retry.
+ * @typedef {object} OutboxEntry One change that the server has not confirmed.
+ * @property {string} id With `version`, lets the server recognize a retry or a delayed request.
+ * @property {number} version
  * @property {number} sequenceNumber Entries are sent in this order.
  * @property {string} operation An `OPERATION` value.
  * @property {string} recordType
@@ -37,17 +38,50 @@ export const listRecordEntries = (source, recordId, operation) =>
 export const hasOutboxEntry = (source, recordId, operation) =>
   listRecordEntries(source, recordId, operation).length > 0;
 
+export const getNextSequenceNumber = source =>
+  (listOutboxEntries(source).at(-1)?.sequenceNumber ?? 0) + 1;
+
 export const enqueueChange = (transaction, change) => {
-  const sequenceNumber = (listOutboxEntries(transaction).at(-1)?.sequenceNumber ?? 0) + 1;
-  transaction.put(COLLECTION.OUTBOX, { id: createUuid(), sequenceNumber, chunkIds: [], ...change });
+  const sequenceNumber = getNextSequenceNumber(transaction);
+  const entry = { id: createUuid(), version: 1, sequenceNumber, chunkIds: [], ...change };
+  transaction.put(COLLECTION.OUTBOX, entry);
 };
 
 /**
- * Enqueues `change` instead of the record's waiting entry of the same operation. It takes that
- * entry's position, so a new list stays ahead of its reminders and notes.
+ * Makes `change` the next version of the record's waiting entry of the same operation. The entry
+ * keeps its position, so a new list stays ahead of its reminders and notes.
  */
 export const replaceChange = (transaction, change) => {
   const [entry] = listRecordEntries(transaction, change.recordId, change.operation);
-  if (entry) transaction.delete(COLLECTION.OUTBOX, entry.id);
-  enqueueChange(transaction, entry ? { ...change, sequenceNumber: entry.sequenceNumber } : change);
+  if (entry)
+    transaction.put(COLLECTION.OUTBOX, { ...entry, ...change, version: entry.version + 1 });
+  else enqueueChange(transaction, change);
+};
+
+/** Returns the name by which users know a record: that of its list. */
+export const getListName = (source, record) =>
+  source.get(COLLECTION.STOCK_LIST, record.listId)?.name ?? record.listName ?? record.name;
+
+export const createOutbox = store => {
+  // The user can replace or delete a change while it is being sent.
+  const isEntryCurrent = entry => store.get(COLLECTION.OUTBOX, entry.id) === entry;
+
+  return {
+    isEntryCurrent,
+    listEntries: () => listOutboxEntries(store),
+    getListName: ({ payload, recordType, recordId }) =>
+      payload.listName ?? getListName(store, store.get(recordType, recordId)),
+    readRows: (entry, chunkIndex) => store.readChunk(entry.chunkIds[chunkIndex]),
+    removeEntry: entry =>
+      store.commit(transaction => {
+        if (isEntryCurrent(entry)) transaction.delete(COLLECTION.OUTBOX, entry.id);
+      }),
+
+    /** Calls `listener` with whether an entry was added or replaced, rather than only removed. */
+    onChange: listener =>
+      store.onCommit(changes => {
+        const outboxChanges = changes.filter(({ collection }) => collection === COLLECTION.OUTBOX);
+        if (outboxChanges.length > 0) listener(outboxChanges.some(({ document }) => document));
+      }),
+  };
 };

@@ -1,6 +1,6 @@
 import { RECORD_TYPE } from '../domain/records';
 import { deleteRecord } from './deletion';
-import { OPERATION, replaceChange } from './outbox';
+import { getNextSequenceNumber, OPERATION, replaceChange } from './outbox';
 import { requireDocument } from './Transaction';
 
 const recordType = RECORD_TYPE.REMINDER;
@@ -14,6 +14,8 @@ export const createReminderRepository = store => ({
         recordType,
         recordId: reminder.id,
         payload: { reminder },
+        // The reminder may have moved to a list that was enqueued after it.
+        sequenceNumber: getNextSequenceNumber(transaction),
       });
       return transaction.put(recordType, reminder);
     }),

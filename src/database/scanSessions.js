@@ -7,7 +7,7 @@ import { COLLECTION } from './format';
 import { enqueueChange, OPERATION } from './outbox';
 import { RESULT_CODEC } from './rowCodecs';
 import { createRowReader } from './rowReader';
-import { requireDocument } from './Transaction';
+import { NOT_FOUND_CODE, requireDocument } from './Transaction';
 
 const recordType = RECORD_TYPE.SCAN_SESSION;
 const READ_ONLY_CODE = 'session_read_only';
@@ -58,15 +58,20 @@ export const createScanSessionRepository = (store, prepareNoteExpiry) => {
 
   /** Resolves to `null` unless every result row is on this device. */
   const readResultRows = async (sessionId, task) => {
-    const document = store.get(COLLECTION.RESULTS, sessionId);
+    const session = store.get(recordType, sessionId);
+    const document = store.get(COLLECTION.RESULTS, sessionId) ?? {
+      id: sessionId,
+      chunkIds: [],
+      rowCount: 0,
+    };
     const isComplete =
-      document && document.rowCount === countResults(store.get(recordType, sessionId));
+      session?.status === SESSION_STATUS.FINISHED && document.rowCount === countResults(session);
     return isComplete ? readRows(document, task) : null;
   };
 
   const replaceResultRows = async (writer, sessionId, changesByEpc) => {
     const stored = await readResultRows(sessionId);
-    if (!stored) throw new AppError('record_not_found', `Session ${sessionId} has no results`);
+    if (!stored) throw new AppError(NOT_FOUND_CODE, `Session ${sessionId} has no results`);
 
     const counts = { ...store.get(recordType, sessionId)?.counts };
     const unusedEpcs = new Set(changesByEpc.keys());

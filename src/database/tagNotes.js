@@ -9,22 +9,6 @@ import { requireDocument } from './Transaction';
 const isNoteOutdated = (note, { lastReadAt }) =>
   note.reason !== NOTE_REASON.NOT_STOCK && lastReadAt !== null && lastReadAt > note.notedAt;
 
-const enqueueNoteChunks = (transaction, listId, chunkIds, changedAt) => {
-  // The server orders note changes by time, so a clock that is set back must not reorder them.
-  const waitingTimes = listRecordEntries(transaction, listId, OPERATION.SAVE_NOTES).map(
-    entry => entry.payload.changedAt
-  );
-  for (const chunkId of chunkIds) {
-    enqueueChange(transaction, {
-      operation: OPERATION.SAVE_NOTES,
-      recordType: RECORD_TYPE.STOCK_LIST,
-      recordId: listId,
-      payload: { changedAt: Math.max(changedAt, ...waitingTimes) },
-      chunkIds: [chunkId],
-    });
-  }
-};
-
 export const createTagNoteRepository = store => {
   const readRows = createRowReader(store, TAG_NOTE_CODEC);
 
@@ -63,31 +47,55 @@ export const createTagNoteRepository = store => {
     };
   };
 
-  /** Like `prepareChanges`, for ending each note whose tag `results` read later. */
+  /** Like `prepareChanges`, and enqueues the changes. */
+  const prepareLocalChanges = async (writer, listId, changes, changedAt) => {
+    const putNotes = await prepareChanges(writer, listId, changes);
+    const chunkIds = await writeChunks(writer, changes, TAG_NOTE_CODEC);
+    return transaction => {
+      putNotes(transaction);
+      for (const chunkId of chunkIds) {
+        enqueueChange(transaction, {
+          operation: OPERATION.SAVE_NOTES,
+          recordType: RECORD_TYPE.STOCK_LIST,
+          recordId: listId,
+          payload: { changedAt },
+          chunkIds: [chunkId],
+        });
+      }
+    };
+  };
+
+  /**
+   * Like `prepareChanges`, for ending each note whose tag `results` read later. The server decides
+   * that too, with corrected clocks, so these entries have no time and only ask for its notes.
+   */
   const prepareNoteExpiry = async (writer, listId, results) => {
     const notesByEpc = await readTagNotes(listId);
     const changes = results
       .filter(row => notesByEpc.has(row.epc) && isNoteOutdated(notesByEpc.get(row.epc), row))
       .map(({ epc }) => ({ epc, note: null }));
-    return prepareChanges(writer, listId, changes);
+    return prepareLocalChanges(writer, listId, changes, null);
   };
 
   const saveTagNotes = (listId, entries, changedAt) =>
     store.edit(async writer => {
       const changes = [...new Map(entries)].map(([epc, note]) => ({ epc, note }));
-      const putNotes = await prepareChanges(writer, listId, changes);
-      const changeChunkIds = await writeChunks(writer, changes, TAG_NOTE_CODEC);
+      // The server orders changes by time, so a clock that is set back must not reorder them.
+      const orderedTime = listRecordEntries(store, listId, OPERATION.SAVE_NOTES).reduce(
+        (time, { payload }) => Math.max(time, payload.changedAt ?? 0),
+        changedAt
+      );
+      const putNotes = await prepareLocalChanges(writer, listId, changes, orderedTime);
       await writer.commit(transaction => {
         requireDocument(transaction, RECORD_TYPE.STOCK_LIST, listId);
         putNotes(transaction);
-        enqueueNoteChunks(transaction, listId, changeChunkIds, changedAt);
       });
     });
 
-  /** Stores the server's note rows, except for tags that have a change waiting in the outbox. */
-  const applyRemoteNotes = (listId, encodedRows) =>
+  /** Stores the server's `{ epc, note }` changes, except for tags with a change in the outbox. */
+  const applyRemoteNotes = (listId, changes) =>
     store.edit(async writer => {
-      const changesByEpc = new Map(encodedRows.map(row => [row[0], TAG_NOTE_CODEC.decode(row)]));
+      const changesByEpc = new Map(changes.map(change => [change.epc, change]));
       const entries = listRecordEntries(store, listId, OPERATION.SAVE_NOTES);
       const readWaitingRows = createRowReader(store, TAG_NOTE_CODEC);
       const { rows } = await readWaitingRows({

@@ -1,1 +1,11 @@
-export const syncReducer = (state = {}) => state;
+import { createSlice } from '@reduxjs/toolkit';
+
+const syncSlice = createSlice({
+  name: 'sync',
+  /** @type {import('../sync/syncStatus').SyncStatus} */
+  initialState: { errorCode: null, lastSyncedAt: null, transfer: null, pendingChanges: [] },
+  reducers: { syncStatusChanged: (state, { payload }) => payload },
+});
+
+export const { syncStatusChanged } = syncSlice.actions;
+export const syncReducer = syncSlice.reducer;

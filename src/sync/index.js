@@ -1,1 +1,2 @@
 export { createSyncEngine } from './syncEngine';
+export { OFFLINE_CODE } from './syncStatus';

@@ -1,0 +1,62 @@
+import { HttpStatusCode } from 'axios';
+
+import { OPERATION, READ_FAILED_CODE } from '../database';
+import { sendEntry } from './sendEntry';
+
+const { InternalServerError, RequestTimeout, TooManyRequests, Unauthorized } = HttpStatusCode;
+
+/** The API itself has rejected the change, so sending it again would not help. */
+const isRefusal = ({ code, details: { status } = {} }) =>
+  status < InternalServerError &&
+  code !== 'server_error' &&
+  ![Unauthorized, RequestTimeout, TooManyRequests].includes(status);
+
+/** The failure may concern only this entry, so the others are still worth sending. */
+const isEntryFailure = ({ code, details }) =>
+  details?.status === InternalServerError || code === READ_FAILED_CODE;
+
+const isCreation = ({ operation, payload }) =>
+  operation === OPERATION.SAVE_SESSION ||
+  (operation === OPERATION.SAVE_LIST && payload.baseSnapshotId === null);
+
+const dependsOnEntry = (entry, earlierEntry) => {
+  const isSameRecord = entry.recordId === earlierEntry.recordId;
+  return isCreation(earlierEntry)
+    ? isSameRecord || entry.payload.reminder?.listId === earlierEntry.recordId
+    : isSameRecord && entry.operation === earlierEntry.operation;
+};
+
+/**
+ * Sends the outbox in order. An entry that fails holds back only the entries that depend on it.
+ *
+ * @param {import('./syncEngine').SyncContext} context
+ * @param {Set<object>} refusedEntries Are skipped. New refusals are added.
+ * @returns {Promise<?Error>} The failure of an entry that needs a retry.
+ */
+export const pushChanges = async (context, refusedEntries) => {
+  const { outbox } = context.database;
+  const unsentEntries = [];
+  let entryError = null;
+
+  for (const entry of outbox.listEntries()) {
+    if (!outbox.isEntryCurrent(entry)) continue;
+    const isHeldBack = unsentEntries.some(earlierEntry => dependsOnEntry(entry, earlierEntry));
+    if (isHeldBack || refusedEntries.has(entry)) {
+      unsentEntries.push(entry);
+      continue;
+    }
+
+    try {
+      await sendEntry(context, entry);
+      // A replaced entry may have been sent only in part. Its replacement starts another push.
+      if (outbox.isEntryCurrent(entry)) await outbox.removeEntry(entry);
+      else unsentEntries.push(entry);
+    } catch (error) {
+      if (isRefusal(error)) refusedEntries.add(entry);
+      else if (isEntryFailure(error)) entryError = error;
+      else throw error;
+      unsentEntries.push(entry);
+    }
+  }
+  return entryError;
+};

@@ -1,0 +1,56 @@
+import { OPERATION } from '../database';
+
+/**
+ * Sends one outbox entry. It returns early if the user replaces or deletes the change meanwhile.
+ *
+ * @param {import('./syncEngine').SyncContext} context
+ * @param {import('../database/outbox').OutboxEntry} entry
+ */
+export const sendEntry = async ({ syncApi, database: { outbox }, clock, onTransfer }, entry) => {
+  const { id, version, operation, recordType, recordId, payload, chunkIds } = entry;
+  const readChunk = async chunkIndex => ({ rows: await outbox.readRows(entry, chunkIndex) });
+  const buildBody = chunk => ({
+    ...payload,
+    ...chunk,
+    changeId: id,
+    changeVersion: version,
+    deviceTime: clock.getTime(),
+  });
+
+  // The first request asks where to resume, and the same request then commits the upload.
+  const uploadRecord = async (saveRecord, uploadChunk, rowSetId) => {
+    const { nextChunkIndex } = await saveRecord(recordId, buildBody());
+    if (nextChunkIndex === null) return;
+
+    for (let index = nextChunkIndex; index < chunkIds.length; index += 1) {
+      if (!outbox.isEntryCurrent(entry)) return;
+      const fraction = index / chunkIds.length;
+      onTransfer({ direction: 'upload', listName: outbox.getListName(entry), fraction });
+      await uploadChunk(rowSetId, index, await readChunk(index));
+    }
+
+    const uploadState = await saveRecord(recordId, buildBody());
+    if (uploadState.nextChunkIndex !== null) {
+      throw new Error(`Upload ${rowSetId} lacks chunk ${uploadState.nextChunkIndex}`);
+    }
+  };
+
+  switch (operation) {
+    case OPERATION.SAVE_LIST:
+      return uploadRecord(syncApi.saveList, syncApi.uploadItems, payload.stockList.snapshotId);
+    case OPERATION.RENAME_LIST:
+      return syncApi.renameList(recordId, buildBody());
+    case OPERATION.SAVE_NOTES:
+      return syncApi.saveNotes(recordId, buildBody(await readChunk(0)));
+    case OPERATION.SAVE_SESSION:
+      return uploadRecord(syncApi.saveSession, syncApi.uploadResults, recordId);
+    case OPERATION.UPDATE_RESULTS:
+      return syncApi.updateResults(recordId, buildBody(await readChunk(0)));
+    case OPERATION.SAVE_REMINDER:
+      return syncApi.saveReminder(recordId, buildBody());
+    case OPERATION.DELETE:
+      return syncApi.deleteRecord(recordType, recordId);
+    default:
+      throw new RangeError(`operation must be an OPERATION value, received ${operation}`);
+  }
+};

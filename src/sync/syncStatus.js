@@ -1,0 +1,41 @@
+export const OFFLINE_CODE = 'network_unavailable';
+
+/**
+ * @typedef {object} PendingChange The waiting outbox entries of one operation on one record.
+ * @property {string} key
+ * @property {string} operation
+ * @property {string} recordType
+ * @property {string} recordId
+ * @property {string} listName
+ * @property {boolean} isRefused
+ */
+
+/**
+ * @typedef {object} Transfer
+ * @property {'upload' | 'download'} direction
+ * @property {string} listName
+ * @property {number} fraction
+ */
+
+/**
+ * @typedef {object} SyncStatus
+ * @property {?string} errorCode Why the last attempt failed.
+ * @property {?number} lastSyncedAt
+ * @property {?Transfer} transfer
+ * @property {PendingChange[]} pendingChanges
+ */
+
+/** @returns {PendingChange[]} */
+export const listPendingChanges = (outbox, refusedEntries) => {
+  const changesByKey = new Map();
+  for (const entry of outbox.listEntries()) {
+    const { operation, recordType, recordId } = entry;
+    const key = `${operation}/${recordId}`;
+    // Later entries of the same key are held back by the first, so only that one can be refused.
+    if (changesByKey.has(key)) continue;
+    const listName = outbox.getListName(entry);
+    const isRefused = refusedEntries.has(entry);
+    changesByKey.set(key, { key, operation, recordType, recordId, listName, isRefused });
+  }
+  return [...changesByKey.values()];
+};
