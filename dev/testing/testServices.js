@@ -21,20 +21,26 @@ const createMemoryKeychain = () => {
   };
 };
 
-/** Returns in-memory device services for Jest. */
-export const createTestServices = overrides => ({
+/** Returns the in-memory device services that need no test runner. */
+export const createMemoryServices = overrides => ({
   appState: addChangeEvent(),
   clock: addChangeEvent({ getTime: () => TEST_TIME }),
   configuration: { apiBaseUrl: 'http://127.0.0.1:8000' },
   keychain: createMemoryKeychain(),
   locale: addChangeEvent({ getLanguage: () => 'en' }),
   network: addChangeEvent(),
-  notifications: {
-    maxTriggerCount: 50,
-    getPermission: jest.fn(async () => 'granted'),
-    requestPermission: jest.fn(async () => 'granted'),
-    replaceTriggers: jest.fn(async () => {}),
-  },
   storage: createMemoryStorage(),
   ...overrides,
 });
+
+/** Returns in-memory device services for Jest. */
+export const createTestServices = overrides =>
+  createMemoryServices({
+    notifications: {
+      maxTriggerCount: 50,
+      getPermission: jest.fn(async () => 'granted'),
+      requestPermission: jest.fn(async () => 'granted'),
+      replaceTriggers: jest.fn(async () => {}),
+    },
+    ...overrides,
+  });
