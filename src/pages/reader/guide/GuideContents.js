@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,6 +11,7 @@ import { TOPIC_IDS } from './topics';
 export const GuideContents = ({ language }) => {
   const { t } = useTranslation('guide', { lng: language });
   const navigation = useNavigation();
+  const { params } = useRoute();
 
   return (
     <Page header={<PageHeader title={t('title')} subtitle={t('subtitle')} />}>
@@ -24,7 +25,7 @@ export const GuideContents = ({ language }) => {
         {TOPIC_IDS.map(topicId => (
           <Touchable
             key={topicId}
-            onPress={() => navigation.push(ROUTE.GUIDE, { topicId, language })}
+            onPress={() => navigation.push(ROUTE.GUIDE, { ...params, topicId })}
             style={styles.cell}
           >
             <Card hasRows style={styles.card}>

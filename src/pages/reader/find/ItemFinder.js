@@ -1,0 +1,129 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import { CATEGORY } from '../../../domain/classification';
+import { getProximityLevel, getSignalPercent } from '../../../domain/signalStrength';
+import { useAsyncAction, useDisclosure } from '../../../hooks';
+import { ROUTE } from '../../../navigation/routes';
+import {
+  selectIsReaderConnected,
+  selectIsReaderConnecting,
+} from '../../../selectors/readerSelectors';
+import { selectSettings } from '../../../selectors/settingsSelectors';
+import {
+  Button,
+  Card,
+  CATEGORY_ICONS,
+  ConfirmSheet,
+  ErrorBanner,
+  IconTile,
+  ItemSummary,
+  Page,
+} from '../../../widgets';
+import { LowBatteryBanner, ReconnectSheet } from '../../../widgets/reader';
+import { FindControls } from './FindControls';
+import { SignalPanel } from './SignalPanel';
+import { useSignalFeedback } from './useSignalFeedback';
+import { useTagSearch } from './useTagSearch';
+
+const TargetCard = ({ item, isFound }) => {
+  const { t } = useTranslation('find');
+  const category = isFound ? CATEGORY.MATCHED : CATEGORY.MISSING;
+  const details = [item.group, item.location && t('expectedAt', { location: item.location })];
+  return (
+    <Card style={styles.target}>
+      <IconTile name={CATEGORY_ICONS[category]} tone={category} />
+      <ItemSummary item={item} detail={details.filter(Boolean).join(' · ')} />
+    </Card>
+  );
+};
+
+/** The search for one item. `onNext` is `null` when no other item is missing. */
+export const ItemFinder = ({ header, item, isFound, onMarkFound, onUndo, onNext }) => {
+  const { t } = useTranslation('find');
+  const navigation = useNavigation();
+  const isConnected = useSelector(selectIsReaderConnected);
+  const isConnecting = useSelector(selectIsReaderConnecting);
+  const search = useTagSearch(item.epc, isConnected && !isFound);
+  const saving = useAsyncAction();
+  const confirmation = useDisclosure();
+  useSignalFeedback(search.rssi, useSelector(selectSettings));
+
+  const getStatus = () => {
+    if (isFound) return 'found';
+    if (!isConnected) return isConnecting ? 'starting' : 'noReader';
+    if (search.error) return 'stopped';
+    if (!search.isSearching) return 'starting';
+    return search.rssi === null ? 'noSignal' : getProximityLevel(getSignalPercent(search.rssi));
+  };
+  const status = getStatus();
+
+  const markFound = () => onMarkFound(search.getReadSummary());
+  const markOrConfirm = () =>
+    search.getReadSummary().readCount > 0 ? saving.run(markFound) : confirmation.open();
+
+  const missingActions = {
+    primaryAction: (
+      <Button
+        icon="check"
+        label={t('markFound')}
+        isLoading={saving.isRunning}
+        onPress={markOrConfirm}
+      />
+    ),
+    secondaryAction: onNext && <Button variant="secondary" label={t('next')} onPress={onNext} />,
+  };
+  const foundActions = {
+    primaryAction: onNext ? (
+      <Button label={t('nextItem')} onPress={onNext} />
+    ) : (
+      <Button label={t('common:actions.done')} onPress={() => navigation.goBack()} />
+    ),
+    secondaryAction: (
+      <Button
+        variant="secondary"
+        icon="undo"
+        label={t('common:actions.undo')}
+        isLoading={saving.isRunning}
+        onPress={() => saving.run(onUndo)}
+      />
+    ),
+  };
+
+  return (
+    <Page header={header} {...(isFound ? foundActions : missingActions)}>
+      <ErrorBanner error={saving.error ?? (status === 'stopped' ? search.error : null)} />
+      <LowBatteryBanner />
+      <TargetCard item={item} isFound={isFound} />
+      <SignalPanel status={status} rssi={search.rssi}>
+        {status === 'noReader' ? (
+          <Button
+            variant="secondary"
+            label={t('chooseReader')}
+            onPress={() => navigation.navigate(ROUTE.READER)}
+          />
+        ) : null}
+        {status === 'stopped' ? (
+          <Button variant="secondary" label={t('common:actions.retry')} onPress={search.restart} />
+        ) : null}
+      </SignalPanel>
+      <FindControls />
+      <ConfirmSheet
+        isOpen={confirmation.isOpen}
+        onClose={confirmation.close}
+        onConfirm={markFound}
+        icon="tag-off-outline"
+        title={t('neverRead.title')}
+        message={t('neverRead.message', { stockCode: item.stockCode })}
+        confirmLabel={t('markFound')}
+      />
+      {confirmation.isOpen ? null : <ReconnectSheet />}
+    </Page>
+  );
+};
+
+const styles = StyleSheet.create({
+  target: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+});

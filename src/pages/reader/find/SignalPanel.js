@@ -1,0 +1,77 @@
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, View } from 'react-native';
+
+import { getSignalPercent } from '../../../domain/signalStrength';
+import { createStylesHook, useTheme } from '../../../theme';
+import { Icon, Typography } from '../../../widgets';
+import { SignalMeter } from './SignalMeter';
+
+const ICONS_BY_STATUS = {
+  found: { name: 'check-circle', color: 'panelMatched' },
+  noReader: { name: 'bluetooth-off', color: 'onPanelMuted' },
+  stopped: { name: 'alert-circle-outline', color: 'panelAccent' },
+  noSignal: { name: 'radar', color: 'onPanelMuted' },
+};
+
+const MeterReading = ({ status, rssi }) => {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  if (status in ICONS_BY_STATUS) return <Icon size={72} {...ICONS_BY_STATUS[status]} />;
+  if (rssi === null)
+    return <ActivityIndicator aria-hidden size="large" color={colors.panelAccent} />;
+
+  return (
+    <>
+      <Typography variant="display" size={56} color="onPanel" maxFontSizeMultiplier={1}>
+        {t('percent', { value: getSignalPercent(rssi) })}
+      </Typography>
+      <Typography color="onPanelMuted">{t('dbm', { value: rssi })}</Typography>
+    </>
+  );
+};
+
+/** @param {{ status: string, rssi: ?number }} props `status` is a key of `status` in find.json. */
+export const SignalPanel = ({ status, rssi, children }) => {
+  const { t } = useTranslation('find');
+  const styles = useStyles();
+  const signalPercent = rssi === null ? 0 : getSignalPercent(rssi);
+  const meterProps =
+    status === 'found' ? { percent: 100, color: 'panelMatched' } : { percent: signalPercent };
+
+  return (
+    <View style={styles.panel}>
+      <SignalMeter {...meterProps}>
+        <MeterReading status={status} rssi={rssi} />
+      </SignalMeter>
+      <View>
+        <Typography
+          role="heading"
+          aria-level={2}
+          aria-live="polite"
+          variant="title"
+          color="onPanel"
+          align="center"
+        >
+          {t(`status.${status}.title`)}
+        </Typography>
+        <Typography color="onPanelMuted" align="center" style={styles.hint}>
+          {t(`status.${status}.hint`)}
+        </Typography>
+      </View>
+      {children}
+    </View>
+  );
+};
+
+const useStyles = createStylesHook(colors => ({
+  panel: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: 8,
+    padding: 16,
+    borderRadius: 20,
+    backgroundColor: colors.panel,
+  },
+  // Two lines are reserved, so that the meter does not move when the hint changes.
+  hint: { alignSelf: 'center', maxWidth: 290, minHeight: 42 },
+}));
