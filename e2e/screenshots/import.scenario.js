@@ -1,0 +1,83 @@
+import {
+  generateRowsWithIssues,
+  getSheetLink,
+  SAMPLES,
+  serializeWorkbook,
+} from '../../dev/samples';
+import { getHeading, getText, openTab, pressButton } from '../support/app';
+import { test } from '../support/fixtures';
+import { chooseFile, loadLink, openMapping } from '../support/lists';
+import { captureScreen } from './captureScreen';
+
+test('Import sources', async ({ page }) => {
+  await pressButton(page, 'Import');
+  await captureScreen(page, 'import-file');
+
+  await chooseFile(page, { fileName: 'stock.xlsx', bytes: '%PDF-1.7' });
+  await page.getByRole('alert').waitFor();
+  await captureScreen(page, 'import-file-error');
+
+  await openTab(page, 'Link');
+  await captureScreen(page, 'import-link');
+
+  await loadLink(page, getSheetLink('private'));
+  await page.getByRole('alert').waitFor();
+  await captureScreen(page, 'import-link-private');
+
+  await loadLink(page, getSheetLink('slow'));
+  await captureScreen(page, 'import-loading');
+  await pressButton(page, 'Cancel');
+
+  await page.context().setOffline(true);
+  await pressButton(page, 'Load sheet');
+  await page.getByRole('alert').waitFor();
+  await captureScreen(page, 'import-link-offline');
+});
+
+test('Import preview and mapping', async ({ page }) => {
+  const bytes = serializeWorkbook({
+    Stock: SAMPLES.goldShowroom.getRows(),
+    Watches: SAMPLES.watches.getRows(),
+  });
+  await pressButton(page, 'Import');
+  await chooseFile(page, { fileName: 'Gold stock.xlsx', bytes });
+  await getHeading(page, 'Preview').waitFor();
+  await captureScreen(page, 'import-preview');
+
+  await pressButton(page, 'Continue');
+  await getText(page, '3,214 items ready').waitFor();
+  await captureScreen(page, 'mapping-ready');
+
+  await pressButton(page, 'Name: Description');
+  await captureScreen(page, 'mapping-columns');
+});
+
+test('Import with problem rows', async ({ page }) => {
+  await openMapping(page, { fileName: 'Gold stock.csv', rows: generateRowsWithIssues() });
+  await getText(page, 'Leading zeros were probably lost').waitFor();
+  await page.getByRole('textbox', { name: 'List name' }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'mapping-issues');
+
+  await pressButton(page, /invalid rows/);
+  await captureScreen(page, 'problem-rows-invalid');
+
+  await openTab(page, '2 warnings');
+  await captureScreen(page, 'problem-rows-warnings');
+});
+
+test('Import without usable rows', async ({ page }) => {
+  await pressButton(page, 'Import');
+  await chooseFile(page, { rows: [['EPC', 'SKU']] });
+  await getHeading(page, 'Preview').waitFor();
+  await captureScreen(page, 'import-preview-empty');
+
+  await pressButton(page, 'Change');
+  await chooseFile(page, {
+    rows: [
+      ['Number', 'SKU'],
+      ['none', 'RG-1'],
+    ],
+  });
+  await pressButton(page, 'Continue');
+  await captureScreen(page, 'mapping-unmapped');
+});

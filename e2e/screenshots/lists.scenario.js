@@ -1,0 +1,77 @@
+import { convertItemsToRows, SAMPLES } from '../../dev/samples';
+import { getHeading, pressButton } from '../support/app';
+import { test } from '../support/fixtures';
+import {
+  chooseFilter,
+  chooseListCommand,
+  importList,
+  importSheet,
+  publishSheet,
+} from '../support/lists';
+import { captureScreen } from './captureScreen';
+
+const items = SAMPLES.goldShowroom.getItems();
+
+const captureSheet = async (page, title, name) => {
+  await getHeading(page, title).waitFor();
+  await captureScreen(page, name);
+  await pressButton(page, 'Close');
+};
+
+const captureRefresh = async (page, title, name) => {
+  await pressButton(page, 'Refresh');
+  await captureSheet(page, title, name);
+};
+
+test('List detail', async ({ page }) => {
+  await importList(page, { name: 'Gold showroom', items });
+  await chooseFilter(page, { group: 'Rings' });
+  await captureScreen(page, 'list-filtered');
+
+  await pressButton(page, 'More options');
+  await captureSheet(page, 'Gold showroom', 'list-menu');
+  await chooseListCommand(page, 'Rename');
+  await captureSheet(page, 'Rename list', 'list-rename');
+  await chooseListCommand(page, 'Delete');
+  await captureSheet(page, /^Delete/, 'list-delete');
+  await captureRefresh(page, 'Choose the latest file', 'refresh-file-needed');
+
+  await page.getByRole('searchbox').fill('emerald');
+  await getHeading(page, 'No match').waitFor();
+  await captureScreen(page, 'list-no-match');
+});
+
+test('List detail with long names and skipped rows', async ({ page }) => {
+  const [firstItem, ...otherItems] = SAMPLES.myanmarGold.getItems();
+  const longItem = {
+    epc: firstItem.epc.repeat(2),
+    stockCode: 'BRIDAL-SET-2027-000418',
+    name: 'Bridal set with necklace, earrings and two bangles in 22K gold',
+    group: 'Wedding and engagement sets',
+    location: 'Second floor showcase beside the stairs',
+    qty: 120000,
+  };
+  await importList(page, {
+    name: 'Mandalay 26th Street showroom and workshop, January',
+    items: [longItem, ...otherItems, longItem],
+  });
+  await captureScreen(page, 'list-long-names');
+});
+
+test('List refresh', async ({ page, server }) => {
+  const sheet = await publishSheet(server, { title: 'Gold showroom', items: items.slice(0, -12) });
+  await importSheet(page, { link: sheet.link, name: 'Gold showroom' });
+  await captureRefresh(page, 'No changes', 'refresh-unchanged');
+
+  await sheet.update({ items: [{ ...items[3], location: 'Workshop' }, ...items.slice(4)] });
+  await captureRefresh(page, 'Update this list?', 'refresh-changes');
+
+  await sheet.update({ items: items.slice(0, 860) });
+  await captureRefresh(page, 'Remove this many items?', 'refresh-large-removal');
+
+  await sheet.update({ rows: convertItemsToRows(items, { epc: 'EPC', stockCode: 'Item code' }) });
+  await captureRefresh(page, 'The columns have changed', 'refresh-headers-changed');
+
+  await sheet.delete();
+  await captureRefresh(page, 'The source could not be read', 'refresh-error');
+});
