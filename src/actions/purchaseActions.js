@@ -1,23 +1,17 @@
 import { AppError } from '../domain/AppError';
 import { SUBSCRIPTION_STATUS } from '../domain/entitlement';
-import { findPurchaseConflict } from '../domain/purchaseRules';
+import { findPurchaseConflict, getRenewalPlanId } from '../domain/purchaseRules';
 import { pendingPurchaseStarted } from '../reducers/subscriptionReducer';
 import { selectEntitlement } from '../selectors/subscriptionSelectors';
 import { reportPendingPurchase, reverifySubscription, submitPurchase } from './subscriptionActions';
 
-const { ACTIVE, EXPIRED, NONE } = SUBSCRIPTION_STATUS;
+const { ACTIVE, EXPIRED, NONE, PENDING } = SUBSCRIPTION_STATUS;
 
-export const loadPlans =
-  () =>
-  (dispatch, getState, { payments }) =>
-    payments.getPlans();
-
-/** Submits the active and pending ones of `purchases`, and resolves to the new entitlement. */
-const submitCurrentPurchases = purchases => async (dispatch, getState) => {
+/** Submits the active and pending ones of `purchases`. */
+const submitCurrentPurchases = purchases => async dispatch => {
   for (const purchase of purchases) {
     if (purchase.status !== EXPIRED) await dispatch(submitPurchase(purchase));
   }
-  return selectEntitlement(getState());
 };
 
 /** @param {object | null} purchase Null for a pending purchase that has no token. */
@@ -31,31 +25,43 @@ const confirmPurchase = (planId, purchase) => async dispatch => {
   }
 };
 
-/** Buys `planId`, replacing the current plan if there is one, and resolves to the entitlement. */
+/**
+ * Buys `planId`, replacing the current plan if there is one.
+ * @returns {Promise<'subscribed' | 'switched' | 'pending'>}
+ */
 export const purchasePlan =
   planId =>
   async (dispatch, getState, { account, payments }) => {
     // No money moves until the server is known to be reachable and has seen every earlier purchase.
     await dispatch(reverifySubscription());
     const { status, purchases } = await payments.getStatus();
-    const entitlement = await dispatch(submitCurrentPurchases(purchases));
+    await dispatch(submitCurrentPurchases(purchases));
 
-    const renewalPlanId = entitlement.nextPlanId ?? entitlement.planId;
-    if (entitlement.status === ACTIVE && renewalPlanId === planId) return entitlement;
+    const entitlement = selectEntitlement(getState());
+    if (entitlement.status === ACTIVE && getRenewalPlanId(entitlement) === planId) {
+      return 'subscribed';
+    }
     const conflictCode = findPurchaseConflict(entitlement, { store: payments.getStore(), status });
     if (conflictCode) {
       throw new AppError(conflictCode, `A purchase of planId ${planId} could bill twice`);
     }
 
-    const purchase = await payments.purchase(planId, {
-      accountId: account.id,
-      replacedPurchase: purchases.find(candidate => candidate.status === ACTIVE),
-    });
+    const replacedPurchase = purchases.find(candidate => candidate.status === ACTIVE);
+    const purchase = await payments.purchase(planId, { accountId: account.id, replacedPurchase });
     await dispatch(confirmPurchase(planId, purchase));
-    return selectEntitlement(getState());
+
+    if (!purchase || purchase.status === PENDING) return 'pending';
+    // StoreKit can answer with an old, unfinished transaction instead of making a purchase.
+    if (selectEntitlement(getState()).status !== ACTIVE) {
+      throw new AppError('store_failed', `The purchase of planId ${planId} is not active`);
+    }
+    return replacedPurchase ? 'switched' : 'subscribed';
   };
 
-/** Binds the purchases of this phone's store account, and resolves to the entitlement. */
+/**
+ * Binds the purchases of this phone's store account to the signed-in account.
+ * @returns {Promise<'restored' | 'pending'>}
+ */
 export const restorePurchases =
   () =>
   async (dispatch, getState, { payments }) => {
@@ -63,5 +69,6 @@ export const restorePurchases =
     if (status === NONE || status === EXPIRED) {
       throw new AppError('nothing_to_restore', `The store reports status ${status}`);
     }
-    return dispatch(submitCurrentPurchases(purchases));
+    await dispatch(submitCurrentPurchases(purchases));
+    return status === PENDING ? 'pending' : 'restored';
   };

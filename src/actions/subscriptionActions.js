@@ -4,7 +4,7 @@ import {
   postPurchase,
   reverifyEntitlement,
 } from '../api/subscriptionApi';
-import { SUBSCRIPTION_PHASE } from '../domain/entitlement';
+import { SUBSCRIPTION_PHASE, SUBSCRIPTION_STATUS } from '../domain/entitlement';
 import { entitlementReceived, pendingPurchaseReported } from '../reducers/subscriptionReducer';
 import { selectEntitlement, selectUnreportedPlanId } from '../selectors/subscriptionSelectors';
 
@@ -58,16 +58,15 @@ export const refreshSubscription = () => dispatch =>
     () => false
   );
 
-/** Has the server ask the stores now, and resolves to the new entitlement. */
-export const reverifySubscription = () => async (dispatch, getState) => {
-  await dispatch(requestEntitlement(reverifyEntitlement));
-  return selectEntitlement(getState());
-};
+/** Has the server ask the stores now. */
+export const reverifySubscription = () => requestEntitlement(reverifyEntitlement);
 
-/** Retry check: asks this phone's store, then the server, and resolves to the new entitlement. */
-export const recheckPayment = () => async dispatch => {
-  await dispatch(recoverPurchases());
-  return dispatch(reverifySubscription());
+/** Asks the server, then this phone's store, about a pending payment. Resolves to the status. */
+export const recheckPayment = () => async (dispatch, getState) => {
+  const getStatus = () => selectEntitlement(getState()).status;
+  await dispatch(reverifySubscription());
+  if (getStatus() !== SUBSCRIPTION_STATUS.ACTIVE) await dispatch(recoverPurchases());
+  return getStatus();
 };
 
 /** Failures are ignored: the stored entitlement stays valid, and the next check repeats the work. */

@@ -1,4 +1,11 @@
-import { hasScanAccess, PLAN, STORE, SUBSCRIPTION_PHASE, SUBSCRIPTION_STATUS } from './entitlement';
+import {
+  getSubscriptionPhase,
+  hasScanAccess,
+  PLAN,
+  STORE,
+  SUBSCRIPTION_PHASE,
+  SUBSCRIPTION_STATUS,
+} from './entitlement';
 
 const MONTHS_PER_YEAR = 12;
 
@@ -8,6 +15,22 @@ export const getBillingStore = (entitlement, serverTime) => {
   return isSuspended || hasScanAccess(entitlement, serverTime) ? entitlement.store : null;
 };
 
+/** Returns the plan that the next renewal bills. */
+export const getRenewalPlanId = entitlement => entitlement.nextPlanId ?? entitlement.planId;
+
+const findAccountConflict = ({ phase, billingStore, store }) => {
+  if (billingStore === null) return null;
+  if (billingStore !== store) return 'subscription_in_other_store';
+  if (phase === SUBSCRIPTION_PHASE.SUSPENDED) return 'subscription_suspended';
+  // The App Store never reports that a pending purchase was declined, so it can be repeated.
+  const isPaymentOpen = phase === SUBSCRIPTION_PHASE.PENDING && store === STORE.GOOGLE;
+  return isPaymentOpen ? 'payment_already_pending' : null;
+};
+
+/** Returns whether an account in `phase`, billed by `billingStore`, can buy in `store`. */
+export const canOfferPlans = ({ phase, billingStore, store }) =>
+  findAccountConflict({ phase, billingStore, store }) === null;
+
 /**
  * Returns the error code of the reason why a purchase on this phone could bill the account twice,
  * or null. A plan change is safe only in the store account that owns the current plan.
@@ -16,17 +39,17 @@ export const getBillingStore = (entitlement, serverTime) => {
  * @param {{ store: string, status: string }} storeAccount This phone's store, and what it owns.
  */
 export const findPurchaseConflict = (entitlement, { store, status }) => {
+  const accountConflict = findAccountConflict({
+    phase: getSubscriptionPhase(entitlement, entitlement.serverTime),
+    billingStore: getBillingStore(entitlement, entitlement.serverTime),
+    store,
+  });
+  if (accountConflict) return accountConflict;
   if (status === SUBSCRIPTION_STATUS.PENDING) return 'payment_already_pending';
 
-  const billingStore = getBillingStore(entitlement, entitlement.serverTime);
-  if (billingStore === null) return null;
-  if (billingStore !== store) return 'subscription_in_other_store';
-  if (entitlement.renewalState === SUBSCRIPTION_PHASE.SUSPENDED) return 'subscription_suspended';
-  if (entitlement.status === SUBSCRIPTION_STATUS.PENDING) {
-    // The App Store never reports that a pending purchase was declined, so it can be repeated.
-    return store === STORE.APPLE ? null : 'payment_already_pending';
-  }
-  return status === SUBSCRIPTION_STATUS.ACTIVE ? null : 'subscription_in_other_store_account';
+  const isOwnedElsewhere =
+    entitlement.status === SUBSCRIPTION_STATUS.ACTIVE && status !== SUBSCRIPTION_STATUS.ACTIVE;
+  return isOwnedElsewhere ? 'subscription_in_other_store_account' : null;
 };
 
 /** Returns the whole percentage that the yearly plan saves over twelve monthly payments. */

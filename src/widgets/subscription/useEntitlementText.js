@@ -2,6 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../hooks';
 
+const preventLineBreaks = text => text.replaceAll(' ', '\u00A0');
+
 /** Returns the fields of `entitlement` as the text that the `subscription` strings interpolate. */
 export const useEntitlementText = entitlement => {
   const { t } = useTranslation('subscription');
@@ -12,7 +14,7 @@ export const useEntitlementText = entitlement => {
   return {
     plan: t(`plan.${planId}.title`),
     store: t(`store.${store}`),
-    periodEnd: periodEnd && formatDate(periodEnd),
-    accessUntil: accessUntil && formatDateTime(accessUntil, { isInline: true }),
+    periodEnd: periodEnd && preventLineBreaks(formatDate(periodEnd)),
+    accessUntil: accessUntil && preventLineBreaks(formatDateTime(accessUntil, { isInline: true })),
   };
 };

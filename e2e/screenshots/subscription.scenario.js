@@ -1,0 +1,92 @@
+import { advanceTime, getSheet, getText, pressButton, returnHome } from '../support/app';
+import { test } from '../support/fixtures';
+import {
+  changePurchaseState,
+  choosePlan,
+  configureStore,
+  openSubscription,
+  pressSubscribe,
+} from '../support/subscription';
+import { captureScreen } from './captureScreen';
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+const captureWhenShown = async (page, text, name) => {
+  await getText(page, text).first().waitFor();
+  await captureScreen(page, name);
+};
+
+test.describe('without a subscription', () => {
+  test.use({ isSubscribed: false });
+
+  test('Subscription offer and refusal', async ({ page }) => {
+    await configureStore(page, { outcome: 'refused' });
+    await openSubscription(page);
+    await captureWhenShown(page, 'Choose a plan', 'subscription-none');
+
+    await pressSubscribe(page);
+    await getSheet(page).waitFor();
+    await captureScreen(page, 'subscription-refused');
+  });
+
+  test('Subscription loading', async ({ page }) => {
+    await configureStore(page, { delayMs: DAY_MS });
+    await openSubscription(page);
+    await captureWhenShown(page, 'Getting prices', 'subscription-loading');
+  });
+
+  test('Subscription without the store or a network', async ({ page }) => {
+    await configureStore(page, { isReachable: false });
+    await openSubscription(page);
+    await captureWhenShown(page, "Plans didn't load", 'subscription-store-unreachable');
+
+    await page.context().setOffline(true);
+    await captureWhenShown(page, "You're offline", 'subscription-offline');
+  });
+
+  test('Subscription pending, then unpaid', async ({ page }) => {
+    await configureStore(page, { outcome: 'pending' });
+    await openSubscription(page);
+    await pressSubscribe(page);
+    await captureWhenShown(page, 'to confirm your payment', 'subscription-pending');
+
+    await returnHome(page);
+    await captureScreen(page, 'home-pending-payment');
+
+    await advanceTime(page, 3 * DAY_MS);
+    await openSubscription(page);
+    await captureWhenShown(page, 'Choose a plan', 'subscription-unpaid');
+  });
+});
+
+test('Subscription active and changing plan', async ({ page }) => {
+  await openSubscription(page);
+  await captureWhenShown(page, 'Current plan', 'subscription-active');
+
+  await choosePlan(page, 'Monthly');
+  await captureScreen(page, 'subscription-switch');
+});
+
+test('Subscription after changes in the store', async ({ page }) => {
+  await openSubscription(page);
+  const stateChanges = [
+    ['cancelled', 'Renewal is turned off', 'subscription-cancelled'],
+    ['grace_period', 'payment failed', 'subscription-payment-failed'],
+    ['on_hold', 'Your plan is paused', 'subscription-on-hold'],
+    ['expired', 'Your plan ended', 'subscription-expired'],
+  ];
+  for (const [state, text, name] of stateChanges) {
+    await changePurchaseState(page, state);
+    await page.evaluate(() => window.standIns.appState.setActive(true));
+    await captureWhenShown(page, text, name);
+  }
+});
+
+test('Subscription bought in the other store', async ({ page }) => {
+  await configureStore(page, { store: 'apple' });
+  await openSubscription(page);
+  await captureWhenShown(page, 'It covers this phone too', 'subscription-other-store');
+
+  await pressButton(page, 'Restore purchases');
+  await captureWhenShown(page, 'Nothing to restore', 'subscription-nothing-to-restore');
+});
