@@ -109,7 +109,8 @@ export const createScanSessionRepository = (store, prepareNoteExpiry) => {
       const expireNotes = await prepareNoteExpiry(writer, session.listId, changedResults);
 
       return writer.commit(transaction => {
-        let { revision } = requireDocument(transaction, recordType, sessionId);
+        requireDocument(transaction, COLLECTION.RESULTS, sessionId);
+        let { revision } = session;
         // Each chunk is one request, so each is one revision on the server.
         for (const chunkId of changeChunkIds) {
           revision += 1;

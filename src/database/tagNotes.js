@@ -52,6 +52,8 @@ export const createTagNoteRepository = store => {
     const putNotes = await prepareChanges(writer, listId, changes);
     const chunkIds = await writeChunks(writer, changes, TAG_NOTE_CODEC);
     return transaction => {
+      // A session can be finished after its list has been deleted.
+      if (!transaction.get(COLLECTION.STOCK_LIST, listId)) return;
       putNotes(transaction);
       for (const chunkId of chunkIds) {
         enqueueChange(transaction, {

@@ -39,9 +39,8 @@ export const pushChanges = async (context, refusedEntries) => {
   let entryError = null;
 
   for (const entry of outbox.listEntries()) {
-    if (!outbox.isEntryCurrent(entry)) continue;
     const isHeldBack = unsentEntries.some(earlierEntry => dependsOnEntry(entry, earlierEntry));
-    if (isHeldBack || refusedEntries.has(entry)) {
+    if (isHeldBack || refusedEntries.has(entry) || !outbox.isEntryCurrent(entry)) {
       unsentEntries.push(entry);
       continue;
     }

@@ -1,3 +1,3 @@
-export const SyncIndicator = () => null;
-export const SyncSettingsRow = () => null;
-export const SyncRefusalBanner = () => null;
+export { SyncIndicator } from './SyncIndicator';
+export { SyncRefusalBanner } from './SyncRefusalBanner';
+export { SyncSettingsRow } from './SyncSettingsRow';
