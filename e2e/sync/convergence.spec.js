@@ -1,0 +1,87 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
+import { createChooser } from '../../dev/testing/createChooser';
+import { NOT_FOUND_CODE } from '../../src/database';
+import { waitForTimeout } from '../../src/tasks';
+import { expectLatestEditsWon, expectNothingLost } from './editHistory';
+import { expect, test } from './fixtures';
+import { NETWORK_FAULT } from './HeadlessPhone';
+import { RANDOM_EDITS } from './randomEdits';
+import { readAccountData } from './readAccountData';
+
+const SEED_COUNT = Number(process.env.SYNC_SEED_COUNT ?? 4);
+const STEP_COUNT = 80;
+const NETWORK_OUTCOMES = [...Object.values(NETWORK_FAULT), ...Array(17).fill(undefined)];
+
+const DISRUPTIONS = [
+  ({ phone }) => phone.setOnline(!phone.isOnline),
+  ({ phone }) => phone.setOnline(true),
+  ({ phone }) => phone.restartApp(),
+  ({ phone, choose, accounts }) => phone.switchAccount(choose([accounts[0], ...accounts])),
+];
+const PAUSES = [
+  () => waitForTimeout(1),
+  () => waitForTimeout(15),
+  ({ phone }) => phone.attemptSync(),
+];
+
+const runRandomStep = async (step, histories) => {
+  const { phone, phoneIndex, choose } = step;
+  if (choose([true, false, false, false])) await choose(DISRUPTIONS)(step);
+  try {
+    const edit = await choose(RANDOM_EDITS)(step);
+    if (edit) histories.get(phone.credentials).push({ ...edit, phoneIndex });
+  } catch (error) {
+    // The other phone's deletion can arrive in the middle of an edit.
+    if (error.code !== NOT_FOUND_CODE) throw error;
+  }
+  expect(phone.state.sync.pendingChanges.filter(({ isRefused }) => isRefused)).toEqual([]);
+  expect(phone.state.sync.errorCode).not.toBe('unexpected');
+  await choose(PAUSES)(step);
+};
+
+const syncWithoutFaults = async (phones, credentials) => {
+  for (const phone of phones) {
+    Object.assign(phone, { isOnline: true, chooseNetworkFault: null });
+    await phone.switchAccount(credentials);
+  }
+  // A pull can enqueue a deletion, which the other phone receives in the third round.
+  for (const phone of [...phones, ...phones, ...phones]) await phone.completeSync();
+};
+
+for (let seed = 1; seed <= SEED_COUNT; seed += 1) {
+  test(`two phones converge with seed ${seed}`, async ({ account, server, launchPhone }) => {
+    const choose = createChooser(seed);
+    const chooseOutcome = createChooser(-seed);
+    const chooseNetworkFault = () => chooseOutcome(NETWORK_OUTCOMES);
+    const clockErrorMs = seed % 3 === 0 ? choose([1, -1]) * millisecondsInDay : 0;
+    const accounts = [account, (await server.devApi.post('/accounts', {})).data];
+    const histories = new Map(accounts.map(credentials => [credentials, []]));
+    const phones = [
+      await launchPhone({ chooseNetworkFault }),
+      await launchPhone({ chooseNetworkFault, clockErrorMs }),
+    ];
+
+    const startTime = Date.now();
+    for (let stepIndex = 0; stepIndex < STEP_COUNT; stepIndex += 1) {
+      const phoneIndex = choose([0, 1]);
+      const phone = phones[phoneIndex];
+      const time = startTime + stepIndex + phone.clockErrorMs;
+      await runRandomStep({ phone, phoneIndex, choose, time, accounts }, histories);
+    }
+
+    for (const [credentials, history] of histories) {
+      await syncWithoutFaults(phones, credentials);
+      const newPhone = await launchPhone({ credentials });
+      await newPhone.completeSync();
+      const serverData = await readAccountData(newPhone);
+
+      for (const phone of phones) {
+        expect(phone.state.sync.pendingChanges).toEqual([]);
+        expect(await readAccountData(phone)).toEqual(serverData);
+      }
+      expectNothingLost(history, serverData);
+      if (clockErrorMs === 0) expectLatestEditsWon(history, serverData);
+    }
+  });
+}

@@ -1,0 +1,95 @@
+import {
+  buildEpc,
+  buildItems,
+  buildReminder,
+  buildResult,
+  buildScanSession,
+  buildStockList,
+} from '../../dev/testing/builders';
+import { CATEGORY } from '../../src/domain/classification';
+import { NOTE_REASON } from '../../src/domain/records';
+
+/*
+ * Each function makes one change and returns its `Edit`, or nothing if the phone has no record to
+ * change. `choose(array)` picks an element by the seed, and `time` is unique and increasing.
+ */
+
+const EPCS = [0, 1, 2].map(buildEpc);
+const UNREAD = { category: CATEGORY.MISSING, readCount: 0, lastRssi: null, lastReadAt: null };
+
+const buildVersionItems = ({ choose, time }) =>
+  buildItems(choose([1, 2, 3]), () => ({ name: `လက်စွပ် ${time}` }));
+
+const importList = async step => {
+  const items = buildVersionItems(step);
+  const fields = buildStockList({ lastRefreshedAt: step.time });
+  const { id } = await step.phone.database.createStockList(fields, items);
+  return { kind: 'snapshot', id, value: items };
+};
+
+const refreshList = async (step, { id }) => {
+  const items = buildVersionItems(step);
+  await step.phone.database.replaceStockListItems(id, { lastRefreshedAt: step.time }, items);
+  return { kind: 'snapshot', id, value: items };
+};
+
+const renameList = async ({ phone, time }, { id }) => {
+  const { name } = await phone.database.renameStockList(id, `List ${time}`);
+  return { kind: 'name', id, value: name };
+};
+
+const changeNote = async ({ phone, choose, time }, { id }) => {
+  const reason = choose([NOTE_REASON.SOLD, NOTE_REASON.REPAIR, null]);
+  const entry = [choose(EPCS), reason && { reason, text: null, notedAt: time }];
+  await phone.database.saveTagNotes(id, [entry], time);
+  return { kind: 'note', id, value: entry };
+};
+
+const finishSession = async ({ phone, choose, time }, { id: listId }) => {
+  const results = EPCS.map(epc => buildResult({ epc, ...choose([UNREAD, { lastReadAt: time }]) }));
+  const session = buildScanSession({ listId, finishedAt: choose([time, 0]) });
+  await phone.database.finishScanSession(session, results);
+  return { kind: 'results', id: session.id, value: { listId, results } };
+};
+
+const markItemFound = async ({ phone, choose, time }, { id, listId, isStartedOnDevice }) => {
+  if (!isStartedOnDevice) return undefined;
+  const foundRow = buildResult({ epc: choose(EPCS), lastReadAt: time, foundManually: true });
+  const previousResults = await phone.services.syncEngine.loadResults(id);
+  await phone.database.updateResults(id, [foundRow]);
+  const results = previousResults.map(row => (row.epc === foundRow.epc ? foundRow : row));
+  return { kind: 'results', id, value: { listId, results } };
+};
+
+const saveReminder = async ({ phone, choose, time }, { id: listId }) => {
+  const previousReminder = choose([buildReminder(), ...Object.values(phone.state.reminders)]);
+  const reminder = { ...previousReminder, listId, scheduledAt: time };
+  await phone.database.saveReminder(reminder);
+  return { kind: 'reminder', id: reminder.id, value: reminder };
+};
+
+const createDeletion =
+  methodName =>
+  async ({ phone }, { id }) => {
+    await phone.database[methodName](id);
+    return { kind: 'deletion', id };
+  };
+
+const applyToRandomRecord = (stateKey, editRecord) => async step => {
+  const record = step.choose(Object.values(step.phone.state[stateKey]));
+  return record && editRecord(step, record);
+};
+
+/** An edit that is listed twice is twice as likely. */
+export const RANDOM_EDITS = [
+  importList,
+  importList,
+  ...[refreshList, renameList, changeNote, changeNote, finishSession, saveReminder]
+    .flatMap(editList => [editList, editList])
+    .map(editList => applyToRandomRecord('stockLists', editList)),
+  applyToRandomRecord('scanSessions', markItemFound),
+  applyToRandomRecord('scanSessions', markItemFound),
+  applyToRandomRecord('stockLists', createDeletion('deleteStockList')),
+  applyToRandomRecord('scanSessions', createDeletion('deleteScanSession')),
+  applyToRandomRecord('reminders', createDeletion('deleteReminder')),
+];
