@@ -10,7 +10,7 @@ import { createTagField } from './tagField';
  * controls act on whichever reader is connected.
  *
  * @param {object} [options]
- * @param {() => Promise<?{ session: object, items: object[] }>} [options.loadOpenCheck]
+ * @param {() => Promise<?{ session: object, loadItems: Function }>} [options.loadOpenCheck]
  * @param {string} [options.firmwareVersion] Replaces the model's RFID firmware version.
  * @param {number} [options.maxMtu] The largest MTU that the phone supports.
  */

@@ -57,7 +57,7 @@ export const createRfidModule = (
   const startOperation = mask => {
     let tickCount = 0;
     let previousTickAt = performance.now();
-    tagField.refresh();
+    if (mask === null) tagField.loadShop();
 
     const handleTick = () => {
       const isAntennaError = consumeFault(FAULT.ANTENNA_ERROR);

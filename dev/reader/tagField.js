@@ -15,28 +15,34 @@ export const createTagField = loadOpenCheck => {
   let shop = { sessionId: null, epcs: [] };
   let readRate = DEFAULT_READ_RATE;
   let targetRssi = DEFAULT_TARGET_RSSI;
+  let pendingLoadCount = 0;
   let readIndex = 0;
   let dueReadCount = 0;
 
   const toRead = (tag, index) =>
     typeof tag === 'string' ? { epc: tag, rssi: getRssi(index) } : tag;
 
-  const refresh = async () => {
+  const loadShop = async () => {
     if (scriptedTags) return;
-    const previousShop = shop;
     // The previous check's tags must not answer while this one loads.
-    shop = { ...shop, isLoading: true };
-    const check = await loadOpenCheck();
-    if (check?.session.id !== previousShop.sessionId) readIndex = 0;
-    shop = { sessionId: check?.session.id, epcs: check ? listShopEpcs(check) : [] };
+    pendingLoadCount += 1;
+    try {
+      const check = await loadOpenCheck();
+      if (check?.session.id === shop.sessionId) return;
+      const epcs = check ? listShopEpcs({ ...check, items: await check.loadItems() }) : [];
+      shop = { sessionId: check?.session.id, epcs };
+      readIndex = 0;
+    } finally {
+      pendingLoadCount -= 1;
+    }
   };
 
   return {
-    refresh,
+    loadShop,
 
     /** Returns the reads of an inventory that has run for another `elapsedMs`. */
     readTags: elapsedMs => {
-      const tags = scriptedTags ?? (shop.isLoading ? [] : shop.epcs);
+      const tags = scriptedTags ?? (pendingLoadCount > 0 ? [] : shop.epcs);
       const reads = [];
       if (tags.length > 0) dueReadCount += (readRate * elapsedMs) / 1000;
       for (; dueReadCount >= 1; dueReadCount -= 1) {
@@ -59,7 +65,7 @@ export const createTagField = loadOpenCheck => {
       scriptedTags = tags;
       targetRssi = tags ? null : DEFAULT_TARGET_RSSI;
       readIndex = 0;
-      refresh();
+      loadShop();
     },
 
     /** Makes any searched tag answer at `rssi`. With `null`, only a scripted tag answers. */

@@ -1,7 +1,7 @@
 import { openDatabase } from '../../src/database';
 import { RECORD_TYPE, SESSION_STATUS } from '../../src/domain/records';
 
-/** Returns the open session and its items, or `null`, from a second copy of the app's database. */
+/** Returns the open check, or `null`, from a second copy of the app's database. */
 export const loadOpenCheck = async ({ storage, keychain }) => {
   const credentials = await keychain.readCredentials();
   if (!credentials) return null;
@@ -10,5 +10,5 @@ export const loadOpenCheck = async ({ storage, keychain }) => {
   const session = database
     .getRecords(RECORD_TYPE.SCAN_SESSION)
     .find(({ status }) => status !== SESSION_STATUS.FINISHED);
-  return session ? { session, items: await database.readItems(session.snapshotId) } : null;
+  return session ? { session, loadItems: () => database.readItems(session.snapshotId) } : null;
 };

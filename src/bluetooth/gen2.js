@@ -1,4 +1,3 @@
-import limits from '../domain/limits.json';
 import { formatHex, parseHex } from './bytes';
 
 /* The parts of the EPC Gen2 air protocol that both command sets expose. */
@@ -16,14 +15,13 @@ export const getSelectMask = epc => parseHex(epc).slice(0, MAX_MASK_BYTES);
 /** Returns the length of the PC word at `offset` plus that of the words which it announces. */
 export const getTagIdLength = (bytes, offset) => WORD_LENGTH * (1 + (bytes[offset] >> 3));
 
-/** Returns the EPC after the PC word at `offset`, or `null` if no stock list can hold its length. */
+/** Returns the EPC after the PC word at `offset`. A blank tag's EPC is empty. */
 export const readEpc = (bytes, offset) => {
   let start = offset + WORD_LENGTH;
   if (bytes[offset] & PC_XPC_FLAG) {
     start += bytes[start] & XPC_EXTENSION_FLAG ? 2 * WORD_LENGTH : WORD_LENGTH;
   }
-  const epc = formatHex(bytes, start, offset + getTagIdLength(bytes, offset));
-  return epc.length >= limits.minEpcLength && epc.length <= limits.maxEpcLength ? epc : null;
+  return formatHex(bytes, start, offset + getTagIdLength(bytes, offset));
 };
 
 /**

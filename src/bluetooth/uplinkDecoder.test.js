@@ -74,7 +74,7 @@ describe('tag reports', () => {
     ['the tag CRC error flag', REPORT.with(1, 0x01)],
     ['a record that overruns it', REPORT.with(8, 0x40)],
     ['a wrong tag CRC', encodeNormalReport(READ).with(25, 0xee)],
-    ['an EPC shorter than any in a list', encodeCompactReports([{ epc: 'ABCD', rssi: -50 }])[0]],
+    ['an empty EPC', encodeCompactReports([{ epc: '', rssi: -50 }])[0]],
   ])('ignores a CS108 report with %s', (_, packet) => {
     expect(decodeNotifications('cs108', [buildDataFrame(packet)]).tags).toEqual([]);
   });

@@ -1,5 +1,5 @@
 import Slider from '@react-native-community/slider';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
@@ -26,13 +26,19 @@ export const PowerControl = () => {
   const savedDbm = useSelector(selectPowerDbm);
   // Each change interrupts reading, so a drag is applied only when it ends.
   const [draggedDbm, setDraggedDbm] = useState(null);
+  const isDraggingRef = useRef(false);
   const powerDbm = draggedDbm ?? savedDbm;
   const range = getPowerRange(powerDbm);
   const powerText = t('common:dbm', { value: powerDbm });
 
   const applyPower = newDbm => {
+    isDraggingRef.current = false;
     setDraggedDbm(null);
     dispatch(changeReaderPower(newDbm));
+  };
+
+  const startDrag = () => {
+    isDraggingRef.current = true;
   };
 
   const renderLimit = limitDbm => (
@@ -58,9 +64,11 @@ export const PowerControl = () => {
           step={1}
           tapToSeek
           value={savedDbm}
-          onSlidingStart={setDraggedDbm}
+          onSlidingStart={startDrag}
           // A screen reader changes the value without a drag.
-          onValueChange={draggedDbm === null ? applyPower : setDraggedDbm}
+          onValueChange={newDbm =>
+            isDraggingRef.current ? setDraggedDbm(newDbm) : applyPower(newDbm)
+          }
           onSlidingComplete={applyPower}
           minimumTrackTintColor={colors.accent}
           maximumTrackTintColor={colors.border}

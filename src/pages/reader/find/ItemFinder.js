@@ -33,7 +33,7 @@ const TargetCard = ({ item, isFound }) => {
   const category = isFound ? CATEGORY.MATCHED : CATEGORY.MISSING;
   const details = [item.group, item.location && t('expectedAt', { location: item.location })];
   return (
-    <Card style={styles.target}>
+    <Card testID="find-target" style={styles.target}>
       <IconTile name={CATEGORY_ICONS[category]} tone={category} />
       <ItemSummary item={item} detail={details.filter(Boolean).join(' · ')} />
     </Card>

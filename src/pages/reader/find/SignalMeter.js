@@ -13,7 +13,7 @@ const TICK_COUNT = 41;
 const MAJOR_TICK_INTERVAL = 5;
 const ARC_DEGREES = 240;
 // From the accent's orange to the matched green.
-const HUE_RANGE = { START: 20, END: 150 };
+const HUE_RANGE = { START: 20, END: 160 };
 
 const TICKS = Array.from({ length: TICK_COUNT }, (_, index) => {
   const fraction = index / (TICK_COUNT - 1);
@@ -52,15 +52,18 @@ export const SignalMeter = ({ percent, color, children }) => {
   const { colors } = useTheme();
   const litCount = Math.round((useEasedValue(percent) * TICK_COUNT) / 100);
   return (
-    <View style={styles.meter}>
-      <Ticks litCount={litCount} litColor={colors[color]} trackColor={colors.panelTrack} />
-      <View style={styles.center}>{children}</View>
+    <View style={styles.frame}>
+      <View style={styles.meter}>
+        <Ticks litCount={litCount} litColor={colors[color]} trackColor={colors.panelTrack} />
+        <View style={styles.center}>{children}</View>
+      </View>
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  meter: { alignSelf: 'center', width: '92%', maxWidth: WIDTH, aspectRatio: WIDTH / HEIGHT },
+  frame: { alignSelf: 'center', width: '92%', maxWidth: WIDTH },
+  meter: { width: '100%', aspectRatio: WIDTH / HEIGHT },
   center: {
     position: 'absolute',
     top: '29%',

@@ -1,0 +1,57 @@
+import { FAULT } from '../../dev/reader';
+import { buildItems } from '../../dev/testing/builders';
+import { getHeading, getSheet, getText, pressButton } from '../support/app';
+import { test } from '../support/fixtures';
+import { importList, startCheck } from '../support/lists';
+import { callSimulation, connectReader, setTargetRssi, switchReaderOff } from '../support/reader';
+import { getResultRows } from '../support/results';
+import { finishCheck } from '../support/scanning';
+import { captureScreen } from './captureScreen';
+
+const LONG_FIELDS = {
+  stockCode: 'RG-1001-18K-YELLOW-SIZE-17',
+  name: 'မိုးကုတ်ပတ္တမြား လက်စွပ် with twelve brilliant-cut diamonds and an engraved band',
+  location: 'Second-floor showroom, wall cabinet 14, bottom drawer',
+};
+
+test('find item', async ({ page }) => {
+  const captureWithHeading = async (heading, state) => {
+    await getHeading(page, heading).waitFor();
+    await captureScreen(page, `find-${state}`);
+  };
+
+  await importList(page, { items: buildItems(12, index => (index === 1 ? LONG_FIELDS : {})) });
+  await startCheck(page);
+  await finishCheck(page);
+  await pressButton(getResultRows(page, 'RG-1000'), /^Find item/);
+  await captureWithHeading('No reader connected', 'no-reader');
+
+  await setTargetRssi(page, null);
+  await connectReader(page);
+  await captureWithHeading('No signal', 'no-signal');
+  await pressButton(page, 'Mark as found');
+  await captureWithHeading("The tag wasn't read", 'never-read');
+  await pressButton(getSheet(page), 'Cancel');
+
+  await setTargetRssi(page, -38);
+  await captureWithHeading('Very close', 'very-close');
+  await pressButton(page, 'Power 20 dBm');
+  await captureWithHeading('Reading power', 'power');
+  await pressButton(getSheet(page), 'Done');
+
+  await pressButton(page, 'Next');
+  await captureWithHeading('Getting ready', 'starting');
+  await setTargetRssi(page, -61);
+  await captureWithHeading('In range', 'long-names');
+  await pressButton(page, 'Mark as found');
+  await captureWithHeading('Found', 'found');
+
+  await callSimulation(page, 'injectFault', FAULT.ANTENNA_ERROR);
+  await pressButton(page, 'Next missing item');
+  await captureWithHeading('Search stopped', 'fault');
+
+  await switchReaderOff(page);
+  await captureWithHeading('Reader disconnected', 'reconnecting');
+  await getText(page, 'could not be reached').waitFor();
+  await captureScreen(page, 'find-disconnected');
+});
