@@ -3,12 +3,8 @@ import { WHOLE_FILE_FILTER } from '../../src/domain/filter';
 import { createScanner } from '../../src/scanning';
 import { createEvent } from '../../src/tasks';
 import { createMemoryStorage } from '../standIns/memoryStorage';
-import { buildEpc, buildItems, buildStockList, TEST_TIME } from './builders';
-
-/** Items A and B are in location L1, and item C is in L2. */
-export const ITEMS = buildItems(3, index => ({ location: index < 2 ? 'L1' : 'L2' }));
-export const [EPC_A, EPC_B, EPC_C] = ITEMS.map(({ epc }) => epc);
-export const UNLISTED_EPC = buildEpc(0xffff);
+import { ITEMS } from './auditItems';
+import { buildStockList, TEST_TIME } from './builders';
 
 export const createReaderStub = () => {
   const events = {

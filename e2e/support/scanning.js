@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 
 import { getButton, getHeading, getSheet, pressButton } from './app';
 import { callSimulation, connectReader, setTagsInRange } from './reader';
+import { exportCsv } from './results';
 
 const CATEGORY_LABELS = {
   matched: 'Matched',
@@ -65,4 +66,10 @@ export const expectCounts = async (page, counts) => {
     const counter = getCounter(page, category).or(page.getByRole('tab', { name: `${label}: ` }));
     await expect(counter).toHaveAccessibleName(`${label}: ${count.toLocaleString('en-US')}`);
   }
+};
+
+/** On Results: exports the CSV, and returns the category of each row by its EPC. */
+export const exportCategories = async page => {
+  const { rows } = await exportCsv(page);
+  return Object.fromEntries(rows.map(({ epc, category }) => [epc, category]));
 };

@@ -1,5 +1,6 @@
 import { CATEGORY, classifyTag } from '../domain/classification';
 import { RECORD_TYPE, SESSION_STATUS } from '../domain/records';
+import { listCategoryResults, orderForReview } from '../domain/resultOrder';
 
 const NO_READ = { readCount: 0, lastRssi: null, lastReadAt: null, foundManually: false };
 
@@ -21,7 +22,7 @@ const changeOpenSession = async (scanner, sessionId, applyChange) => {
   await scanner.flush();
 };
 
-/** Resolves to the missing items of an open or finished session. */
+/** Resolves to the missing items of an open or finished session, in the order of its screen. */
 export const loadMissingItems =
   sessionId =>
   async (dispatch, getState, { database, scanner, syncEngine }) => {
@@ -29,7 +30,7 @@ export const loadMissingItems =
       return scanner.getSession(sessionId).listRows({ category: CATEGORY.MISSING });
     }
     const results = await syncEngine.loadResults(sessionId);
-    return results.filter(({ category }) => category === CATEGORY.MISSING);
+    return orderForReview(await listCategoryResults(results, CATEGORY.MISSING));
   };
 
 /** Moves a missing item to matched. `rssi` is `null` if the search never read the tag. */

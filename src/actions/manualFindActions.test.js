@@ -1,5 +1,5 @@
+import { EPC_A, EPC_B, EPC_C } from '../../dev/testing/auditItems';
 import { TEST_TIME } from '../../dev/testing/builders';
-import { EPC_A, EPC_B, EPC_C } from '../../dev/testing/scannerFixture';
 import { createScanStore } from '../../dev/testing/scanStore';
 import { CATEGORY } from '../domain/classification';
 import { NOTE_REASON } from '../domain/records';

@@ -1,4 +1,4 @@
-import { EPC_A, EPC_B, EPC_C } from '../../dev/testing/scannerFixture';
+import { EPC_A, EPC_B, EPC_C } from '../../dev/testing/auditItems';
 import { createScanStore } from '../../dev/testing/scanStore';
 import { SESSION_STATUS } from '../domain/records';
 import { settingsChanged } from '../reducers/settingsReducer';

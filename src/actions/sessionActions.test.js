@@ -1,5 +1,5 @@
+import { EPC_A, EPC_B, EPC_C, ITEMS, UNLISTED_EPC } from '../../dev/testing/auditItems';
 import { TEST_TIME } from '../../dev/testing/builders';
-import { EPC_A, EPC_B, EPC_C, ITEMS, UNLISTED_EPC } from '../../dev/testing/scannerFixture';
 import { createScanStore } from '../../dev/testing/scanStore';
 import { WHOLE_FILE_FILTER } from '../domain/filter';
 import { selectScanSession } from '../selectors/recordSelectors';

@@ -1,9 +1,5 @@
-import {
-  createDraftFixture,
-  createScanningFixture,
-  EPC_A,
-  EPC_B,
-} from '../../dev/testing/scannerFixture';
+import { EPC_A, EPC_B } from '../../dev/testing/auditItems';
+import { createDraftFixture, createScanningFixture } from '../../dev/testing/scannerFixture';
 import { AppError } from '../domain/AppError';
 import { SESSION_STATUS } from '../domain/records';
 

@@ -1,11 +1,6 @@
+import { EPC_A, EPC_B, EPC_C, UNLISTED_EPC } from '../../dev/testing/auditItems';
 import { buildEpc, buildItems, TEST_TIME } from '../../dev/testing/builders';
-import {
-  createScanningFixture,
-  EPC_A,
-  EPC_B,
-  EPC_C,
-  UNLISTED_EPC,
-} from '../../dev/testing/scannerFixture';
+import { createScanningFixture } from '../../dev/testing/scannerFixture';
 import { CATEGORY } from '../domain/classification';
 
 jest.useFakeTimers();

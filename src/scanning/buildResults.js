@@ -1,5 +1,4 @@
-import { CATEGORY } from '../domain/classification';
-import { NOTE_REASON } from '../domain/records';
+import { listNoteReasons } from '../domain/tagNotes';
 import { forEachInBatches } from '../tasks';
 
 /** @returns {import('../domain/records').SessionResult} The current result of `epc`, without a note. */
@@ -22,9 +21,6 @@ export const buildResult = (tagIndex, epc) => {
   };
 };
 
-const getNoteCategory = note =>
-  note.reason === NOTE_REASON.NOT_STOCK ? CATEGORY.UNKNOWN : CATEGORY.MISSING;
-
 /**
  * Returns the results of a session: its items in source order, then the unknown tags. A missing
  * or unknown row gets its own copy of the list's note.
@@ -38,7 +34,7 @@ export const buildResults = async ({ items, tagIndex, notesByEpc }, task) => {
     if (result.category === null) return;
 
     const note = notesByEpc.get(epc);
-    if (note && getNoteCategory(note) === result.category) result.note = { ...note };
+    if (note && listNoteReasons(result.category).includes(note.reason)) result.note = { ...note };
     results.push(result);
   };
 

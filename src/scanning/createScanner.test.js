@@ -1,13 +1,10 @@
+import { EPC_A, EPC_B, ITEMS, UNLISTED_EPC } from '../../dev/testing/auditItems';
 import { TEST_TIME } from '../../dev/testing/builders';
 import {
   createDraftFixture,
   createList,
   createScannerFixture,
   createScanningFixture,
-  EPC_A,
-  EPC_B,
-  ITEMS,
-  UNLISTED_EPC,
 } from '../../dev/testing/scannerFixture';
 import { CATEGORY } from '../domain/classification';
 import { WHOLE_FILE_FILTER } from '../domain/filter';

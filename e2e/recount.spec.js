@@ -1,0 +1,84 @@
+import { EPC_A, EPC_B, ITEMS } from '../dev/testing/auditItems';
+import { buildItems } from '../dev/testing/builders';
+import { getButton, openTab, pressButton, returnHome } from './support/app';
+import { expect, test } from './support/fixtures';
+import { importList, importSheet, publishSheet, refreshList, startCheck } from './support/lists';
+import { exportCsv } from './support/results';
+import { expectCounts, exportCategories, finishCheck, scanTags } from './support/scanning';
+
+const openList = page => pressButton(page, /^Showroom.* items/);
+const getSessionRows = page => getButton(page, /Showroom.*Whole file/);
+
+const runCheck = async (page, epcs) => {
+  await startCheck(page);
+  await scanTags(page, epcs);
+  await finishCheck(page);
+};
+
+test('workflow: two phones count overlapping halves offline, sync and Combine to exactly the union', async ({
+  page,
+  openPhone,
+}) => {
+  const items = buildItems(20);
+  const epcs = items.map(({ epc }) => epc);
+  await importList(page, { name: 'Showroom', items });
+  const otherPage = await openPhone();
+  await openList(otherPage);
+  const countOffline = async (phone, readEpcs) => {
+    await phone.context().setOffline(true);
+    await runCheck(phone, readEpcs);
+  };
+  await Promise.all([
+    countOffline(page, epcs.slice(0, 11)),
+    countOffline(otherPage, epcs.slice(8, 18)),
+  ]);
+  await Promise.all([page, otherPage].map(phone => phone.context().setOffline(false)));
+
+  await returnHome(page);
+  await openTab(page, 'Sessions');
+  await pressButton(page, 'Combine');
+  await page.getByRole('checkbox').first().click();
+  await page.getByRole('checkbox').last().click();
+  await pressButton(page, 'Combine 2 sessions');
+  await finishCheck(page);
+
+  const expectedEntries = epcs.map((epc, index) => [epc, index < 18 ? 'matched' : 'missing']);
+  expect(await exportCategories(page)).toEqual(Object.fromEntries(expectedEntries));
+});
+
+test('workflow: items removed from the sheet in mid-count are gone after Refresh and Recount', async ({
+  page,
+  server,
+}) => {
+  const sheet = await publishSheet(server, { items: ITEMS });
+  await importSheet(page, { link: sheet.link, name: 'Showroom' });
+  await startCheck(page);
+  await scanTags(page, [EPC_A, EPC_B]);
+  await sheet.update({ items: [ITEMS[0]] });
+  await finishCheck(page);
+
+  await returnHome(page);
+  await openList(page);
+  await refreshList(page);
+  await returnHome(page);
+  await getSessionRows(page).click();
+  await pressButton(page, /^Recount/);
+  await finishCheck(page);
+
+  expect(await exportCategories(page)).toEqual({ [EPC_A]: 'matched' });
+});
+
+test("workflow: Recount leaves the first session's export unchanged", async ({ page }) => {
+  await importList(page, { name: 'Showroom', items: ITEMS });
+  await runCheck(page, [EPC_A]);
+  const firstExport = await exportCsv(page);
+
+  await pressButton(page, /^Recount/);
+  await scanTags(page, [{ epc: EPC_A, rssi: -35 }, EPC_B]);
+  await finishCheck(page);
+  await expectCounts(page, { matched: 2, missing: 1 });
+
+  await returnHome(page);
+  await getSessionRows(page).last().click();
+  expect(await exportCsv(page)).toEqual(firstExport);
+});
