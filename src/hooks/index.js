@@ -3,6 +3,7 @@ export { useAsyncData } from './useAsyncData';
 export { useCurrentTime } from './useCurrentTime';
 export { useDisclosure } from './useDisclosure';
 export { useEasedValue } from './useEasedValue';
+export { useErrorToast } from './useErrorToast';
 export { useFormatters } from './useFormatters';
 export { ImportDraftProvider, useImportDraft, useInitialImportDraft } from './useImportDraft';
 export { ReducedMotionContext, useReducedMotion } from './useReducedMotion';
