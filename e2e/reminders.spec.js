@@ -9,7 +9,13 @@ import {
   returnHome,
 } from './support/app';
 import { expect, test } from './support/fixtures';
-import { deleteList, importSheet, publishSheet, refreshList, startCheck } from './support/lists';
+import {
+  chooseListCommand,
+  importSheet,
+  publishSheet,
+  refreshList,
+  startCheck,
+} from './support/lists';
 import {
   blockNotifications,
   chooseTime,
@@ -68,8 +74,9 @@ test('a notification offers to resume a check that is still open', async ({ page
 
 test('a notification says when its list was deleted', async ({ page }) => {
   await openList(page);
+  await chooseListCommand(page, 'Delete');
   await advanceTime(page, TWO_MINUTES_MS);
-  await deleteList(page);
+  await pressButton(page, 'Delete list');
 
   await getNotification(page).click();
 

@@ -27,6 +27,13 @@ export const ReminderRow = ({ reminder, list }) => {
   const nextTime = getNextOccurrence(reminder, useCurrentTime());
   const isOn = reminder.enabled && nextTime !== null;
 
+  const getStatusText = () => {
+    if (nextTime === null) return t('passed');
+    if (!isOn) return t('switchedOff');
+    if (reminder.repeat === REPEAT.ONCE) return t('repeat.once');
+    return t('next', { time: formatDateTime(nextTime, { isInline: true }) });
+  };
+
   const openForm = () => navigation.navigate(ROUTE.REMINDER_FORM, { reminderId: reminder.id });
 
   const setEnabled = enabled =>
@@ -47,9 +54,7 @@ export const ReminderRow = ({ reminder, list }) => {
         style={styles.summary}
       >
         <Typography variant="captionStrong" color={isOn ? 'accent' : 'textMuted'}>
-          {isOn
-            ? t('next', { time: formatDateTime(nextTime, { isInline: true }) })
-            : t(nextTime ? 'switchedOff' : 'passed')}
+          {getStatusText()}
         </Typography>
       </ListRow>
       {/* A reminder that has passed needs a new date before it can be on. */}
