@@ -1,0 +1,136 @@
+"""A valid request for every route. A test fails when a route has none."""
+
+import json
+from dataclasses import dataclass, field
+from uuid import uuid4
+
+from dev.accounts import DEV_PASSWORD
+from tests.accounts.requests import EMAIL, PASSWORD
+from tests.routes import records
+from tests.sync.builders import build_change
+
+
+@dataclass(frozen=True)
+class RouteCase:
+    route: str
+    path_values: dict = field(default_factory=dict)
+    body: dict | None = None
+    query: dict = field(default_factory=dict)
+
+    def __str__(self):
+        return self.route
+
+    def send_request(self, client, headers):
+        method, path_template = self.route.split()
+        return client.request(
+            method,
+            path_template.format(**self.path_values),
+            params=self.query,
+            # Unlike the client's own encoder, this one can write lone surrogates and NaN.
+            content=json.dumps(self.body),
+            headers={**headers, "Content-Type": "application/json"},
+        )
+
+
+LIST_ID = {"list_id": records.STOCK_LIST["id"]}
+SESSION_ID = {"session_id": records.SCAN_SESSION["id"]}
+REMINDER_ID = {"reminder_id": records.REMINDER["id"]}
+DEVICE_TIME = {"deviceTime": 1_800_000_000_000}
+RESET = {"requestId": str(uuid4()), "code": "12345678"}
+
+PUBLIC_CASES = [
+    RouteCase("GET /health"),
+    RouteCase("GET /delete-account", query={"language": "my"}),
+    RouteCase("POST /delete-account", query={"language": "my"}),
+    RouteCase("POST /auth/signup", body={"email": EMAIL, "password": PASSWORD}),
+    RouteCase("POST /auth/signin", body={"email": EMAIL, "password": PASSWORD}),
+    RouteCase("POST /auth/reset", body={"email": EMAIL, "language": "my"}),
+    RouteCase("POST /auth/reset/verify", body=RESET),
+    RouteCase("POST /auth/reset/confirm", body={**RESET, "password": PASSWORD}),
+]
+
+# These name no record, and act on whichever account sends them.
+ACCOUNT_CASES = [
+    RouteCase("DELETE /account", body={"password": DEV_PASSWORD}),
+    RouteCase("GET /changes", query={"cursor": 0}),
+    RouteCase("GET /lists"),
+    RouteCase("GET /sessions"),
+    RouteCase("GET /reminders"),
+    RouteCase("GET /subscription"),
+    RouteCase("POST /subscription/pending-purchase", body={"planId": "monthly"}),
+    RouteCase("POST /subscription/verification"),
+]
+
+# These name a record of the owner.
+RECORD_CASES = [
+    RouteCase(
+        "PUT /lists/{list_id}",
+        LIST_ID,
+        {
+            **build_change(),
+            **DEVICE_TIME,
+            "stockList": records.UPLOADED_REFRESH,
+            "baseSnapshotId": records.STOCK_LIST["snapshotId"],
+        },
+    ),
+    RouteCase("PUT /lists/{list_id}/name", LIST_ID, {**build_change(), "name": "Silver"}),
+    RouteCase(
+        "PATCH /lists/{list_id}/notes",
+        LIST_ID,
+        {
+            **build_change(),
+            **DEVICE_TIME,
+            "rows": records.NOTE_ROWS,
+            "changedAt": 1_800_000_000_000,
+        },
+    ),
+    RouteCase("DELETE /lists/{list_id}", LIST_ID),
+    RouteCase(
+        "PUT /snapshots/{snapshot_id}/chunks/{chunk_index}",
+        {"snapshot_id": records.STARTED_LIST["snapshotId"], "chunk_index": 0},
+        {"rows": records.ITEM_ROWS},
+    ),
+    RouteCase(
+        "GET /snapshots/{snapshot_id}/items",
+        {"snapshot_id": records.STOCK_LIST["snapshotId"]},
+        query={"offset": 0},
+    ),
+    RouteCase(
+        "PUT /sessions/{session_id}",
+        SESSION_ID,
+        {**DEVICE_TIME, "scanSession": records.SCAN_SESSION},
+    ),
+    RouteCase(
+        "PUT /sessions/{session_id}",
+        {"session_id": records.UPLOADED_SESSION["id"]},
+        {**DEVICE_TIME, "scanSession": records.UPLOADED_SESSION},
+    ),
+    RouteCase(
+        "PUT /sessions/{session_id}/chunks/{chunk_index}",
+        {"session_id": records.STARTED_SESSION["id"], "chunk_index": 0},
+        {"rows": records.RESULT_ROWS},
+    ),
+    RouteCase(
+        "PATCH /sessions/{session_id}/results",
+        SESSION_ID,
+        {**DEVICE_TIME, "revision": 2, "rows": records.RESULT_ROWS},
+    ),
+    RouteCase("GET /sessions/{session_id}/results", SESSION_ID, query={"revision": 1, "offset": 0}),
+    RouteCase("DELETE /sessions/{session_id}", SESSION_ID),
+    RouteCase(
+        "PUT /reminders/{reminder_id}",
+        REMINDER_ID,
+        {**build_change(), "reminder": records.REMINDER},
+    ),
+    RouteCase("DELETE /reminders/{reminder_id}", REMINDER_ID),
+]
+
+
+def build_purchase_case(purchase_token="unknown-token"):
+    return RouteCase(
+        "POST /subscription/purchases", body={"store": "google", "token": purchase_token}
+    )
+
+
+AUTHENTICATED_CASES = [*ACCOUNT_CASES, *RECORD_CASES, build_purchase_case()]
+ALL_CASES = [*PUBLIC_CASES, *AUTHENTICATED_CASES]
