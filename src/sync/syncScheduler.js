@@ -1,4 +1,4 @@
-export const FIRST_RETRY_DELAY_MS = 1000;
+const FIRST_RETRY_DELAY_MS = 1000;
 
 /** Also the longest retry delay. Polling covers a socket that is blocked or silently broken. */
 export const POLL_INTERVAL_MS = 60000;
