@@ -38,6 +38,14 @@ test('Home offline, with many lists and long names', async ({ page, account }) =
   await captureScreen(page, 'home-many-lists');
 });
 
+test('Home on a new phone', async ({ page, account, openPhone }) => {
+  const newPhone = await openPhone();
+  await newPhone.route(/\/items/, () => {});
+  await seedPhone({ page, account }, ({ addList }) => addList(buildItems(1)));
+  await newPhone.getByText('from your account').waitFor();
+  await captureScreen(newPhone, 'home-downloading');
+});
+
 test('Launch with unreadable storage', async ({ page }) => {
   await page.addInitScript(() => {
     IDBFactory.prototype.open = () => {

@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 
 import { shareTemplateFile } from '../../actions/importActions';
 import { useAsyncAction } from '../../hooks';
 import { ROUTE } from '../../navigation/routes';
-import { Button, EmptyState, ErrorBanner } from '../../widgets';
+import { selectSyncStatus } from '../../selectors/syncSelectors';
+import { Button, EmptyState, ErrorBanner, LoadingState } from '../../widgets';
 import { StockListIllustration } from './StockListIllustration';
 
 export const FirstImportPrompt = () => {
@@ -13,6 +14,17 @@ export const FirstImportPrompt = () => {
   const navigation = useNavigation();
   const dispatch = useDispatch();
   const sharing = useAsyncAction();
+  const { transfer } = useSelector(selectSyncStatus);
+
+  // On a new phone, the prompt would suggest that the account's lists are lost.
+  if (transfer?.direction === 'download') {
+    return (
+      <LoadingState
+        message={t('downloading', { listName: transfer.listName })}
+        progress={transfer.fraction}
+      />
+    );
+  }
 
   return (
     <EmptyState
