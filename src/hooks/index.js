@@ -5,6 +5,7 @@ export { useDisclosure } from './useDisclosure';
 export { useEasedValue } from './useEasedValue';
 export { useErrorToast } from './useErrorToast';
 export { useFormatters } from './useFormatters';
+export { useIsNarrowScreen } from './useIsNarrowScreen';
 export { ImportDraftProvider, useImportDraft, useInitialImportDraft } from './useImportDraft';
 export { ReducedMotionContext, useReducedMotion } from './useReducedMotion';
 export { useSearch } from './useSearch';
