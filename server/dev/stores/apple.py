@@ -2,7 +2,6 @@
 
 import re
 from collections.abc import Callable
-from datetime import datetime
 from functools import partial
 from http import HTTPStatus
 from io import BytesIO
@@ -18,6 +17,7 @@ from dev.stores.apple_signer import AppleSigner
 from dev.stores.ledger import GRACE_PERIOD, FakePurchase, FakeState, PurchaseLedger
 from tallywave.subscriptions.stores.apple import AppStoreClient
 from tallywave.subscriptions.stores.base import APPLICATION_ID, PRODUCT_ID_BY_PLAN
+from tallywave.sync.device_clock import convert_to_milliseconds
 
 APP_APPLE_ID = 1234567890
 API_KEY = ec.generate_private_key(ec.SECP256R1())
@@ -41,10 +41,6 @@ def build_apple_error(error_code: int) -> FakeResponse:
     return FakeResponse(error_code // 10_000, {"errorCode": error_code, "errorMessage": "Failed."})
 
 
-def convert_to_milliseconds(time: datetime | None) -> int | None:
-    return round(time.timestamp() * 1000) if time else None
-
-
 def get_environment(purchase: FakePurchase) -> str:
     return "Sandbox" if purchase.is_sandbox else "Production"
 
@@ -62,8 +58,8 @@ def build_transaction_payload(purchase: FakePurchase) -> dict[str, object]:
         "type": "Auto-Renewable Subscription",
         "environment": get_environment(purchase),
         "appAccountToken": str(purchase.account_id) if purchase.account_id else None,
-        "expiresDate": convert_to_milliseconds(paid_until),
-        "revocationDate": convert_to_milliseconds(revoked_at),
+        "expiresDate": paid_until and convert_to_milliseconds(paid_until),
+        "revocationDate": revoked_at and convert_to_milliseconds(revoked_at),
     }
 
 
@@ -74,7 +70,7 @@ def build_renewal_payload(purchase: FakePurchase) -> dict[str, object]:
         "environment": get_environment(purchase),
         "autoRenewStatus": int(purchase.is_renewing),
         "autoRenewProductId": PRODUCT_ID_BY_PLAN[purchase.next_plan_id or purchase.plan_id],
-        "gracePeriodExpiresDate": convert_to_milliseconds(grace_period_end),
+        "gracePeriodExpiresDate": grace_period_end and convert_to_milliseconds(grace_period_end),
     }
 
 

@@ -2,6 +2,7 @@
 
 from uuid import UUID
 
+from dev.stores.api import ResponseOverride
 from dev.stores.apple import FakeAppleApi
 from dev.stores.google import FakeGoogleApi
 from dev.stores.ledger import FakePurchase, FakeState, PurchaseLedger
@@ -49,6 +50,9 @@ class FakeStores:
         if not is_pending:
             self.ledger.change_state(purchase, FakeState.ACTIVE)
         return purchase
+
+    def override_verification(self, override: ResponseOverride | None) -> None:
+        self.google.verify_override = self.apple.verify_override = override
 
     def get_token(self, purchase: FakePurchase) -> str:
         """Return the proof of `purchase` that its store gives to the phone."""

@@ -9,7 +9,7 @@ from sqlalchemy.orm import Session
 
 from tallywave.accounts.models import Account
 from tallywave.subscriptions import grants
-from tallywave.subscriptions.enums import ENTITLED_STATES, PurchaseState
+from tallywave.subscriptions.enums import ENTITLED_STATES, PurchaseState, Store
 from tallywave.subscriptions.models import StorePurchase
 from tallywave.subscriptions.stores.base import VerifiedPurchase
 
@@ -66,10 +66,12 @@ def lock_first_account(database: Session, *account_ids: UUID | None) -> UUID | N
     return None
 
 
-def lock_purchase(database: Session, verified: VerifiedPurchase) -> StorePurchase | None:
-    """Return the stored row of `verified`. The lock also covers a row that does not exist yet."""
-    database.execute(select(func.pg_advisory_xact_lock(func.hashtext(verified.external_id))))
-    return database.get(StorePurchase, (verified.store, verified.external_id))
+def lock_purchase(database: Session, store: Store, external_id: str | None) -> StorePurchase | None:
+    """Return the row of `external_id`. The lock also covers a row that does not exist yet."""
+    if external_id is None:
+        return None
+    database.execute(select(func.pg_advisory_xact_lock(func.hashtext(external_id))))
+    return database.get(StorePurchase, (store, external_id))
 
 
 def save_purchase(
@@ -85,8 +87,8 @@ def save_purchase(
     `claimant_id` gets the purchase only if no existing account bought it, holds it, or holds the
     purchase that it replaces. The result is None if `claimant_id` has been deleted too.
     """
-    stored = lock_purchase(database, verified)
-    replaced = database.get(StorePurchase, (verified.store, verified.replaced_external_id or ""))
+    stored = lock_purchase(database, verified.store, verified.external_id)
+    replaced = lock_purchase(database, verified.store, verified.replaced_external_id)
     owner_id = lock_first_account(
         database,
         verified.buyer_account_id,
@@ -94,6 +96,7 @@ def save_purchase(
         replaced.account_id if replaced else None,
         claimant_id,
     )
+    # A `verified_at` after `now` comes from a clock that was set back, not from a newer answer.
     is_outdated = stored is not None and (
         stored.state is PurchaseState.REPLACED or requested_at < stored.verified_at <= now
     )
@@ -105,10 +108,10 @@ def save_purchase(
     if verified.state is PurchaseState.PENDING:
         grants.start_grant(database, owner_id, verified.store, verified.plan_id, now)
     elif verified.state in ENTITLED_STATES:
-        grants.delete_grant(database, owner_id)
         if replaced:
             replaced.state = PurchaseState.REPLACED
             replaced.next_verification_at = None
+        grants.delete_grant(database, owner_id)
     elif was_pending:
         grants.end_grant(database, owner_id, verified.store, now)
     return owner_id

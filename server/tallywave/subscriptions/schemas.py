@@ -5,13 +5,12 @@ from pydantic import ConfigDict, Field, PlainSerializer
 
 from tallywave.schemas import ApiModel
 from tallywave.subscriptions.enums import Plan, RenewalState, Store, SubscriptionStatus
+from tallywave.sync.device_clock import convert_to_milliseconds
 
 # A signed transaction contains three certificates, and has about 6,000 characters.
 MAX_TOKEN_LENGTH = 16_384
 
-EpochMilliseconds = Annotated[
-    datetime, PlainSerializer(lambda time: round(time.timestamp() * 1000), return_type=int)
-]
+ResponseTime = Annotated[datetime, PlainSerializer(convert_to_milliseconds)]
 
 
 class Entitlement(ApiModel):
@@ -20,16 +19,16 @@ class Entitlement(ApiModel):
     model_config = ConfigDict(json_schema_serialization_defaults_required=True)
 
     status: SubscriptionStatus
-    server_time: EpochMilliseconds
+    server_time: ResponseTime
     store: Store | None = None
     plan_id: Plan | None = None
     next_plan_id: Plan | None = Field(
         default=None, description="Replaces `planId` at the next renewal."
     )
-    period_end: EpochMilliseconds | None = Field(
+    period_end: ResponseTime | None = Field(
         default=None, description="Null if the plan has not been paid for."
     )
-    access_until: EpochMilliseconds | None = Field(
+    access_until: ResponseTime | None = Field(
         default=None, description="The app allows scanning until then, also offline."
     )
     renewal_state: RenewalState | None = None

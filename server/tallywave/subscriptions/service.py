@@ -1,5 +1,7 @@
 import logging
 import time
+from collections.abc import Iterator
+from contextlib import contextmanager, suppress
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 from uuid import UUID
@@ -26,6 +28,17 @@ JOB_INTERVAL = timedelta(minutes=1)
 # A shutdown waits for the running job. The purchases that are left stay due for the next run.
 MAX_VERIFICATION_SECONDS = 20
 
+STORE_ERRORS = (PurchaseInvalidError, StoreUnavailableError)
+
+
+@contextmanager
+def log_store_failure(account_id: UUID) -> Iterator[None]:
+    try:
+        yield
+    except STORE_ERRORS as error:
+        logger.warning("Store request failed for account %s: %s", account_id, error)
+        raise
+
 
 @dataclass(frozen=True)
 class SubscriptionService:
@@ -46,7 +59,8 @@ class SubscriptionService:
     def submit_purchase(self, account_id: UUID, store: Store, token: str) -> None:
         """Verify `token`. Another account's purchase is recorded for that account, then refused."""
         requested_at = self.clock.get_time()
-        verified = self.store_clients[store].verify_token(token)
+        with log_store_failure(account_id):
+            verified = self.store_clients[store].verify_token(token)
         owner_id = self._record_purchase(verified, account_id, requested_at)
         if owner_id is None:
             raise TokenInvalidError
@@ -73,18 +87,18 @@ class SubscriptionService:
                 purchase = purchases.claim_due_purchase(database, self.clock.get_time(), account_id)
             if purchase is None:
                 return
-            try:
+            with suppress(StoreUnavailableError):
                 self._reverify_purchase(purchase)
-            except StoreUnavailableError as error:
-                logger.warning("Verification failed for account %s: %s", purchase.account_id, error)
 
     def _reverify_purchase(self, purchase: StorePurchase) -> None:
         requested_at = self.clock.get_time()
         client = self.store_clients[purchase.store]
         try:
-            verified = client.fetch_purchase(purchase.external_id, is_sandbox=purchase.is_sandbox)
-        except PurchaseInvalidError as error:
-            logger.warning("Purchase of account %s is unknown: %s", purchase.account_id, error)
+            with log_store_failure(purchase.account_id):
+                verified = client.fetch_purchase(
+                    purchase.external_id, is_sandbox=purchase.is_sandbox
+                )
+        except PurchaseInvalidError:
             verified = describe_unknown_purchase(purchase, requested_at)
         self._record_purchase(verified, purchase.account_id, requested_at)
 
@@ -99,12 +113,11 @@ class SubscriptionService:
                 requested_at=requested_at,
                 now=self.clock.get_time(),
             )
-        # After the commit: an acknowledged purchase is not recovered by the phone or refunded.
+        # After the commit, because the phone does not resubmit an acknowledged purchase. If this
+        # fails, the next verification repeats it.
         if owner_id and verified.needs_acknowledgement:
-            try:
+            with suppress(*STORE_ERRORS), log_store_failure(owner_id):
                 self.store_clients[verified.store].acknowledge_purchase(verified)
-            except (PurchaseInvalidError, StoreUnavailableError) as error:
-                logger.warning("Acknowledgement failed for account %s: %s", owner_id, error)
         return owner_id
 
 

@@ -90,7 +90,8 @@ class AppStoreClient:
             if error.api_error in INVALID_TRANSACTION_ERRORS:
                 raise PurchaseInvalidError(message) from error
             raise StoreUnavailableError(message) from error
-        except (RequestException, VerificationException) as error:
+        # The library raises an ExceptionGroup for a body that does not match its models.
+        except (ExceptionGroup, RequestException, VerificationException) as error:
             raise StoreUnavailableError(f"App Store failed with {type(error).__name__}") from error
         raise PurchaseInvalidError(f"App Store has no subscription {external_id}")
 

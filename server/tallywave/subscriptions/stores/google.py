@@ -33,6 +33,9 @@ OAUTH_SCOPE = "https://www.googleapis.com/auth/androidpublisher"
 # A purchase takes up to three requests, and the app's own timeout is 15 seconds.
 REQUEST_TIMEOUT_SECONDS = 4
 
+# Real tokens have a few hundred characters. A PostgreSQL index entry holds about 2,700 bytes.
+MAX_PURCHASE_TOKEN_LENGTH = 1500
+
 EARLIEST_TIME = datetime.min.replace(tzinfo=UTC)
 
 INVALID_TOKEN_STATUSES = {HTTPStatus.BAD_REQUEST, HTTPStatus.NOT_FOUND, HTTPStatus.GONE}
@@ -66,6 +69,8 @@ class GooglePlayClient:
         return api.purchases()
 
     def verify_token(self, token: str) -> VerifiedPurchase:
+        if len(token) > MAX_PURCHASE_TOKEN_LENGTH:
+            raise PurchaseInvalidError(f"token exceeds {MAX_PURCHASE_TOKEN_LENGTH} characters")
         body = self._execute_request(
             self._purchases.subscriptionsv2().get(packageName=APPLICATION_ID, token=token)
         )

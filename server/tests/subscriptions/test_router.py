@@ -1,0 +1,76 @@
+from datetime import timedelta
+
+import pytest
+
+from dev.stores.api import FakeResponse
+from tallywave.subscriptions.dependencies import STORE_REQUESTS_PER_ACCOUNT
+from tests.subscriptions.requests import get_entitlement, request_verification, submit_token
+
+
+def test_new_account_has_no_access(client, account):
+    entitlement = get_entitlement(client, account)
+
+    assert (entitlement["status"], entitlement["accessUntil"]) == ("none", None)
+
+
+def test_submit_purchase_returns_verified_entitlement(
+    account, clock, stores, store, submit_purchase
+):
+    purchase = stores.create_purchase(account.account_id, store=store)
+
+    response = submit_purchase(account, purchase)
+
+    assert response.json() == {
+        "status": "active",
+        "serverTime": clock.get_time().timestamp() * 1000,
+        "store": store,
+        "planId": "monthly",
+        "nextPlanId": None,
+        "periodEnd": purchase.expires_at.timestamp() * 1000,
+        "accessUntil": (purchase.expires_at + timedelta(hours=72)).timestamp() * 1000,
+        "renewalState": "renewing",
+    }
+
+
+def test_submit_purchase_is_idempotent(account, stores, store, submit_purchase):
+    purchase = stores.create_purchase(account.account_id, store=store)
+    first_response = submit_purchase(account, purchase)
+
+    assert submit_purchase(account, purchase).json() == first_response.json()
+
+
+def test_submit_purchase_rejects_unknown_token(client, account, store):
+    response = submit_token(client, account, store, "unknown")
+
+    assert (response.status_code, response.json()["code"]) == (400, "purchase_invalid")
+
+
+@pytest.mark.parametrize("token", ["", "a\x00", "တဂ်", pytest.param("a" * 16_385, id="too long")])
+def test_submit_purchase_rejects_malformed_token(client, account, token):
+    assert submit_token(client, account, "google", token).json()["code"] == "request_invalid"
+
+
+def test_store_401_is_not_relayed(account, stores, store, submit_purchase):
+    purchase = stores.create_purchase(account.account_id, store=store)
+    stores.override_verification(FakeResponse(401))
+
+    response = submit_purchase(account, purchase)
+
+    assert (response.status_code, response.json()["code"]) == (502, "store_unreachable")
+
+
+def test_store_failure_is_logged_without_token(account, stores, submit_purchase, caplog):
+    purchase = stores.create_purchase(account.account_id)
+    stores.override_verification(FakeResponse(401))
+
+    submit_purchase(account, purchase)
+
+    assert "status 401" in caplog.text
+    assert purchase.id not in caplog.text
+
+
+def test_store_requests_are_rate_limited(client, account):
+    for _ in range(STORE_REQUESTS_PER_ACCOUNT.max_attempt_count):
+        request_verification(client, account).raise_for_status()
+
+    assert submit_token(client, account, "google", "token").status_code == 429
