@@ -1,5 +1,7 @@
+import { buildItems } from '../../dev/testing/builders';
 import { advanceTime, getSheet, getText, pressButton, returnHome } from '../support/app';
 import { test } from '../support/fixtures';
+import { importList, startCheck } from '../support/lists';
 import {
   changePurchaseState,
   choosePlan,
@@ -27,6 +29,17 @@ test.describe('without a subscription', () => {
     await pressSubscribe(page);
     await getSheet(page).waitFor();
     await captureScreen(page, 'subscription-refused');
+  });
+
+  test('Start check without a subscription', async ({ page }) => {
+    await importList(page, { items: buildItems(3) });
+    await startCheck(page);
+    await captureWhenShown(page, 'Scanning needs a subscription', 'scan-no-subscription');
+
+    await pressButton(page, 'Back');
+    await page.context().setOffline(true);
+    await startCheck(page);
+    await captureWhenShown(page, "Can't check your subscription", 'scan-subscription-offline');
   });
 
   test('Subscription loading', async ({ page }) => {

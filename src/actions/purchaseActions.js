@@ -5,7 +5,7 @@ import { pendingPurchaseStarted } from '../reducers/subscriptionReducer';
 import { selectEntitlement } from '../selectors/subscriptionSelectors';
 import { reportPendingPurchase, reverifySubscription, submitPurchase } from './subscriptionActions';
 
-const { ACTIVE, EXPIRED, NONE, PENDING } = SUBSCRIPTION_STATUS;
+const { ACTIVE, EXPIRED, PENDING } = SUBSCRIPTION_STATUS;
 
 /** Submits the active and pending ones of `purchases`. */
 const submitCurrentPurchases = purchases => async dispatch => {
@@ -38,15 +38,14 @@ export const purchasePlan =
     await dispatch(submitCurrentPurchases(purchases));
 
     const entitlement = selectEntitlement(getState());
-    if (entitlement.status === ACTIVE && getRenewalPlanId(entitlement) === planId) {
-      return 'subscribed';
-    }
+    const isSubscribed = entitlement.status === ACTIVE;
+    if (isSubscribed && getRenewalPlanId(entitlement) === planId) return 'subscribed';
     const conflictCode = findPurchaseConflict(entitlement, { store: payments.getStore(), status });
     if (conflictCode) {
       throw new AppError(conflictCode, `A purchase of planId ${planId} could bill twice`);
     }
 
-    const replacedPurchase = purchases.find(candidate => candidate.status === ACTIVE);
+    const replacedPurchase = isSubscribed ? purchases.find(owned => owned.status === ACTIVE) : null;
     const purchase = await payments.purchase(planId, { accountId: account.id, replacedPurchase });
     await dispatch(confirmPurchase(planId, purchase));
 
@@ -55,7 +54,7 @@ export const purchasePlan =
     if (selectEntitlement(getState()).status !== ACTIVE) {
       throw new AppError('store_failed', `The purchase of planId ${planId} is not active`);
     }
-    return replacedPurchase ? 'switched' : 'subscribed';
+    return isSubscribed ? 'switched' : 'subscribed';
   };
 
 /**
@@ -65,10 +64,14 @@ export const purchasePlan =
 export const restorePurchases =
   () =>
   async (dispatch, getState, { payments }) => {
+    // This fails first when offline, where StoreKit would report a cancellation by the user.
+    await dispatch(reverifySubscription());
     const { status, purchases } = await payments.restore();
-    if (status === NONE || status === EXPIRED) {
-      throw new AppError('nothing_to_restore', `The store reports status ${status}`);
-    }
     await dispatch(submitCurrentPurchases(purchases));
-    return status === PENDING ? 'pending' : 'restored';
+    if (status === PENDING) return 'pending';
+    if (status === ACTIVE && selectEntitlement(getState()).status === ACTIVE) return 'restored';
+    throw new AppError(
+      'nothing_to_restore',
+      `No purchase is active; the store status is ${status}`
+    );
   };

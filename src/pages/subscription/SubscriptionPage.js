@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { SUBSCRIPTION_PHASE } from '../../domain/entitlement';
 import { canOfferPlans, getRenewalPlanId } from '../../domain/purchaseRules';
 import { useSubscription } from '../../hooks';
-import { Banner, Button, Page, PageHeader } from '../../widgets';
+import { Banner, Page, PageHeader } from '../../widgets';
 import {
   ManageSubscriptionButton,
   PendingPaymentBanner,

@@ -20,7 +20,7 @@ export const PendingPaymentBanner = () => {
 
   const retryCheck = async () => {
     try {
-      const { status } = await dispatch(recheckPayment());
+      const status = await dispatch(recheckPayment());
       showToast(t(`pendingPayment.result.${status}`), {
         isError: status === SUBSCRIPTION_STATUS.EXPIRED,
       });
