@@ -79,3 +79,14 @@ test('Delete account', async ({ page, account }) => {
   await pressButton(page, 'Delete permanently');
   await captureWithText(page, 'Your account was deleted', 'sign-in-deleted');
 });
+
+test('Web page for account deletion', async ({ page, server }) => {
+  for (const variant of process.env.SCREENSHOT_VARIANTS.split(',')) {
+    const [colorScheme, language] = variant.split('.');
+    await page.emulateMedia({ colorScheme });
+    await page.goto(`${server.apiUrl}/delete-account?language=${language}`);
+    await page.screenshot({
+      path: `${process.env.SCREENSHOT_DIRECTORY}/delete-account-web.${variant}.png`,
+    });
+  }
+});

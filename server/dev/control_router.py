@@ -50,11 +50,6 @@ def list_mails(stand_ins: StandInsDep) -> list[Mail]:
     return stand_ins.mailbox.mails
 
 
-@router.get("/faults")
-def list_faults(stand_ins: StandInsDep) -> list[Fault]:
-    return stand_ins.faults
-
-
 @router.put("/faults")
 def replace_faults(faults: list[Fault], stand_ins: StandInsDep) -> list[Fault]:
     stand_ins.faults[:] = faults

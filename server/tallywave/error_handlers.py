@@ -6,6 +6,7 @@ from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
 from tallywave.errors import (
@@ -50,8 +51,9 @@ def add_error_handlers(app: FastAPI) -> None:
         return build_error_response(error.status_code, code, error.detail, error.headers)
 
     @app.exception_handler(OperationalError)
-    async def handle_database_error(_: Request, error: OperationalError) -> JSONResponse:
-        logger.error("Database operation failed: %s", error.orig)
+    @app.exception_handler(PoolTimeoutError)
+    async def handle_database_error(_: Request, error: Exception) -> JSONResponse:
+        logger.error("Database operation failed: %s", error)
         return render_api_error(DatabaseUnavailableError())
 
     @app.exception_handler(Exception)

@@ -38,7 +38,7 @@ export const DeleteAccountPage = () => {
       <ConsequenceCard name="removed" icon="delete-outline" tone="missing" />
       <ConsequenceCard name="kept" icon="file-check-outline" tone="matched" />
       <ConsequenceCard name="billing" icon="credit-card-outline" tone="warning">
-        <ManageSubscriptionButton isCompact />
+        <ManageSubscriptionButton isCompact style={styles.link} />
       </ConsequenceCard>
       <DeleteAccountSheet isOpen={sheet.isOpen} onClose={sheet.close} email={email} />
     </Page>
@@ -48,4 +48,5 @@ export const DeleteAccountPage = () => {
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', gap: 12 },
   cardText: { flex: 1, alignItems: 'flex-start', gap: 2 },
+  link: { marginBottom: -10 },
 });

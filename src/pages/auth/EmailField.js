@@ -8,7 +8,6 @@ export const EmailField = props => {
   return (
     <TextField
       label={t('fields.email')}
-      placeholder={t('fields.emailPlaceholder')}
       inputMode="email"
       autoCapitalize="none"
       autoCorrect={false}
