@@ -27,6 +27,6 @@ export const TransferCard = ({ transfer: { direction, listName, fraction } }) =>
 
 const styles = StyleSheet.create({
   card: { gap: 8 },
-  labels: { flexDirection: 'row', gap: 12 },
+  labels: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   name: { flex: 1 },
 });

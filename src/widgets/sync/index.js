@@ -1,3 +1,4 @@
+export { DownloadCard } from './DownloadCard';
 export { SyncIndicator } from './SyncIndicator';
 export { SyncRefusalBanner } from './SyncRefusalBanner';
 export { SyncSettingsRow } from './SyncSettingsRow';
