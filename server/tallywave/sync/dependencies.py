@@ -4,7 +4,7 @@ from fastapi import Depends
 from sqlalchemy import func, select
 
 from tallywave.accounts.dependencies import CurrentAccount
-from tallywave.accounts.errors import TokenInvalidError
+from tallywave.accounts.errors import AccountDeletedError
 from tallywave.accounts.models import Account
 from tallywave.dependencies import CurrentTime, DatabaseDep
 from tallywave.sync.scope import AccountScope
@@ -32,7 +32,7 @@ def begin_write(scope: ScopeDep) -> AccountScope:
     """Serialize the account's writes, and notify its phones when this one commits."""
     account_query = select(Account.id).where(Account.id == scope.account_id)
     if scope.database.scalar(account_query.with_for_update(key_share=True)) is None:
-        raise TokenInvalidError
+        raise AccountDeletedError
     scope.database.execute(select(func.pg_notify(RECORD_CHANGE_CHANNEL, str(scope.account_id))))
     return scope
 
