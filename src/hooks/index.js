@@ -10,5 +10,6 @@ export { ImportDraftProvider, useImportDraft, useInitialImportDraft } from './us
 export { ReducedMotionContext, useReducedMotion } from './useReducedMotion';
 export { useSearch } from './useSearch';
 export { ServicesContext, useServices } from './useServices';
+export { useSourceReader } from './useSourceReader';
 export { useSubscription } from './useSubscription';
 export { ToastContext, useToast } from './useToast';
