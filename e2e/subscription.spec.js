@@ -117,7 +117,7 @@ test('a plan change leaves one billed subscription in the store', async ({ page 
   await openSubscription(page);
   await choosePlan(page, 'Monthly');
 
-  await pressButton(page, 'Switch to monthly');
+  await pressButton(page, 'Switch to $14.99 a month');
 
   await expect(getHeading(page, 'Monthly plan')).toBeVisible();
   expect(await listStorePurchases(page)).toMatchObject([
