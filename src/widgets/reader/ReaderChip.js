@@ -2,26 +2,36 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
+import { useIsNarrowScreen } from '../../hooks';
 import { ROUTE } from '../../navigation/routes';
 import { selectIsBatteryLow, selectReaderState } from '../../selectors/readerSelectors';
 import { Chip } from '../controls/Chip';
+
+const getAppearance = ({ isConnected, pendingConnection, batteryPercent }, isBatteryLow) => {
+  if (pendingConnection) return { labelKey: 'connecting', icon: 'bluetooth', tone: 'warning' };
+  if (!isConnected) return { labelKey: 'connect', icon: 'bluetooth-off' };
+  const labelKey = batteryPercent === null ? 'connected' : 'battery';
+  return isBatteryLow
+    ? { labelKey, icon: 'battery-alert-variant-outline', tone: 'warning' }
+    : { labelKey, icon: 'bluetooth-connect', tone: 'matched' };
+};
 
 /** The reader's status in a page header. It opens the Reader page. */
 export const ReaderChip = () => {
   const { t } = useTranslation('reader');
   const navigation = useNavigation();
-  const { isConnected, pendingConnection, batteryPercent } = useSelector(selectReaderState);
-  const isBatteryLow = useSelector(selectIsBatteryLow);
+  const isNarrowScreen = useIsNarrowScreen();
+  const readerState = useSelector(selectReaderState);
+  const { labelKey, ...appearance } = getAppearance(readerState, useSelector(selectIsBatteryLow));
+  const values = { batteryPercent: readerState.batteryPercent };
+  const label = t(`chip.${labelKey}`, values);
 
-  const getAppearance = () => {
-    if (pendingConnection)
-      return { label: t('chip.connecting'), icon: 'bluetooth', tone: 'warning' };
-    if (!isConnected) return { label: t('chip.connect'), icon: 'bluetooth-off' };
-    const label = batteryPercent === null ? t('title') : t('chip.battery', { batteryPercent });
-    return isBatteryLow
-      ? { label, icon: 'battery-alert-variant-outline', tone: 'warning' }
-      : { label, icon: 'bluetooth-connect', tone: 'matched' };
-  };
-
-  return <Chip {...getAppearance()} onPress={() => navigation.navigate(ROUTE.READER)} />;
+  return (
+    <Chip
+      {...appearance}
+      aria-label={label}
+      label={isNarrowScreen ? t(`shortChip.${labelKey}`, values) : label}
+      onPress={() => navigation.navigate(ROUTE.READER)}
+    />
+  );
 };

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { useSelector } from 'react-redux';
 
+import { useIsNarrowScreen } from '../../../hooks';
 import { selectReaderState } from '../../../selectors/readerSelectors';
 import { useTheme } from '../../../theme';
 import { Card, IconTile, ListRow, SectionHeader, Typography } from '../../../widgets';
@@ -14,6 +15,7 @@ const SIGNAL_LEVELS = [
 
 const NearbyReaderRow = ({ nearbyReader, isLastUsed, onPress }) => {
   const { t } = useTranslation('reader');
+  const isNarrowScreen = useIsNarrowScreen();
   const { name, modelName, rssi } = nearbyReader;
   const level = SIGNAL_LEVELS.find(({ minRssi }) => rssi >= minRssi);
 
@@ -23,9 +25,11 @@ const NearbyReaderRow = ({ nearbyReader, isLastUsed, onPress }) => {
       title={name}
       subtitle={`${modelName} · ${t(`signal.${level.id}`)}`}
       trailing={
-        <Typography variant="bodyStrong" size={14} color="accent">
-          {t('connect')}
-        </Typography>
+        isNarrowScreen ? undefined : (
+          <Typography variant="bodyStrong" size={14} color="accent">
+            {t('connect')}
+          </Typography>
+        )
       }
       onPress={onPress}
     >

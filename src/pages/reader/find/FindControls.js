@@ -2,23 +2,28 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
+import { useIsNarrowScreen } from '../../../hooks';
 import { settingsChanged } from '../../../reducers/settingsReducer';
 import { selectSettings } from '../../../selectors/settingsSelectors';
-import { Chip } from '../../../widgets';
+import { Chip, IconButton } from '../../../widgets';
 import { ReaderPowerChip } from '../../../widgets/reader';
 
-const SettingChip = ({ settingName, label, onIcon, offIcon }) => {
+const SettingSwitch = ({ settingName, label, onIcon, offIcon }) => {
   const dispatch = useDispatch();
   const isOn = useSelector(selectSettings)[settingName];
-  return (
-    <Chip
-      role="switch"
-      aria-checked={isOn}
-      label={label}
-      icon={isOn ? onIcon : offIcon}
-      isSelected={isOn}
-      onPress={() => dispatch(settingsChanged({ [settingName]: !isOn }))}
-    />
+  const isNarrowScreen = useIsNarrowScreen();
+  const switchProps = {
+    role: 'switch',
+    'aria-checked': isOn,
+    label,
+    icon: isOn ? onIcon : offIcon,
+    onPress: () => dispatch(settingsChanged({ [settingName]: !isOn })),
+  };
+
+  return isNarrowScreen ? (
+    <IconButton {...switchProps} color={isOn ? 'accent' : 'textMuted'} />
+  ) : (
+    <Chip {...switchProps} isSelected={isOn} />
   );
 };
 
@@ -26,13 +31,13 @@ export const FindControls = () => {
   const { t } = useTranslation('find');
   return (
     <View style={styles.row}>
-      <SettingChip
+      <SettingSwitch
         settingName="isFindSoundOn"
         label={t('sound')}
         onIcon="volume-high"
         offIcon="volume-off"
       />
-      <SettingChip
+      <SettingSwitch
         settingName="isFindVibrationOn"
         label={t('vibrate')}
         onIcon="vibrate"

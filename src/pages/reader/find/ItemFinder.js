@@ -64,6 +64,10 @@ export const ItemFinder = ({ header, item, isFound, onMarkFound, onUndo, onNext 
   const markOrConfirm = () =>
     search.getReadSummary().readCount > 0 ? saving.run(markFound) : confirmation.open();
 
+  const panelActions = {
+    noReader: { label: t('chooseReader'), onPress: () => navigation.navigate(ROUTE.READER) },
+    stopped: { label: t('common:actions.retry'), onPress: search.restart },
+  };
   const missingActions = {
     primaryAction: (
       <Button
@@ -84,7 +88,6 @@ export const ItemFinder = ({ header, item, isFound, onMarkFound, onUndo, onNext 
     secondaryAction: (
       <Button
         variant="secondary"
-        icon="undo"
         label={t('common:actions.undo')}
         isLoading={saving.isRunning}
         onPress={() => saving.run(onUndo)}
@@ -97,18 +100,7 @@ export const ItemFinder = ({ header, item, isFound, onMarkFound, onUndo, onNext 
       <ErrorBanner error={saving.error ?? (status === 'stopped' ? search.error : null)} />
       <LowBatteryBanner />
       <TargetCard item={item} isFound={isFound} />
-      <SignalPanel status={status} rssi={search.rssi}>
-        {status === 'noReader' ? (
-          <Button
-            variant="secondary"
-            label={t('chooseReader')}
-            onPress={() => navigation.navigate(ROUTE.READER)}
-          />
-        ) : null}
-        {status === 'stopped' ? (
-          <Button variant="secondary" label={t('common:actions.retry')} onPress={search.restart} />
-        ) : null}
-      </SignalPanel>
+      <SignalPanel status={status} rssi={search.rssi} action={panelActions[status]} />
       <FindControls />
       <ConfirmSheet
         isOpen={confirmation.isOpen}

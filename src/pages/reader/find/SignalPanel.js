@@ -3,7 +3,7 @@ import { ActivityIndicator, View } from 'react-native';
 
 import { getSignalPercent } from '../../../domain/signalStrength';
 import { createStylesHook, useTheme } from '../../../theme';
-import { Icon, Typography } from '../../../widgets';
+import { Button, Icon, Typography } from '../../../widgets';
 import { SignalMeter } from './SignalMeter';
 
 const ICONS_BY_STATUS = {
@@ -16,13 +16,20 @@ const ICONS_BY_STATUS = {
 const MeterReading = ({ status, rssi }) => {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const styles = useStyles();
   if (status in ICONS_BY_STATUS) return <Icon size={72} {...ICONS_BY_STATUS[status]} />;
   if (rssi === null)
     return <ActivityIndicator aria-hidden size="large" color={colors.panelAccent} />;
 
   return (
     <>
-      <Typography variant="display" size={56} color="onPanel" maxFontSizeMultiplier={1}>
+      <Typography
+        variant="display"
+        size={56}
+        color="onPanel"
+        maxFontSizeMultiplier={1}
+        style={styles.percent}
+      >
         {t('percent', { value: getSignalPercent(rssi) })}
       </Typography>
       <Typography color="onPanelMuted">{t('dbm', { value: rssi })}</Typography>
@@ -30,19 +37,26 @@ const MeterReading = ({ status, rssi }) => {
   );
 };
 
-/** @param {{ status: string, rssi: ?number }} props `status` is a key of `status` in find.json. */
-export const SignalPanel = ({ status, rssi, children }) => {
+/**
+ * @param {object} props
+ * @param {string} props.status A key of `status` in find.json.
+ * @param {{ label: string, onPress: () => void }} [props.action] Is shown instead of the meter.
+ */
+export const SignalPanel = ({ status, rssi, action }) => {
   const { t } = useTranslation('find');
   const styles = useStyles();
   const signalPercent = rssi === null ? 0 : getSignalPercent(rssi);
   const meterProps =
     status === 'found' ? { percent: 100, color: 'panelMatched' } : { percent: signalPercent };
+  const reading = <MeterReading status={status} rssi={rssi} />;
 
   return (
     <View style={styles.panel}>
-      <SignalMeter {...meterProps}>
-        <MeterReading status={status} rssi={rssi} />
-      </SignalMeter>
+      {action ? (
+        <View style={styles.icon}>{reading}</View>
+      ) : (
+        <SignalMeter {...meterProps}>{reading}</SignalMeter>
+      )}
       <View>
         <Typography
           role="heading"
@@ -58,7 +72,7 @@ export const SignalPanel = ({ status, rssi, children }) => {
           {t(`status.${status}.hint`)}
         </Typography>
       </View>
-      {children}
+      {action ? <Button variant="secondary" style={styles.action} {...action} /> : null}
     </View>
   );
 };
@@ -72,6 +86,10 @@ const useStyles = createStylesHook(colors => ({
     borderRadius: 20,
     backgroundColor: colors.panel,
   },
+  icon: { alignItems: 'center' },
+  action: { marginTop: 8 },
+  // Myanmar digits descend further than Latin ones.
+  percent: { paddingBottom: 10 },
   // Two lines are reserved, so that the meter does not move when the hint changes.
   hint: { alignSelf: 'center', maxWidth: 290, minHeight: 42 },
 }));

@@ -1,7 +1,7 @@
 import { Circle, G, Path, Rect } from 'react-native-svg';
 
 import { useTheme } from '../../../theme';
-import { ReaderShape, StatusShape, TagShape, WavesShape } from './shapes';
+import { getOutlineProps, ReaderShape, StatusShape, TagShape, WavesShape } from './shapes';
 
 /* Each scene is drawn on a 320 by 180 grid. */
 
@@ -24,9 +24,7 @@ const ShelfShape = ({ x, y, columnCount, rowCount, readCount = Infinity }) => {
         width={width}
         height={rowCount * SHELF_ROW_HEIGHT}
         rx={8}
-        fill={colors.surface}
-        stroke={colors.text}
-        strokeWidth={2.5}
+        {...getOutlineProps(colors)}
       />
       <Path d={boardPath} stroke={colors.text} strokeWidth={2.5} />
       {Array.from({ length: columnCount * rowCount }, (_, index) => (
@@ -54,16 +52,7 @@ const ConnectScene = () => {
       />
       <Circle cx={180} cy={90} r={18} fill={colors.extra} />
       <Path d="M174 85l11.5 10-5.5 5v-20l5.5 5-11.5 10" stroke={colors.surface} strokeWidth={2.2} />
-      <Rect
-        x={228}
-        y={28}
-        width={66}
-        height={124}
-        rx={13}
-        fill={colors.surface}
-        stroke={colors.text}
-        strokeWidth={2.5}
-      />
+      <Rect x={228} y={28} width={66} height={124} rx={13} {...getOutlineProps(colors)} />
       <Path d="M253 38h16" stroke={colors.text} strokeWidth={3} />
       <StatusShape isSuccess x={261} y={80} scale={1.6} />
       <Path d="M244 113h34M251 126h20" stroke={colors.border} strokeWidth={6} />
@@ -75,12 +64,7 @@ const PowerScene = () => {
   const { colors } = useTheme();
   return (
     <G>
-      <Path
-        d="M16 122h48l-6 12h-36z"
-        fill={colors.surface}
-        stroke={colors.text}
-        strokeWidth={2.5}
-      />
+      <Path d="M16 122h48l-6 12h-36z" {...getOutlineProps(colors)} />
       <TagShape x={30} y={107} />
       <TagShape x={50} y={107} />
       <ShelfShape x={84} y={54} columnCount={2} rowCount={2} />
@@ -174,25 +158,14 @@ const TroubleshootingScene = () => {
       <ReaderShape isOn={false} x={56} y={52} scale={1.05} />
       <Path
         d="M208 26h48q14 0 14 14v38q0 14-14 14h-44l-24 14 6-22v-44q0-14 14-14z"
-        fill={colors.surface}
-        stroke={colors.text}
-        strokeWidth={2.5}
+        {...getOutlineProps(colors)}
       />
       <Path
         d="M222 51c0-14 21-14 21-1 0 9-11 8-11 17M232 78v0.1"
         stroke={colors.accent}
         strokeWidth={5.5}
       />
-      <Rect
-        x={206}
-        y={124}
-        width={52}
-        height={28}
-        rx={6}
-        fill={colors.surface}
-        stroke={colors.text}
-        strokeWidth={2.5}
-      />
+      <Rect x={206} y={124} width={52} height={28} rx={6} {...getOutlineProps(colors)} />
       <Path d="M263 133v10" stroke={colors.text} strokeWidth={3.5} />
       <Rect x={212} y={130} width={12} height={16} rx={2} fill={colors.missing} />
     </G>

@@ -4,8 +4,14 @@ import { useTheme } from '../../../theme';
 
 const WAVE_PATHS = ['M0 -12q7 12 0 24', 'M12 -21q12 21 0 42', 'M24 -30q17 30 0 60'];
 
+export const getOutlineProps = colors => ({
+  fill: colors.surface,
+  stroke: colors.text,
+  strokeWidth: 2.5,
+});
+
 /** Moves its children's origin to `x`, `y`. */
-export const Positioned = ({ x, y, scale = 1, angle = 0, children }) => (
+const Positioned = ({ x, y, scale = 1, angle = 0, children }) => (
   <G transform={`translate(${x} ${y}) rotate(${angle}) scale(${scale})`}>{children}</G>
 );
 
@@ -15,7 +21,7 @@ export const ReaderShape = ({ isOn = true, ...position }) => {
   return (
     <Positioned {...position}>
       <Path d="M48 38q1 13 10 16" stroke={colors.accent} strokeWidth={6} />
-      <G fill={colors.surface} stroke={colors.text} strokeWidth={2.5}>
+      <G {...getOutlineProps(colors)}>
         <Path d="M22 34h25l-9 56h-27z" />
         <Rect x={6} y={88} width={37} height={11} rx={5} fill={colors.surfaceAlt} />
         <Rect x={8} y={7} width={66} height={10} rx={3.5} fill={colors.text} />
