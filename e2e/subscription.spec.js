@@ -1,5 +1,5 @@
 import { buildItems } from '../dev/testing/builders';
-import { getField } from './support/accounts';
+import { getField, openDeleteAccountPage, submitAccountDeletion } from './support/accounts';
 import {
   advanceTime,
   getButton,
@@ -27,14 +27,18 @@ const ITEMS = buildItems(2);
 
 const expectStatus = (page, label) => expect(getText(page, new RegExp(`^${label}$`))).toBeVisible();
 
+const submitSignUp = async (page, email) => {
+  await pressButton(page, 'Create account');
+  await getField(page, 'E-mail').fill(email);
+  await getField(page, 'Password').fill('a new password');
+  await pressButton(page, 'Create account');
+};
+
 test.describe('signed out', () => {
   test.use({ isSignedIn: false, isSubscribed: false });
 
   test('a new account signs up, subscribes and scans', async ({ page, account }) => {
-    await pressButton(page, 'Create account');
-    await getField(page, 'E-mail').fill(`new-${account.email}`);
-    await getField(page, 'Password').fill(account.password);
-    await pressButton(page, 'Create account');
+    await submitSignUp(page, `new-${account.email}`);
     await importList(page, { items: ITEMS });
     await startCheck(page);
 
@@ -99,6 +103,24 @@ test.describe('without a subscription', () => {
     await page.reload();
 
     await openSubscription(page);
+    await expectStatus(page, 'Active');
+  });
+
+  test('Restore binds the purchase of a deleted account to a new one', async ({
+    page,
+    account,
+  }) => {
+    await openSubscription(page);
+    await pressSubscribe(page);
+    await expectStatus(page, 'Active');
+    await pressButton(page, 'Back');
+    await openDeleteAccountPage(page);
+    await submitAccountDeletion(page, account.password);
+    await submitSignUp(page, account.email);
+    await openSubscription(page);
+
+    await pressButton(page, 'Restore purchases');
+
     await expectStatus(page, 'Active');
   });
 

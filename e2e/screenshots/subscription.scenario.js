@@ -95,6 +95,18 @@ test('Subscription after changes in the store', async ({ page }) => {
   }
 });
 
+test('Subscription whose renewal cannot be confirmed', async ({ page, server }) => {
+  await openSubscription(page);
+  await getText(page, 'Current plan').waitFor();
+  await server.devApi.put('/faults', [{ status: 503 }]);
+
+  await advanceTime(page, 366 * DAY_MS);
+  await captureWhenShown(page, 'Waiting for Google Play', 'subscription-renewal-due');
+
+  await advanceTime(page, 3 * DAY_MS);
+  await captureWhenShown(page, "isn't confirmed yet", 'subscription-unconfirmed');
+});
+
 test('Subscription bought in the other store', async ({ page }) => {
   await configureStore(page, { store: 'apple' });
   await openSubscription(page);

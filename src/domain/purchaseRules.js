@@ -8,11 +8,12 @@ import {
 } from './entitlement';
 
 const MONTHS_PER_YEAR = 12;
+const CHARGING_RENEWAL_STATES = [SUBSCRIPTION_PHASE.RENEWING, SUBSCRIPTION_PHASE.SUSPENDED];
 
 /** Returns the store that has been paid for the current period or can still charge, or null. */
 export const getBillingStore = (entitlement, serverTime) => {
-  const isSuspended = entitlement?.renewalState === SUBSCRIPTION_PHASE.SUSPENDED;
-  return isSuspended || hasScanAccess(entitlement, serverTime) ? entitlement.store : null;
+  const canCharge = CHARGING_RENEWAL_STATES.includes(entitlement?.renewalState);
+  return canCharge || hasScanAccess(entitlement, serverTime) ? entitlement.store : null;
 };
 
 /** Returns the plan that the next renewal bills. */
@@ -29,6 +30,7 @@ const findAccountConflict = ({ phase, billingStore, store }) => {
 
 /** Returns whether an account in `phase`, billed by `billingStore`, can buy in `store`. */
 export const canOfferPlans = ({ phase, billingStore, store }) =>
+  phase !== SUBSCRIPTION_PHASE.UNCONFIRMED &&
   findAccountConflict({ phase, billingStore, store }) === null;
 
 /**

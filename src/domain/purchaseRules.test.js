@@ -1,5 +1,30 @@
 import { buildEntitlement } from '../../dev/testing/buildEntitlement';
-import { calculateYearlySaving, findPurchaseConflict } from './purchaseRules';
+import {
+  calculateYearlySaving,
+  canOfferPlans,
+  findPurchaseConflict,
+  getBillingStore,
+} from './purchaseRules';
+
+describe('getBillingStore', () => {
+  it.each([
+    ['renewing', 'google'],
+    ['cancelled', null],
+  ])('gives a %s plan the store %s once access has ended', (renewalState, expectedStore) => {
+    const entitlement = buildEntitlement({ renewalState });
+
+    expect(getBillingStore(entitlement, entitlement.accessUntil)).toBe(expectedStore);
+  });
+});
+
+describe('canOfferPlans', () => {
+  it.each([
+    ['renewing', true],
+    ['unconfirmed', false],
+  ])('in phase %s returns %s', (phase, expectedResult) => {
+    expect(canOfferPlans({ phase, billingStore: 'google', store: 'google' })).toBe(expectedResult);
+  });
+});
 
 describe('findPurchaseConflict', () => {
   const SUSPENDED = { status: 'expired', renewalState: 'suspended' };

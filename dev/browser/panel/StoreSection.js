@@ -18,7 +18,7 @@ const STATE_LABELS = {
   revoked: 'Refund',
 };
 
-export const StoreSection = ({ standIns: { payments } }) => {
+export const StoreSection = ({ standIns: { appState, payments } }) => {
   const [settings, setSettings] = useState(null);
   const [hint, setHint] = useState('Latest purchase of this store account:');
 
@@ -39,6 +39,8 @@ export const StoreSection = ({ standIns: { payments } }) => {
       return;
     }
     await payments.changePurchaseState(state, { shouldNotifyApp: true });
+    // The user makes such a change in the store's own app, and then returns.
+    appState.setActive(true);
     setHint(`Latest purchase: ${state}. The Subscription screen asks the store when it opens.`);
   };
 

@@ -20,6 +20,10 @@ export const PurchaseButton = ({ plan, isSwitch, storefront, purchases }) => {
 
   return (
     <View style={styles.container}>
+      {/* Google Play requires this to be visible, and a small screen scrolls the full terms away. */}
+      <Typography variant="caption" color="textMuted" align="center">
+        {t('plan.shortTerms')}
+      </Typography>
       <Button
         label={t(`plan.${plan.id}.${isSwitch ? 'switch' : 'subscribe'}`, {
           price: plan.displayPrice,
@@ -28,14 +32,10 @@ export const PurchaseButton = ({ plan, isSwitch, storefront, purchases }) => {
         isDisabled={purchases.isRestoring}
         onPress={() => purchases.startPurchase(plan.id)}
       />
-      {/* Google Play requires this to be visible, and a small screen scrolls the full terms away. */}
-      <Typography variant="caption" color="textMuted" align="center">
-        {t('plan.shortTerms')}
-      </Typography>
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  container: { gap: 8 },
+  container: { gap: 8, marginTop: -4 },
 });
