@@ -1,6 +1,6 @@
 import axios from 'axios';
 
-import { version } from '../../package.json';
+import { version } from '../../app.json';
 import { createClock } from './standIns/clock';
 import { DateTimePicker } from './standIns/DateTimePicker';
 import { createAppState, createLocale, createNetwork } from './standIns/deviceState';

@@ -66,6 +66,7 @@ const createNotifeeModule = () => {
     requestPermission: jest.fn(getSettings),
     isChannelBlocked: jest.fn(async () => false),
     createChannel: jest.fn(async () => {}),
+    openAlarmPermissionSettings: jest.fn(async () => {}),
     openNotificationSettings: jest.fn(async () => {}),
     getInitialNotification: jest.fn(async () => null),
     getTriggerNotificationIds: async () => [...pendingById.keys()],

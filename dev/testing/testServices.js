@@ -40,6 +40,7 @@ export const createTestServices = overrides =>
       maxTriggerCount: 50,
       getPermission: jest.fn(async () => 'granted'),
       requestPermission: jest.fn(async () => 'granted'),
+      isExactAlarmDenied: jest.fn(async () => false),
       replaceTriggers: jest.fn(async () => {}),
     },
     ...overrides,

@@ -11,6 +11,11 @@ test('Reminders', async ({ page, account }) => {
   await seedShop({ page, account });
   await openTab(page, 'Reminders');
   await captureScreen(page, 'reminders-default');
+  await page.evaluate(() => {
+    window.standIns.notifications.denyExactAlarms();
+    window.standIns.appState.setActive(true);
+  });
+  await captureScreen(page, 'reminders-inexact');
   await blockNotifications(page);
   await captureScreen(page, 'reminders-blocked');
 });

@@ -19,6 +19,7 @@ export const reconcileNotifications =
   async (dispatch, getState, { clock, i18n, notifications }) => {
     try {
       const permission = await notifications.getPermission();
+      const isExactAlarmDenied = await notifications.isExactAlarmDenied();
       // The state is read after the last await, so the latest call always sends the latest state.
       const { activeReminders, language, notificationsOn } = selectScheduleInputs(getState());
       const t = i18n.getFixedT(language, 'reminders');
@@ -42,7 +43,7 @@ export const reconcileNotifications =
         })),
         { channelName: t('notification.channel') }
       );
-      dispatch(notificationsReconciled(permission));
+      dispatch(notificationsReconciled({ permission, isExactAlarmDenied }));
     } catch {
       dispatch(scheduleFailed());
     }

@@ -6,13 +6,15 @@ const notificationsSlice = createSlice({
   name: 'notifications',
   initialState: {
     permission: 'undetermined',
+    isExactAlarmDenied: false,
     hasScheduleFailed: false,
     // By reminder ID: `{ time, scheduledAt }` of the latest occurrence dismissed on this phone.
     dismissals: {},
   },
   reducers: {
-    notificationsReconciled: (state, { payload: permission }) => {
+    notificationsReconciled: (state, { payload: { permission, isExactAlarmDenied } }) => {
       state.permission = permission;
+      state.isExactAlarmDenied = isExactAlarmDenied;
       state.hasScheduleFailed = false;
     },
     scheduleFailed: state => {

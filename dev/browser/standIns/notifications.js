@@ -11,7 +11,12 @@ export const createNotifications = clock => {
   const pressEvent = createEvent();
   let pendingTriggers = [];
   let permission = 'granted';
+  let isExactAlarmDenied = false;
   let settingsOpenCount = 0;
+
+  const openSettings = async () => {
+    settingsOpenCount += 1;
+  };
 
   const showBanner = ({ title, body, data }) => {
     const banner = Object.assign(document.createElement('button'), {
@@ -46,9 +51,9 @@ export const createNotifications = clock => {
     maxTriggerCount: 50,
     getPermission: async () => permission,
     requestPermission: async () => permission,
-    openSettings: async () => {
-      settingsOpenCount += 1;
-    },
+    openSettings,
+    isExactAlarmDenied: async () => isExactAlarmDenied,
+    openAlarmSettings: openSettings,
     replaceTriggers: async triggers => {
       pendingTriggers = triggers;
     },
@@ -56,6 +61,9 @@ export const createNotifications = clock => {
 
     getPendingTriggers: () => pendingTriggers,
     getSettingsOpenCount: () => settingsOpenCount,
+    denyExactAlarms: () => {
+      isExactAlarmDenied = true;
+    },
     setPermission: nextPermission => {
       permission = nextPermission;
     },

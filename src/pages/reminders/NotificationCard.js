@@ -15,7 +15,8 @@ export const NotificationCard = () => {
   const { notifications } = useServices();
   const opening = useAsyncAction();
   const { notificationsOn } = useSelector(selectSettings);
-  const { permission, hasScheduleFailed } = useSelector(selectNotificationState);
+  const { permission, isExactAlarmDenied, hasScheduleFailed } =
+    useSelector(selectNotificationState);
   const isBlocked = permission === 'denied';
   const isOn = notificationsOn && permission === 'granted';
   const statusKey = isOn ? 'notifications.on' : 'notifications.off';
@@ -47,6 +48,17 @@ export const NotificationCard = () => {
             action={{
               label: t('common:actions.openSettings'),
               onPress: () => opening.run(() => notifications.openSettings()),
+            }}
+            style={styles.banner}
+          />
+        ) : null}
+        {isOn && isExactAlarmDenied ? (
+          <Banner
+            icon="clock-alert-outline"
+            message={t('notifications.inexact')}
+            action={{
+              label: t('common:actions.openSettings'),
+              onPress: () => opening.run(() => notifications.openAlarmSettings()),
             }}
             style={styles.banner}
           />

@@ -1,4 +1,10 @@
-import { getPermission, openSettings, requestPermission } from './permission';
+import {
+  getPermission,
+  isExactAlarmDenied,
+  openAlarmSettings,
+  openSettings,
+  requestPermission,
+} from './permission';
 import { observePresses } from './presses';
 import { MAX_TRIGGER_COUNT, replaceTriggers } from './triggers';
 
@@ -6,6 +12,8 @@ export const createNotifications = ({ storage }) => ({
   getPermission: () => getPermission(storage),
   requestPermission: () => requestPermission(storage),
   openSettings,
+  isExactAlarmDenied,
+  openAlarmSettings,
   maxTriggerCount: MAX_TRIGGER_COUNT,
   replaceTriggers,
   onPress: observePresses(),

@@ -2,7 +2,13 @@ import { NativeModules, Platform } from 'react-native';
 
 import '../../../dev/testing/nativeModules';
 import { storage } from '../storage';
-import { getPermission, openSettings, requestPermission } from './permission';
+import {
+  getPermission,
+  isExactAlarmDenied,
+  openAlarmSettings,
+  openSettings,
+  requestPermission,
+} from './permission';
 
 const { NotifeeApiModule } = NativeModules;
 
@@ -45,4 +51,20 @@ it("opens the app's notification settings", async () => {
   await openSettings();
 
   expect(NotifeeApiModule.openNotificationSettings).toHaveBeenCalledWith(null);
+});
+
+it.each([
+  ['denied', 0, true],
+  ['allowed', 1, false],
+  ['not a permission on this version', -1, false],
+])('tells whether exact alarms are denied when they are %s', async (_, alarm, expectedResult) => {
+  NotifeeApiModule.getNotificationSettings.mockResolvedValue({ android: { alarm } });
+
+  expect(await isExactAlarmDenied()).toBe(expectedResult);
+});
+
+it('opens the system page for exact alarms', async () => {
+  await openAlarmSettings();
+
+  expect(NotifeeApiModule.openAlarmPermissionSettings).toHaveBeenCalled();
 });

@@ -1,4 +1,4 @@
-import notifee, { AuthorizationStatus } from '@notifee/react-native';
+import notifee, { AndroidNotificationSetting, AuthorizationStatus } from '@notifee/react-native';
 import { Linking, Platform } from 'react-native';
 
 import { CHANNEL_ID } from './content';
@@ -30,3 +30,11 @@ export const requestPermission = async storage => {
 /** Opens the system page that holds the app's switch and, on Android, the channel's. */
 export const openSettings = () =>
   Platform.OS === 'android' ? notifee.openNotificationSettings() : Linking.openSettings();
+
+/** Android 14 and later deny exact alarms by default. An inexact one can be an hour late. */
+export const isExactAlarmDenied = async () => {
+  const { android } = await notifee.getNotificationSettings();
+  return android.alarm === AndroidNotificationSetting.DISABLED;
+};
+
+export const openAlarmSettings = () => notifee.openAlarmPermissionSettings();

@@ -1,7 +1,6 @@
 import notifee, {
   AlarmType,
   AndroidImportance,
-  AndroidNotificationSetting,
   RepeatFrequency,
   TriggerType,
 } from '@notifee/react-native';
@@ -9,6 +8,7 @@ import { Mutex } from 'async-mutex';
 import { Platform } from 'react-native';
 
 import { buildNotification, CHANNEL_ID } from './content';
+import { isExactAlarmDenied } from './permission';
 
 export const MAX_TRIGGER_COUNT = Platform.select({ android: 50, ios: 64 });
 
@@ -23,13 +23,11 @@ const FREQUENCIES_BY_REPEAT = {
 
 const mutex = new Mutex();
 
-// Android 14 and later deny exact alarms by default, and Notifee then drops one without an error.
-const getAlarmType = async () => {
-  const { android } = await notifee.getNotificationSettings();
-  return android.alarm === AndroidNotificationSetting.DISABLED
+// Notifee drops an exact alarm that is not permitted, without an error.
+const getAlarmType = async () =>
+  (await isExactAlarmDenied())
     ? AlarmType.SET_AND_ALLOW_WHILE_IDLE
     : AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE;
-};
 
 // Cancels by ID: on Android, cancelling all triggers resolves before Notifee has cleared its
 // database, so it can delete the triggers that are created next.
