@@ -1,6 +1,7 @@
 import { RECORD_TYPE } from '../domain/records';
 import { canHoldNote, createTagNote } from '../domain/tagNotes';
 import { cleanText } from '../importer';
+import { forEachInBatches } from '../tasks';
 
 /**
  * @typedef {object} NoteChange Notes to store, by EPC. `null` removes a note.
@@ -17,24 +18,26 @@ import { cleanText } from '../importer';
 export const applyNoteChange =
   ({ session, sessionNotes, listNotes }) =>
   async (dispatch, getState, { clock, database, syncEngine }) => {
-    const results = await syncEngine.loadResults(session.id);
-    const rows = results.filter(row => sessionNotes.has(row.epc) && canHoldNote(row.category));
-    const listEntries = getNote => rows.map(row => [row.epc, getNote(row) ?? null]);
     const previousListNotes = await database.readTagNotes(session.listId);
+    const reverseChange = { session, sessionNotes: new Map(), listNotes: new Map() };
+    const changedRows = [];
+    const listEntries = [];
+
+    await forEachInBatches(await syncEngine.loadResults(session.id), row => {
+      const { epc, category, note } = row;
+      if (!sessionNotes.has(epc) || !canHoldNote(category)) return;
+      changedRows.push({ ...row, note: sessionNotes.get(epc) });
+      listEntries.push([epc, listNotes.get(epc)]);
+      reverseChange.sessionNotes.set(epc, note);
+      reverseChange.listNotes.set(epc, previousListNotes.get(epc) ?? null);
+    });
 
     // The list comes first: if the second write fails, the unchanged row invites a retry.
     if (database.getRecord(RECORD_TYPE.STOCK_LIST, session.listId)) {
-      const entries = listEntries(row => listNotes.get(row.epc));
-      await database.saveTagNotes(session.listId, entries, clock.getTime());
+      await database.saveTagNotes(session.listId, listEntries, clock.getTime());
     }
-    const changedRows = rows.map(row => ({ ...row, note: sessionNotes.get(row.epc) }));
     await database.updateResults(session.id, changedRows);
-
-    return {
-      session,
-      sessionNotes: new Map(listEntries(row => row.note)),
-      listNotes: new Map(listEntries(row => previousListNotes.get(row.epc))),
-    };
+    return reverseChange;
   };
 
 /**

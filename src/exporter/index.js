@@ -1,5 +1,4 @@
 export { serializeCsv } from './csv';
-export { buildExportFileName, sanitizeFileName } from './fileNames';
+export { sanitizeFileName } from './fileNames';
 export { MIME_TYPE } from './mimeTypes';
-export { buildResultsCsv } from './resultsCsv';
-export { buildResultsReport } from './resultsReport';
+export { buildCsvFile, buildReportFile } from './resultFiles';

@@ -14,11 +14,7 @@ const PREPARATION_SHARE = 0.05;
  * Returns the bytes of a session's XLSX report: a summary, a sheet by stock code, and a sheet for
  * each category.
  *
- * @param {object} report
- * @param {import('../domain/records').ScanSession} report.session
- * @param {import('../domain/records').SessionResult[]} report.results
- * @param {string} report.label The audit label as users read it.
- * @param {import('i18next').TFunction} report.t
+ * @param {import('./resultFiles').ResultExport} source
  * @param {import('../tasks/batches').TaskOptions} [options]
  */
 export const buildResultsReport = async ({ session, results, label, t }, options) => {

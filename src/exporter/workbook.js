@@ -23,6 +23,7 @@ const SHARED_STRINGS_PATH = 'xl/sharedStrings.xml';
 // The rest of the progress belongs to the shared strings.
 const ROWS_PROGRESS_SHARE = 0.85;
 
+const DEFAULT_FONT = { fontFamily: 'Calibri', fontSize: 11 };
 export const HEADER_STYLE = { fontWeight: 'bold', backgroundColor: '#E9EEF6' };
 
 const buildHeaderSheet = ({ name, columns, records }) => ({
@@ -38,10 +39,8 @@ const buildHeaderSheet = ({ name, columns, records }) => ({
 
 /** Returns the XML parts, by path, of the workbook without its tables' records. */
 const writeTemplateParts = async (firstSheet, tables) => {
-  const buffer = await writeExcelFile([
-    firstSheet,
-    ...tables.map(buildHeaderSheet),
-  ]).toArrayBuffer();
+  const sheets = [firstSheet, ...tables.map(buildHeaderSheet)];
+  const buffer = await writeExcelFile(sheets, DEFAULT_FONT).toArrayBuffer();
   const entries = Object.entries(unzipSync(new Uint8Array(buffer)));
   return new Map(entries.map(([path, bytes]) => [path, strFromU8(bytes)]));
 };

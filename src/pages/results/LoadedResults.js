@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { shareResultsCsv, shareResultsReport } from '../../actions/resultActions';
+import { buildCsvFile, buildReportFile } from '../../exporter';
 import { Button, Page, ProgressSheet } from '../../widgets';
 import { NoteSheet } from './NoteSheet';
 import { ResultList } from './ResultList';
@@ -12,7 +12,7 @@ import { useRowSelection } from './useRowSelection';
 /** The page once its rows are in memory: the list, the exports and the editing of notes. */
 export const LoadedResults = ({ session, results, totals, isEditable, header }) => {
   const { t } = useTranslation('results');
-  const exporter = useResultExport(session, results);
+  const { shareFile, writing } = useResultExport(session, results);
   const selection = useRowSelection();
   const [rowsToNote, setRowsToNote] = useState(null);
 
@@ -26,7 +26,7 @@ export const LoadedResults = ({ session, results, totals, isEditable, header }) 
       <Button
         icon="file-export-outline"
         label={t('export.csv')}
-        onPress={() => exporter.shareFile(shareResultsCsv)}
+        onPress={() => shareFile(buildCsvFile)}
       />
     ),
     secondaryAction: (
@@ -34,7 +34,7 @@ export const LoadedResults = ({ session, results, totals, isEditable, header }) 
         variant="secondary"
         icon="share-variant"
         label={t('common:actions.share')}
-        onPress={() => exporter.shareFile(shareResultsReport)}
+        onPress={() => shareFile(buildReportFile)}
       />
     ),
   };
@@ -42,7 +42,7 @@ export const LoadedResults = ({ session, results, totals, isEditable, header }) 
     primaryAction: (
       <Button
         icon="note-edit-outline"
-        label={t('notes.addToSelected')}
+        label={t('notes.addToSelected', { value: selection.epcs.size })}
         isDisabled={selection.epcs.size === 0}
         onPress={() => setRowsToNote(results.filter(row => selection.epcs.has(row.epc)))}
       />
@@ -72,7 +72,7 @@ export const LoadedResults = ({ session, results, totals, isEditable, header }) 
         onClose={() => setRowsToNote(null)}
         onSaved={finishNoting}
       />
-      <ProgressSheet action={exporter} title={t('export.title')} message={t('export.progress')} />
+      <ProgressSheet action={writing} title={t('export.title')} message={t('export.progress')} />
     </Page>
   );
 };

@@ -4,7 +4,7 @@ import { useDispatch } from 'react-redux';
 
 import { applyNoteChange, setTagNotes } from '../../actions/tagNoteActions';
 import { NOTE_REASON } from '../../domain/records';
-import { useAsyncAction, useFormatters, useToast } from '../../hooks';
+import { useAsyncAction, useErrorToast, useToast } from '../../hooks';
 import { BottomSheet, ErrorBanner } from '../../widgets';
 import { NoteReasons } from './NoteReasons';
 import { NoteTextForm } from './NoteTextForm';
@@ -12,16 +12,13 @@ import { NoteTextForm } from './NoteTextForm';
 /** Gives `rows`, which share a category, one note or none. It is open while there are `rows`. */
 export const NoteSheet = ({ session, rows, onClose, onSaved }) => {
   const { t } = useTranslation('results');
-  const { formatError } = useFormatters();
   const dispatch = useDispatch();
   const showToast = useToast();
+  const showError = useErrorToast();
   const action = useAsyncAction();
   const [isWriting, setIsWriting] = useState(false);
 
-  const undoChange = change =>
-    dispatch(applyNoteChange(change)).catch(error =>
-      showToast(formatError(error), { isError: true })
-    );
+  const undoChange = change => dispatch(applyNoteChange(change)).catch(showError);
 
   const saveNote = (reason, text) =>
     action.run(async () => {

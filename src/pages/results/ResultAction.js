@@ -4,22 +4,22 @@ import { useDispatch } from 'react-redux';
 
 import { undoItemFound } from '../../actions/manualFindActions';
 import { CATEGORY } from '../../domain/classification';
-import { useFormatters, useToast } from '../../hooks';
+import { useErrorToast, useToast } from '../../hooks';
 import { ROUTE } from '../../navigation/routes';
 import { Button } from '../../widgets';
 
 /** Find item on a missing row, Undo on a manual find, and nothing on any other row. */
 export const ResultAction = ({ result: { category, epc, foundManually }, sessionId }) => {
   const { t } = useTranslation('results');
-  const { formatError } = useFormatters();
   const navigation = useNavigation();
   const dispatch = useDispatch();
   const showToast = useToast();
+  const showError = useErrorToast();
 
   const undoFind = () =>
     dispatch(undoItemFound({ sessionId, epc })).then(
       () => showToast(t('manualFindUndone')),
-      error => showToast(formatError(error), { isError: true })
+      showError
     );
 
   if (category === CATEGORY.MISSING) {

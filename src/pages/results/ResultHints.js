@@ -32,12 +32,12 @@ const NoteHint = ({ note }) => {
 
 const PreviousOutcomeHint = ({ outcome: { wasMissing, finishedAt } }) => {
   const { t } = useTranslation('results');
-  const { formatDay } = useFormatters();
+  const { formatDateTime } = useFormatters();
 
   return (
     <Hint icon="history" variant="caption" color={wasMissing ? 'missing' : 'textMuted'}>
       {t(wasMissing ? 'hints.missingBefore' : 'hints.foundBefore', {
-        day: formatDay(finishedAt, { isInline: true }),
+        time: formatDateTime(finishedAt, { isInline: true }),
       })}
     </Hint>
   );

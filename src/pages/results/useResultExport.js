@@ -1,30 +1,35 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
 
-import { useAsyncAction, useFormatters, useToast } from '../../hooks';
+import { useAsyncAction, useErrorToast, useFormatters, useServices, useToast } from '../../hooks';
 
-/** Returns a `useAsyncAction` result whose `shareFile(shareResults)` runs one export thunk. */
+/**
+ * Returns `shareFile(buildFile)`, which builds a file of the session and opens the share sheet,
+ * and `writing`, the action for a `ProgressSheet`, which ends when the share sheet opens.
+ */
 export const useResultExport = (session, results) => {
   const { t } = useTranslation('results');
-  const { formatAuditLabel, formatError } = useFormatters();
-  const dispatch = useDispatch();
+  const { formatAuditLabel } = useFormatters();
+  const { share } = useServices();
   const showToast = useToast();
+  const showError = useErrorToast();
   const action = useAsyncAction();
+  const [isWriting, setIsWriting] = useState(false);
   const { error, clearError } = action;
 
   useEffect(() => {
     if (!error) return;
-    showToast(formatError(error), { isError: true });
+    showError(error);
     clearError();
-  }, [error, clearError, formatError, showToast]);
+  }, [error, clearError, showError]);
 
-  const shareFile = shareResults =>
+  const shareFile = buildFile =>
     action.run(async task => {
-      const label = formatAuditLabel(session.filter);
-      const isShared = await dispatch(shareResults({ session, results, label }, task));
-      if (isShared) showToast(t('export.done'));
+      const source = { session, results, label: formatAuditLabel(session.filter), t };
+      setIsWriting(true);
+      const file = await buildFile(source, task).finally(() => setIsWriting(false));
+      if (await share.shareFile(file)) showToast(t('export.done'));
     });
 
-  return { ...action, shareFile };
+  return { shareFile, writing: { ...action, isRunning: isWriting } };
 };
