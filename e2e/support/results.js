@@ -4,7 +4,7 @@ import { expect } from '@playwright/test';
 import Papa from 'papaparse';
 import { read, utils } from 'xlsx';
 
-import { getSheet, pressButton } from './app';
+import { getButton, getSheet, pressButton } from './app';
 
 const getResultsTab = (page, category) =>
   page.getByRole('tab', { name: new RegExp(`^${category}: `, 'i') });
@@ -15,6 +15,14 @@ const shareFile = async (page, buttonName) => {
     pressButton(page, buttonName),
   ]);
   return { fileName: download.suggestedFilename(), bytes: await readFile(await download.path()) };
+};
+
+/** Opens the most recent session from Home, and waits for its rows to load. */
+export const openLatestResults = async page => {
+  await getButton(page, /(missing|All found)$/)
+    .first()
+    .click();
+  await getButton(page, 'Export CSV').waitFor();
 };
 
 /** `category` is `'matched'`, `'missing'`, `'extra'` or `'unknown'`. */

@@ -1,11 +1,13 @@
 import { openDatabase } from '../../src/database';
-import { classifyTag } from '../../src/domain/classification';
+import { classifyTag, countCategories } from '../../src/domain/classification';
 import { createFilterPredicate, WHOLE_FILE_FILTER } from '../../src/domain/filter';
 import { SESSION_STATUS } from '../../src/domain/records';
 import { createMemoryStorage } from '../../dev/standIns/memoryStorage';
 import { buildResult, buildScanSession, buildStockList } from '../../dev/testing/builders';
+import { getHeading } from './app';
 
 const CHECK_DURATION_MS = 360000;
+const NO_READ = { readCount: 0, lastRssi: null, lastReadAt: null };
 const UNKNOWN_FIELDS = { stockCode: null, name: null, group: null, location: null, qty: null };
 
 const buildSession = (list, { filter = WHOLE_FILE_FILTER, ageMs = 0, sourceSessions = [] }) =>
@@ -20,17 +22,19 @@ const buildSession = (list, { filter = WHOLE_FILE_FILTER, ageMs = 0, sourceSessi
     sourceSessions: sourceSessions.map(({ id, finishedAt }) => ({ id, finishedAt })),
   });
 
-const classifyReads = (items, readEpcs, filter) => {
+const classifyReads = (items, readEpcs, { filter, finishedAt }) => {
   const isInFilter = createFilterPredicate(filter);
   const unlistedEpcs = new Set(readEpcs);
   const itemResults = items.map(item => {
     const isRead = unlistedEpcs.delete(item.epc);
     const category = classifyTag({ isListed: true, isInFilter: isInFilter(item), isRead });
-    return buildResult({ ...item, category, lastReadAt: null });
+    return buildResult({ ...item, category, ...(isRead ? { lastReadAt: finishedAt } : NO_READ) });
   });
   return [
     ...itemResults.filter(result => result.category),
-    ...[...unlistedEpcs].map(epc => buildResult({ ...UNKNOWN_FIELDS, epc, category: 'unknown' })),
+    ...[...unlistedEpcs].map(epc =>
+      buildResult({ ...UNKNOWN_FIELDS, epc, category: 'unknown', lastReadAt: finishedAt })
+    ),
   ];
 };
 
@@ -45,12 +49,15 @@ const createSeeder = database => ({
   addFinishedCheck: async (list, readEpcs, options = {}) => {
     const session = buildSession(list, options);
     const items = await database.readItems(list.snapshotId);
-    return database.finishScanSession(session, classifyReads(items, readEpcs, session.filter));
+    return database.finishScanSession(session, classifyReads(items, readEpcs, session));
   },
 
   addPausedCheck: async (list, readEpcs, options = {}) => {
+    const check = buildSession(list, options);
+    const items = await database.readItems(list.snapshotId);
     const session = {
-      ...buildSession(list, options),
+      ...check,
+      counts: countCategories(classifyReads(items, readEpcs, check)),
       status: SESSION_STATUS.PAUSED,
       finishedAt: null,
     };
@@ -71,4 +78,5 @@ export const seedPhone = async ({ page, account }, addRecords) => {
 
   await page.evaluate(values => window.standIns.storage.setMany(values), storage.getEntries());
   await page.reload();
+  await getHeading(page, 'Stock lists').waitFor();
 };
