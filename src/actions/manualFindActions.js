@@ -19,7 +19,8 @@ const applyManualRead = (result, readFields) => ({
 
 const changeOpenSession = async (scanner, sessionId, applyChange) => {
   applyChange(scanner.getSession(sessionId));
-  await scanner.flush();
+  const writeError = await scanner.flush();
+  if (writeError) throw writeError;
 };
 
 /** Resolves to the missing items of an open or finished session, in the order of its screen. */

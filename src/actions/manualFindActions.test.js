@@ -101,3 +101,13 @@ it("restores the list's note when a find in a finished session is undone", async
 
   expect((await database.readTagNotes(list.id)).get(EPC_B)).toEqual(note);
 });
+
+it('rejects a find in an open session that could not be stored', async () => {
+  const { createSession, storage, store } = await createScanStore();
+  const sessionId = await createSession();
+  storage.failWrites();
+
+  const marking = store.dispatch(markItemFound({ sessionId, epc: EPC_A, ...UNREAD }));
+
+  await expect(marking).rejects.toMatchObject({ code: 'storage_write_failed' });
+});

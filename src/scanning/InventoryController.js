@@ -68,7 +68,7 @@ export class InventoryController {
     await this.flush();
   }
 
-  /** Writes the unsaved changes. If that fails, they stay in memory for the next call. */
+  /** Resolves to the write's error or `null`. Unsaved changes stay in memory for the next call. */
   async flush() {
     try {
       await this.#session.flush();
@@ -78,6 +78,7 @@ export class InventoryController {
       if (this.isScanning) this.#stopInventory();
     }
     this.#onChange({ isUrgent: !this.isScanning });
+    return this.#writeError;
   }
 
   #stopInventory() {

@@ -44,7 +44,7 @@ export const OpenSessionLoader = ({ sessionId }) => {
     [dispatch, sessionId]
   );
 
-  if (session) return <ScanView session={session} progress={progress} />;
+  if (session) return <ScanView session={session} progress={progress} isFocused={isFocused} />;
 
   return (
     <GatePage>

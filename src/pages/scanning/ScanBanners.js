@@ -7,11 +7,10 @@ import { Banner } from '../../widgets';
 import { LowBatteryBanner } from '../../widgets/reader';
 import { SessionAgeBanner } from '../../widgets/scanning';
 import { PendingPaymentBanner } from '../../widgets/subscription';
-import { ScanErrorBanner } from './ScanErrorBanner';
 import { useHasScanAccess } from './useHasScanAccess';
 
 /** The notices that apply to the open session, most urgent first. */
-export const ScanBanners = memo(({ session, status, errorCode }) => {
+export const ScanBanners = memo(({ session, status }) => {
   const { t } = useTranslation('scanning');
   const hasAccess = useHasScanAccess();
   const record = session.getRecord();
@@ -19,7 +18,6 @@ export const ScanBanners = memo(({ session, status, errorCode }) => {
 
   return (
     <>
-      <ScanErrorBanner errorCode={errorCode} />
       {hasAccess ? null : (
         <Banner icon="lock" title={t('noAccess.title')} message={t('noAccess.message')} />
       )}

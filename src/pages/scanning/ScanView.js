@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { memo, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { countReadTags } from '../../domain/openSession';
@@ -15,6 +15,7 @@ import { ProgressPanel } from './ProgressPanel';
 import { RecentTagRow } from './RecentTagRow';
 import { ScanBanners } from './ScanBanners';
 import { ScanButton } from './ScanButton';
+import { ScanErrorBanner } from './ScanErrorBanner';
 import { ScanToolbar } from './ScanToolbar';
 import { useReaderControl } from './useReaderControl';
 
@@ -23,9 +24,13 @@ const TABLE_WINDOW_SIZE = 2;
 
 const renderTag = result => <RecentTagRow {...result} />;
 const renderLocation = ({ location, counts }) => <LocationRow location={location} {...counts} />;
-const getLocationKey = ({ location }) => `location/${location}`;
+// Updating a mounted row costs less than mounting one for each new tag.
+const getIndexKey = (row, index) => String(index);
 
-export const ScanView = ({ session, progress }) => {
+const shouldSkipRender = (previousProps, { isFocused }) => !isFocused;
+
+/** The open session. It skips progress updates while a live list covers it. */
+export const ScanView = memo(({ session, progress }) => {
   const { t } = useTranslation('scanning');
   const navigation = useNavigation();
   const { formatAuditLabel } = useFormatters();
@@ -40,7 +45,7 @@ export const ScanView = ({ session, progress }) => {
 
   const tableHeader = (
     <>
-      <ScanBanners session={session} status={progress.status} errorCode={progress.errorCode} />
+      <ScanBanners session={session} status={progress.status} />
       <ProgressPanel progress={progress} />
       <CategoryCounters counts={progress.counts} onSelect={openLiveTags} />
       <ScanToolbar session={session} />
@@ -57,14 +62,6 @@ export const ScanView = ({ session, progress }) => {
     </>
   );
 
-  const tableProps = isByLocation
-    ? {
-        rows: session.counter.listLocations(),
-        renderRow: renderLocation,
-        getRowKey: getLocationKey,
-      }
-    : { rows: session.listRecentResults(), renderRow: renderTag };
-
   return (
     <Page
       isScrollable={false}
@@ -74,13 +71,16 @@ export const ScanView = ({ session, progress }) => {
       primaryAction={<ScanButton />}
       secondaryAction={<FinishButton session={session} />}
     >
+      <ScanErrorBanner errorCode={progress.errorCode} />
       <ItemTable
+        rows={isByLocation ? session.counter.listLocations() : session.listRecentResults()}
+        renderRow={isByLocation ? renderLocation : renderTag}
+        getRowKey={getIndexKey}
         header={tableHeader}
         emptyState={<NoTagsCard />}
         windowSize={TABLE_WINDOW_SIZE}
-        {...tableProps}
       />
       <ReconnectSheet tagCount={countReadTags(progress.counts)} />
     </Page>
   );
-};
+}, shouldSkipRender);

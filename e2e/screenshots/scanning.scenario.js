@@ -1,0 +1,158 @@
+import { CLOTHING_SHOP, generateItems, SAMPLES } from '../../dev/samples';
+import { BATTERY_MILLIVOLTS, FAULT } from '../../dev/reader';
+import { buildReminder } from '../../dev/testing/builders';
+import { getButton, getHeading, getText, pressButton } from '../support/app';
+import { test } from '../support/fixtures';
+import { chooseFilter, startCheck } from '../support/lists';
+import { callSimulation, setTagsInRange } from '../support/reader';
+import { getCounter, prepareReader, reportTags, startScanning } from '../support/scanning';
+import { seedPhone } from '../support/seedPhone';
+import { captureScreen } from './captureScreen';
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+const ITEMS = SAMPLES.goldShowroom.getItems();
+const RINGS_FILTER = { group: 'Rings', location: null };
+const RINGS = ITEMS.filter(({ group }) => group === 'Rings');
+const UNKNOWN_EPC = 'E28011606000020A1B7CE82D';
+
+const listEpcs = items => items.map(({ epc }) => epc);
+const addSignals = epcs => epcs.map((epc, index) => ({ epc, rssi: -42 - ((index * 7) % 29) }));
+const setWriteFault = (page, write) =>
+  page.evaluate(faults => window.standIns.storage.setFaults(faults), { write });
+
+const openRingsCheck = async page => {
+  await pressButton(page, /^Gold showroom.* items/);
+  await chooseFilter(page, RINGS_FILTER);
+  await startCheck(page);
+};
+
+test('Scan session from start to Finish', async ({ page, account }) => {
+  await seedPhone({ page, account }, ({ addList }) => addList(ITEMS));
+  await openRingsCheck(page);
+  await getButton(page, 'Connect').waitFor();
+  await captureScreen(page, 'scan-no-reader');
+
+  const epcs = listEpcs(RINGS.filter(({ location }, index) => location !== 'Safe' && index % 90));
+  epcs.splice(-2, 0, UNKNOWN_EPC, ITEMS.find(({ group }) => group !== 'Rings').epc);
+  await startScanning(page);
+  await reportTags(page, addSignals(epcs));
+  await setTagsInRange(page, epcs.slice(0, 100));
+  await getText(page, /^Scanning · \d{3}/).waitFor();
+  await captureScreen(page, 'scan-scanning');
+
+  await pressButton(page, 'By location');
+  await captureScreen(page, 'scan-locations');
+
+  await getCounter(page, 'missing').click();
+  await getButton(page, 'Find item').first().waitFor();
+  await captureScreen(page, 'live-tags-missing');
+  await page.getByRole('searchbox').fill('tiara');
+  await getHeading(page, 'No match').waitFor();
+  await captureScreen(page, 'live-tags-no-match');
+  await pressButton(page, 'Back');
+
+  await pressButton(page, 'Finish');
+  await captureScreen(page, 'scan-finish-skipped');
+  await pressButton(page, 'Not yet');
+
+  await startScanning(page);
+  await reportTags(page, addSignals(listEpcs(RINGS.filter(({ location }) => location === 'Safe'))));
+  await pressButton(page, 'Finish');
+  await captureScreen(page, 'scan-finish');
+  await pressButton(page, 'Not yet');
+
+  await pressButton(page, 'Discard this check');
+  await captureScreen(page, 'scan-discard');
+});
+
+test('Scan session with faults', async ({ page, account }) => {
+  await seedPhone({ page, account }, async ({ addList, addPausedCheck }) =>
+    addPausedCheck(await addList(ITEMS), listEpcs(ITEMS.slice(0, 2000)))
+  );
+  await pressButton(page, 'Resume');
+  await callSimulation(page, 'setBatteryMillivolts', BATTERY_MILLIVOLTS.LOW);
+  await prepareReader(page);
+  await callSimulation(page, 'injectFault', FAULT.ANTENNA_ERROR);
+  await pressButton(page, 'Start');
+  await getText(page, 'Scanning paused').waitFor();
+  await captureScreen(page, 'scan-reader-fault');
+
+  await setWriteFault(page, true);
+  await pressButton(page, 'Start');
+  await getButton(page, 'Try again').waitFor();
+  await captureScreen(page, 'scan-write-failure');
+
+  await pressButton(page, 'Finish');
+  await pressButton(page, 'Finish check');
+  await getHeading(page, 'The check is still open').waitFor();
+  await captureScreen(page, 'scan-finish-failure');
+});
+
+test('Scan session as a Recount', async ({ page, account }) => {
+  await seedPhone({ page, account }, async ({ addList, addFinishedCheck, database }) => {
+    const readEpcs = listEpcs(RINGS.slice(12));
+    const { id } = await addFinishedCheck(await addList(ITEMS), readEpcs, { filter: RINGS_FILTER });
+    const results = await database.readResults(id);
+    await database.updateResults(
+      id,
+      results.slice(12).map(row => ({ ...row, lastReadAt: Date.now() }))
+    );
+  });
+  await pressButton(page, /Filtered: group Rings/);
+  await pressButton(page, /^Recount/);
+  await getText(page, /carried over$/).waitFor();
+  await captureScreen(page, 'scan-recount');
+
+  await getCounter(page, 'extra').click();
+  await captureScreen(page, 'live-tags-empty');
+});
+
+for (const [state, ageMs] of Object.entries({ recent: 0, old: 2 * DAY_MS })) {
+  test(`An open session that is ${state}`, async ({ page, account }) => {
+    await seedPhone({ page, account }, async ({ addList, addPausedCheck, database }) => {
+      const readEpcs = listEpcs(RINGS.slice(138));
+      await addPausedCheck(await addList(ITEMS), readEpcs, { filter: RINGS_FILTER, ageMs });
+      const [session] = database.getRecords('scanSession');
+      const counts = { ...session.counts, matched: readEpcs.length, missing: 138 };
+      await database.saveOpenSession({ ...session, counts });
+    });
+    await getButton(page, 'Resume').waitFor();
+    await captureScreen(page, `home-${state}-open-session`);
+
+    await openRingsCheck(page);
+    await getHeading(page, 'A check is still open').waitFor();
+    await captureScreen(page, `scan-${state}-conflict`);
+  });
+}
+
+test('Scan session for a filter that no longer matches', async ({ page, account }) => {
+  await seedPhone({ page, account }, async ({ addList, database }) => {
+    const { id: listId } = await addList(RINGS);
+    const filter = { group: null, location: 'Old annex' };
+    await database.saveReminder(
+      buildReminder({ listId, filter, scheduledAt: Date.now() - DAY_MS })
+    );
+  });
+  await pressButton(page, 'Start check');
+  await getButton(page, 'Open the list').waitFor();
+  await captureScreen(page, 'scan-filter-empty');
+});
+
+test.describe('without a subscription', () => {
+  test.use({ isSubscribed: false });
+
+  test('Scan session with a long name and six-digit counts', async ({ page, account }) => {
+    const items = generateItems({ itemCount: 120000, shop: CLOTHING_SHOP });
+    const name = 'Clothing warehouse, Hlaing Tharyar industrial zone, building 12';
+    await seedPhone({ page, account }, async ({ addList, addPausedCheck }) =>
+      addPausedCheck(await addList(items, { name }), listEpcs(items.slice(0, 108450)))
+    );
+    await pressButton(page, 'Resume');
+    await getButton(page, 'See plans').waitFor();
+    await captureScreen(page, 'scan-large-no-subscription');
+
+    await getCounter(page, 'missing').click();
+    await getButton(page, 'Find item').first().waitFor();
+    await captureScreen(page, 'live-tags-large');
+  });
+});
