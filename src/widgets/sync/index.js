@@ -1,4 +1,3 @@
-export { DownloadCard } from './DownloadCard';
 export { SyncIndicator } from './SyncIndicator';
 export { SyncRefusalBanner } from './SyncRefusalBanner';
 export { SyncSettingsRow } from './SyncSettingsRow';
