@@ -1,4 +1,4 @@
-import { CHUNK_KEY_PREFIX, DOCUMENT_KEY_PREFIX } from '../../src/database/format';
+import { CHUNK_KEY_PREFIX, PAGE_KEY_PREFIX } from '../../src/database/format';
 
 const listEntries = (storage, prefix) =>
   Object.entries(storage.getEntries()).filter(([key]) => key.includes(`/${prefix}`));
@@ -7,12 +7,14 @@ const listEntries = (storage, prefix) =>
 export const listChunkTexts = storage =>
   listEntries(storage, CHUNK_KEY_PREFIX).map(([, text]) => text);
 
-/** Returns the keys of deleted documents, and of chunks that no document references. */
+/** Returns the keys of empty pages, and of chunks that no document references. */
 export const listOrphanKeys = storage => {
-  const documents = listEntries(storage, DOCUMENT_KEY_PREFIX);
-  const chunkIds = documents.flatMap(([, text]) => JSON.parse(text)?.chunkIds ?? []);
+  const pages = listEntries(storage, PAGE_KEY_PREFIX);
+  const chunkIds = pages
+    .flatMap(([, text]) => JSON.parse(text))
+    .flatMap(([, document]) => document.chunkIds ?? []);
   return [
-    ...documents.filter(([, text]) => text === 'null'),
+    ...pages.filter(([, text]) => text === '[]'),
     ...listEntries(storage, CHUNK_KEY_PREFIX).filter(
       ([key]) => !chunkIds.some(id => key.endsWith(id))
     ),

@@ -6,12 +6,13 @@ import { createEvent } from '../tasks';
 import { READ_FAILED_CODE, WRITE_FAILED_CODE } from './accountStorage';
 import {
   CHUNK_KEY_PREFIX,
-  DOCUMENT_KEY_PREFIX,
   FORMAT_VERSION,
   FORMAT_VERSION_KEY,
   getChunkKey,
-  parseDocumentKey,
+  getDocumentKey,
+  PAGE_KEY_PREFIX,
 } from './format';
+import { PageTable } from './PageTable';
 import { Transaction } from './Transaction';
 
 /**
@@ -28,6 +29,7 @@ import { Transaction } from './Transaction';
 export class DocumentStore {
   #storage;
   #documentsByCollection = new Map();
+  #pageTable = new PageTable();
   #referenceCountsByChunkKey = new Map();
   #garbageKeys = new Set();
   #activeWrites = new Set();
@@ -50,12 +52,15 @@ export class DocumentStore {
     }
 
     const keys = await this.#storage.listKeys();
-    const documentKeys = keys.filter(key => key.startsWith(DOCUMENT_KEY_PREFIX));
-    const documents = await this.#storage.readValues(documentKeys);
+    const pageKeys = keys.filter(key => key.startsWith(PAGE_KEY_PREFIX));
+    const pageContents = await this.#storage.readValues(pageKeys);
     // A chunk counts as garbage until a document references it.
     this.#garbageKeys = new Set(keys.filter(key => key.startsWith(CHUNK_KEY_PREFIX)));
-    documentKeys.forEach((key, index) => {
-      this.#applyChange(key, { ...parseDocumentKey(key), document: documents[index] });
+    pageContents.forEach((entries, index) => {
+      this.#addPage({ key: pageKeys[index], entries: entries ?? [] });
+      entries?.forEach(([collection, document]) =>
+        this.#applyChange({ collection, id: document.id, document })
+      );
     });
   }
 
@@ -140,12 +145,16 @@ export class DocumentStore {
     const result = build(transaction);
     if (transaction.changesByKey.size === 0) return result;
 
+    const pageWrites = this.#pageTable.repackPages(transaction.changesByKey);
     await this.#storage.writeTexts([
       [FORMAT_VERSION_KEY, String(FORMAT_VERSION)],
-      ...transaction.serializeEntries(),
+      ...transaction.chunkEntries,
+      ...pageWrites.map(({ page, text }) => [page.key, text]),
     ]);
-    transaction.changesByKey.forEach((change, key) => this.#applyChange(key, change));
-    this.#commitEvent.emit([...transaction.changesByKey.values()]);
+    pageWrites.forEach(({ page }) => this.#addPage(page));
+    const changes = [...transaction.changesByKey.values()];
+    changes.forEach(change => this.#applyChange(change));
+    this.#commitEvent.emit(changes);
     return result;
   }
 
@@ -159,16 +168,21 @@ export class DocumentStore {
     }
   }
 
-  #applyChange(key, { collection, id, document }) {
+  #addPage(page) {
+    this.#pageTable.addPage(page);
+    // `setMany` cannot remove a key, so a page is first stored empty.
+    if (page.entries.length === 0) this.#garbageKeys.add(page.key);
+  }
+
+  #applyChange({ collection, id, document }) {
     const documents = this.#getCollection(collection);
     this.#addReferences(document?.chunkIds ?? [], 1);
     this.#addReferences(documents.get(id)?.chunkIds ?? [], -1);
     if (document) {
       documents.set(id, document);
-      this.#garbageKeys.delete(key);
     } else {
       documents.delete(id);
-      this.#garbageKeys.add(key);
+      this.#pageTable.removeDocument(getDocumentKey(collection, id));
     }
   }
 

@@ -55,12 +55,4 @@ export class Transaction {
     this.chunkEntries.push([getChunkKey(chunkId), text]);
     return chunkId;
   }
-
-  /** `setMany` cannot remove a key, so a deleted document is stored as `null`. */
-  serializeEntries() {
-    return [
-      ...this.chunkEntries,
-      ...[...this.changesByKey].map(([key, { document }]) => [key, JSON.stringify(document)]),
-    ];
-  }
 }

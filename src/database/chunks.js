@@ -5,11 +5,15 @@ export const MAX_CHUNK_ROW_COUNT = 4000;
 /** A quarter of Android's limit per stored value, and about 4 s at 1 Mbit/s. */
 export const MAX_CHUNK_BYTES = 512 * 1024;
 
-const serializeRows = rows => {
-  const text = JSON.stringify(rows);
-  if (rows.length === 1 || new TextEncoder().encode(text).length <= MAX_CHUNK_BYTES) return [text];
-  const middleIndex = Math.ceil(rows.length / 2);
-  return [...serializeRows(rows.slice(0, middleIndex)), ...serializeRows(rows.slice(middleIndex))];
+/** Halves `elements` until the JSON `text` of each part fits `maxBytes` or holds one element. */
+export const splitByBytes = (elements, maxBytes) => {
+  const text = JSON.stringify(elements);
+  if (elements.length <= 1 || new TextEncoder().encode(text).length <= maxBytes) {
+    return [{ elements, text }];
+  }
+  return splitArray(elements, Math.ceil(elements.length / 2)).flatMap(half =>
+    splitByBytes(half, maxBytes)
+  );
 };
 
 export const splitArray = (elements, maxLength) =>
@@ -35,7 +39,7 @@ export const forEachChunk = async (chunks, task, callback) => {
 export const writeChunks = async (writer, rows, codec, task) => {
   const chunkIds = [];
   await forEachChunk(splitArray(rows, MAX_CHUNK_ROW_COUNT), task, async batch => {
-    for (const text of serializeRows(batch.map(codec.encode))) {
+    for (const { text } of splitByBytes(batch.map(codec.encode), MAX_CHUNK_BYTES)) {
       chunkIds.push(await writer.writeChunk(text));
     }
   });

@@ -4,7 +4,7 @@ import { RECORD_TYPE } from '../domain/records';
 export const FORMAT_VERSION = 1;
 
 export const FORMAT_VERSION_KEY = 'formatVersion';
-export const DOCUMENT_KEY_PREFIX = 'document/';
+export const PAGE_KEY_PREFIX = 'page/';
 export const CHUNK_KEY_PREFIX = 'chunk/';
 
 export const COLLECTION = {
@@ -18,11 +18,6 @@ export const COLLECTION = {
   SYNC: 'sync',
 };
 
-export const getDocumentKey = (collection, id) => `${DOCUMENT_KEY_PREFIX}${collection}/${id}`;
-
-export const parseDocumentKey = key => {
-  const [, collection, id] = key.split('/');
-  return { collection, id };
-};
+export const getDocumentKey = (collection, id) => `${collection}/${id}`;
 
 export const getChunkKey = chunkId => CHUNK_KEY_PREFIX + chunkId;
