@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+
 import {
   getField,
   openDeleteAccountPage,
@@ -12,6 +14,25 @@ import { test } from '../support/fixtures';
 import { captureScreen } from './captureScreen';
 
 const HOUR_MS = 3600000;
+
+const SYSTEM_FONT_PATHS = {
+  Inter: 'assets/fonts/Inter-Regular.ttf',
+  'Noto Sans Myanmar':
+    'node_modules/@expo-google-fonts/noto-sans-myanmar/400Regular/NotoSansMyanmar_400Regular.ttf',
+};
+
+// The web page uses the visitor's system fonts, which a CI machine lacks.
+const addSystemFonts = async page => {
+  for (const [family, fontPath] of Object.entries(SYSTEM_FONT_PATHS)) {
+    await page.evaluate(
+      ([name, base64]) => {
+        const bytes = Uint8Array.from(atob(base64), character => character.charCodeAt(0));
+        document.fonts.add(new FontFace(name, bytes));
+      },
+      [family, readFileSync(fontPath, 'base64')]
+    );
+  }
+};
 
 const captureWithText = async (page, text, name) => {
   await getText(page, text).waitFor();
@@ -85,6 +106,7 @@ test('Web page for account deletion', async ({ page, server }) => {
     const [colorScheme, language] = variant.split('.');
     await page.emulateMedia({ colorScheme });
     await page.goto(`${server.apiUrl}/delete-account?language=${language}`);
+    await addSystemFonts(page);
     await page.screenshot({
       path: `${process.env.SCREENSHOT_DIRECTORY}/delete-account-web.${variant}.png`,
     });

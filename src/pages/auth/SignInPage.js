@@ -28,9 +28,12 @@ export const SignInPage = ({ navigation }) => {
 
   return (
     <Page contentStyle={styles.content}>
-      <LanguageSwitch style={styles.trailing} />
+      <View style={styles.topSpace} />
       <View style={styles.brand}>
-        <Logo size={60} />
+        <View style={styles.logoRow}>
+          <Logo size={60} />
+          <LanguageSwitch />
+        </View>
         <Typography role="heading" aria-level={1} variant="title" size={32} style={styles.name}>
           {t('common:appName')}
         </Typography>
@@ -72,7 +75,10 @@ export const SignInPage = ({ navigation }) => {
 };
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: 24, paddingTop: 8 },
+  content: { paddingHorizontal: 24, paddingTop: 4 },
+  // On a short screen this collapses, which keeps the submit button in view.
+  topSpace: { flexGrow: 1, maxHeight: 40 },
+  logoRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   trailing: { alignSelf: 'flex-end' },
   brand: { paddingBottom: 12 },
   name: { marginTop: 16 },
