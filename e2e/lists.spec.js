@@ -33,6 +33,14 @@ test('search narrows the rows of a filter, but not the check', async ({ page }) 
   await expect(getButton(page, 'Start check · 2 items')).toBeEnabled();
 });
 
+test('a column title sorts the rows', async ({ page }) => {
+  await importList(page, { items: items.toReversed() });
+
+  await pressButton(page, 'Sort by Stock code');
+
+  await expect(getStockCodes(page)).toHaveText(items.map(item => item.stockCode));
+});
+
 test('a list is renamed and deleted from its menu', async ({ page }) => {
   await importList(page, { items });
 

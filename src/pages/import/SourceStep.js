@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
-import { readFileSource, readLinkSource } from '../../actions/importActions';
+import { readLinkSource } from '../../actions/importActions';
 import { SOURCE_TYPE } from '../../domain/records';
-import { useAsyncAction, useServices } from '../../hooks';
+import { useSourceReader } from '../../hooks';
 import {
   Button,
   ErrorBanner,
@@ -19,8 +19,7 @@ import { LinkForm } from './LinkForm';
 export const SourceStep = ({ listId, onRead }) => {
   const { t } = useTranslation('import');
   const dispatch = useDispatch();
-  const { files } = useServices();
-  const reading = useAsyncAction();
+  const reading = useSourceReader();
   const [sourceType, setSourceType] = useState(SOURCE_TYPE.FILE);
   const [link, setLink] = useState('');
   const isFile = sourceType === SOURCE_TYPE.FILE;
@@ -30,17 +29,15 @@ export const SourceStep = ({ listId, onRead }) => {
     setSourceType(value);
   };
 
-  const readFile = () =>
-    reading.run(async task => {
-      const file = await files.pickFile();
-      if (file) onRead(await dispatch(readFileSource(file, task)));
-    });
-
   const readLink = () =>
     reading.run(async task => onRead(await dispatch(readLinkSource(link, task))));
 
   const primaryAction = isFile ? (
-    <Button icon="folder-open-outline" label={t('file.choose')} onPress={readFile} />
+    <Button
+      icon="folder-open-outline"
+      label={t('file.choose')}
+      onPress={() => reading.runWithPickedFile(onRead)}
+    />
   ) : (
     <Button
       icon="tray-arrow-down"

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { WHOLE_FILE_FILTER } from '../../domain/filter';
 import { useSearch } from '../../hooks';
@@ -9,51 +8,29 @@ import {
   Button,
   EmptyState,
   FilterChips,
-  ItemSummary,
   ItemTable,
   NoMatchState,
   SearchField,
-  Typography,
 } from '../../widgets';
 import { FoundShareChart } from '../../widgets/results';
-
-const ItemRow = ({ item }) => {
-  const { t } = useTranslation('lists');
-  return (
-    <View style={styles.row}>
-      <ItemSummary item={item} detail={item.qty === 1 ? null : t('quantity', { qty: item.qty })} />
-      <View style={styles.placement}>
-        {item.location ? (
-          <Typography variant="caption" align="right" numberOfLines={2}>
-            {item.location}
-          </Typography>
-        ) : null}
-        {item.group ? (
-          <Typography variant="caption" color="textMuted" align="right" numberOfLines={1}>
-            {item.group}
-          </Typography>
-        ) : null}
-      </View>
-    </View>
-  );
-};
+import { SyncRefusalBanner } from '../../widgets/sync';
+import { ColumnHeader } from './ColumnHeader';
+import { ItemRow } from './ItemRow';
+import { useSortedItems } from './useSortedItems';
 
 const renderItem = item => <ItemRow item={item} />;
 
-const ColumnHeader = ({ title, mapping }) => {
-  const { t } = useTranslation();
-  const trailingField = ['location', 'group'].find(field => mapping[field]);
+// A refresh can remove the last item of the selected group or location.
+const EmptyFilterState = ({ onClear }) => {
+  const { t } = useTranslation('lists');
   return (
-    <View style={[styles.row, styles.columnHeader]}>
-      <Typography variant="label" color="textMuted" aria-live="polite">
-        {title}
-      </Typography>
-      {trailingField ? (
-        <Typography variant="label" color="textMuted">
-          {t(`filter.${trailingField}.title`)}
-        </Typography>
-      ) : null}
-    </View>
+    <EmptyState
+      icon="filter-off-outline"
+      title={t('emptyFilter.title')}
+      message={t('emptyFilter.message')}
+    >
+      <Button variant="secondary" label={t('emptyFilter.clear')} onPress={onClear} />
+    </EmptyState>
   );
 };
 
@@ -68,12 +45,20 @@ export const ItemBrowser = ({
 }) => {
   const { t } = useTranslation('lists');
   const [query, setQuery] = useState('');
-  const { rows, isSearching } = useSearch(filteredItems, query);
+  const [order, setOrder] = useState(null);
+  const { sortedItems, isSorting } = useSortedItems(filteredItems, order);
+  const { rows, isSearching } = useSearch(sortedItems, query);
   const hasQuery = query.trim() !== '';
-  const searchStatus = isSearching ? t('searching') : t('matchCount', { count: rows.length });
+
+  const getStatus = () => {
+    if (isSorting) return t('sort.running');
+    if (isSearching) return t('searching');
+    return hasQuery ? t('matchCount', { count: rows.length }) : null;
+  };
 
   const notices = (
     <>
+      <SyncRefusalBanner recordId={list.id} />
       {list.skippedRowCount > 0 ? (
         <Banner
           message={t('skipped.message', { count: list.skippedRowCount })}
@@ -83,23 +68,6 @@ export const ItemBrowser = ({
       <FoundShareChart listId={list.id} />
     </>
   );
-
-  const emptyState =
-    filteredItems.length > 0 ? (
-      <NoMatchState query={query} />
-    ) : (
-      <EmptyState
-        icon="filter-off-outline"
-        title={t('emptyFilter.title')}
-        message={t('emptyFilter.message')}
-      >
-        <Button
-          variant="secondary"
-          label={t('emptyFilter.clear')}
-          onPress={() => onChangeFilter(WHOLE_FILE_FILTER)}
-        />
-      </EmptyState>
-    );
 
   return (
     <>
@@ -115,22 +83,21 @@ export const ItemBrowser = ({
           </>
         }
         columnHeader={
-          <ColumnHeader title={hasQuery ? searchStatus : t('itemColumn')} mapping={list.mapping} />
+          <ColumnHeader
+            mapping={list.mapping}
+            status={getStatus()}
+            order={order}
+            onChangeOrder={setOrder}
+          />
         }
-        emptyState={emptyState}
+        emptyState={
+          filteredItems.length > 0 ? (
+            <NoMatchState query={query} />
+          ) : (
+            <EmptyFilterState onClear={() => onChangeFilter(WHOLE_FILE_FILTER)} />
+          )
+        }
       />
     </>
   );
 };
-
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    paddingHorizontal: 14,
-    paddingVertical: 9,
-  },
-  columnHeader: { justifyContent: 'space-between' },
-  placement: { maxWidth: '32%' },
-});

@@ -47,16 +47,12 @@ const LayoutChangeSummary = ({ list, layoutChange }) => {
 /** One sheet for each outcome of `useListRefresh`. */
 export const RefreshSheets = ({ list, refresh }) => {
   const { t } = useTranslation('lists');
-  const { action, clearOutcome } = refresh;
-  const { pickFile, source, update, layoutChange } = refresh.outcome;
+  const { action, clearOutcome, pickFile } = refresh;
+  const { isFileNeeded, source, update, layoutChange } = refresh.outcome;
 
   const otherFileButton =
     list.sourceType === SOURCE_TYPE.FILE ? (
-      <Button
-        variant="secondary"
-        label={t('refresh.otherFile')}
-        onPress={refresh.refreshFromOtherFile}
-      />
+      <Button variant="secondary" label={t('refresh.otherFile')} onPress={pickFile} />
     ) : null;
 
   return (
@@ -68,7 +64,7 @@ export const RefreshSheets = ({ list, refresh }) => {
         delayMs={0}
       />
       <BottomSheet
-        isOpen={pickFile}
+        isOpen={isFileNeeded}
         onClose={clearOutcome}
         icon="folder-open-outline"
         tone="accent"
@@ -87,7 +83,7 @@ export const RefreshSheets = ({ list, refresh }) => {
         title={t('refresh.failedTitle')}
         footer={
           <>
-            <Button label={t('common:actions.retry')} onPress={refresh.refreshList} />
+            <Button label={t('common:actions.retry')} onPress={refresh.readSavedSource} />
             {otherFileButton}
           </>
         }

@@ -1,24 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useDispatch } from 'react-redux';
 
-import { readFileSource, readListSource } from '../../actions/importActions';
+import { readListSource } from '../../actions/importActions';
 import { planRefresh } from '../../actions/listActions';
-import { useAsyncAction, useImportDraft, useServices } from '../../hooks';
+import { useImportDraft, useSourceReader } from '../../hooks';
 import { findSavedTable } from '../../importer';
 import { ROUTE } from '../../navigation/routes';
 
 /**
  * Runs Refresh and Remap for `list` as far as the user's next decision, which `outcome` describes:
- * `{ pickFile }` when the phone needs the file, `{ source, update }`, or `{ source, layoutChange }`.
+ * `{ isFileNeeded }`, `{ source, update }`, or `{ source, layoutChange }`.
  */
 export const useListRefresh = list => {
   const navigation = useNavigation();
   const dispatch = useDispatch();
-  const { files } = useServices();
   const { setDraft } = useImportDraft();
-  const action = useAsyncAction();
+  const action = useSourceReader();
   const [outcome, setOutcome] = useState({});
+  const isRemappingRef = useRef(false);
 
   const clearOutcome = () => {
     setOutcome({});
@@ -38,28 +38,34 @@ export const useListRefresh = list => {
       navigation.navigate(ROUTE.COLUMN_MAPPING, { listId: list.id });
   };
 
-  const runWithPickedFile = handleSource => {
-    clearOutcome();
-    action.run(async task => {
-      const file = await files.pickFile();
-      if (file) await handleSource(await dispatch(readFileSource(file, task)), task);
-    });
-  };
+  const handleSource = (source, task) =>
+    isRemappingRef.current ? openMapping(source) : compareSource(source, task);
 
-  const runWithSavedSource = handleSource =>
+  const readSavedSource = () =>
     action.run(async task => {
       const source = await dispatch(readListSource(list, task));
       if (source) await handleSource(source, task);
-      else setOutcome({ pickFile: () => runWithPickedFile(handleSource) });
+      else setOutcome({ isFileNeeded: true });
     });
+
+  const startReading = ({ isRemapping }) => {
+    isRemappingRef.current = isRemapping;
+    readSavedSource();
+  };
+
+  const pickFile = () => {
+    clearOutcome();
+    action.runWithPickedFile(handleSource);
+  };
 
   return {
     action,
     outcome,
     clearOutcome,
     openMapping,
-    refreshList: () => runWithSavedSource(compareSource),
-    refreshFromOtherFile: () => runWithPickedFile(compareSource),
-    remapList: () => runWithSavedSource(openMapping),
+    pickFile,
+    readSavedSource,
+    refreshList: () => startReading({ isRemapping: false }),
+    remapList: () => startReading({ isRemapping: true }),
   };
 };

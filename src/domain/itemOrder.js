@@ -1,0 +1,30 @@
+import { forEachInBatches, scaleProgress } from '../tasks';
+import { compareText, sortInBatches } from './sorting';
+
+const NUMBER_WIDTH = 15;
+
+// Padding sorts "Shelf 2" before "Shelf 10". Each key is built once, not in every comparison.
+const getSortKey = text =>
+  (text ?? '').toLowerCase().replace(/\d+/g, digits => digits.padStart(NUMBER_WIDTH, '0'));
+
+/**
+ * Returns a copy of `items`, sorted by one text field.
+ *
+ * @param {{ field: string, isDescending: boolean }} order
+ */
+export const sortItems = async (items, { field, isDescending }, task) => {
+  const entries = [];
+  await forEachInBatches(
+    items,
+    item => entries.push({ item, key: getSortKey(item[field]) }),
+    scaleProgress(task, 0, 0.3)
+  );
+
+  const direction = isDescending ? -1 : 1;
+  const sortedEntries = await sortInBatches(
+    entries,
+    (first, second) => direction * compareText(first.key, second.key),
+    scaleProgress(task, 0.3, 1)
+  );
+  return sortedEntries.map(entry => entry.item);
+};

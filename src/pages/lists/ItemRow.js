@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ItemSummary, Typography } from '../../widgets';
+
+export const ItemRow = ({ item }) => {
+  const { t } = useTranslation('lists');
+  return (
+    <View style={styles.row}>
+      <ItemSummary item={item} detail={item.qty === 1 ? null : t('quantity', { qty: item.qty })} />
+      <View style={styles.placement}>
+        {item.location ? (
+          <Typography variant="caption" align="right" numberOfLines={2}>
+            {item.location}
+          </Typography>
+        ) : null}
+        {item.group ? (
+          <Typography variant="caption" color="textMuted" align="right" numberOfLines={1}>
+            {item.group}
+          </Typography>
+        ) : null}
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingHorizontal: 14,
+    paddingVertical: 9,
+  },
+  placement: { maxWidth: '28%' },
+});
