@@ -1,5 +1,7 @@
 import limits from './limits.json';
 
+const { minEpcLength, maxEpcLength } = limits;
+
 const HEX_PATTERN = /^[0-9A-F]+$/;
 const INVISIBLE_PATTERN = /[\s\u00AD\u200B-\u200F\u202A-\u202E\u2060]/g;
 const TEXT_GUARD_PATTERN = /^'|^="(.*)"$/;
@@ -13,8 +15,6 @@ export const isScientificNotation = text => SCIENTIFIC_NOTATION_PATTERN.test(tex
 
 /** Removes what people and programs write around an EPC. The result can still be invalid. */
 export const normalizeEpc = text => {
-  if (HEX_PATTERN.test(text)) return text;
-
   const epc = text
     .replace(INVISIBLE_PATTERN, '')
     .replace(TEXT_GUARD_PATTERN, '$1')
@@ -30,6 +30,6 @@ export const validateEpc = epc => {
     return isScientificNotation(epc) ? 'epc_precision_lost' : 'epc_not_hex';
   }
   const isLengthValid =
-    epc.length % 2 === 0 && epc.length >= limits.minEpcLength && epc.length <= limits.maxEpcLength;
+    epc.length % 2 === 0 && epc.length >= minEpcLength && epc.length <= maxEpcLength;
   return isLengthValid ? null : 'epc_length_invalid';
 };

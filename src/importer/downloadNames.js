@@ -14,7 +14,7 @@ const decodeName = encodedName => {
   }
 };
 
-/** Returns the file name of a download and, for a Google Sheets export, the name of its tab. */
+/** Returns the file name of a download or, for a Google Sheets export, its title and tab. */
 export const getDownloadNames = (url, contentDisposition = '') => {
   const encodedName =
     contentDisposition.match(ENCODED_NAME_PATTERN)?.[1] ??
@@ -24,6 +24,6 @@ export const getDownloadNames = (url, contentDisposition = '') => {
 
   const exportMatch = isSheetExportUrl(url) && fileName.match(EXPORT_NAME_PATTERN);
   return exportMatch
-    ? { fileName: `${exportMatch[1]}.csv`, tabName: exportMatch[2] }
+    ? { fileName: exportMatch[1], tabName: exportMatch[2] }
     : { fileName, tabName: null };
 };

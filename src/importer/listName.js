@@ -7,7 +7,8 @@ import { cleanText, makeTextUnique, truncateText } from './cellText';
 // Leaves room for the date and a copy number.
 const MAX_BASE_NAME_LENGTH = limits.maxListNameLength - 20;
 
-export const removeExtension = fileName => fileName.replace(/\.[a-z]{3,4}$/i, '');
+export const removeExtension = fileName =>
+  fileName.replace(/\.(?:[ct]sv|txt|xls[xmb]?|xml|html?)$/i, '');
 
 /** Returns `name` as it is stored: on one line, with single spaces. */
 export const cleanListName = name => cleanText(name).replace(/\s+/g, ' ');

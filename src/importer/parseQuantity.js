@@ -1,6 +1,7 @@
 import limits from '../domain/limits.json';
 
-const MYANMAR_ZERO = 0x1040;
+// Myanmar and full-width digits. Each set starts at a multiple of 16.
+const OTHER_DIGIT_PATTERN = /[\u1040-\u1049\uFF10-\uFF19]/g;
 
 // The first group is the whole number. A comma before three digits separates thousands, and a
 // single point is always the decimal mark.
@@ -12,12 +13,9 @@ const QUANTITY_PATTERNS = [
   /^[+']?(\d+)(?:[.,]0*)?$/,
 ];
 
-const convertMyanmarDigits = text =>
-  text.replace(/[\u1040-\u1049]/g, digit => digit.charCodeAt(0) - MYANMAR_ZERO);
-
 /** Returns the whole number that trimmed `text` holds, or `null` if it holds anything else. */
 export const parseQuantity = text => {
-  const asciiText = convertMyanmarDigits(text);
+  const asciiText = text.replace(OTHER_DIGIT_PATTERN, digit => digit.charCodeAt(0) % 16);
   for (const pattern of QUANTITY_PATTERNS) {
     const match = pattern.exec(asciiText);
     if (!match) continue;

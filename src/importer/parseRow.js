@@ -4,6 +4,8 @@ import { cleanText, truncateText } from './cellText';
 import { FIELDS } from './guessMapping';
 import { parseQuantity } from './parseQuantity';
 
+const { maxTextLength } = limits;
+
 const DEFAULT_QTY = 1;
 const FORMULA_GUARD_PATTERN = /^="([^"]*)"$/;
 
@@ -15,6 +17,13 @@ const readCell = cell => {
 const readQuantity = cell => {
   const text = readCell(cell);
   return text ? parseQuantity(text) : DEFAULT_QTY;
+};
+
+const limitLength = (text, warnings) => {
+  if (text.length <= maxTextLength) return text || null;
+  const value = truncateText(text);
+  warnings.push({ reason: 'text_truncated', value });
+  return value;
 };
 
 const memoizeByCell = readValue => {
@@ -43,21 +52,19 @@ export const createRowParser = (table, mapping) => {
   const maxCellCount = (table.sheet.isDelimited && table.headerCells.length) || Infinity;
 
   return cells => {
-    const epcText = readCell(cells[epcIndex]);
-    const epc = normalizeEpc(epcText);
+    const epcCell = cells[epcIndex] ?? '';
+    // Nearly every cell already holds a valid EPC, which one test shows.
+    const isEpcPlain = validateEpc(epcCell) === null;
+    const epc = isEpcPlain ? epcCell : normalizeEpc(readCell(epcCell));
+    const epcReason = isEpcPlain ? null : validateEpc(epc);
     const stockCode = readCell(cells[stockCodeIndex]);
-    const reason = validateEpc(epc) ?? (stockCode ? null : 'stock_code_empty');
-    // The stock code identifies a row that has no EPC.
-    if (reason) return { error: { reason, value: truncateText(epc ? epcText : stockCode) } };
+    if (epcReason || !stockCode) {
+      // The stock code identifies a row that has no EPC.
+      const value = truncateText(epc ? readCell(epcCell) : stockCode);
+      return { error: { reason: epcReason ?? 'stock_code_empty', value } };
+    }
 
     const warnings = [];
-    const limitLength = text => {
-      if (text.length <= limits.maxTextLength) return text || null;
-      const value = truncateText(text);
-      warnings.push({ reason: 'text_truncated', value });
-      return value;
-    };
-
     const qty = readRepeatedQuantity(cells[qtyIndex]);
     if (qty === null) {
       warnings.push({ reason: 'qty_invalid', value: truncateText(readCell(cells[qtyIndex])) });
@@ -72,10 +79,10 @@ export const createRowParser = (table, mapping) => {
 
     const item = {
       epc,
-      stockCode: limitLength(stockCode),
-      name: limitLength(readCell(cells[nameIndex])),
-      group: limitLength(readRepeatedCell(cells[groupIndex])),
-      location: limitLength(readRepeatedCell(cells[locationIndex])),
+      stockCode: limitLength(stockCode, warnings),
+      name: limitLength(readCell(cells[nameIndex]), warnings),
+      group: limitLength(readRepeatedCell(cells[groupIndex]), warnings),
+      location: limitLength(readRepeatedCell(cells[locationIndex]), warnings),
       qty: qty ?? DEFAULT_QTY,
     };
     return { item, warnings };

@@ -1,10 +1,9 @@
-import { unzipSync } from 'fflate';
 import { CFB, parse_zip as parseXlsxParts, read } from 'xlsx';
 
 import { AppError } from '../domain/AppError';
 import { throwIfCancelled, waitForTimeout } from '../tasks';
 import { isZipArchive } from './fileFormat';
-import { checkExpandedSize } from './sizeLimits';
+import { extractWorkbookParts } from './workbookArchive';
 
 const READ_OPTIONS = {
   dense: true,
@@ -16,37 +15,14 @@ const READ_OPTIONS = {
 };
 
 // Long enough for the progress indicator to appear before the JavaScript thread blocks.
-const RENDER_DELAY_MS = 50;
+const RENDER_DELAY_MS = 300;
+const MIN_SLOW_CONTENT_LENGTH = 32 * 1024;
 
-const WORKBOOK_PART_PATTERN = /^\/?xl[\\/]workbook\w*\.(?:xml|bin)$/i;
-// These parts hold no cell values, and can be larger than the sheets.
-const UNUSED_PART_PATTERN =
-  /^xl\/(?:media|embeddings|pivotCache|externalLinks|printerSettings|model|calcChain|vbaProject)/;
-
-const isUsedPart = ({ name }) => !UNUSED_PART_PATTERN.test(name);
-
-const listArchiveEntries = bytes => {
-  const entries = [];
-  unzipSync(bytes, {
-    filter: entry => {
-      entries.push(entry);
-      return false;
-    },
-  });
-  return entries;
-};
-
-// SheetJS's `read` would inflate every part, with no limit on its size. fflate is faster, and
-// allocates no more than the archive declares. `parse_zip` is the step that `read` runs next.
+// `read` would inflate every part, with no size limit or checksum, and then call `parse_zip`.
 const parseXlsx = bytes => {
-  const entries = listArchiveEntries(bytes).filter(isUsedPart);
-  if (!entries.some(({ name }) => WORKBOOK_PART_PATTERN.test(name))) {
-    throw new AppError('file_unsupported', 'The ZIP archive has no workbook part');
-  }
-  checkExpandedSize(entries.reduce((byteCount, entry) => byteCount + entry.originalSize, 0));
-
   const container = CFB.utils.cfb_new();
-  for (const [name, content] of Object.entries(unzipSync(bytes, { filter: isUsedPart }))) {
+  for (const [name, content] of extractWorkbookParts(bytes)) {
+    // `unsafe` skips a search for the name and a rebuild of the container on each call.
     CFB.utils.cfb_add(container, name, content, { unsafe: true });
   }
   return parseXlsxParts(container, { ...READ_OPTIONS });
@@ -58,7 +34,7 @@ const parseXlsx = bytes => {
  * @param {Uint8Array | string} content XLSX or XLS bytes, or SpreadsheetML or HTML text.
  */
 export const parseWorkbook = async (content, task) => {
-  await waitForTimeout(RENDER_DELAY_MS);
+  if (content.length >= MIN_SLOW_CONTENT_LENGTH) await waitForTimeout(RENDER_DELAY_MS);
   throwIfCancelled(task?.signal);
   try {
     if (typeof content === 'string') return read(content, { ...READ_OPTIONS, type: 'string' });

@@ -1,7 +1,7 @@
 import { AppError } from '../domain/AppError';
 import { decodeText, isCompoundFile, isMarkup, isSpreadsheetMl, isZipArchive } from './fileFormat';
 import { readDelimitedText } from './readDelimitedText';
-import { readHtmlTables, readWorkbook } from './readWorkbook';
+import { readHtmlTables, readSpreadsheetMl, readWorkbook } from './readWorkbook';
 import { checkFileSize } from './sizeLimits';
 
 const readByContent = async (bytes, task) => {
@@ -9,7 +9,7 @@ const readByContent = async (bytes, task) => {
 
   const text = decodeText(bytes);
   if (!isMarkup(text)) return [await readDelimitedText(text, task)];
-  return isSpreadsheetMl(text) ? readWorkbook(text.trimStart(), task) : readHtmlTables(text, task);
+  return isSpreadsheetMl(text) ? readSpreadsheetMl(text, task) : readHtmlTables(text, task);
 };
 
 /**

@@ -62,6 +62,14 @@ export const readWorkbook = async (content, task) => {
   return readVisibleSheets(workbook, cell => formatCell(cell, date1904), task);
 };
 
+export const readSpreadsheetMl = async (xml, task) => {
+  // SheetJS drops an unfinished sheet without an error.
+  if (!/<\/(?:\w+:)?Workbook>/.test(xml)) {
+    throw new AppError('file_corrupt', 'The Workbook element is not closed');
+  }
+  return readWorkbook(xml.trimStart(), task);
+};
+
 /** Returns one sheet for each table of an HTML page. */
 export const readHtmlTables = async (html, task) => {
   const tableOffset = html.search(/<table/i);
