@@ -46,6 +46,8 @@ const createFileSystemModule = () => {
     copyFile: jest.fn(async (source, path) => contentsByPath.set(path, getContent(source))),
     readFile: jest.fn(async path => getContent(path).toString('base64')),
     writeFile: jest.fn(async (path, text) => contentsByPath.set(path, Buffer.from(text, 'base64'))),
+    appendFile: async (path, text) =>
+      contentsByPath.set(path, Buffer.concat([getContent(path), Buffer.from(text, 'base64')])),
     stat: async path => ({ size: getContent(path).length }),
     exists: async path => contentsByPath.has(path),
     unlink: jest.fn(async path => contentsByPath.delete(path)),

@@ -1,4 +1,5 @@
 import {
+  appendFile,
   CachesDirectoryPath,
   mkdir,
   readDir,
@@ -16,9 +17,20 @@ const EXPORT_DIRECTORY = `${CachesDirectoryPath}/exports`;
 // The receiving app can read a file long after the share sheet has closed.
 const EXPORT_RETENTION_MS = 24 * 60 * 60 * 1000;
 
+// Base64 encoding blocks the JavaScript thread, so a large file is written in parts.
+const WRITE_CHUNK_BYTES = 256 * 1024;
+
 const deleteExpiredExports = async () => {
   for (const { path, mtime } of await readDir(EXPORT_DIRECTORY)) {
     if (Date.now() - mtime > EXPORT_RETENTION_MS) await unlink(path);
+  }
+};
+
+const writeBytes = async (path, bytes) => {
+  const encodeChunk = offset => toBase64(bytes.subarray(offset, offset + WRITE_CHUNK_BYTES));
+  await writeFile(path, encodeChunk(0), 'base64');
+  for (let offset = WRITE_CHUNK_BYTES; offset < bytes.length; offset += WRITE_CHUNK_BYTES) {
+    await appendFile(path, encodeChunk(offset), 'base64');
   }
 };
 
@@ -32,7 +44,7 @@ const shareFile = async ({ fileName, mimeType, content }) => {
   try {
     await mkdir(EXPORT_DIRECTORY);
     await deleteExpiredExports();
-    await writeFile(path, toBase64(bytes), 'base64');
+    await writeBytes(path, bytes);
     const result = await Share.open({ url: toFileUrl(path), type: mimeType, failOnCancel: false });
     return result.success;
   } catch (cause) {

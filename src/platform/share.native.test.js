@@ -23,6 +23,14 @@ it('writes bytes unchanged', async () => {
   expect(readExportAsHex()).toBe('504b00ff');
 });
 
+it('writes a file of several chunks unchanged', async () => {
+  const content = Buffer.alloc(700000, 'abcdefg');
+
+  await shareFile({ content });
+
+  expect(readExportAsHex()).toBe(content.toString('hex'));
+});
+
 it.each([
   ['က ခ.csv', '%E1%80%80%20%E1%80%81.csv'],
   ['50% #1?.csv', '50%25%20%231%3F.csv'],
