@@ -190,7 +190,7 @@ test('results that are not on the phone', async ({ page, account, openPhone, ser
 
   await otherPhone.context().setOffline(true);
   await sessionRow.click();
-  await getHeading(otherPhone, 'Not on this phone').waitFor();
+  await getHeading(otherPhone, 'No connection').waitFor();
   await captureScreen(otherPhone, 'results-offline');
 
   await server.devApi.put('/faults', [{ ...resultsRoute, status: 500, delayMs: 8000 }]);

@@ -1,3 +1,6 @@
+import { Buffer } from 'buffer';
+import { strToU8 } from 'fflate';
+
 import { CATEGORIES } from '../domain/classification';
 import { listCategoryResults } from '../domain/resultOrder';
 import { createCheckpoint } from '../tasks';
@@ -20,14 +23,14 @@ const COLUMNS = [
 const buildRow = result => COLUMNS.map(column => result[column]);
 
 /**
- * Returns the CSV of a session. Its text depends on neither the order of `results` nor the locale.
+ * Returns a session's CSV. Its bytes depend on neither the locale nor the order of `results`.
  *
  * @param {import('../domain/records').SessionResult[]} results
  * @param {import('../tasks/batches').TaskOptions} [options]
  */
 export const buildResultsCsv = async (results, options) => {
   const passCheckpoint = createCheckpoint(options);
-  const chunks = [serializeCsv([COLUMNS])];
+  const chunks = [strToU8(serializeCsv([COLUMNS]))];
   let writtenRowCount = 0;
 
   for (const category of CATEGORIES) {
@@ -35,9 +38,9 @@ export const buildResultsCsv = async (results, options) => {
     for (let startIndex = 0; startIndex < rows.length; startIndex += BATCH_ROW_COUNT) {
       await passCheckpoint(writtenRowCount / results.length);
       const batch = rows.slice(startIndex, startIndex + BATCH_ROW_COUNT);
-      chunks.push(serializeCsvLines(batch.map(buildRow)));
+      chunks.push(strToU8(serializeCsvLines(batch.map(buildRow))));
       writtenRowCount += batch.length;
     }
   }
-  return chunks.join('');
+  return Buffer.concat(chunks);
 };

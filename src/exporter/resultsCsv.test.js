@@ -6,7 +6,9 @@ import { buildResultsCsv } from './resultsCsv';
 
 const UNKNOWN_FIELDS = { stockCode: null, name: null, group: null, location: null, qty: null };
 
-const readDataLines = async results => (await buildResultsCsv(results)).split('\r\n').slice(1, -1);
+const readText = async results => (await buildResultsCsv(results)).toString('utf8');
+
+const readDataLines = async results => (await readText(results)).split('\r\n').slice(1, -1);
 
 const buildResults = resultCount =>
   Array.from({ length: resultCount }, (_, index) =>
@@ -19,7 +21,7 @@ const buildResults = resultCount =>
 
 describe('buildResultsCsv', () => {
   it('starts with a byte-order mark and the nine column names', async () => {
-    expect(await buildResultsCsv([])).toBe(
+    expect(await readText([])).toBe(
       '\uFEFFcategory,epc,stockCode,name,group,location,qty,readCount,lastRssi\r\n'
     );
   });
@@ -44,11 +46,11 @@ describe('buildResultsCsv', () => {
 
   it('gives the same text for every order of the results', async () => {
     const results = buildResults(40);
-    const expectedText = await buildResultsCsv(results);
+    const expectedText = await readText(results);
 
     await fc.assert(
       fc.asyncProperty(fc.shuffledSubarray(results, { minLength: 40 }), async shuffledResults => {
-        expect(await buildResultsCsv(shuffledResults)).toBe(expectedText);
+        expect(await readText(shuffledResults)).toBe(expectedText);
       }),
       { seed: 1, numRuns: 20 }
     );
@@ -58,9 +60,7 @@ describe('buildResultsCsv', () => {
     const [first, ...others] = buildResults(10);
     const noted = { ...first, note: { reason: 'sold', text: null, notedAt: TEST_TIME } };
 
-    expect(await buildResultsCsv([noted, ...others])).toBe(
-      await buildResultsCsv([first, ...others])
-    );
+    expect(await readText([noted, ...others])).toBe(await readText([first, ...others]));
   });
 
   it('rejects when its signal is aborted', async () => {

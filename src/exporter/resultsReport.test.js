@@ -29,7 +29,7 @@ const readSummaryRows = async (results, options) =>
 describe('the workbook', () => {
   it.each([
     ['en', ['Summary', 'By stock code', 'Matched', 'Missing', 'Extra', 'Unknown']],
-    ['my', ['အနှစ်ချုပ်', 'ပစ္စည်းကုဒ်အလိုက်', 'ကိုက်ညီ', 'ပျောက်နေ', 'အပို', 'အမည်မသိ']],
+    ['my', ['အနှစ်ချုပ်', 'ကုဒ်အလိုက်', 'ကိုက်ညီ', 'ပျောက်နေ', 'အပို', 'အမည်မသိ']],
   ])('names its six sheets in the language %s', async (language, expectedNames) => {
     const workbook = await writeReport([buildResult()], { language });
 

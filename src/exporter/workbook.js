@@ -19,6 +19,7 @@ import { createZipWriter } from './zipWriter';
  */
 
 const BATCH_SIZE = 200;
+const FIRST_RECORD_ROW_NUMBER = 2;
 const SHARED_STRINGS_PATH = 'xl/sharedStrings.xml';
 // The rest of the progress belongs to the shared strings.
 const ROWS_PROGRESS_SHARE = 0.85;
@@ -54,6 +55,29 @@ const extendDimension = (sheetXml, { columns, records }) => {
   );
 };
 
+/** Writes the part `xml`, with the markup of `elements` inserted before `closingTag`. */
+const writeExtendedPart = async (entry, { xml, closingTag, elements, serialize }, options) => {
+  const passCheckpoint = createCheckpoint(options);
+  const insertionIndex = xml.lastIndexOf(closingTag);
+  entry.write(xml.slice(0, insertionIndex));
+  for (let startIndex = 0; startIndex < elements.length; startIndex += BATCH_SIZE) {
+    await passCheckpoint(startIndex / elements.length);
+    const batch = elements.slice(startIndex, startIndex + BATCH_SIZE);
+    entry.write(batch.map((element, index) => serialize(element, startIndex + index)).join(''));
+  }
+  entry.end(xml.slice(insertionIndex));
+};
+
+const describeTablePart = (table, templateXml, serializeRow) => ({
+  xml: extendDimension(templateXml, table),
+  closingTag: '</sheetData>',
+  elements: table.records,
+  serialize: (record, index) => {
+    const values = table.columns.map(column => column.getValue(record));
+    return serializeRow(values, FIRST_RECORD_ROW_NUMBER + index);
+  },
+});
+
 /**
  * Returns the bytes of an XLSX workbook. write-excel-file builds a whole workbook in memory in one
  * blocking call, so it receives everything but the records, which are appended in batches.
@@ -63,60 +87,39 @@ const extendDimension = (sheetXml, { columns, records }) => {
  * @param {import('../tasks/batches').TaskOptions} [options]
  */
 export const writeWorkbook = async (firstSheet, tables, options) => {
-  const passCheckpoint = createCheckpoint(options);
   const parts = await writeTemplateParts(firstSheet, tables);
   const tablePaths = tables.map((_, index) => `xl/worksheets/sheet${index + 2}.xml`);
   const zip = createZipWriter();
-
-  const appendToPart = async ({ path, xml, closingTag, elements, serialize, getProgress }) => {
-    const entry = zip.openEntry(path);
-    const insertionIndex = xml.lastIndexOf(closingTag);
-    entry.write(xml.slice(0, insertionIndex));
-    for (let startIndex = 0; startIndex < elements.length; startIndex += BATCH_SIZE) {
-      await passCheckpoint(getProgress(startIndex));
-      const batch = elements.slice(startIndex, startIndex + BATCH_SIZE);
-      entry.write(batch.map((element, index) => serialize(element, startIndex + index)).join(''));
-    }
-    entry.end(xml.slice(insertionIndex));
-  };
-
   for (const [path, xml] of parts) {
     if (path !== SHARED_STRINGS_PATH && !tablePaths.includes(path)) zip.openEntry(path).end(xml);
   }
 
   const stringsXml = parts.get(SHARED_STRINGS_PATH);
-  const { serializeRow, listNewStrings } = createRowSerializer(
-    getChildElements(stringsXml, findElement(stringsXml, 'sst')).length
-  );
-  const countRecords = someTables =>
-    someTables.reduce((sum, { records }) => sum + records.length, 0);
+  const stringCount = getChildElements(stringsXml, findElement(stringsXml, 'sst')).length;
+  const { serializeRow, listNewStrings } = createRowSerializer(stringCount);
+  const recordCount = tables.reduce((sum, { records }) => sum + records.length, 0);
+  let progress = 0;
 
-  for (const [tableIndex, table] of tables.entries()) {
-    const writtenCount = countRecords(tables.slice(0, tableIndex));
-    await appendToPart({
-      path: tablePaths[tableIndex],
-      xml: extendDimension(parts.get(tablePaths[tableIndex]), table),
-      closingTag: '</sheetData>',
-      elements: table.records,
-      serialize: (record, index) =>
-        serializeRow(
-          table.columns.map(column => column.getValue(record)),
-          index + 2
-        ),
-      getProgress: index => (ROWS_PROGRESS_SHARE * (writtenCount + index)) / countRecords(tables),
-    });
+  for (const [index, table] of tables.entries()) {
+    const path = tablePaths[index];
+    const endProgress = progress + (ROWS_PROGRESS_SHARE * table.records.length) / recordCount;
+    await writeExtendedPart(
+      zip.openEntry(path),
+      describeTablePart(table, parts.get(path), serializeRow),
+      scaleProgress(options, progress, endProgress)
+    );
+    progress = endProgress;
   }
 
-  const strings = listNewStrings();
-  await appendToPart({
-    path: SHARED_STRINGS_PATH,
-    xml: stringsXml,
-    closingTag: '</sst>',
-    elements: strings,
-    serialize: serializeSharedString,
-    getProgress: index =>
-      ROWS_PROGRESS_SHARE + ((1 - ROWS_PROGRESS_SHARE) * index) / strings.length,
-  });
-
+  await writeExtendedPart(
+    zip.openEntry(SHARED_STRINGS_PATH),
+    {
+      xml: stringsXml,
+      closingTag: '</sst>',
+      elements: listNewStrings(),
+      serialize: serializeSharedString,
+    },
+    scaleProgress(options, ROWS_PROGRESS_SHARE, 1)
+  );
   return zip.closeArchive();
 };
