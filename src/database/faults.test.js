@@ -42,21 +42,15 @@ const OPERATIONS = {
 
 /** Returns everything that the database holds, without the IDs, which differ from run to run. */
 const describeDatabase = async database => {
-  const content = [listOperations(database), database.getRecords(RECORD_TYPE.REMINDER)];
+  const content = new Set([listOperations(database), database.getRecords(RECORD_TYPE.REMINDER)]);
   for (const record of database.getRecords(RECORD_TYPE.STOCK_LIST)) {
     const items = await database.readItems(record.snapshotId);
-    content.push(record.version, items.length, [...(await database.readTagNotes(record.id))]);
+    content.add([record.version, items.length, [...(await database.readTagNotes(record.id))]]);
   }
   for (const { id, status, counts, revision } of database.getRecords(RECORD_TYPE.SCAN_SESSION)) {
     const { tagReads } = await database.openJournal(id);
     const results = await database.readResults(id);
-    content.push(
-      status,
-      counts,
-      revision,
-      tagReads,
-      results?.map(row => row.lastReadAt)
-    );
+    content.add([status, counts, revision, tagReads, results?.map(row => row.lastReadAt)]);
   }
   return content;
 };

@@ -26,7 +26,10 @@ const groupRecordChanges = changes =>
       };
     });
 
-/** Loads the records of one account. Opening writes nothing and reads no items or results. */
+/**
+ * Loads the records of one account. Opening writes nothing and reads no items or results. Only one
+ * open copy of an account's database may write.
+ */
 export const openDatabase = async ({ storage, accountId }) => {
   const store = new DocumentStore(createAccountStorage({ storage, accountId }));
   await store.load();
@@ -45,6 +48,7 @@ export const openDatabase = async ({ storage, accountId }) => {
     downloads: createDownloadRepository(store),
     remoteChanges: createRemoteChangeRepository(store, tagNotes.applyRemoteNotes),
 
+    /** In no particular order. */
     getRecords: recordType => store.getAll(recordType),
     getRecord: (recordType, id) => store.get(recordType, id),
     onChange: listener =>
