@@ -7,7 +7,7 @@ import {
   replaceElement,
 } from 'write-excel-file/utility';
 
-import { createCheckpoint } from '../tasks';
+import { createCheckpoint, scaleProgress } from '../tasks';
 import { createRowSerializer, serializeSharedString } from './rowMarkup';
 import { createZipWriter } from './zipWriter';
 
