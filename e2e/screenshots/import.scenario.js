@@ -4,7 +4,7 @@ import {
   SAMPLES,
   serializeWorkbook,
 } from '../../dev/samples';
-import { getHeading, getText, openTab, pressButton } from '../support/app';
+import { chooseOption, getHeading, getText, openTab, pressButton } from '../support/app';
 import { test } from '../support/fixtures';
 import { chooseFile, loadLink, openMapping } from '../support/lists';
 import { captureScreen } from './captureScreen';
@@ -80,4 +80,9 @@ test('Import without usable rows', async ({ page }) => {
   });
   await pressButton(page, 'Continue');
   await captureScreen(page, 'mapping-unmapped');
+
+  await pressButton(page, 'EPC: Choose');
+  await chooseOption(page, 'Number');
+  await getText(page, 'No valid rows').waitFor();
+  await captureScreen(page, 'mapping-no-valid-rows');
 });

@@ -1,12 +1,14 @@
 import { convertItemsToRows, SAMPLES } from '../../dev/samples';
-import { getHeading, pressButton } from '../support/app';
+import { getHeading, openTab, pressButton } from '../support/app';
 import { test } from '../support/fixtures';
 import {
   chooseFilter,
   chooseListCommand,
+  deleteList,
   importList,
   importSheet,
   publishSheet,
+  refreshList,
 } from '../support/lists';
 import { captureScreen } from './captureScreen';
 
@@ -26,6 +28,7 @@ const captureRefresh = async (page, title, name) => {
 test('List detail', async ({ page }) => {
   await importList(page, { name: 'Gold showroom', items });
   await chooseFilter(page, { group: 'Rings' });
+  await pressButton(page, 'Sort by Stock code');
   await captureScreen(page, 'list-filtered');
 
   await pressButton(page, 'More options');
@@ -64,7 +67,9 @@ test('List refresh', async ({ page, server }) => {
   await captureRefresh(page, 'No changes', 'refresh-unchanged');
 
   await sheet.update({ items: [{ ...items[3], location: 'Workshop' }, ...items.slice(4)] });
-  await captureRefresh(page, 'Update this list?', 'refresh-changes');
+  await pressButton(page, 'Refresh');
+  await openTab(page, 'Changed: 1');
+  await captureSheet(page, 'Update this list?', 'refresh-changes');
 
   await sheet.update({ items: items.slice(0, 860) });
   await captureRefresh(page, 'Remove this many items?', 'refresh-large-removal');
@@ -74,4 +79,23 @@ test('List refresh', async ({ page, server }) => {
 
   await sheet.delete();
   await captureRefresh(page, 'The source could not be read', 'refresh-error');
+});
+
+test('List detail after its items or the list itself are gone', async ({
+  page,
+  server,
+  openPhone,
+}) => {
+  const sheet = await publishSheet(server, { items: [items[0], items.at(-1)] });
+  await importSheet(page, { link: sheet.link, name: 'Gold showroom' });
+  await chooseFilter(page, { group: 'Pendants' });
+  await sheet.update({ items: [items[0]] });
+  await refreshList(page);
+  await captureScreen(page, 'list-empty-filter');
+
+  const otherPage = await openPhone();
+  await pressButton(otherPage, /Gold showroom/);
+  await deleteList(otherPage);
+  await getHeading(page, 'This list was deleted').waitFor();
+  await captureScreen(page, 'list-deleted');
 });

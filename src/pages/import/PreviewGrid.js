@@ -3,7 +3,7 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { useFormatters } from '../../hooks';
 import { cleanText } from '../../importer';
-import { createStylesHook } from '../../theme';
+import { createStylesHook, PAGE_MARGIN } from '../../theme';
 import { Card, SectionHeader, Typography } from '../../widgets';
 
 const PREVIEW_ROW_COUNT = 20;
@@ -37,7 +37,7 @@ const GridRow = ({ texts, widths, isHeader = false, style }) => {
 export const PreviewGrid = ({ table }) => {
   const { t } = useTranslation('import');
   const { formatNumber } = useFormatters();
-  const { fontScale } = useWindowDimensions();
+  const { fontScale, width: windowWidth } = useWindowDimensions();
   const styles = useStyles();
 
   const columns = table.columns.slice(0, PREVIEW_COLUMN_COUNT);
@@ -54,10 +54,17 @@ export const PreviewGrid = ({ table }) => {
     const textWidth = (Math.min(characterCount, MAX_CHARACTER_COUNT) + 0.5) * CHARACTER_WIDTH;
     return textWidth * fontScale + 2 * CELL_PADDING;
   });
+  const isOverflowing = widths.reduce((sum, width) => sum + width) > windowWidth - 2 * PAGE_MARGIN;
 
   return (
     <>
-      <SectionHeader title={t('preview.firstRows', { count: rowTexts.length })} />
+      <SectionHeader title={t('preview.firstRows', { count: rowTexts.length })}>
+        {isOverflowing ? (
+          <Typography variant="caption" color="textMuted">
+            {t('preview.swipeHint')}
+          </Typography>
+        ) : null}
+      </SectionHeader>
       <Card hasRows>
         <ScrollView horizontal contentContainerStyle={styles.grid}>
           <GridRow isHeader texts={headerTexts} widths={widths} style={styles.headerRow} />

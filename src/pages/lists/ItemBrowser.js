@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { WHOLE_FILE_FILTER } from '../../domain/filter';
@@ -19,6 +19,9 @@ import { ItemRow } from './ItemRow';
 import { useSortedItems } from './useSortedItems';
 
 const renderItem = item => <ItemRow item={item} />;
+
+// With its position as key, a row is updated by a search instead of being mounted again.
+const getPositionKey = (item, index) => String(index);
 
 // A refresh can remove the last item of the selected group or location.
 const EmptyFilterState = ({ onClear }) => {
@@ -44,11 +47,17 @@ export const ItemBrowser = ({
   onReviewSkippedRows,
 }) => {
   const { t } = useTranslation('lists');
+  const tableRef = useRef(null);
   const [query, setQuery] = useState('');
   const [order, setOrder] = useState(null);
   const { sortedItems, isSorting } = useSortedItems(filteredItems, order);
   const { rows, isSearching } = useSearch(sortedItems, query);
   const hasQuery = query.trim() !== '';
+
+  const changeQuery = text => {
+    setQuery(text);
+    tableRef.current.scrollToOffset({ offset: 0, animated: false });
+  };
 
   const getStatus = () => {
     if (isSorting) return t('sort.running');
@@ -71,11 +80,13 @@ export const ItemBrowser = ({
 
   return (
     <>
-      <SearchField value={query} onChangeText={setQuery} placeholder={t('searchPlaceholder')} />
+      <SearchField value={query} onChangeText={changeQuery} placeholder={t('searchPlaceholder')} />
       <ItemTable
+        ref={tableRef}
         isStriped
         rows={rows}
         renderRow={renderItem}
+        getRowKey={getPositionKey}
         header={
           <>
             <FilterChips items={items} filter={filter} onChange={onChangeFilter} />
