@@ -41,5 +41,6 @@ export { CATEGORY_ICONS, CategoryIcon } from './stock/CategoryIcon';
 export { CategoryTabs } from './stock/CategoryTabs';
 export { EpcText } from './stock/EpcText';
 export { FilterChips } from './stock/FilterChips';
+export { FindItemButton } from './stock/FindItemButton';
 export { ItemSummary } from './stock/ItemSummary';
 export { SessionRow } from './stock/SessionRow';
