@@ -139,6 +139,7 @@ test('stores a renewed token in the keychain', async ({ page, account }) => {
   await advanceTime(page, SIXTY_DAYS_MS);
 
   await page.reload();
+  await expectEmptyHome(page);
 
   await expect
     .poll(() => readCredentials(page))
