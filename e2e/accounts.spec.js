@@ -6,6 +6,7 @@ import {
   submitAccountDeletion,
   submitResetCode,
   submitSignIn,
+  submitSignUp,
 } from './support/accounts';
 import { advanceTime, getHeading, getText, pressButton, returnHome } from './support/app';
 import { expect, test } from './support/fixtures';
@@ -32,14 +33,6 @@ const readStorageKeys = async (page, { accountId }) => {
 };
 
 const readCredentials = page => page.evaluate(() => window.standIns.keychain.readCredentials());
-
-const submitSignUp = async (page, email) => {
-  await pressButton(page, 'Create account');
-  await getHeading(page, 'Create account').waitFor();
-  await getField(page, 'E-mail').fill(email);
-  await getField(page, 'Password').fill(NEW_PASSWORD);
-  await pressButton(page, 'Create account');
-};
 
 const requestResetCode = async (page, email) => {
   await getField(page, 'E-mail').fill(email);

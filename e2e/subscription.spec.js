@@ -1,5 +1,5 @@
 import { buildItems } from '../dev/testing/builders';
-import { getField, openDeleteAccountPage, submitAccountDeletion } from './support/accounts';
+import { openDeleteAccountPage, submitAccountDeletion, submitSignUp } from './support/accounts';
 import {
   advanceTime,
   getButton,
@@ -26,13 +26,6 @@ const HOUR_MS = 60 * 60 * 1000;
 const ITEMS = buildItems(2);
 
 const expectStatus = (page, label) => expect(getText(page, new RegExp(`^${label}$`))).toBeVisible();
-
-const submitSignUp = async (page, email) => {
-  await pressButton(page, 'Create account');
-  await getField(page, 'E-mail').fill(email);
-  await getField(page, 'Password').fill('a new password');
-  await pressButton(page, 'Create account');
-};
 
 test.describe('signed out', () => {
   test.use({ isSignedIn: false, isSubscribed: false });

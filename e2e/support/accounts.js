@@ -1,4 +1,4 @@
-import { openTab, pressButton } from './app';
+import { getHeading, openTab, pressButton } from './app';
 import { expect } from './fixtures';
 
 /** The field of the top screen. Covered screens stay in the document, before it. */
@@ -8,6 +8,14 @@ export const submitSignIn = async (page, { email, password }) => {
   await getField(page, 'E-mail').fill(email);
   await getField(page, 'Password').fill(password);
   await pressButton(page, 'Sign in');
+};
+
+export const submitSignUp = async (page, email) => {
+  await pressButton(page, 'Create account');
+  await getHeading(page, 'Create account').waitFor();
+  await getField(page, 'E-mail').fill(email);
+  await getField(page, 'Password').fill('a new password');
+  await pressButton(page, 'Create account');
 };
 
 /** Waits until the mailbox holds `mailCount` mails, and returns the code in the newest. */
