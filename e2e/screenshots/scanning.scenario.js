@@ -20,6 +20,20 @@ const addSignals = epcs => epcs.map((epc, index) => ({ epc, rssi: -42 - ((index 
 const setWriteFault = (page, write) =>
   page.evaluate(faults => window.standIns.storage.setFaults(faults), { write });
 
+const seedPausedCheck = (phone, { ageMs, isListDeleted = false } = {}) =>
+  seedPhone(phone, async ({ addList, addPausedCheck, database }) => {
+    await addList(SAMPLES.watches.getItems(), { name: 'Watches' });
+    const list = await addList(ITEMS);
+    await addPausedCheck(list, listEpcs(RINGS.slice(138)), { filter: RINGS_FILTER, ageMs });
+    if (isListDeleted) await database.deleteStockList(list.id);
+  });
+
+/** Makes the storage methods `methodNames` never settle, which holds a screen in its busy state. */
+const stallStorage = (page, methodNames) =>
+  page.evaluate(names => {
+    for (const name of names) window.standIns.storage[name] = () => new Promise(() => {});
+  }, methodNames);
+
 const openRingsCheck = async page => {
   await pressButton(page, /^Gold showroom.* items/);
   await chooseFilter(page, RINGS_FILTER);
@@ -66,9 +80,7 @@ test('Scan session from start to Finish', async ({ page, account }) => {
 });
 
 test('Scan session with faults', async ({ page, account }) => {
-  await seedPhone({ page, account }, async ({ addList, addPausedCheck }) =>
-    addPausedCheck(await addList(ITEMS), listEpcs(ITEMS.slice(0, 2000)))
-  );
+  await seedPausedCheck({ page, account });
   await pressButton(page, 'Resume');
   await callSimulation(page, 'setBatteryMillivolts', BATTERY_MILLIVOLTS.LOW);
   await prepareReader(page);
@@ -89,15 +101,9 @@ test('Scan session with faults', async ({ page, account }) => {
 });
 
 test('Scan session as a Recount', async ({ page, account }) => {
-  await seedPhone({ page, account }, async ({ addList, addFinishedCheck, database }) => {
-    const readEpcs = listEpcs(RINGS.slice(12));
-    const { id } = await addFinishedCheck(await addList(ITEMS), readEpcs, { filter: RINGS_FILTER });
-    const results = await database.readResults(id);
-    await database.updateResults(
-      id,
-      results.slice(12).map(row => ({ ...row, lastReadAt: Date.now() }))
-    );
-  });
+  await seedPhone({ page, account }, async ({ addList, addFinishedCheck }) =>
+    addFinishedCheck(await addList(ITEMS), listEpcs(RINGS.slice(12)), { filter: RINGS_FILTER })
+  );
   await pressButton(page, /Filtered: group Rings/);
   await pressButton(page, /^Recount/);
   await getText(page, /carried over$/).waitFor();
@@ -109,13 +115,7 @@ test('Scan session as a Recount', async ({ page, account }) => {
 
 for (const [state, ageMs] of Object.entries({ recent: 0, old: 2 * DAY_MS })) {
   test(`An open session that is ${state}`, async ({ page, account }) => {
-    await seedPhone({ page, account }, async ({ addList, addPausedCheck, database }) => {
-      const readEpcs = listEpcs(RINGS.slice(138));
-      await addPausedCheck(await addList(ITEMS), readEpcs, { filter: RINGS_FILTER, ageMs });
-      const [session] = database.getRecords('scanSession');
-      const counts = { ...session.counts, matched: readEpcs.length, missing: 138 };
-      await database.saveOpenSession({ ...session, counts });
-    });
+    await seedPausedCheck({ page, account }, { ageMs });
     await getButton(page, 'Resume').waitFor();
     await captureScreen(page, `home-${state}-open-session`);
 
@@ -124,6 +124,29 @@ for (const [state, ageMs] of Object.entries({ recent: 0, old: 2 * DAY_MS })) {
     await captureScreen(page, `scan-${state}-conflict`);
   });
 }
+
+test('Scan session while it opens and finishes', async ({ page, account }) => {
+  await seedPausedCheck({ page, account });
+  await stallStorage(page, ['getItem', 'getMany']);
+  await pressButton(page, 'Resume');
+  await captureScreen(page, 'scan-loading');
+
+  await page.reload();
+  await pressButton(page, 'Resume');
+  await pressButton(page, 'Finish');
+  await stallStorage(page, ['setItem', 'setMany']);
+  await pressButton(page, 'Finish check');
+  await getHeading(page, 'Finishing the check').waitFor();
+  await captureScreen(page, 'scan-finishing');
+});
+
+test('Scan session for a deleted list', async ({ page, account }) => {
+  await seedPausedCheck({ page, account }, { ageMs: 2 * DAY_MS, isListDeleted: true });
+  await pressButton(page, 'New check');
+  await pressButton(page, 'Discard check');
+  await getHeading(page, 'This list was deleted').waitFor();
+  await captureScreen(page, 'scan-list-deleted');
+});
 
 test('Scan session for a filter that no longer matches', async ({ page, account }) => {
   await seedPhone({ page, account }, async ({ addList, database }) => {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { CATEGORIES } from '../../domain/classification';
-import { useFormatters } from '../../hooks';
+import { useFormatters, useIsNarrowScreen } from '../../hooks';
 import { RADIUS, useTheme } from '../../theme';
 import { CategoryIcon, Touchable, Typography } from '../../widgets';
 import { FittedNumber } from './FittedNumber';
@@ -11,6 +11,7 @@ import { FittedNumber } from './FittedNumber';
 const CounterTile = memo(({ category, count, onSelect }) => {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isNarrow = useIsNarrowScreen();
   const countText = useFormatters().formatNumber(count);
   const label = t(`category.${category}`);
 
@@ -22,8 +23,14 @@ const CounterTile = memo(({ category, count, onSelect }) => {
     >
       <FittedNumber variant="title" color={category} align="center" text={countText} />
       <View style={styles.label}>
-        <CategoryIcon category={category} size={14} />
-        <Typography variant="label" color={category}>
+        {isNarrow ? null : <CategoryIcon category={category} size={14} />}
+        <Typography
+          variant="label"
+          color={category}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          style={styles.labelText}
+        >
           {label}
         </Typography>
       </View>
@@ -46,20 +53,20 @@ export const CategoryCounters = ({ counts, onSelect }) => (
 );
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: 8 },
+  row: { flexDirection: 'row', gap: 6 },
   tile: {
     flex: 1,
     justifyContent: 'flex-start',
-    paddingHorizontal: 3,
+    paddingHorizontal: 2,
     paddingTop: 6,
     paddingBottom: 9,
     borderRadius: RADIUS.CONTROL,
   },
   label: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'center',
-    columnGap: 3,
+    gap: 3,
   },
+  labelText: { flexShrink: 1 },
 });

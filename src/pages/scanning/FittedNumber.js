@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { TEXT_VARIANTS } from '../../theme';
@@ -6,18 +7,25 @@ import { Typography } from '../../widgets';
 
 // The advance of a digit relative to the font size, in the wider of the two scripts.
 const DIGIT_WIDTH_RATIO = 0.62;
+const LINE_HEIGHT_RATIO = 1.4;
+const MYANMAR_DESCENDER_RATIO = 0.2;
 
 /** A formatted number that shrinks until it fits on one line. */
 export const FittedNumber = ({ text, variant, ...textProps }) => {
+  const { i18n } = useTranslation();
   const { fontScale } = useWindowDimensions();
   const [width, setWidth] = useState(0);
   const fullSize = TEXT_VARIANTS[variant].fontSize * fontScale;
   const fittedSize = width > 0 ? width / (text.length * DIGIT_WIDTH_RATIO) : fullSize;
+  const spacing = {
+    minHeight: Math.round(fullSize * LINE_HEIGHT_RATIO),
+    marginBottom: i18n.language === 'my' ? fullSize * MYANMAR_DESCENDER_RATIO : 0,
+  };
 
   return (
     <View
       onLayout={event => setWidth(event.nativeEvent.layout.width)}
-      style={[styles.container, { minHeight: Math.round(fullSize * 1.4) }]}
+      style={[styles.container, spacing]}
     >
       <Typography
         variant={variant}

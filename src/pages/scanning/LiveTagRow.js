@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsNarrowScreen } from '../../hooks';
 import { Button, ItemSummary } from '../../widgets';
 
 export const LiveTagRow = ({ item, onFind }) => {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowScreen();
 
   return (
     <View style={styles.row}>
@@ -13,7 +15,7 @@ export const LiveTagRow = ({ item, onFind }) => {
         <Button
           isCompact
           variant="tonal"
-          icon="radar"
+          icon={isNarrow ? null : 'radar'}
           label={t('actions.findItem')}
           onPress={onFind}
         />

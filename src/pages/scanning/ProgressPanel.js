@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { getExpectedCount, getFoundPercent } from '../../domain/classification';
 import { SESSION_STATUS } from '../../domain/records';
-import { useFormatters } from '../../hooks';
+import { useFormatters, useIsNarrowScreen } from '../../hooks';
 import { createStylesHook, RADIUS } from '../../theme';
 import { Icon, ProgressRing, Typography } from '../../widgets';
 import { FittedNumber } from './FittedNumber';
 
-const MAX_RING_SIZE = 128;
-const RING_WIDTH_RATIO = 0.33;
+const RING_SIZE = 128;
+const NARROW_RING_SIZE = 92;
 
 const STATUS_ICONS = {
   [SESSION_STATUS.DRAFT]: 'circle-outline',
@@ -22,7 +22,8 @@ export const ProgressPanel = ({ progress: { counts, readRate, status } }) => {
   const { t } = useTranslation('scanning');
   const styles = useStyles();
   const { formatNumber } = useFormatters();
-  const ringSize = Math.min(MAX_RING_SIZE, useWindowDimensions().width * RING_WIDTH_RATIO);
+  const isNarrow = useIsNarrowScreen();
+  const ringSize = isNarrow ? NARROW_RING_SIZE : RING_SIZE;
   const percent = getFoundPercent(counts);
   const statusColor = status === SESSION_STATUS.SCANNING ? 'panelAccent' : 'onPanelMuted';
 
@@ -31,7 +32,7 @@ export const ProgressPanel = ({ progress: { counts, readRate, status } }) => {
       <ProgressRing
         percent={percent}
         size={ringSize}
-        strokeWidth={12}
+        strokeWidth={ringSize / 11}
         color="panelMatched"
         trackColor="panelTrack"
       >
@@ -50,7 +51,7 @@ export const ProgressPanel = ({ progress: { counts, readRate, status } }) => {
           {t('panel.ofExpected', { value: getExpectedCount(counts) })}
         </Typography>
         <View style={styles.status}>
-          <Icon name={STATUS_ICONS[status]} size={16} color={statusColor} />
+          {isNarrow ? null : <Icon name={STATUS_ICONS[status]} size={16} color={statusColor} />}
           <Typography variant="captionStrong" color={statusColor} style={styles.statusText}>
             {t(`panel.status.${status}`, { readRate })}
           </Typography>

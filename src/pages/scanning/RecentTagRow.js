@@ -2,11 +2,14 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useFormatters, useIsNarrowScreen } from '../../hooks';
 import { CategoryIcon, ItemSummary, Typography } from '../../widgets';
 
 /** Takes the fields of a `SessionResult` as props, so that an unchanged tag skips its render. */
 export const RecentTagRow = memo(result => {
   const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
+  const formatRssi = useIsNarrowScreen() ? formatNumber : value => t('dbm', { value });
   const { category, lastRssi } = result;
 
   return (
@@ -16,7 +19,7 @@ export const RecentTagRow = memo(result => {
       </View>
       <ItemSummary item={result} />
       <Typography variant="caption" color="textMuted">
-        {lastRssi === null ? t('scanning:recentTags.manual') : t('dbm', { value: lastRssi })}
+        {lastRssi === null ? t('scanning:recentTags.manual') : formatRssi(lastRssi)}
       </Typography>
     </View>
   );

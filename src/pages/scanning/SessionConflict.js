@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { useDisclosure } from '../../hooks';
@@ -15,15 +16,20 @@ export const SessionConflict = ({ sessionId, onResume, onReplace }) => {
 
   if (!session) return <GatePage />;
 
+  const actions = (
+    <View style={styles.actions}>
+      <Button icon="play" label={t('conflict.resume')} onPress={onResume} />
+      <Button variant="secondary" label={t('conflict.replace')} onPress={discardSheet.open} />
+    </View>
+  );
+
   return (
-    <GatePage>
+    <GatePage primaryAction={actions}>
       <EmptyState icon="pause" title={t('conflict.title')} message={t('conflict.message')}>
         <Card hasRows>
           <OpenSessionRow session={session} />
         </Card>
         <SessionAgeBanner session={session} />
-        <Button icon="play" label={t('conflict.resume')} onPress={onResume} />
-        <Button variant="secondary" label={t('conflict.replace')} onPress={discardSheet.open} />
       </EmptyState>
       <DiscardSessionSheet
         session={session}
@@ -34,3 +40,7 @@ export const SessionConflict = ({ sessionId, onResume, onReplace }) => {
     </GatePage>
   );
 };
+
+const styles = StyleSheet.create({
+  actions: { gap: 8 },
+});

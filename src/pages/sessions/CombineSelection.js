@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ROUTE } from '../../navigation/routes';
-import { Banner, Button, Chip, Icon, ItemTable, Page, PageHeader, SessionRow } from '../../widgets';
-import { SessionCounts } from './SessionCounts';
+import { Banner, Button, Chip, Icon, ItemTable, Page, PageHeader } from '../../widgets';
+import { SessionCountsRow } from './SessionCountsRow';
 
 const MIN_SOURCE_COUNT = 2;
 
@@ -19,14 +19,13 @@ export const CombineSelection = ({ sessions, onClose }) => {
   const combineSessions = () => {
     const sourceSessionIds = selectedSessions.map(({ id }) => id);
     navigation.navigate(ROUTE.SCAN_SESSION, { sourceSessionIds });
-    onClose();
   };
 
   const renderRow = session => {
     const isSelected = selectedIds.includes(session.id);
     const otherIds = selectedIds.filter(id => id !== session.id);
     return (
-      <SessionRow
+      <SessionCountsRow
         session={session}
         role="checkbox"
         aria-checked={isSelected}
@@ -39,9 +38,7 @@ export const CombineSelection = ({ sessions, onClose }) => {
             color={isSelected ? 'accent' : 'textMuted'}
           />
         }
-      >
-        <SessionCounts counts={session.counts} />
-      </SessionRow>
+      />
     );
   };
 

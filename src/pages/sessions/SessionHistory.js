@@ -4,40 +4,31 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
+import { useIsNarrowScreen } from '../../hooks';
 import { ROUTE } from '../../navigation/routes';
 import { selectResumableSession } from '../../selectors/scanSelectors';
-import {
-  Button,
-  Chip,
-  EmptyState,
-  IconButton,
-  ItemTable,
-  Page,
-  PageHeader,
-  SessionRow,
-} from '../../widgets';
+import { Button, Chip, EmptyState, IconButton, ItemTable, Page, PageHeader } from '../../widgets';
 import { DeleteSessionSheet, OpenSessionCard } from '../../widgets/scanning';
 import { SyncIndicator } from '../../widgets/sync';
-import { SessionCounts } from './SessionCounts';
+import { SessionCountsRow } from './SessionCountsRow';
 
 /** The finished sessions, newest first. Without `onCombine`, Combine is not offered. */
 export const SessionHistory = ({ sessions, onCombine }) => {
   const { t } = useTranslation('sessions');
   const navigation = useNavigation();
+  const combineIcon = useIsNarrowScreen() ? null : 'call-merge';
   const hasOpenSession = useSelector(state => selectResumableSession(state) !== undefined);
   const [sessionToDelete, setSessionToDelete] = useState(null);
 
   const renderRow = useCallback(
     session => (
       <View style={styles.row}>
-        <SessionRow
+        <SessionCountsRow
           session={session}
           trailing={null}
           onPress={() => navigation.navigate(ROUTE.RESULTS, { sessionId: session.id })}
           style={styles.session}
-        >
-          <SessionCounts counts={session.counts} />
-        </SessionRow>
+        />
         <IconButton
           icon="trash-can-outline"
           size={22}
@@ -53,7 +44,9 @@ export const SessionHistory = ({ sessions, onCombine }) => {
   const status = (
     <>
       <SyncIndicator />
-      {onCombine ? <Chip icon="call-merge" label={t('combine.title')} onPress={onCombine} /> : null}
+      {onCombine ? (
+        <Chip icon={combineIcon} label={t('combine.title')} onPress={onCombine} />
+      ) : null}
     </>
   );
 

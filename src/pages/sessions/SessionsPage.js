@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
 
@@ -8,6 +9,7 @@ import { CombineSelection } from './CombineSelection';
 import { SessionHistory } from './SessionHistory';
 
 export const SessionsPage = () => {
+  const isFocused = useIsFocused();
   const now = useCurrentTime();
   const sessions = useSelector(selectFinishedSessions);
   const listsById = useSelector(state => state.stockLists);
@@ -18,7 +20,7 @@ export const SessionsPage = () => {
     [listsById, now, sessions]
   );
   const canCombine = combinableSessions.length > 0;
-  if (isSelecting && !canCombine) setIsSelecting(false);
+  if (isSelecting && !(canCombine && isFocused)) setIsSelecting(false);
 
   return isSelecting ? (
     <CombineSelection sessions={combinableSessions} onClose={() => setIsSelecting(false)} />

@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { CATEGORIES } from '../../domain/classification';
-import { useFormatters } from '../../hooks';
-import { CATEGORY_ICONS, Icon, Typography } from '../../widgets';
+import { useFormatters, useIsNarrowScreen } from '../../hooks';
+import { CATEGORY_ICONS, Icon, SessionRow, Typography } from '../../widgets';
 
 /** The four counts on one line. A category without tags is muted. */
-export const SessionCounts = ({ counts }) => {
+const SessionCounts = ({ counts }) => {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
 
@@ -30,6 +30,16 @@ export const SessionCounts = ({ counts }) => {
         );
       })}
     </View>
+  );
+};
+
+/** A `SessionRow` with all four counts. On a narrow screen they take the width of its ring. */
+export const SessionCountsRow = ({ session, ...rowProps }) => {
+  const narrowProps = useIsNarrowScreen() ? { leading: null } : null;
+  return (
+    <SessionRow session={session} {...narrowProps} {...rowProps}>
+      <SessionCounts counts={session.counts} />
+    </SessionRow>
   );
 };
 
