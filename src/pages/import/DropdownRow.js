@@ -5,13 +5,13 @@ import { Dropdown, Typography } from '../../widgets';
 /** A card row with a label and `hint` at the start, and a `Dropdown` at the end. */
 export const DropdownRow = ({ label, hint, isInvalid = false, ...dropdownProps }) => (
   <View style={styles.row}>
-    <View style={styles.half}>
+    <View style={styles.text}>
       <Typography variant="bodyStrong">{label}</Typography>
       <Typography variant="caption" color={isInvalid ? 'missing' : 'textMuted'} numberOfLines={1}>
         {hint}
       </Typography>
     </View>
-    <View style={styles.half}>
+    <View style={styles.control}>
       <Dropdown label={label} isInvalid={isInvalid} {...dropdownProps} />
     </View>
   </View>
@@ -21,9 +21,10 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 12,
+    gap: 8,
     paddingHorizontal: 14,
     paddingVertical: 6,
   },
-  half: { flex: 1 },
+  text: { flex: 6 },
+  control: { flex: 7 },
 });

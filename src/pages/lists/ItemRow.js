@@ -1,13 +1,25 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsNarrowScreen } from '../../hooks';
 import { ItemSummary, Typography } from '../../widgets';
 
 export const ItemRow = ({ item }) => {
   const { t } = useTranslation('lists');
+  const isNarrowScreen = useIsNarrowScreen();
+  const quantityText = item.qty === 1 ? null : t('quantity', { qty: item.qty });
+
+  if (isNarrowScreen) {
+    const detail = [item.group, item.location, quantityText].filter(Boolean).join(' · ');
+    return (
+      <View style={styles.row}>
+        <ItemSummary item={item} detail={detail} />
+      </View>
+    );
+  }
   return (
     <View style={styles.row}>
-      <ItemSummary item={item} detail={item.qty === 1 ? null : t('quantity', { qty: item.qty })} />
+      <ItemSummary item={item} detail={quantityText} />
       <View style={styles.placement}>
         {item.location ? (
           <Typography variant="caption" align="right" numberOfLines={2}>
