@@ -61,6 +61,17 @@ test('Undo returns a marked item to missing', async ({ page }) => {
   await expectCounts(page, { matched: 0, missing: 3 });
 });
 
+test('Results can undo a manual find', async ({ page }) => {
+  await openFind(page, ITEMS[0]);
+  await markUnreadItemFound(page);
+  await pressButton(page, 'Back');
+  await openResultsTab(page, 'matched');
+
+  await pressButton(getResultRows(page, 'Marked as found'), 'Undo');
+
+  await expectCounts(page, { matched: 0, missing: 3 });
+});
+
 test('Next cycles through the items that are still missing', async ({ page }) => {
   await openFind(page, ITEMS[1]);
   await markUnreadItemFound(page);

@@ -6,7 +6,7 @@ import { undoItemFound } from '../../actions/manualFindActions';
 import { CATEGORY } from '../../domain/classification';
 import { useErrorToast, useToast } from '../../hooks';
 import { ROUTE } from '../../navigation/routes';
-import { Button } from '../../widgets';
+import { Button, FindItemButton } from '../../widgets';
 
 /** Find item on a missing row, Undo on a manual find, and nothing on any other row. */
 export const ResultAction = ({ result: { category, epc, foundManually }, sessionId }) => {
@@ -24,13 +24,7 @@ export const ResultAction = ({ result: { category, epc, foundManually }, session
 
   if (category === CATEGORY.MISSING) {
     return (
-      <Button
-        isCompact
-        variant="tonal"
-        icon="radar"
-        label={t('common:actions.findItem')}
-        onPress={() => navigation.navigate(ROUTE.FIND_ITEM, { sessionId, epc })}
-      />
+      <FindItemButton onPress={() => navigation.navigate(ROUTE.FIND_ITEM, { sessionId, epc })} />
     );
   }
   return foundManually ? (

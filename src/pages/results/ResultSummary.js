@@ -8,7 +8,7 @@ import { getExpectedCount, getFoundPercent } from '../../domain/classification';
 import { useCurrentTime, useFormatters } from '../../hooks';
 import { ROUTE } from '../../navigation/routes';
 import { selectStockList } from '../../selectors/recordSelectors';
-import { Banner, Button, Card, ProgressRing, Typography } from '../../widgets';
+import { Banner, Card, ProgressRing, Touchable, Typography } from '../../widgets';
 import { SyncRefusalBanner } from '../../widgets/sync';
 import { SourceSessions } from './SourceSessions';
 
@@ -20,13 +20,14 @@ const RecountButton = ({ session }) => {
   if (!list || session.counts.missing === 0 || !canCarryOver(session, now)) return null;
 
   return (
-    <Button
-      isCompact
-      variant="text"
-      label={t('summary.recount', { value: session.counts.missing })}
+    <Touchable
       onPress={() => navigation.navigate(ROUTE.SCAN_SESSION, { sourceSessionIds: [session.id] })}
       style={styles.recount}
-    />
+    >
+      <Typography variant="button" size={14} color="accent">
+        {t('summary.recount', { value: session.counts.missing })}
+      </Typography>
+    </Touchable>
   );
 };
 
@@ -93,5 +94,5 @@ const styles = StyleSheet.create({
   headline: { flexDirection: 'row', alignItems: 'center', gap: 16, padding: 14 },
   text: { flex: 1 },
   // The touch target extends over the line above and the card's padding.
-  recount: { alignSelf: 'flex-start', marginTop: -12, marginBottom: -14 },
+  recount: { alignSelf: 'flex-start', marginTop: -12, marginBottom: -14, paddingVertical: 14 },
 });
