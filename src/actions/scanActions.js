@@ -30,9 +30,16 @@ export const flushScanReads =
  */
 export const watchScanTrigger =
   () =>
-  (dispatch, getState, { reader }) => {
+  (dispatch, getState, { appState, reader }) => {
+    let isAppActive = true;
     let pressedAt = Infinity;
-    return reader.onTriggerChange(isPressed => {
+
+    const unsubscribeAppState = appState.onChange(isActive => {
+      isAppActive = isActive;
+    });
+    const unsubscribeTrigger = reader.onTriggerChange(isPressed => {
+      // Android delivers the trigger in the background, where the reads would not be journaled.
+      if (!isAppActive) return;
       if (isPressed) {
         pressedAt = performance.now();
         dispatch(selectIsScanning(getState()) ? pauseScan() : startScan());
@@ -40,6 +47,11 @@ export const watchScanTrigger =
         dispatch(pauseScan());
       }
     });
+
+    return () => {
+      unsubscribeAppState();
+      unsubscribeTrigger();
+    };
   };
 
 /** Connects the scanner to the store and the phone, and returns a stop function that saves it. */

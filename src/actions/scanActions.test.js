@@ -40,6 +40,17 @@ describe('watchScanTrigger', () => {
     expect(reader.startInventory).toHaveBeenCalledTimes(1);
     expect(selectIsScanning(store.getState())).toBe(isScanning);
   });
+
+  it('does not start while the app is in the background', async () => {
+    const { appState, createSession, reader, store } = await createScanStore();
+    await createSession();
+    store.dispatch(watchScanTrigger());
+    appState.emitChange(false);
+
+    reader.emit('triggerChange', true);
+
+    expect(reader.startInventory).not.toHaveBeenCalled();
+  });
 });
 
 describe('watchScanSession', () => {
