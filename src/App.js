@@ -1,3 +1,4 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { useEffect, useMemo, useSyncExternalStore } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -11,6 +12,10 @@ import { LaunchPage } from './pages/launch/LaunchPage';
 import { createRuntimeHost } from './runtimeHost';
 import { selectSettings } from './selectors/settingsSelectors';
 import { ThemeProvider } from './widgets';
+
+// Android mounts the app again when it recreates the activity. The mounts share a host, so that
+// the database never has two writers.
+const getRuntimeHost = weakMapMemoize(createRuntimeHost);
 
 const AppProviders = ({ services, themeSetting, children }) => (
   <ServicesContext value={services}>
@@ -36,19 +41,14 @@ const RuntimeProviders = ({ services, children }) => {
 
 /** `services` are the device's capabilities: docs/architecture.md lists them. */
 export const App = ({ services }) => {
-  const host = useMemo(() => createRuntimeHost(services), [services]);
+  const host = getRuntimeHost(services);
   const launchServices = useMemo(
     () => ({ ...services, i18n: createI18n(services.locale.getLanguage()) }),
     [services]
   );
   const { runtime, isReady, error } = useSyncExternalStore(host.onChange, host.getState);
 
-  useEffect(() => {
-    host.start();
-    return () => {
-      host.stop();
-    };
-  }, [host]);
+  useEffect(() => host.attach(), [host]);
 
   const launchPage = <LaunchPage error={error} onRetry={host.start} />;
 

@@ -12,6 +12,7 @@ export const createRuntimeHost = deviceServices => {
   const { keychain, storage } = deviceServices;
   const changeEvent = createEvent();
   const mutex = new Mutex();
+  let mountCount = 0;
   let state = { runtime: null, isReady: false, error: null };
 
   const updateState = patch => {
@@ -58,12 +59,27 @@ export const createRuntimeHost = deviceServices => {
       });
     });
 
+  const startHost = () =>
+    mutex.runExclusive(() =>
+      replaceRuntime(async () => ({ credentials: await keychain.readCredentials() }))
+    );
+
+  const stopHost = () => mutex.runExclusive(stopRuntime);
+
+  const detachMount = () => {
+    mountCount -= 1;
+    if (mountCount === 0) stopHost();
+  };
+
   return {
-    start: () =>
-      mutex.runExclusive(() =>
-        replaceRuntime(async () => ({ credentials: await keychain.readCredentials() }))
-      ),
-    stop: () => mutex.runExclusive(stopRuntime),
+    /** Starts a runtime, which stops once every mount has called the function that it received. */
+    attach: () => {
+      mountCount += 1;
+      startHost();
+      return detachMount;
+    },
+    start: startHost,
+    stop: stopHost,
     getState: () => state,
     onChange: changeEvent.subscribe,
   };

@@ -2,6 +2,7 @@ import { buildItems, buildStockList } from '../dev/testing/builders';
 import { createTestServices } from '../dev/testing/testServices';
 import { createRuntimeHost } from './runtimeHost';
 import { selectStockLists } from './selectors/recordSelectors';
+import { waitForTimeout } from './tasks';
 
 // These two watchers call the server, and have tests of their own.
 jest.mock('./actions/syncActions', () => ({ watchSync: () => () => jest.fn() }));
@@ -12,6 +13,7 @@ const OTHER_CREDENTIALS = { accountId: 'account-2', email: 'second@example.com',
 
 let services;
 let host;
+let detachMount;
 
 const getRuntime = () => host.getState().runtime;
 const getLists = () => selectStockLists(getRuntime().store.getState());
@@ -21,11 +23,12 @@ beforeEach(async () => {
   services = createTestServices();
   await services.keychain.saveCredentials(CREDENTIALS);
   host = createRuntimeHost(services);
+  detachMount = host.attach();
   await host.start();
   await getRuntime().services.database.createStockList(buildStockList(), buildItems(1));
 });
 
-afterEach(() => host.stop());
+afterEach(() => detachMount());
 
 it('removes the token from the keychain at sign-out', async () => {
   await changeCredentials(null);
@@ -62,9 +65,19 @@ it('ignores a late 401 from the previous sign-in', async () => {
   expect(await services.keychain.readCredentials()).toEqual(OTHER_CREDENTIALS);
 });
 
+it('keeps running when the old mount detaches after a new one has attached', async () => {
+  const detachOldMount = detachMount;
+  detachMount = host.attach();
+  await host.start();
+
+  detachOldMount();
+  await waitForTimeout(0);
+
+  expect(host.getState().isReady).toBe(true);
+});
+
 describe('when storage cannot be read at launch', () => {
   beforeEach(async () => {
-    await host.stop();
     services.storage.failReads();
     await host.start();
   });

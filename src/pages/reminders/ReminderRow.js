@@ -6,7 +6,7 @@ import { useDispatch } from 'react-redux';
 import { saveReminder } from '../../actions/reminderActions';
 import { REPEAT } from '../../domain/records';
 import { getNextOccurrence } from '../../domain/reminderSchedule';
-import { useCurrentTime, useFormatters, useToast } from '../../hooks';
+import { useCurrentTime, useErrorToast, useFormatters } from '../../hooks';
 import { ROUTE } from '../../navigation/routes';
 import { IconTile, ListRow, Toggle, Typography } from '../../widgets';
 import { useScheduleText } from '../../widgets/reminders';
@@ -19,10 +19,10 @@ const REPEAT_ICONS = {
 
 export const ReminderRow = ({ reminder, list }) => {
   const { t } = useTranslation('reminders');
-  const { formatDateTime, formatError } = useFormatters();
+  const { formatDateTime } = useFormatters();
   const navigation = useNavigation();
   const dispatch = useDispatch();
-  const showToast = useToast();
+  const showError = useErrorToast();
   const scheduleText = useScheduleText(reminder);
   const nextTime = getNextOccurrence(reminder, useCurrentTime());
   const isOn = reminder.enabled && nextTime !== null;
@@ -36,10 +36,7 @@ export const ReminderRow = ({ reminder, list }) => {
 
   const openForm = () => navigation.navigate(ROUTE.REMINDER_FORM, { reminderId: reminder.id });
 
-  const setEnabled = enabled =>
-    dispatch(saveReminder({ ...reminder, enabled })).catch(error =>
-      showToast(formatError(error), { isError: true })
-    );
+  const setEnabled = enabled => dispatch(saveReminder({ ...reminder, enabled })).catch(showError);
 
   return (
     <View style={styles.row}>

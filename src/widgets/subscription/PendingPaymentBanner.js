@@ -3,14 +3,14 @@ import { useDispatch } from 'react-redux';
 
 import { recheckPayment } from '../../actions/subscriptionActions';
 import { SUBSCRIPTION_PHASE, SUBSCRIPTION_STATUS } from '../../domain/entitlement';
-import { useAsyncAction, useFormatters, useSubscription, useToast } from '../../hooks';
+import { useAsyncAction, useErrorToast, useSubscription, useToast } from '../../hooks';
 import { Banner } from '../feedback/Banner';
 import { useEntitlementText } from './useEntitlementText';
 
 /** Renders nothing unless a payment is pending. */
 export const PendingPaymentBanner = () => {
   const { t } = useTranslation('subscription');
-  const { formatError } = useFormatters();
+  const showError = useErrorToast();
   const dispatch = useDispatch();
   const showToast = useToast();
   const { entitlement, phase } = useSubscription();
@@ -25,7 +25,7 @@ export const PendingPaymentBanner = () => {
         isError: status === SUBSCRIPTION_STATUS.EXPIRED,
       });
     } catch (error) {
-      showToast(formatError(error), { isError: true });
+      showError(error);
     }
   };
 

@@ -16,20 +16,13 @@ const ICONS_BY_STATUS = {
 const MeterReading = ({ status, rssi }) => {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const styles = useStyles();
   if (status in ICONS_BY_STATUS) return <Icon size={72} {...ICONS_BY_STATUS[status]} />;
   if (rssi === null)
     return <ActivityIndicator aria-hidden size="large" color={colors.panelAccent} />;
 
   return (
     <>
-      <Typography
-        variant="display"
-        size={56}
-        color="onPanel"
-        maxFontSizeMultiplier={1}
-        style={styles.percent}
-      >
+      <Typography variant="display" size={56} color="onPanel" maxFontSizeMultiplier={1}>
         {t('percent', { value: getSignalPercent(rssi) })}
       </Typography>
       <Typography color="onPanelMuted">{t('dbm', { value: rssi })}</Typography>
@@ -88,8 +81,6 @@ const useStyles = createStylesHook(colors => ({
   },
   icon: { alignItems: 'center' },
   action: { marginTop: 8 },
-  // Myanmar digits descend further than Latin ones.
-  percent: { paddingBottom: 10 },
   // Two lines are reserved, so that the meter does not move when the hint changes.
   hint: { alignSelf: 'center', maxWidth: 290, minHeight: 42 },
 }));
