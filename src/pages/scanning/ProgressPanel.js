@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -18,7 +19,7 @@ const STATUS_ICONS = {
 };
 
 /** The share of the expected items that is found, large enough to read at arm's length. */
-export const ProgressPanel = ({ progress: { counts, readRate, status } }) => {
+export const ProgressPanel = memo(({ progress: { counts, readRate, status } }) => {
   const { t } = useTranslation('scanning');
   const styles = useStyles();
   const { formatNumber } = useFormatters();
@@ -59,7 +60,7 @@ export const ProgressPanel = ({ progress: { counts, readRate, status } }) => {
       </View>
     </View>
   );
-};
+});
 
 const useStyles = createStylesHook(colors => ({
   panel: {

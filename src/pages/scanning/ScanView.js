@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, useCallback, useState } from 'react';
+import { memo, useCallback, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { countReadTags } from '../../domain/openSession';
@@ -43,6 +43,13 @@ export const ScanView = memo(({ session, progress }) => {
     [navigation, session]
   );
 
+  // React renders deferred rows after the counters, in slices that a press can interrupt.
+  const { rows, renderRow } = useDeferredValue(
+    isByLocation
+      ? { rows: session.counter.listLocations(), renderRow: renderLocation }
+      : { rows: session.listRecentResults(), renderRow: renderTag }
+  );
+
   const tableHeader = (
     <>
       <ScanBanners session={session} status={progress.status} />
@@ -73,8 +80,8 @@ export const ScanView = memo(({ session, progress }) => {
     >
       <ScanErrorBanner errorCode={progress.errorCode} />
       <ItemTable
-        rows={isByLocation ? session.counter.listLocations() : session.listRecentResults()}
-        renderRow={isByLocation ? renderLocation : renderTag}
+        rows={rows}
+        renderRow={renderRow}
         getRowKey={getIndexKey}
         header={tableHeader}
         emptyState={<NoTagsCard />}
