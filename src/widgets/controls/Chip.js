@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { RADIUS, createStylesHook, useTheme } from '../../theme';
 import { Icon } from '../display/Icon';
 import { Typography } from '../display/Typography';
+import { IconButton } from './IconButton';
 import { Touchable } from './Touchable';
 
 /**
@@ -11,6 +12,7 @@ import { Touchable } from './Touchable';
  * @param {object} props
  * @param {boolean} [props.isSelected] Outlines the chip in the accent colour.
  * @param {string} [props.tone] A colour token with a tint, for a chip that shows a status.
+ * @param {{ label: string, onPress: () => void }} [props.clearAction] Adds an × button at the end.
  */
 export const Chip = ({
   label,
@@ -18,6 +20,7 @@ export const Chip = ({
   trailingIcon,
   isSelected = false,
   tone,
+  clearAction,
   style,
   ...touchableProps
 }) => {
@@ -29,9 +32,16 @@ export const Chip = ({
     borderColor: colors[`${tone}Tint`],
   };
 
-  return (
+  const chip = (
     <Touchable aria-label={label} style={[styles.shrinkable, style]} {...touchableProps}>
-      <View style={[styles.pill, toneStyle, isSelected && styles.selected]}>
+      <View
+        style={[
+          styles.pill,
+          toneStyle,
+          isSelected && styles.selected,
+          clearAction && styles.clearablePill,
+        ]}
+      >
         {icon ? <Icon name={icon} size={16} color={color} /> : null}
         <Typography
           variant="captionStrong"
@@ -44,6 +54,21 @@ export const Chip = ({
         {trailingIcon ? <Icon name={trailingIcon} size={16} color={color} /> : null}
       </View>
     </Touchable>
+  );
+  if (!clearAction) return chip;
+
+  // The buttons are siblings, because a screen reader cannot reach a button inside another.
+  return (
+    <View style={styles.shrinkable}>
+      {chip}
+      <IconButton
+        icon="close"
+        size={16}
+        color={color}
+        style={styles.clearButton}
+        {...clearAction}
+      />
+    </View>
   );
 };
 
@@ -62,4 +87,6 @@ const useStyles = createStylesHook(colors => ({
     backgroundColor: colors.surface,
   },
   selected: { borderColor: colors.accent, backgroundColor: colors.accentTint },
+  clearablePill: { paddingEnd: 34 },
+  clearButton: { position: 'absolute', top: 0, bottom: 0, end: -4 },
 }));

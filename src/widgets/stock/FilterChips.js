@@ -47,16 +47,16 @@ const FilterChip = ({ items, filter, field, onChange }) => {
 
   return (
     <>
-      <Chip
-        label={
+      {isSelected ? (
+        <Chip
           isSelected
-            ? t(`filter.${field}.selected`, { value: formatFilterValue(filter[field]) })
-            : t(`filter.${field}.all`)
-        }
-        trailingIcon="chevron-down"
-        isSelected={isSelected}
-        onPress={sheet.open}
-      />
+          label={t(`filter.${field}.selected`, { value: formatFilterValue(filter[field]) })}
+          clearAction={{ label: t(`filter.${field}.clear`), onPress: () => selectValue(null) }}
+          onPress={sheet.open}
+        />
+      ) : (
+        <Chip label={t(`filter.${field}.all`)} trailingIcon="chevron-down" onPress={sheet.open} />
+      )}
       <BottomSheet
         isOpen={sheet.isOpen}
         onClose={sheet.close}
@@ -80,5 +80,5 @@ export const FilterChips = ({ items, filter, onChange, style }) => (
 
 const styles = StyleSheet.create({
   // The chips' touch targets extend into the gaps above and below the row.
-  chips: { flexDirection: 'row', gap: 8, marginVertical: -7 },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8, marginVertical: -7 },
 });
