@@ -66,6 +66,9 @@ export const SheetOverlay = ({ isVisible, onClose, label, children }) => {
 
   if (!isMounted) return null;
 
+  // A tap outside a text field means "hide the keyboard", and must not discard the typed text.
+  const handleBackdropPress = () => (Keyboard.isVisible() ? Keyboard.dismiss() : onClose?.());
+
   const translateY = progress.interpolate({ inputRange: [0, 1], outputRange: [SLIDE_DISTANCE, 0] });
 
   return (
@@ -87,7 +90,7 @@ export const SheetOverlay = ({ isVisible, onClose, label, children }) => {
           <Pressable
             aria-hidden
             tabIndex={-1}
-            onPress={onClose}
+            onPress={handleBackdropPress}
             style={[styles.fill, { minHeight: insets.top + 40 }]}
           />
           <Animated.View
