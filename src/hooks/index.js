@@ -1,6 +1,7 @@
 export { useAsyncAction } from './useAsyncAction';
 export { useAsyncData } from './useAsyncData';
 export { useCurrentTime } from './useCurrentTime';
+export { useDiscardGuard } from './useDiscardGuard';
 export { useDisclosure } from './useDisclosure';
 export { useEasedValue } from './useEasedValue';
 export { useErrorToast } from './useErrorToast';

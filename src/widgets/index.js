@@ -33,6 +33,7 @@ export { SectionHeader } from './layout/SectionHeader';
 export { ThemeProvider } from './layout/ThemeProvider';
 export { BottomSheet } from './sheets/BottomSheet';
 export { ConfirmSheet } from './sheets/ConfirmSheet';
+export { DiscardChangesSheet } from './sheets/DiscardChangesSheet';
 export { MenuSheet } from './sheets/MenuSheet';
 export { OptionSheet } from './sheets/OptionSheet';
 export { ProgressSheet } from './sheets/ProgressSheet';
