@@ -6,6 +6,7 @@ from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
 from sqlalchemy.orm import sessionmaker
 
+from tallywave.accounts.passwords import MAX_CONCURRENT_HASHES
 from tallywave.accounts.router import router as accounts_router
 from tallywave.body_limit import BodyLimitMiddleware
 from tallywave.change_feed.router import router as change_feed_router
@@ -36,6 +37,7 @@ from tallywave.settings import Settings
 from tallywave.subscriptions.router import router as subscriptions_router
 from tallywave.subscriptions.service import create_verification_job
 from tallywave.subscriptions.stores.base import StoreClients
+from tallywave.subscriptions.stores.bounded import BoundedStoreClient
 from tallywave.tag_notes.router import router as tag_notes_router
 
 # The rest of the pool serves authentication, rate limits and jobs.
@@ -49,6 +51,7 @@ def create_app(
     engine = create_database_engine(settings.database_url)
     session_factory = sessionmaker(engine, expire_on_commit=False)
     notification_listener = NotificationListener(settings.database_url)
+    store_clients = {store: BoundedStoreClient(client) for store, client in store_clients.items()}
     jobs: list[Job] = [
         RATE_LIMIT_CLEANUP_JOB,
         UPLOAD_CLEANUP_JOB,
@@ -79,6 +82,7 @@ def create_app(
     app.state.engine = engine
     app.state.session_factory = session_factory
     app.state.transaction_semaphore = asyncio.Semaphore(MAX_CONCURRENT_TRANSACTIONS)
+    app.state.hash_semaphore = asyncio.Semaphore(MAX_CONCURRENT_HASHES)
 
     add_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware, max_body_size=MAX_BODY_BYTES)

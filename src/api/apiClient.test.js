@@ -57,6 +57,7 @@ describe('errors', () => {
   it.each([
     [409, { code: 'email_taken', message: 'Taken' }, 'email_taken'],
     [503, { code: 'database_unavailable', message: 'Retry' }, 'server_error'],
+    [502, { code: 'store_failed', message: 'Retry' }, 'store_failed'],
     [404, '<html>Not Found</html>', 'server_error'],
   ])('converts status %i with the body %j to %s', async (status, body, expectedCode) => {
     setResponse(status, body);

@@ -7,9 +7,10 @@ const getErrorCode = error => {
   if (isCancel(error)) return CANCELLED_CODE;
   if (error.code === AxiosError.ETIMEDOUT) return 'request_timeout';
   if (!error.response) return 'network_unavailable';
-  // A proxy's error page has no code, and the user can do nothing about the kind of a 5xx.
+  // A proxy's error page has no code. Of the 5xx errors, only a store's has a message of its own.
   const { status, data } = error.response;
-  return status < 500 && typeof data?.code === 'string' ? data.code : 'server_error';
+  const isExplained = status < 500 || data?.code === 'store_failed';
+  return isExplained && typeof data?.code === 'string' ? data.code : 'server_error';
 };
 
 /**

@@ -1684,7 +1684,7 @@ export interface operations {
           'application/json': components['schemas']['ErrorBody'];
         };
       };
-      /** @description `store_unreachable`: The store gave no usable answer. It is safe to retry. */
+      /** @description `store_failed`: The store gave no usable answer. It is safe to retry. */
       502: {
         headers: {
           [name: string]: unknown;
@@ -1818,7 +1818,7 @@ export interface operations {
           'application/json': components['schemas']['ErrorBody'];
         };
       };
-      /** @description `store_unreachable`: The store gave no usable answer. It is safe to retry. */
+      /** @description `store_failed`: The store gave no usable answer. It is safe to retry. */
       502: {
         headers: {
           [name: string]: unknown;

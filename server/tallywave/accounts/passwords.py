@@ -1,13 +1,23 @@
 import unicodedata
-from threading import BoundedSemaphore
+from collections.abc import AsyncIterator
 
+from fastapi import Depends, Request
 from passlib.context import CryptContext
 
 # Each argon2 computation takes 64 MiB.
 MAX_CONCURRENT_HASHES = 4
 
 password_context = CryptContext(schemes=["argon2"])
-_hash_semaphore = BoundedSemaphore(MAX_CONCURRENT_HASHES)
+
+
+async def acquire_hash_slot(request: Request) -> AsyncIterator[None]:
+    """Queue ahead of the transaction slot, so that a burst of sign-ins does not delay sync."""
+    async with request.app.state.hash_semaphore:
+        yield
+
+
+# For the `dependencies` of every route that hashes or verifies a password.
+HASH_SLOT = Depends(acquire_hash_slot, scope="function")
 
 
 def normalize_password(password: str) -> str:
@@ -16,11 +26,9 @@ def normalize_password(password: str) -> str:
 
 
 def hash_password(password: str) -> str:
-    with _hash_semaphore:
-        return password_context.hash(normalize_password(password))
+    return password_context.hash(normalize_password(password))
 
 
 def verify_password(password: str, password_hash: str | None) -> bool:
     """Take equally long when `password_hash` is None, so that timing reveals no account."""
-    with _hash_semaphore:
-        return password_context.verify(normalize_password(password), password_hash)
+    return password_context.verify(normalize_password(password), password_hash)

@@ -8,14 +8,16 @@ from tallywave.accounts.errors import (
     EmailTakenError,
     TokenInvalidError,
 )
-from tallywave.accounts.passwords import hash_password
+from tallywave.accounts.passwords import HASH_SLOT, hash_password
 from tallywave.accounts.schemas import AccountDeletionBody, Credentials, SignInBody, SignUpBody
 from tallywave.dependencies import CurrentTime, DatabaseDep
 from tallywave.errors import describe_errors
 from tallywave.rate_limits.dependencies import RateLimiterDep
 from tallywave.rate_limits.service import RateLimitedError
 
-router = APIRouter(tags=["accounts"], responses=describe_errors(RateLimitedError))
+router = APIRouter(
+    tags=["accounts"], dependencies=[HASH_SLOT], responses=describe_errors(RateLimitedError)
+)
 
 
 @router.post(

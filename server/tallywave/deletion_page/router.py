@@ -10,6 +10,7 @@ from jinja2 import Environment, FileSystemLoader, StrictUndefined
 from pydantic import ValidationError
 
 from tallywave.accounts.errors import CredentialsInvalidError, EmailInvalidError
+from tallywave.accounts.passwords import HASH_SLOT
 from tallywave.accounts.schemas import SignInBody
 from tallywave.accounts.service import authenticate_account, delete_account
 from tallywave.dependencies import DatabaseDep
@@ -50,7 +51,7 @@ def show_deletion_form(language: Language = "en") -> HTMLResponse:
     return render_page(language)
 
 
-@router.post("")
+@router.post("", dependencies=[HASH_SLOT])
 def submit_deletion_form(
     database: DatabaseDep,
     rate_limiter: RateLimiterDep,

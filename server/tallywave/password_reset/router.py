@@ -5,6 +5,7 @@ from fastapi import APIRouter, BackgroundTasks, Depends
 
 from tallywave.accounts.dependencies import TokenServiceDep
 from tallywave.accounts.errors import EmailInvalidError
+from tallywave.accounts.passwords import HASH_SLOT
 from tallywave.accounts.schemas import Credentials
 from tallywave.accounts.service import PASSWORD_ATTEMPTS_PER_EMAIL
 from tallywave.dependencies import (
@@ -61,7 +62,7 @@ def verify_reset_code(body: ResetCodeBody, database: DatabaseDep, resets: ResetS
     resets.verify_code(database, body.request_id, body.code)
 
 
-@router.post("/confirm", responses=describe_errors(ResetCodeInvalidError))
+@router.post("/confirm", dependencies=[HASH_SLOT], responses=describe_errors(ResetCodeInvalidError))
 def confirm_reset(
     body: ResetConfirmationBody,
     database: DatabaseDep,

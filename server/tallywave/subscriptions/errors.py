@@ -20,4 +20,4 @@ class StoreUnavailableError(ApiError):
 
     # Also for a store's 401, which would make the app discard its own token.
     status_code = 502
-    code = "store_unreachable"
+    code = "store_failed"

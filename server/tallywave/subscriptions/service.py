@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from tallywave.accounts.errors import TokenInvalidError
+from tallywave.accounts.errors import AccountDeletedError
 from tallywave.clock import Clock
 from tallywave.database import SessionFactory
 from tallywave.jobs.service import Job
@@ -24,7 +24,8 @@ from tallywave.subscriptions.stores.base import StoreClients, VerifiedPurchase
 
 logger = logging.getLogger(__name__)
 
-JOB_INTERVAL = timedelta(minutes=1)
+# Under the poll interval, so that a poll that comes a moment early does not skip its run.
+JOB_INTERVAL = timedelta(seconds=50)
 # A shutdown waits for the running job. The purchases that are left stay due for the next run.
 MAX_VERIFICATION_SECONDS = 20
 
@@ -63,14 +64,14 @@ class SubscriptionService:
             verified = self.store_clients[store].verify_token(token)
         owner_id = self._record_purchase(verified, account_id, requested_at)
         if owner_id is None:
-            raise TokenInvalidError
+            raise AccountDeletedError
         if owner_id != account_id:
             raise PurchaseBoundError
 
     def report_pending_purchase(self, account_id: UUID, plan_id: Plan) -> None:
         with self.session_factory.begin() as database:
             if purchases.lock_first_account(database, account_id) is None:
-                raise TokenInvalidError
+                raise AccountDeletedError
             grants.start_grant(database, account_id, Store.APPLE, plan_id, self.clock.get_time())
 
     def verify_open_purchases(self, account_id: UUID) -> None:

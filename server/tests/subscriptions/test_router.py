@@ -3,6 +3,7 @@ from datetime import timedelta
 import pytest
 
 from dev.stores.api import FakeResponse
+from tallywave.accounts.service import delete_account
 from tallywave.subscriptions.dependencies import STORE_REQUESTS_PER_ACCOUNT
 from tests.subscriptions.requests import get_entitlement, request_verification, submit_token
 
@@ -56,7 +57,7 @@ def test_store_401_is_not_relayed(account, stores, store, submit_purchase):
 
     response = submit_purchase(account, purchase)
 
-    assert (response.status_code, response.json()["code"]) == (502, "store_unreachable")
+    assert (response.status_code, response.json()["code"]) == (502, "store_failed")
 
 
 def test_store_failure_is_logged_without_token(account, stores, submit_purchase, caplog):
@@ -74,3 +75,20 @@ def test_store_requests_are_rate_limited(client, account):
         request_verification(client, account).raise_for_status()
 
     assert submit_token(client, account, "google", "token").status_code == 429
+
+
+def test_account_deletion_during_verification_is_reported(
+    account, stores, submit_purchase, session_factory, monkeypatch
+):
+    purchase = stores.create_purchase(account.account_id)
+    store_client = stores.clients[purchase.store]
+    verified = store_client.verify_token(purchase.id)
+
+    def verify_after_deletion(_token):
+        with session_factory.begin() as database:
+            delete_account(database, account.account_id)
+        return verified
+
+    monkeypatch.setattr(store_client, "verify_token", verify_after_deletion)
+
+    assert submit_purchase(account, purchase).json()["code"] == "account_deleted"

@@ -26,12 +26,10 @@ from tallywave.subscriptions.stores.base import (
     VerifiedPurchase,
     parse_account_id,
 )
+from tallywave.subscriptions.stores.bounded import CALL_TIMEOUT_SECONDS
 from tallywave.subscriptions.stores.google_schemas import SubscriptionPurchase
 
 OAUTH_SCOPE = "https://www.googleapis.com/auth/androidpublisher"
-
-# A purchase takes up to three requests, and the app's own timeout is 15 seconds.
-REQUEST_TIMEOUT_SECONDS = 4
 
 # Real tokens have a few hundred characters. A PostgreSQL index entry holds about 2,700 bytes.
 MAX_PURCHASE_TOKEN_LENGTH = 1500
@@ -55,7 +53,7 @@ STATE_BY_GOOGLE_STATE = {
 class GooglePlayClient:
     def __init__(self, credentials: Credentials, create_http: Callable[..., Http] = Http) -> None:
         self._credentials = credentials.with_scopes([OAUTH_SCOPE])
-        self._create_http = partial(create_http, timeout=REQUEST_TIMEOUT_SECONDS)
+        self._create_http = partial(create_http, timeout=CALL_TIMEOUT_SECONDS)
 
     @cached_property
     def _purchases(self) -> Resource:
