@@ -10,14 +10,19 @@ from tallywave.accounts.errors import CredentialsInvalidError, EmailTakenError
 from tallywave.accounts.models import Account, DeletedAccount
 from tallywave.accounts.passwords import verify_password
 from tallywave.accounts.tokens import publish_token_revocation
-from tallywave.rate_limits.service import RateLimit, RateLimiter
+from tallywave.rate_limits.service import RateLimit, RateLimiter, Slowdown
 
 logger = logging.getLogger(__name__)
 
 # The per-network limits are high because mobile carriers put many phones behind one address.
 SIGN_UPS_PER_NETWORK = RateLimit("sign_ups_per_network", 30, timedelta(hours=1))
 PASSWORD_ATTEMPTS_PER_NETWORK = RateLimit("passwords_per_network", 200, timedelta(minutes=15))
-PASSWORD_ATTEMPTS_PER_EMAIL = RateLimit("passwords_per_email", 10, timedelta(minutes=15))
+PASSWORD_ATTEMPTS_PER_EMAIL = RateLimit(
+    "passwords_per_email",
+    10,
+    timedelta(minutes=15),
+    Slowdown(trigger_count=50, limit=RateLimit("password_slowdown", 3, timedelta(hours=1))),
+)
 
 
 def find_account(database: Session, email: str) -> Account | None:

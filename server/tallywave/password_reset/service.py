@@ -27,7 +27,7 @@ from tallywave.limits import RESET_CODE_LENGTH
 from tallywave.mail import Mailer
 from tallywave.password_reset.mail import build_reset_mail
 from tallywave.password_reset.models import ResetRequest
-from tallywave.rate_limits.service import RateLimit
+from tallywave.rate_limits.service import RateLimit, Slowdown
 from tallywave.schemas import Language
 
 logger = logging.getLogger(__name__)
@@ -35,7 +35,12 @@ logger = logging.getLogger(__name__)
 RESET_CODE_TTL = timedelta(minutes=15)
 MAX_CODE_ATTEMPT_COUNT = 5
 RESETS_PER_NETWORK = RateLimit("resets_per_network", 30, timedelta(hours=1))
-RESETS_PER_EMAIL = RateLimit("resets_per_email", 5, timedelta(hours=1))
+RESETS_PER_EMAIL = RateLimit(
+    "resets_per_email",
+    5,
+    timedelta(hours=1),
+    Slowdown(trigger_count=10, limit=RateLimit("reset_slowdown", 1, timedelta(hours=1))),
+)
 
 
 class ResetCodeInvalidError(ApiError):
