@@ -12,13 +12,26 @@ const isHealthy = url =>
     () => false
   );
 
-/** Starts server/dev on loopback, and resolves once it answers. Rejects if it exits first. */
-const startDevServer = async ({ port, extraArguments = [], stdio = 'inherit' }) => {
+/**
+ * Starts a server on loopback, and resolves once it answers. Rejects if it exits first.
+ * `entryArguments` tell Python what to run.
+ */
+const startDevServer = async ({
+  port,
+  entryArguments = ['-m', 'dev'],
+  extraArguments = [],
+  stdio = 'inherit',
+}) => {
   const url = `http://127.0.0.1:${port}`;
-  const child = spawn(getPythonPath(), ['-m', 'dev', '--port', String(port), ...extraArguments], {
-    cwd: SERVER_DIRECTORY,
-    stdio,
-  });
+  const child = spawn(
+    getPythonPath(),
+    [...entryArguments, '--port', String(port), ...extraArguments],
+    {
+      cwd: SERVER_DIRECTORY,
+      env: { ...process.env, PYTHONPATH: SERVER_DIRECTORY },
+      stdio,
+    }
+  );
   const exitPromise = once(child, 'exit');
 
   while (!(await isHealthy(url))) {

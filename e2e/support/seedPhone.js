@@ -38,7 +38,7 @@ const classifyReads = (items, readEpcs, { filter, finishedAt }) => {
   ];
 };
 
-const createSeeder = database => ({
+export const createSeeder = database => ({
   database,
 
   addList: (items, overrides) => {
