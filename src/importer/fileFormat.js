@@ -5,7 +5,7 @@ import { AppError } from '../domain/AppError';
 const SIGNATURE_LENGTH = 32;
 // eslint-disable-next-line no-control-regex -- Images and archives start with control bytes.
 const UNSUPPORTED_PATTERN = /^%PDF|^\{\\rtf|[\x01-\x08\x0E-\x1F]/;
-const MARKUP_PATTERN = /^\s*<(?:[!?]|(?:html|head|meta|style|body|div|table|workbook)\b)/i;
+const DOCUMENT_PATTERN = /^\s*<(?:[!?]|(?:html|workbook)\b)/i;
 const SPREADSHEET_ML_PATTERN = /<(?:\w+:)?Workbook\s[^>]*office:spreadsheet/;
 
 /** Returns the first bytes of a file, one character for each. */
@@ -16,7 +16,9 @@ export const isZipArchive = bytes => getSignature(bytes).startsWith('PK\x03\x04'
 /** An XLS workbook, or an encrypted XLSX workbook. */
 export const isCompoundFile = bytes => getSignature(bytes).startsWith('\xD0\xCF\x11\xE0');
 
-export const isMarkup = text => MARKUP_PATTERN.test(text);
+/** A whole document, or a fragment with a table. A header such as `<EPC>` is neither. */
+export const isMarkup = text =>
+  DOCUMENT_PATTERN.test(text) || (/^\s*</.test(text) && /<table[\s>]/i.test(text));
 
 export const isSpreadsheetMl = text => SPREADSHEET_ML_PATTERN.test(text);
 

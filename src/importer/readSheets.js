@@ -1,7 +1,8 @@
 import { AppError } from '../domain/AppError';
 import { decodeText, isCompoundFile, isMarkup, isSpreadsheetMl, isZipArchive } from './fileFormat';
 import { readDelimitedText } from './readDelimitedText';
-import { readHtmlTables, readSpreadsheetMl, readWorkbook } from './readWorkbook';
+import { readHtmlTables } from './readHtmlTables';
+import { readSpreadsheetMl, readWorkbook } from './readWorkbook';
 import { checkFileSize } from './sizeLimits';
 
 const readByContent = async (bytes, task) => {

@@ -1,11 +1,14 @@
-import { decodeHTML } from 'entities';
-
 import { AppError } from '../domain/AppError';
 import { forEachInBatches, scaleProgress } from '../tasks';
 import { cleanText, truncateText } from './cellText';
 import { parseWorkbook } from './parseWorkbook';
 import { appendRow } from './sheetRows';
 import { formatCell } from './workbookCells';
+
+const CDATA_PATTERN = /<!\[CDATA\[([^]*?)\]\]>/g;
+const FORMATTING_TAG_PATTERN = /<\/?(?:html:)?(?:B|I|U|S|Sub|Sup|Span|Font)\b[^>]*>/g;
+
+const escapeMarkup = text => text.replace(/[&<>]/g, character => `&#${character.charCodeAt(0)};`);
 
 const fillMergedRows = ({ '!data': grid, '!merges': merges = [] }) => {
   for (const { s: start, e: end } of merges) {
@@ -33,7 +36,15 @@ const readRows = async (worksheet, getCellText, task) => {
   return rows;
 };
 
-const readVisibleSheets = async (workbook, getCellText, task) => {
+/**
+ * Returns the visible sheets of an XLSX, XLS or SpreadsheetML workbook.
+ *
+ * @param {Uint8Array | string} content
+ * @returns {Promise<import('./sheetRows').Sheet[]>}
+ */
+export const readWorkbook = async (content, task) => {
+  const workbook = await parseWorkbook(content, task);
+  const date1904 = workbook.Workbook?.WBProps?.date1904;
   const names = workbook.SheetNames.filter(
     (_, index) => !workbook.Workbook?.Sheets?.[index]?.Hidden
   );
@@ -44,22 +55,10 @@ const readVisibleSheets = async (workbook, getCellText, task) => {
     if (!worksheet) throw new AppError('file_corrupt', `Sheet "${name}" cannot be parsed`);
 
     const sheetTask = scaleProgress(task, index / names.length, (index + 1) / names.length);
-    const rows = await readRows(worksheet, getCellText, sheetTask);
+    const rows = await readRows(worksheet, cell => formatCell(cell, date1904), sheetTask);
     sheets.push({ name: truncateText(cleanText(name)) || null, rows });
   }
   return sheets;
-};
-
-/**
- * Returns the visible sheets of an XLSX, XLS or SpreadsheetML workbook.
- *
- * @param {Uint8Array | string} content
- * @returns {Promise<import('./sheetRows').Sheet[]>}
- */
-export const readWorkbook = async (content, task) => {
-  const workbook = await parseWorkbook(content, task);
-  const date1904 = workbook.Workbook?.WBProps?.date1904;
-  return readVisibleSheets(workbook, cell => formatCell(cell, date1904), task);
 };
 
 export const readSpreadsheetMl = async (xml, task) => {
@@ -67,17 +66,9 @@ export const readSpreadsheetMl = async (xml, task) => {
   if (!/<\/(?:\w+:)?Workbook>/.test(xml)) {
     throw new AppError('file_corrupt', 'The Workbook element is not closed');
   }
-  return readWorkbook(xml.trimStart(), task);
-};
-
-/** Returns one sheet for each table of an HTML page. */
-export const readHtmlTables = async (html, task) => {
-  const tableOffset = html.search(/<table/i);
-  if (tableOffset === -1) throw new AppError('file_unsupported', 'The markup has no table element');
-
-  // SheetJS decodes only seven entities. Escaping passes all of them through to `decodeHTML`.
-  const content = `<html>${html.slice(tableOffset).replaceAll('&', '&amp;')}`;
-  const workbook = await parseWorkbook(content, task);
-  const sheets = await readVisibleSheets(workbook, cell => decodeHTML(cell.v), task);
-  return sheets.length === 1 ? [{ ...sheets[0], name: null }] : sheets;
+  // SheetJS reads markup inside CDATA as tags, and drops a formatted run that has no Font element.
+  const plainXml = xml
+    .replace(CDATA_PATTERN, (_, text) => escapeMarkup(text))
+    .replace(FORMATTING_TAG_PATTERN, '');
+  return readWorkbook(plainXml.trimStart(), task);
 };

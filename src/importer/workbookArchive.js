@@ -1,6 +1,5 @@
 import { Buffer } from 'buffer';
-import CRC32 from 'crc-32';
-import { unzipSync } from 'fflate';
+import { unzipSync, zipSync } from 'fflate';
 
 import { AppError } from '../domain/AppError';
 import { checkExpandedSize, checkRowCount, STATED_LIMITS } from './sizeLimits';
@@ -13,6 +12,11 @@ const UNUSED_PART_PATTERN =
 const ROW_START = '<row r="';
 const FILLED_ROW_END = Buffer.from('</c></row>');
 const MAX_ROW_NUMBER_LENGTH = 7;
+
+// fflate refuses a time outside 1980 to 2099, and a phone's clock can be reset to 1970.
+const COPY_OPTIONS = { level: 0, mtime: '2000-01-01' };
+// Offsets in the local header of a ZIP entry.
+const HEADER_OFFSET = { CHECKSUM: 14, CONTENT_SIZE: 18, NAME: 30 };
 
 const viewAsBuffer = bytes => Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
 
@@ -42,31 +46,41 @@ const checkSheetLength = xml => {
   }
 };
 
-// Neither fflate nor SheetJS verifies or exposes the CRC-32 that an archive records for each part.
-// The checksum of a damaged part almost never occurs in the archive by chance.
-const isChecksumRecorded = (bytes, content) => {
-  const checksum = Buffer.alloc(4);
-  checksum.writeInt32LE(CRC32.buf(content), 0);
-  return viewAsBuffer(bytes).lastIndexOf(checksum) !== -1;
+// fflate neither verifies nor exposes the CRC-32 that `original` records for a part, but it writes
+// the actual one into `copy`. That of a damaged part almost never occurs in `original` by chance.
+const verifyChecksums = (parts, original, copy) => {
+  let offset = 0;
+  for (const [name, content] of Object.entries(parts)) {
+    const checksum = copy.subarray(
+      offset + HEADER_OFFSET.CHECKSUM,
+      offset + HEADER_OFFSET.CONTENT_SIZE
+    );
+    if (original.lastIndexOf(Buffer.from(checksum)) === -1) {
+      throw new AppError('file_corrupt', `The CRC-32 of ${name} does not match`);
+    }
+    offset += HEADER_OFFSET.NAME + Buffer.byteLength(name) + content.length;
+  }
 };
 
 /**
- * Returns the `[name, content]` of each part of an XLSX file that can hold cell values. It
- * allocates no more than the sizes that the archive declares, and checks their sum first.
+ * Returns an uncompressed copy of an XLSX file, with only the parts that can hold cell values.
+ * SheetJS would inflate every part, with no size limit and no checksum. This allocates no more for
+ * a part than the archive declares, and checks the sum first.
+ *
+ * @returns {Buffer} SheetJS slices each part from it, which would copy a `Uint8Array`.
  */
-export const extractWorkbookParts = bytes => {
+export const expandWorkbookArchive = bytes => {
   const entries = listEntries(bytes).filter(isUsedPart);
   if (!entries.some(({ name }) => WORKBOOK_PART_PATTERN.test(name))) {
     throw new AppError('file_unsupported', 'The ZIP archive has no workbook part');
   }
   checkExpandedSize(entries.reduce((byteCount, entry) => byteCount + entry.originalSize, 0));
 
-  const parts = Object.entries(unzipSync(bytes, { filter: isUsedPart }));
-  for (const [name, content] of parts) {
+  const parts = unzipSync(bytes, { filter: isUsedPart });
+  for (const [name, content] of Object.entries(parts)) {
     if (name.startsWith('xl/worksheets/')) checkSheetLength(viewAsBuffer(content));
-    if (!isChecksumRecorded(bytes, content)) {
-      throw new AppError('file_corrupt', `The CRC-32 of ${name} does not match`);
-    }
   }
-  return parts;
+  const copy = zipSync(parts, COPY_OPTIONS);
+  verifyChecksums(parts, viewAsBuffer(bytes), copy);
+  return viewAsBuffer(copy);
 };
