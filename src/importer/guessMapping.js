@@ -59,16 +59,34 @@ const HEADER_RULES = FIELDS.flatMap(field =>
 // Spaces, ASCII punctuation, general punctuation and the Myanmar section marks.
 const IGNORED_PATTERN = /[\s!-/:-@[-`{-~\u2000-\u206F\u104A\u104B]/g;
 
+const REMARK_PATTERN = /\((?:required|optional)\)/;
+const MYANMAR_PATTERN = /[\u1000-\u109F]/;
+const TRANSLATION_SEPARATOR_PATTERN = /[()/\n]| - /;
+
 const getHeaderKey = header =>
-  header.normalize('NFKC').toLowerCase().replace(/#$/, 'no').replace(IGNORED_PATTERN, '');
+  header
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(REMARK_PATTERN, '')
+    .replace(/#$/, 'no')
+    .replace(IGNORED_PATTERN, '');
+
+/** A bilingual header, such as `Qty (အရေအတွက်)`, also has a key for each language. */
+const listHeaderKeys = header => {
+  const partKeys = header.split(TRANSLATION_SEPARATOR_PATTERN).map(getHeaderKey).filter(Boolean);
+  const isBilingual =
+    partKeys.length === 2 &&
+    MYANMAR_PATTERN.test(partKeys[0]) !== MYANMAR_PATTERN.test(partKeys[1]);
+  return [getHeaderKey(header), ...(isBilingual ? partKeys : [])];
+};
 
 /** Returns the header text of each field that one of `headers` names. */
 export const guessMapping = headers => {
-  const keys = headers.map(getHeaderKey);
+  const keysByColumn = headers.map(listHeaderKeys);
   const mapping = {};
   for (const { field, pattern } of HEADER_RULES) {
     if (field in mapping) continue;
-    const index = keys.findIndex(key => pattern.test(key));
+    const index = keysByColumn.findIndex(keys => keys.some(key => pattern.test(key)));
     if (index !== -1) mapping[field] = headers[index];
   }
   return mapping;

@@ -9,13 +9,20 @@ it.each([
   ['Product type', 'group'],
   ['Storage Location', 'location'],
   ['Qty on hand', 'qty'],
+  ['EPC (required)', 'epc'],
+  ['Stock Code (ပစ္စည်းကုဒ်)', 'stockCode'],
+  ['နေရာ / Location', 'location'],
+  ['Qty\nခု', 'qty'],
 ])('maps the header "%s" to %s', (header, field) => {
   expect(guessMapping([header])).toEqual({ [field]: header });
 });
 
-it.each(['Supplier name', 'Price', 'Read count', 'TID'])('leaves "%s" unmapped', header => {
-  expect(guessMapping([header])).toEqual({});
-});
+it.each(['Supplier name', 'Price', 'Read count', 'TID', 'Qty / box', 'Supplier အမည်'])(
+  'leaves "%s" unmapped',
+  header => {
+    expect(guessMapping([header])).toEqual({});
+  }
+);
 
 it('prefers the more specific of two headers, wherever it is', () => {
   expect(guessMapping(['Tags', 'Barcode', 'SKU', 'EPC'])).toEqual({ epc: 'EPC', stockCode: 'SKU' });

@@ -10,13 +10,23 @@ export const NO_HEADER_ROW = 0;
 
 // Shorter hexadecimal values also occur in title rows, as dates and telephone numbers.
 const MIN_DISTINCTIVE_EPC_LENGTH = 20;
+// The zero of a `0x` prefix is not a group.
+const HEX_GROUP_PATTERN = /[0-9A-F]+(?!X)/g;
 
 const EPC_HEADER_SCORE = 1000;
 const KNOWN_HEADER_SCORE = 2;
 
+// A date range, telephone numbers and an unsplit row also join into long hexadecimal text.
+const hasEqualGroups = text => {
+  const groups = text.toUpperCase().match(HEX_GROUP_PATTERN);
+  return groups.every(group => group.length === groups[0].length && group.length % 2 === 0);
+};
+
 const isDistinctiveEpc = cell => {
   const epc = normalizeEpc(cleanText(cell));
-  return epc.length >= MIN_DISTINCTIVE_EPC_LENGTH && validateEpc(epc) === null;
+  return (
+    epc.length >= MIN_DISTINCTIVE_EPC_LENGTH && validateEpc(epc) === null && hasEqualGroups(cell)
+  );
 };
 
 export const containsEpc = cells => cells.some(isDistinctiveEpc);

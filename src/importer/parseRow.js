@@ -7,6 +7,8 @@ import { parseQuantity } from './parseQuantity';
 const { maxTextLength } = limits;
 
 const DEFAULT_QTY = 1;
+const SAMPLE_ROW_COUNT = 200;
+const JOINED_EPCS_PATTERN = /[0-9A-F]{20}[\s:-]+[0-9A-F]{20}/i;
 const FORMULA_GUARD_PATTERN = /^="([^"]*)"$/;
 
 const readCell = cell => {
@@ -38,6 +40,19 @@ const memoizeByCell = readValue => {
   };
 };
 
+/** Returns a function that tells whether an unquoted delimiter has probably split a row's cell. */
+const createShiftDetector = ({ sheet, headerCells, rows }) => {
+  if (!sheet.isDelimited || headerCells.length === 0) return () => false;
+
+  // Some programs end every data row with a delimiter, so an empty surplus cell can be usual.
+  const cellCounts = rows.slice(0, SAMPLE_ROW_COUNT).map(row => row.cells.length);
+  cellCounts.sort((first, second) => first - second);
+  const medianCellCount = cellCounts[Math.floor((cellCounts.length - 1) / 2)];
+  return cells =>
+    cells.length > headerCells.length &&
+    (cells.length > medianCellCount || cells.slice(headerCells.length).some(cleanText));
+};
+
 /**
  * Returns a function that turns the cells of a row into `{ item, warnings }`, or into `{ error }`.
  * An error or warning is `{ reason, value }`.
@@ -49,7 +64,7 @@ export const createRowParser = (table, mapping) => {
   // These columns repeat a few values. Their items also share one string for each value.
   const readRepeatedCell = memoizeByCell(readCell);
   const readRepeatedQuantity = memoizeByCell(readQuantity);
-  const maxCellCount = (table.sheet.isDelimited && table.headerCells.length) || Infinity;
+  const isShifted = createShiftDetector(table);
 
   return cells => {
     const epcCell = cells[epcIndex] ?? '';
@@ -72,9 +87,12 @@ export const createRowParser = (table, mapping) => {
     if (isScientificNotation(stockCode)) {
       warnings.push({ reason: 'stock_code_precision_lost', value: stockCode });
     }
-    const surplusCell = cells.length > maxCellCount && cells.slice(maxCellCount).find(cleanText);
-    if (surplusCell) {
-      warnings.push({ reason: 'cells_shifted', value: truncateText(readCell(surplusCell)) });
+    if (!isEpcPlain && JOINED_EPCS_PATTERN.test(epcCell)) {
+      warnings.push({ reason: 'epc_joined', value: truncateText(readCell(epcCell)) });
+    }
+    if (isShifted(cells)) {
+      const value = truncateText(readCell(cells.findLast(cleanText)));
+      warnings.push({ reason: 'cells_shifted', value });
     }
 
     const item = {

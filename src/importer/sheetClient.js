@@ -23,8 +23,9 @@ const isWebPage = (contentType, bytes) =>
 
 const convertRequestError = (error, isTimedOut) => {
   const options = { cause: error };
-  if (isTimedOut)
+  if (isTimedOut) {
     return new AppError('sheet_timeout', `No data for ${IDLE_TIMEOUT_MS} ms`, options);
+  }
 
   const status = error.response?.status;
   if (!status) return new AppError('sheet_offline', error.message, options);

@@ -17,6 +17,9 @@ it.each([
     ],
     1,
   ],
+  ['a date range above it', [['2026-11-01 00:00 - 2026-11-30 23:59'], ['EPC'], ITEM_CELLS], 2],
+  ['telephone numbers above it', [['09450012345 09790012345'], ['EPC'], ITEM_CELLS], 2],
+  ['a grouped EPC in its first row', [['0xE280 1160 6000 020A 0000 0001', 'RG-1']], NO_HEADER_ROW],
   ['an item in its first row', [ITEM_CELLS], NO_HEADER_ROW],
 ])('finds the header row of a sheet with %s', (_, cellRows, expectedRowNumber) => {
   expect(createTable(buildSheet(cellRows)).headerRowNumber).toBe(expectedRowNumber);

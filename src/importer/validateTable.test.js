@@ -59,6 +59,29 @@ describe('warnings', () => {
     expect(result).toMatchObject({ items: [{ epc: EPC }], warnings: [{ rowNumber: 2, reason }] });
   });
 
+  it('reports two EPCs in one cell', async () => {
+    const { warnings } = await validateRows([[`${EPC}\n${buildEpc(2)}`, 'ER-1']]);
+
+    expect(warnings).toMatchObject([{ rowNumber: 2, reason: 'epc_joined' }]);
+  });
+
+  it('reports a shifted row whose last cell is empty', async () => {
+    const rows = [
+      [EPC, 'RG-1', ''],
+      [buildEpc(2), 'RG', '2', ''],
+    ];
+
+    const { warnings } = await validateRows(rows, {}, { isDelimited: true });
+
+    expect(warnings).toMatchObject([{ rowNumber: 3, reason: 'cells_shifted' }]);
+  });
+
+  it('ignores a delimiter at the end of every data row', async () => {
+    const rows = [1, 2].map(index => [buildEpc(index), 'RG-1', '1', '']);
+
+    expect((await validateRows(rows, {}, { isDelimited: true })).warnings).toEqual([]);
+  });
+
   it('ignores a note beside the table of a workbook', async () => {
     const { warnings } = await validateRows([[EPC, 'RG-1', '1', 'check clasp']]);
 

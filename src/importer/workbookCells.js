@@ -18,7 +18,10 @@ const formatNumber = (value, numberFormat, date1904) => {
     Number.isInteger(value) ? value : Number(value.toPrecision(MAX_EXACT_DIGIT_COUNT))
   );
   if (!numberFormat || numberFormat === 'General') return text;
-  if (SSF.is_date(numberFormat)) return SSF.format('yyyy-mm-dd', value, { date1904 }) || text;
+  if (SSF.is_date(numberFormat)) {
+    // The value counts days, so one below 1 is a time with no date.
+    return SSF.format(value < 1 ? 'h:mm' : 'yyyy-mm-dd', value, { date1904 }) || text;
+  }
   return /^\d+$/.test(text) ? text.padStart(countRequiredDigits(numberFormat), '0') : text;
 };
 
