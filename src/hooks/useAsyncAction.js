@@ -1,5 +1,7 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 
+import { throttleProgress } from './throttleProgress';
+
 const IDLE_STATE = { isRunning: false, progress: null, error: null };
 
 /**
@@ -15,7 +17,9 @@ export const useAsyncAction = () => {
     if (controllerRef.current) return;
     const controller = new AbortController();
     controllerRef.current = controller;
-    const onProgress = progress => setState(current => ({ ...current, progress }));
+    const onProgress = throttleProgress(progress =>
+      setState(current => ({ ...current, progress }))
+    );
 
     setState({ ...IDLE_STATE, isRunning: true });
     try {

@@ -15,6 +15,8 @@ const startAction = () => {
   return result;
 };
 
+afterEach(() => jest.useRealTimers());
+
 it('stores the failure of the callback', async () => {
   const error = new Error('setMany failed');
   const { result } = renderHook(useAsyncAction);
@@ -31,6 +33,20 @@ it('ignores a second run while the first is running', async () => {
   await act(() => result.current.run(secondCallback));
 
   expect(secondCallback).not.toHaveBeenCalled();
+});
+
+it('shows only the first progress report of a burst', () => {
+  jest.useFakeTimers();
+  const { result } = renderHook(useAsyncAction);
+
+  act(() => {
+    result.current.run(task => {
+      [0.1, 0.2, 0.3].forEach(fraction => task.onProgress(fraction));
+      return rejectOnAbort(task);
+    });
+  });
+
+  expect(result.current.progress).toBe(0.1);
 });
 
 it('does not report a cancellation as an error', async () => {

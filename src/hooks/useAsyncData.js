@@ -1,5 +1,7 @@
 import { useCallback, useEffect, useState } from 'react';
 
+import { throttleProgress } from './throttleProgress';
+
 /**
  * Calls `loadData({ signal, onProgress })` on mount and whenever it changes, so memoize it with
  * `useCallback`. The previous `data` stays available while the next load runs.
@@ -17,7 +19,7 @@ export const useAsyncData = loadData => {
     const runLoad = async () => {
       updateState({ error: null, isLoading: true, progress: null });
       try {
-        const onProgress = progress => updateState({ progress });
+        const onProgress = throttleProgress(progress => updateState({ progress }));
         const data = await loadData({ signal: controller.signal, onProgress });
         updateState({ data, isLoading: false });
       } catch (error) {
