@@ -1,5 +1,5 @@
 import { buildItem } from '../../dev/testing/builders';
-import { createSearchPredicate } from './search';
+import { createSearchPredicate, isNarrowerQuery } from './search';
 
 const item = buildItem({
   epc: '3034257BF400B7800004CB2F',
@@ -28,6 +28,16 @@ it('matches a Myanmar name that was typed in decomposed form', () => {
   expect(createSearchPredicate('\u1026\u1038')(decomposedItem)).toBe(true);
 });
 
+it('matches a Myanmar name whose asat was typed before its dot below', () => {
+  const reorderedItem = buildItem({ name: 'မုန\u103A\u1037' });
+
+  expect(createSearchPredicate('မုန\u1037\u103A')(reorderedItem)).toBe(true);
+});
+
 it('does not read an absent field as the text "null"', () => {
   expect(createSearchPredicate('null')(buildItem({ stockCode: null, name: null }))).toBe(false);
+});
+
+it('does not call a query narrower when its new mark changes the previous letter', () => {
+  expect(isNarrowerQuery('\u1025\u102E', '\u1025')).toBe(false);
 });

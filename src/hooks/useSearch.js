@@ -1,7 +1,13 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
-import { createSearchPredicate } from '../domain/search';
+import { createSearchPredicate, isNarrowerQuery } from '../domain/search';
 import { CANCELLED_CODE, forEachInBatches } from '../tasks';
+
+/** A further keystroke searches only the matches of the last completed search. */
+const listCandidates = (rows, searchText, lastResult) =>
+  lastResult?.searchedRows === rows && isNarrowerQuery(searchText, lastResult.searchText)
+    ? lastResult.matches
+    : rows;
 
 /**
  * Filters `rows` by stock code, name and EPC without blocking input. A long search shows its first
@@ -14,9 +20,11 @@ import { CANCELLED_CODE, forEachInBatches } from '../tasks';
 export const useSearch = (rows, query) => {
   const searchText = query.trim();
   const [result, setResult] = useState(null);
+  const lastResultRef = useRef(null);
 
   useEffect(() => {
     if (!searchText) {
+      lastResultRef.current = null;
       setResult(null);
       return undefined;
     }
@@ -33,16 +41,17 @@ export const useSearch = (rows, query) => {
           ? current
           : { searchText, matches: [...matches], searchedRows: null }
       );
+    const showAllMatches = () => {
+      lastResultRef.current = { searchText, matches, searchedRows: rows };
+      setResult(lastResultRef.current);
+    };
 
-    forEachInBatches(rows, collectMatch, {
+    forEachInBatches(listCandidates(rows, searchText, lastResultRef.current), collectMatch, {
       signal: controller.signal,
       onProgress: showFirstMatches,
-    }).then(
-      () => setResult({ searchText, matches, searchedRows: rows }),
-      error => {
-        if (error.code !== CANCELLED_CODE) throw error;
-      }
-    );
+    }).then(showAllMatches, error => {
+      if (error.code !== CANCELLED_CODE) throw error;
+    });
     return () => controller.abort();
   }, [rows, searchText]);
 

@@ -37,6 +37,18 @@ it('ends on the matches of the latest query', async () => {
   expect(hook.result.current.rows).toEqual([items[7]]);
 });
 
+it.each([
+  ['adds', 'RG-29', 'RG-299'],
+  ['deletes', 'RG-2995', 'RG-299'],
+])('finds every match after the user %s a character', async (_, previousQuery, query) => {
+  const hook = await renderSearch(previousQuery);
+
+  hook.rerender({ rows: items, query });
+  await waitUntilSettled(hook);
+
+  expect(hook.result.current.rows).toEqual(items.slice(1990));
+});
+
 it('searches again when the rows change', async () => {
   const hook = await renderSearch('RG-299');
 
