@@ -1,11 +1,13 @@
 import { FAULT } from '../../dev/reader';
 import { buildItems } from '../../dev/testing/builders';
-import { getHeading, getSheet, getText, pressButton } from '../support/app';
+import { getButton, getHeading, getSheet, getText, pressButton } from '../support/app';
 import { test } from '../support/fixtures';
 import { importList, startCheck } from '../support/lists';
 import { callSimulation, connectReader, setTargetRssi, switchReaderOff } from '../support/reader';
 import { getResultRows } from '../support/results';
-import { finishCheck } from '../support/scanning';
+import { finishCheck, getCounter, startScanning } from '../support/scanning';
+import { seedPhone } from '../support/seedPhone';
+import { setStorageFaults, stallStorage } from '../support/storage';
 import { captureScreen } from './captureScreen';
 
 const LONG_FIELDS = {
@@ -54,4 +56,44 @@ test('find item', async ({ page }) => {
   await captureWithHeading('Reader disconnected', 'reconnecting');
   await getText(page, 'could not be reached').waitFor();
   await captureScreen(page, 'find-disconnected');
+});
+
+test('find item while its items load', async ({ page, account }) => {
+  await seedPhone({ page, account }, async ({ addList, addFinishedCheck, addPausedCheck }) => {
+    const list = await addList(buildItems(1));
+    await addFinishedCheck(list, [], { ageMs: 3600000 });
+    await addPausedCheck(list, []);
+  });
+  await pressButton(page, 'Resume');
+  await finishCheck(page);
+  // Loading the earlier check evicts this one from the cache, so Find must read storage.
+  await getText(page, /^Also missing/).waitFor();
+
+  await setStorageFaults(page, { read: true });
+  await pressButton(page, 'Find item');
+  await getButton(page, 'Try again').waitFor();
+  await captureScreen(page, 'find-load-error');
+
+  await stallStorage(page, ['getItem', 'getMany']);
+  await pressButton(page, 'Try again');
+  await getText(page, 'Loading…').waitFor();
+  await captureScreen(page, 'find-loading');
+});
+
+test('find item for a tag that has just been read', async ({ page }) => {
+  const items = buildItems(2);
+  await importList(page, { items });
+  await startCheck(page);
+  await startScanning(page);
+  await getCounter(page, 'missing').click();
+
+  // The read and the press share one task, so that the live list cannot drop the row in between.
+  await getButton(page, 'Find item')
+    .first()
+    .evaluate((button, { epc }) => {
+      window.standIns.reader.reportReads([{ epc, rssi: -50 }]);
+      button.click();
+    }, items[0]);
+  await getHeading(page, 'No longer missing').waitFor();
+  await captureScreen(page, 'find-no-longer-missing');
 });

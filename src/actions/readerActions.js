@@ -87,6 +87,14 @@ export const changeReaderPower =
     return reader.setPower(powerDbm).catch(() => {});
   };
 
+/** Returns a function that restores the current power. */
+export const preserveReaderPower = () => (dispatch, getState) => {
+  const powerDbm = selectPowerDbm(getState());
+  return () => {
+    dispatch(changeReaderPower(powerDbm));
+  };
+};
+
 export const watchReader =
   () =>
   (dispatch, getState, { reader }) => {

@@ -8,6 +8,7 @@ import {
   connectLastReader,
   connectReader,
   disconnectReader,
+  preserveReaderPower,
   reconnectReader,
   scanForReaders,
   watchReader,
@@ -77,6 +78,17 @@ it.each([
   await jest.advanceTimersByTimeAsync(10000);
 
   expect(app.simulation.isConnected()).toBe(false);
+});
+
+it('returns the reader to the preserved power', async () => {
+  const { runThunk, simulation, store } = await launchConnectedApp();
+  const restorePower = store.dispatch(preserveReaderPower());
+  await runThunk(changeReaderPower(5));
+
+  restorePower();
+  await jest.advanceTimersByTimeAsync(1000);
+
+  expect(simulation.getPowerDbm()).toBe(12);
 });
 
 describe('connectLastReader', () => {

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
 import { loadMissingItems, markItemFound, undoItemFound } from '../../actions/manualFindActions';
-import { connectLastReader } from '../../actions/readerActions';
+import { connectLastReader, preserveReaderPower } from '../../actions/readerActions';
 import { useAsyncData } from '../../hooks';
-import { EmptyState, ErrorState, LoadingState, Page, PageHeader } from '../../widgets';
+import { Button, EmptyState, ErrorState, LoadingState, Page, PageHeader } from '../../widgets';
 import { ReaderChip } from '../../widgets/reader';
 import { ItemFinder } from './find/ItemFinder';
 
@@ -32,17 +32,22 @@ export const FindItemPage = ({ route, navigation }) => {
     dispatch(connectLastReader());
   }, [dispatch]);
 
+  // A search ends at low power, at which the next sweep would miss most tags.
+  useEffect(() => dispatch(preserveReaderPower()), [dispatch]);
+
   if (index === -1) {
     return (
       <Page header={<PageHeader title={t('title')} />}>
         {error ? <ErrorState error={error} onRetry={reload} /> : null}
         {items ? (
           <EmptyState
-            icon="check-circle-outline"
+            icon="check-circle"
             tone="matched"
             title={t('notMissing.title')}
             message={t('notMissing.message')}
-          />
+          >
+            <Button label={t('notMissing.action')} onPress={() => navigation.goBack()} />
+          </EmptyState>
         ) : null}
         {error || items ? null : <LoadingState />}
       </Page>

@@ -3,18 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { useIsNarrowScreen } from '../../hooks';
 import { Button } from '../controls/Button';
 
-/** The action of a missing row. On a narrow screen it gives the icon's width to the EPC. */
+/** The action of a missing row. On a narrow screen it is one word, so that the EPC fits beside it. */
 export const FindItemButton = ({ onPress }) => {
   const { t } = useTranslation();
-  const isNarrowScreen = useIsNarrowScreen();
+  const label = t('actions.findItem');
+  const content = useIsNarrowScreen() ? { label: t('find:shortTitle') } : { icon: 'radar', label };
 
-  return (
-    <Button
-      isCompact
-      variant="tonal"
-      icon={isNarrowScreen ? undefined : 'radar'}
-      label={t('actions.findItem')}
-      onPress={onPress}
-    />
-  );
+  return <Button isCompact variant="tonal" aria-label={label} onPress={onPress} {...content} />;
 };

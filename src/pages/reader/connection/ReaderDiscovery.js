@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { Button, EmptyState, ErrorBanner, Page } from '../../../widgets';
-import { DiscoveryError } from './DiscoveryError';
 import { ReaderIllustration } from '../illustrations/ReaderIllustration';
+import { DiscoveryError } from './DiscoveryError';
 import { NearbyReaderList } from './NearbyReaderList';
 import { PowerSection } from './PowerSection';
 import { ReaderActivity } from './ReaderActivity';
@@ -42,7 +42,7 @@ export const ReaderDiscovery = ({ header, connectionError, onConnect, onSearchAg
 
   const searchButton = (
     <Button
-      variant={isSearching || readers.length > 0 ? 'secondary' : 'primary'}
+      variant={readers.length > 0 ? 'secondary' : 'primary'}
       icon="refresh"
       label={t('searchAgain')}
       onPress={restartSearch}
@@ -50,7 +50,7 @@ export const ReaderDiscovery = ({ header, connectionError, onConnect, onSearchAg
   );
 
   return (
-    <Page header={header} primaryAction={searchButton}>
+    <Page header={header} primaryAction={isSearching && readers.length === 0 ? null : searchButton}>
       <ErrorBanner error={connectionError} />
       {renderContent()}
     </Page>

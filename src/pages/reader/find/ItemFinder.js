@@ -5,7 +5,7 @@ import { useSelector } from 'react-redux';
 
 import { CATEGORY } from '../../../domain/classification';
 import { getProximityLevel, getSignalPercent } from '../../../domain/signalStrength';
-import { useAsyncAction, useDisclosure } from '../../../hooks';
+import { useAsyncAction, useDisclosure, useIsNarrowScreen } from '../../../hooks';
 import { ROUTE } from '../../../navigation/routes';
 import {
   selectIsReaderConnected,
@@ -30,11 +30,12 @@ import { useTagSearch } from './useTagSearch';
 
 const TargetCard = ({ item, isFound }) => {
   const { t } = useTranslation('find');
+  const isNarrowScreen = useIsNarrowScreen();
   const category = isFound ? CATEGORY.MATCHED : CATEGORY.MISSING;
   const details = [item.group, item.location && t('expectedAt', { location: item.location })];
   return (
     <Card testID="find-target" style={styles.target}>
-      <IconTile name={CATEGORY_ICONS[category]} tone={category} />
+      {isNarrowScreen ? null : <IconTile name={CATEGORY_ICONS[category]} tone={category} />}
       <ItemSummary item={item} detail={details.filter(Boolean).join(' · ')} />
     </Card>
   );
@@ -44,6 +45,7 @@ const TargetCard = ({ item, isFound }) => {
 export const ItemFinder = ({ header, item, isFound, onMarkFound, onUndo, onNext }) => {
   const { t } = useTranslation('find');
   const navigation = useNavigation();
+  const isNarrowScreen = useIsNarrowScreen();
   const isConnected = useSelector(selectIsReaderConnected);
   const isConnecting = useSelector(selectIsReaderConnecting);
   const search = useTagSearch(item.epc, isConnected && !isFound);
@@ -71,7 +73,7 @@ export const ItemFinder = ({ header, item, isFound, onMarkFound, onUndo, onNext 
   const missingActions = {
     primaryAction: (
       <Button
-        icon="check"
+        icon={isNarrowScreen ? null : 'check'}
         label={t('markFound')}
         isLoading={saving.isRunning}
         onPress={markOrConfirm}
@@ -97,10 +99,15 @@ export const ItemFinder = ({ header, item, isFound, onMarkFound, onUndo, onNext 
 
   return (
     <Page header={header} {...(isFound ? foundActions : missingActions)}>
-      <ErrorBanner error={saving.error ?? (status === 'stopped' ? search.error : null)} />
+      <ErrorBanner error={saving.error} />
       <LowBatteryBanner />
       <TargetCard item={item} isFound={isFound} />
-      <SignalPanel status={status} rssi={search.rssi} action={panelActions[status]} />
+      <SignalPanel
+        status={status}
+        rssi={search.rssi}
+        error={search.error}
+        action={panelActions[status]}
+      />
       <FindControls />
       <ConfirmSheet
         isOpen={confirmation.isOpen}

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
 import { getSignalPercent } from '../../../domain/signalStrength';
+import { useFormatters } from '../../../hooks';
 import { createStylesHook, useTheme } from '../../../theme';
 import { Button, Icon, Typography } from '../../../widgets';
 import { SignalMeter } from './SignalMeter';
@@ -14,18 +15,22 @@ const ICONS_BY_STATUS = {
 };
 
 const MeterReading = ({ status, rssi }) => {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
+  const styles = useStyles();
   const { colors } = useTheme();
   if (status in ICONS_BY_STATUS) return <Icon size={72} {...ICONS_BY_STATUS[status]} />;
-  if (rssi === null)
+  if (rssi === null) {
     return <ActivityIndicator aria-hidden size="large" color={colors.panelAccent} />;
+  }
 
   return (
     <>
       <Typography variant="display" size={56} color="onPanel" maxFontSizeMultiplier={1}>
         {t('percent', { value: getSignalPercent(rssi) })}
       </Typography>
-      <Typography color="onPanelMuted">{t('dbm', { value: rssi })}</Typography>
+      <Typography color="onPanelMuted" style={i18n.language === 'my' && styles.belowDescenders}>
+        {t('dbm', { value: rssi })}
+      </Typography>
     </>
   );
 };
@@ -33,11 +38,13 @@ const MeterReading = ({ status, rssi }) => {
 /**
  * @param {object} props
  * @param {string} props.status A key of `status` in find.json.
+ * @param {?Error} props.error The fault behind the status `stopped`.
  * @param {{ label: string, onPress: () => void }} [props.action] Is shown instead of the meter.
  */
-export const SignalPanel = ({ status, rssi, action }) => {
+export const SignalPanel = ({ status, rssi, error, action }) => {
   const { t } = useTranslation('find');
   const styles = useStyles();
+  const { formatError } = useFormatters();
   const signalPercent = rssi === null ? 0 : getSignalPercent(rssi);
   const meterProps =
     status === 'found' ? { percent: 100, color: 'panelMatched' } : { percent: signalPercent };
@@ -62,7 +69,7 @@ export const SignalPanel = ({ status, rssi, action }) => {
           {t(`status.${status}.title`)}
         </Typography>
         <Typography color="onPanelMuted" align="center" style={styles.hint}>
-          {t(`status.${status}.hint`)}
+          {status === 'stopped' ? formatError(error) : t(`status.${status}.hint`)}
         </Typography>
       </View>
       {action ? <Button variant="secondary" style={styles.action} {...action} /> : null}
@@ -79,6 +86,7 @@ const useStyles = createStylesHook(colors => ({
     borderRadius: 20,
     backgroundColor: colors.panel,
   },
+  belowDescenders: { paddingTop: 16 },
   icon: { alignItems: 'center' },
   action: { marginTop: 8 },
   // Two lines are reserved, so that the meter does not move when the hint changes.
