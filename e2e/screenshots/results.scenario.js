@@ -108,8 +108,10 @@ test('results with notes and history', async ({ page, account }) => {
   await pressButton(getSheet(page), 'Other');
   await pressButton(page, 'Save');
   await captureScreen(page, 'results-note-text-error');
+  await page.getByRole('textbox', { name: 'Reason' }).fill('At the photographer');
   await pressButton(getSheet(page), 'Cancel');
-  await pressButton(page, 'Close');
+  await captureScreen(page, 'results-note-discard');
+  await pressButton(page, /^Discard/);
 
   await pressButton(page, 'Add notes');
   await getResultRows(page).first().click();
@@ -204,6 +206,6 @@ test('results that are not on the phone', async ({ page, account, openPhone, ser
   await pressButton(page, 'More options');
   await pressButton(getSheet(page), 'Delete');
   await pressButton(getSheet(page), /^Delete \w+/);
-  await getHeading(otherPhone, 'This check was deleted').waitFor();
+  await getHeading(otherPhone, 'This session was deleted').waitFor();
   await captureScreen(otherPhone, 'results-deleted');
 });

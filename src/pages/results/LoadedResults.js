@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { buildCsvFile, buildReportFile } from '../../exporter';
+import { useIsNarrowScreen } from '../../hooks';
 import { Button, Page, ProgressSheet } from '../../widgets';
 import { NoteSheet } from './NoteSheet';
 import { ResultList } from './ResultList';
@@ -13,6 +14,7 @@ import { useRowSelection } from './useRowSelection';
 export const LoadedResults = ({ session, results, totals, isEditable, header }) => {
   const { t } = useTranslation('results');
   const { shareFile, writing } = useResultExport(session, results);
+  const isNarrowScreen = useIsNarrowScreen();
   const selection = useRowSelection();
   const [rowsToNote, setRowsToNote] = useState(null);
 
@@ -32,7 +34,7 @@ export const LoadedResults = ({ session, results, totals, isEditable, header }) 
     secondaryAction: (
       <Button
         variant="secondary"
-        icon="share-variant"
+        icon={isNarrowScreen ? null : 'share-variant'}
         label={t('common:actions.share')}
         onPress={() => shareFile(buildReportFile)}
       />

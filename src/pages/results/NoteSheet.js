@@ -4,10 +4,12 @@ import { useDispatch } from 'react-redux';
 
 import { applyNoteChange, setTagNotes } from '../../actions/tagNoteActions';
 import { NOTE_REASON } from '../../domain/records';
-import { useAsyncAction, useErrorToast, useToast } from '../../hooks';
-import { BottomSheet, ErrorBanner } from '../../widgets';
+import { useAsyncAction, useDisclosure, useErrorToast, useToast } from '../../hooks';
+import { BottomSheet, DiscardChangesSheet, ErrorBanner } from '../../widgets';
 import { NoteReasons } from './NoteReasons';
 import { NoteTextForm } from './NoteTextForm';
+
+const STEP = { REASONS: 'reasons', TEXT: 'text', EDITED_TEXT: 'editedText' };
 
 /** Gives `rows`, which share a category, one note or none. It is open while there are `rows`. */
 export const NoteSheet = ({ session, rows, onClose, onSaved }) => {
@@ -16,7 +18,8 @@ export const NoteSheet = ({ session, rows, onClose, onSaved }) => {
   const showToast = useToast();
   const showError = useErrorToast();
   const action = useAsyncAction();
-  const [isWriting, setIsWriting] = useState(false);
+  const discardSheet = useDisclosure();
+  const [step, setStep] = useState(STEP.REASONS);
 
   const undoChange = change => dispatch(applyNoteChange(change)).catch(showError);
 
@@ -24,7 +27,7 @@ export const NoteSheet = ({ session, rows, onClose, onSaved }) => {
     action.run(async () => {
       const epcs = rows.map(row => row.epc);
       const reverseChange = await dispatch(setTagNotes({ session, epcs, reason, text }));
-      setIsWriting(false);
+      setStep(STEP.REASONS);
       onSaved();
       showToast(t(reason ? 'notes.saved' : 'notes.removed', { count: epcs.length }), {
         action: { label: t('common:actions.undo'), onPress: () => undoChange(reverseChange) },
@@ -32,34 +35,43 @@ export const NoteSheet = ({ session, rows, onClose, onSaved }) => {
     });
 
   const chooseReason = reason =>
-    reason === NOTE_REASON.OTHER ? setIsWriting(true) : saveNote(reason);
+    reason === NOTE_REASON.OTHER ? setStep(STEP.TEXT) : saveNote(reason);
 
-  const close = () => {
+  const closeSheet = () => {
     action.clearError();
+    setStep(STEP.REASONS);
     onClose();
   };
+  const requestClose = step === STEP.EDITED_TEXT ? discardSheet.open : closeSheet;
 
   const renderContent = () =>
-    isWriting ? (
+    step === STEP.REASONS ? (
+      <NoteReasons rows={rows} isSaving={action.isRunning} onChoose={chooseReason} />
+    ) : (
       <NoteTextForm
         initialText={rows.length === 1 ? rows[0].note?.text : null}
         isSaving={action.isRunning}
         onSave={text => saveNote(NOTE_REASON.OTHER, text)}
-        onCancel={() => setIsWriting(false)}
+        onEdit={() => setStep(STEP.EDITED_TEXT)}
+        onCancel={requestClose}
       />
-    ) : (
-      <NoteReasons rows={rows} isSaving={action.isRunning} onChoose={chooseReason} />
     );
 
   return (
-    <BottomSheet
-      isOpen={Boolean(rows)}
-      // A stray press outside the sheet must not discard typed text.
-      onClose={isWriting ? undefined : close}
-      title={rows ? t(`notes.titles.${rows[0].category}`, { count: rows.length }) : null}
-    >
-      <ErrorBanner error={action.error} />
-      {rows ? renderContent() : null}
-    </BottomSheet>
+    <>
+      <BottomSheet
+        isOpen={Boolean(rows)}
+        onClose={requestClose}
+        title={rows ? t(`notes.titles.${rows[0].category}`, { count: rows.length }) : null}
+      >
+        <ErrorBanner error={action.error} />
+        {rows ? renderContent() : null}
+      </BottomSheet>
+      <DiscardChangesSheet
+        isOpen={discardSheet.isOpen}
+        onClose={discardSheet.close}
+        onDiscard={closeSheet}
+      />
+    </>
   );
 };

@@ -6,11 +6,16 @@ import limits from '../../domain/limits.json';
 import { Button, TextField } from '../../widgets';
 
 /** The text of a note whose reason is "other". */
-export const NoteTextForm = ({ initialText, isSaving, onSave, onCancel }) => {
+export const NoteTextForm = ({ initialText, isSaving, onEdit, onSave, onCancel }) => {
   const { t } = useTranslation('results');
   const [text, setText] = useState(initialText ?? '');
   const [isSubmitted, setIsSubmitted] = useState(false);
   const isEmpty = text.trim() === '';
+
+  const changeText = newText => {
+    setText(newText);
+    onEdit();
+  };
 
   const submitText = () => {
     setIsSubmitted(true);
@@ -24,7 +29,7 @@ export const NoteTextForm = ({ initialText, isSaving, onSave, onCancel }) => {
         label={t('notes.textLabel')}
         placeholder={t('notes.textPlaceholder')}
         value={text}
-        onChangeText={setText}
+        onChangeText={changeText}
         onSubmitEditing={submitText}
         enterKeyHint="done"
         maxLength={limits.maxNoteLength}

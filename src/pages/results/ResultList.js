@@ -84,7 +84,7 @@ export const ResultList = ({ session, results, isEditable, summary, selection, o
       {/* The keyboard leaves no room for both the summary and the matches. */}
       {query ? null : summary}
       <CategoryTabs
-        counts={session.counts}
+        counts={list.scopeCounts ?? session.counts}
         category={view.rollUpField ? null : view.category}
         onChange={openCategory}
       />

@@ -5,12 +5,15 @@ import { useSelector } from 'react-redux';
 
 import { canCarryOver } from '../../domain/carryOver';
 import { getExpectedCount, getFoundPercent } from '../../domain/classification';
-import { useCurrentTime, useFormatters } from '../../hooks';
+import { useCurrentTime, useFormatters, useIsNarrowScreen } from '../../hooks';
 import { ROUTE } from '../../navigation/routes';
 import { selectStockList } from '../../selectors/recordSelectors';
 import { Banner, Card, ProgressRing, Touchable, Typography } from '../../widgets';
 import { SyncRefusalBanner } from '../../widgets/sync';
 import { SourceSessions } from './SourceSessions';
+
+const RING_SIZE = 72;
+const NARROW_RING_SIZE = 54;
 
 const RecountButton = ({ session }) => {
   const { t } = useTranslation('results');
@@ -49,8 +52,10 @@ const UnexplainedCount = ({ totals: { counts, unexplainedCount } }) => {
 export const ResultSummary = ({ session, totals, isEditable }) => {
   const { t } = useTranslation('results');
   const { formatDateTime, formatDuration } = useFormatters();
+  const isNarrowScreen = useIsNarrowScreen();
   const { counts, skippedRowCount } = session;
   const percent = getFoundPercent(counts);
+  const ringSize = isNarrowScreen ? NARROW_RING_SIZE : RING_SIZE;
 
   const details = [
     formatDateTime(session.finishedAt),
@@ -61,9 +66,9 @@ export const ResultSummary = ({ session, totals, isEditable }) => {
   return (
     <>
       <Card hasRows>
-        <View style={styles.headline}>
-          <ProgressRing percent={percent} size={72} strokeWidth={7}>
-            <Typography variant="button" allowFontScaling={false}>
+        <View style={[styles.headline, isNarrowScreen && styles.narrowHeadline]}>
+          <ProgressRing percent={percent} size={ringSize} strokeWidth={ringSize / 10}>
+            <Typography variant="button" size={ringSize / 4.5} allowFontScaling={false}>
               {t('common:percent', { value: percent })}
             </Typography>
           </ProgressRing>
@@ -92,6 +97,7 @@ export const ResultSummary = ({ session, totals, isEditable }) => {
 
 const styles = StyleSheet.create({
   headline: { flexDirection: 'row', alignItems: 'center', gap: 16, padding: 14 },
+  narrowHeadline: { gap: 12 },
   text: { flex: 1 },
   // The touch target extends over the line above and the card's padding.
   recount: { alignSelf: 'flex-start', marginTop: -12, marginBottom: -14, paddingVertical: 14 },

@@ -11,6 +11,14 @@ import { LoadedResults } from './LoadedResults';
 import { PendingResults } from './PendingResults';
 import { useSessionResults } from './useSessionResults';
 
+// The header truncates its subtitle, so a longer list name goes after the audit label.
+const MAX_LEADING_NAME_LENGTH = 30;
+
+const formatSubtitle = (listName, auditLabel) =>
+  listName.length > MAX_LEADING_NAME_LENGTH
+    ? `${auditLabel} · ${listName}`
+    : `${listName} · ${auditLabel}`;
+
 const SessionResults = ({ session, isEditable, header }) => {
   const loader = useSessionResults(session);
   const pageProps = { session, isEditable, header };
@@ -42,7 +50,7 @@ export const ResultsPage = ({ route }) => {
   const header = (
     <PageHeader
       title={t('title')}
-      subtitle={`${session.listName} · ${formatAuditLabel(session.filter)}`}
+      subtitle={formatSubtitle(session.listName, formatAuditLabel(session.filter))}
       actions={storedSession ? menuButton : null}
     />
   );

@@ -3,21 +3,25 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
+import { getFoundPercent } from '../../domain/classification';
 import { useFormatters } from '../../hooks';
 import { ROUTE } from '../../navigation/routes';
 import { selectScanSession } from '../../selectors/recordSelectors';
 import { Chip, Typography } from '../../widgets';
 
 const SourceChip = ({ source }) => {
+  const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
   const navigation = useNavigation();
-  const isDeleted = useSelector(state => !selectScanSession(state, source.id));
+  const session = useSelector(state => selectScanSession(state, source.id));
+  const time = formatDateTime(source.finishedAt);
+  if (!session) return <Chip isDisabled icon="history" label={time} />;
 
+  // Two phones often finish in the same minute, so the share found tells their sessions apart.
   return (
     <Chip
       icon="history"
-      label={formatDateTime(source.finishedAt)}
-      isDisabled={isDeleted}
+      label={`${time} · ${t('percent', { value: getFoundPercent(session.counts) })}`}
       onPress={() => navigation.push(ROUTE.RESULTS, { sessionId: source.id })}
     />
   );

@@ -1,5 +1,6 @@
 import { useCallback } from 'react';
 
+import { countCategories } from '../../domain/classification';
 import { listCategoryResults, orderForReview } from '../../domain/resultOrder';
 import { createRollUpKeyGetter, rollUpResults } from '../../domain/rollUps';
 import { useAsyncData } from '../../hooks';
@@ -14,13 +15,16 @@ import { forEachInBatches } from '../../tasks';
 
 const NO_ROWS = [];
 
-const listTagRows = async (results, { category, scope }, task) => {
+const loadTagView = async (results, { category, scope }, task) => {
   const getKey = scope && createRollUpKeyGetter(scope.field);
   const scopedResults = scope ? results.filter(result => getKey(result) === scope.key) : results;
-  return orderForReview(await listCategoryResults(scopedResults, category, task));
+  return {
+    rows: orderForReview(await listCategoryResults(scopedResults, category, task)),
+    scopeCounts: scope && countCategories(scopedResults),
+  };
 };
 
-const listRollUpRows = async (results, field, task) => {
+const loadRollUpView = async (results, field, task) => {
   const rows = [];
   // `useSearch` reads `stockCode` and `name`.
   const addRow = rollUp =>
@@ -31,12 +35,13 @@ const listRollUpRows = async (results, field, task) => {
       name: field === 'stockCode' ? rollUp.name : null,
     });
   await forEachInBatches(await rollUpResults(results, field, task), addRow, task);
-  return rows;
+  return { rows };
 };
 
 /**
  * Returns the rows of `view`: session results, or objects with a `rollUp`. The previous view's
- * rows stay for one time slice, so that a quick change shows no loading state.
+ * rows stay for one time slice, so that a quick change shows no loading state. A view with a scope
+ * also has `scopeCounts`, its tags by category.
  *
  * @param {ResultView} view
  */
@@ -44,9 +49,9 @@ export const useResultRows = (results, view) => {
   const loadRows = useCallback(
     async task => ({
       view,
-      rows: await (view.rollUpField
-        ? listRollUpRows(results, view.rollUpField, task)
-        : listTagRows(results, view, task)),
+      ...(await (view.rollUpField
+        ? loadRollUpView(results, view.rollUpField, task)
+        : loadTagView(results, view, task))),
     }),
     [results, view]
   );
