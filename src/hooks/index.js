@@ -1,3 +1,4 @@
+export { useAnnouncement } from './useAnnouncement';
 export { useAsyncAction } from './useAsyncAction';
 export { useAsyncData } from './useAsyncData';
 export { useCurrentTime } from './useCurrentTime';
