@@ -47,6 +47,8 @@ def add_error_handlers(app: FastAPI) -> None:
     async def handle_http_error(_: Request, error: HTTPException) -> JSONResponse:
         if error.status_code == BodyTooLargeError.status_code:
             return render_api_error(BodyTooLargeError())
+        if error.status_code == HTTPStatus.BAD_REQUEST:  # FastAPI could not decode the body.
+            return render_api_error(RequestInvalidError(error.detail))
         code = HTTPStatus(error.status_code).name.lower()
         return build_error_response(error.status_code, code, error.detail, error.headers)
 

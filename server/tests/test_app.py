@@ -71,7 +71,7 @@ def test_body_size_is_limited(client, is_chunked, byte_count, expected_code):
     ids=["empty", "truncated", "not UTF-8", "deeply nested", "huge number"],
 )
 def test_malformed_json_gets_a_coded_error(client, body):
-    assert post_json_bytes(client, body).json()["code"] in {"request_invalid", "bad_request"}
+    assert post_json_bytes(client, body).json()["code"] == "request_invalid"
 
 
 def test_unknown_path_gets_a_coded_error(client):
