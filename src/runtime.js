@@ -76,6 +76,7 @@ export const startRuntime = async ({
 }) => {
   const stopController = new AbortController();
   let token = credentials?.token ?? null;
+  let tokenWrite = null;
   const identity = { id: credentials?.accountId ?? null, email: credentials?.email ?? null };
   const account = { ...identity, getToken: () => token, changeCredentials };
 
@@ -86,7 +87,9 @@ export const startRuntime = async ({
     onTokenRenewed: renewedToken => {
       token = renewedToken;
       // After a failed write the keychain keeps a valid token, which the next launch renews.
-      deviceServices.keychain.saveCredentials({ ...credentials, token }).catch(() => {});
+      tokenWrite = deviceServices.keychain
+        .saveCredentials({ ...credentials, token })
+        .catch(() => {});
     },
     onUnauthorized: errorCode => changeCredentials(null, getSignOutOptions(errorCode)),
   });
@@ -113,6 +116,8 @@ export const startRuntime = async ({
     await persistor.flush();
     persistor.pause();
     await services.database?.close();
+    // A write that ended after sign-out would sign the next launch in again.
+    await tokenWrite;
   };
 
   return { store, services, stop: stopRuntime };

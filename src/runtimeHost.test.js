@@ -36,6 +36,22 @@ it('removes the token from the keychain at sign-out', async () => {
   expect(await services.keychain.readCredentials()).toBeNull();
 });
 
+it('stays signed out when a renewed token is still being saved', async () => {
+  const { saveCredentials } = services.keychain;
+  let tokenWrite;
+  services.keychain.saveCredentials = credentials => {
+    tokenWrite = waitForTimeout(0).then(() => saveCredentials(credentials));
+    return tokenWrite;
+  };
+  const adapter = async config => ({ config, headers: { 'x-renewed-token': 'token-3' } });
+  await getRuntime().services.api.get('/changes', { adapter });
+
+  await changeCredentials(null);
+  await tokenWrite;
+
+  expect(await services.keychain.readCredentials()).toBeNull();
+});
+
 it("shows another account none of the first account's lists", async () => {
   await changeCredentials(OTHER_CREDENTIALS);
 
