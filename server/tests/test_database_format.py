@@ -1,0 +1,101 @@
+"""Servers hold data like this dump. Never regenerate it: a later version must migrate it."""
+
+from pathlib import Path
+from types import SimpleNamespace
+
+import psycopg
+import pytest
+from alembic.autogenerate import compare_metadata
+from alembic.migration import MigrationContext
+from sqlalchemy import select
+
+from dev.app import create_app_with_stand_ins
+from dev.database import create_temporary_database, migrate_database
+from dev.settings import DevSettings
+from tallywave.models import metadata
+from tests.accounts.requests import sign_in
+from tests.sync.builders import build_item_row, build_result_row
+from tests.sync.sync_client import SyncClient
+
+DUMP = (Path(__file__).parent / "fixtures" / "database_format_1.sql").read_text(encoding="utf-8")
+
+
+@pytest.fixture(scope="module")
+def restored_settings(settings):
+    with create_temporary_database(settings.database_url) as database_url:
+        with psycopg.connect(database_url) as connection:
+            connection.execute(DUMP)
+        migrate_database(database_url)
+        yield DevSettings(database_url=database_url)
+
+
+@pytest.fixture
+def app(restored_settings, stand_ins):
+    return create_app_with_stand_ins(restored_settings, stand_ins)
+
+
+@pytest.fixture
+def phone(client, clock):
+    """Signs in with the stored password hash."""
+    token = sign_in(client).raise_for_status().json()["token"]
+    return SyncClient(client, SimpleNamespace(headers={"Authorization": f"Bearer {token}"}), clock)
+
+
+def test_migrates_to_the_schema_of_the_models(client):
+    with client.app.state.engine.connect() as connection:
+        assert compare_metadata(MigrationContext.configure(connection), metadata) == []
+
+
+def test_keeps_rows_in_every_table(client):
+    tables = [table for table in metadata.sorted_tables if f"TABLE public.{table.name} (" in DUMP]
+
+    with client.app.state.engine.connect() as connection:
+        row_counts = [len(connection.execute(select(table)).all()) for table in tables]
+
+    assert min(row_counts) > 0
+
+
+@pytest.mark.parametrize(
+    ("page_field", "expected_fields"),
+    [
+        ("stockLists", {"name": "Gold showroom", "mapping": {"epc": "EPC", "stockCode": "SKU"}}),
+        ("scanSessions", {"filter": {"group": "Rings", "location": ""}, "finishedAt": 2000}),
+        ("reminders", {"date": "2027-02-01", "time": "09:30"}),
+        ("tagNotes", {"reason": "other", "text": "On display"}),
+        ("deletions", {"recordType": "stockList"}),
+    ],
+)
+def test_keeps_its_change_feed(phone, page_field, expected_fields):
+    [record] = phone.get_changes()[page_field]
+
+    assert {name: record[name] for name in expected_fields} == expected_fields
+
+
+def test_keeps_its_items(phone):
+    [stock_list] = phone.get_json("/lists")
+
+    rows = phone.get_items(stock_list).json()["rows"]
+
+    assert rows == [build_item_row(0), build_item_row(1, name="လက်စွပ်")]
+
+
+def test_keeps_its_results(phone):
+    [scan_session] = phone.get_json("/sessions")
+
+    assert phone.get_results(scan_session, revision=1).json()["rows"] == [
+        build_result_row(0, read_at=1500),
+        [*build_item_row(1), "missing", 0, None, None, False, "other", "On display", 1000],
+    ]
+
+
+def test_keeps_its_subscription(phone):
+    assert phone.get_json("/subscription")["status"] == "active"
+
+
+def test_numbers_a_new_change_after_the_stored_ones(phone):
+    page = phone.get_changes()
+    [reminder] = page["reminders"]
+
+    phone.put_reminder(reminder)
+
+    assert phone.get_changes(page["cursor"])["reminders"] == [reminder]
