@@ -15,12 +15,11 @@ const SourceChip = ({ source }) => {
   const navigation = useNavigation();
   const session = useSelector(state => selectScanSession(state, source.id));
   const time = formatDateTime(source.finishedAt);
-  if (!session) return <Chip isDisabled icon="history" label={time} />;
+  if (!session) return <Chip isDisabled label={time} />;
 
   // Two phones often finish in the same minute, so the share found tells their sessions apart.
   return (
     <Chip
-      icon="history"
       label={`${time} · ${t('percent', { value: getFoundPercent(session.counts) })}`}
       onPress={() => navigation.push(ROUTE.RESULTS, { sessionId: source.id })}
     />

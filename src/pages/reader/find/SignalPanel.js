@@ -72,7 +72,7 @@ export const SignalPanel = ({ status, rssi, error, action }) => {
           {status === 'stopped' ? formatError(error) : t(`status.${status}.hint`)}
         </Typography>
       </View>
-      {action ? <Button variant="secondary" style={styles.action} {...action} /> : null}
+      {action ? <Button variant="tonal" style={styles.action} {...action} /> : null}
     </View>
   );
 };
