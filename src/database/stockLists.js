@@ -11,24 +11,30 @@ import { requireDocument } from './Transaction';
 
 const recordType = RECORD_TYPE.STOCK_LIST;
 
-const putListVersion = (transaction, previousList, fields, { chunkIds, rowCount }) => {
-  const { id, snapshotId: previousSnapshotId, version } = previousList;
-  const snapshotId = createUuid();
-  const list = { ...previousList, ...fields, id, snapshotId, rowCount, version: version + 1 };
-  transaction.put(COLLECTION.ITEMS, { id: snapshotId, chunkIds, rowCount });
-  transaction.put(recordType, list);
-  releaseSnapshot(transaction, previousSnapshotId);
-
-  // The base is the last synced snapshot. It tells the server whether two refreshes conflict.
-  const [waitingEntry] = listRecordEntries(transaction, id, OPERATION.SAVE_LIST);
-  const baseSnapshotId = waitingEntry ? waitingEntry.payload.baseSnapshotId : previousSnapshotId;
+const putList = (transaction, previousList, list) => {
+  // The base is the last synced state. It tells the server whether two refreshes conflict.
+  const [waitingEntry] = listRecordEntries(transaction, list.id, OPERATION.SAVE_LIST);
+  const { baseSnapshotId, baseRefreshedAt } = waitingEntry?.payload ?? {
+    baseSnapshotId: previousList.snapshotId,
+    baseRefreshedAt: previousList.lastRefreshedAt,
+  };
   replaceChange(transaction, {
     operation: OPERATION.SAVE_LIST,
     recordType,
-    recordId: id,
-    payload: { stockList: list, baseSnapshotId },
-    chunkIds,
+    recordId: list.id,
+    payload: { stockList: list, baseSnapshotId, baseRefreshedAt },
+    chunkIds: transaction.get(COLLECTION.ITEMS, list.snapshotId).chunkIds,
   });
+  return transaction.put(recordType, list);
+};
+
+const putListVersion = (transaction, previousList, fields, { chunkIds, rowCount }) => {
+  const { id, version } = previousList;
+  const snapshotId = createUuid();
+  const list = { ...previousList, ...fields, id, snapshotId, rowCount, version: version + 1 };
+  transaction.put(COLLECTION.ITEMS, { id: snapshotId, chunkIds, rowCount });
+  putList(transaction, previousList, list);
+  releaseSnapshot(transaction, previousList.snapshotId);
   return list;
 };
 
@@ -46,7 +52,7 @@ export const createStockListRepository = store => {
 
   return {
     createStockList: (fields, items, task) => {
-      const emptyList = { id: createUuid(), snapshotId: null, version: 0 };
+      const emptyList = { id: createUuid(), snapshotId: null, lastRefreshedAt: null, version: 0 };
       return saveListVersion(() => emptyList, fields, items, task);
     },
 
@@ -54,6 +60,13 @@ export const createStockListRepository = store => {
       const getList = transaction => requireDocument(transaction, recordType, id);
       return saveListVersion(getList, fields, items, task);
     },
+
+    /** Records a refresh that found `snapshotId` unchanged, unless the list has other items now. */
+    confirmStockListItems: (id, snapshotId, fields) =>
+      store.commit(transaction => {
+        const list = requireDocument(transaction, recordType, id);
+        if (list.snapshotId === snapshotId) putList(transaction, list, { ...list, ...fields });
+      }),
 
     renameStockList: (id, name) =>
       store.commit(transaction => {

@@ -79,7 +79,7 @@ it('sends only the last of several refreshes, based on the synced snapshot', asy
   const stockList = await database.replaceStockListItems(list.id, {}, buildItems(4));
 
   expect(database.outbox.listEntries().map(entry => entry.payload)).toEqual([
-    { stockList, baseSnapshotId: list.snapshotId },
+    { stockList, baseSnapshotId: list.snapshotId, baseRefreshedAt: list.lastRefreshedAt },
   ]);
 });
 
@@ -153,5 +153,25 @@ describe('deleting a list', () => {
     });
 
     expect(await database.readItems(snapshotId)).toHaveLength(items.length);
+  });
+});
+
+describe('a refresh that finds no changes', () => {
+  const fields = { lastRefreshedAt: TEST_TIME + 1 };
+
+  it('enqueues the new time with the same snapshot and version', async () => {
+    await database.confirmStockListItems(list.id, list.snapshotId, fields);
+
+    expect(database.outbox.listEntries()).toMatchObject([
+      { payload: { stockList: { ...list, ...fields }, baseRefreshedAt: TEST_TIME } },
+    ]);
+  });
+
+  it('is ignored when the items have been replaced meanwhile', async () => {
+    const refreshedList = await database.replaceStockListItems(list.id, {}, buildItems(3));
+
+    await database.confirmStockListItems(list.id, list.snapshotId, fields);
+
+    expect(database.getRecord(RECORD_TYPE.STOCK_LIST, list.id)).toEqual(refreshedList);
   });
 });

@@ -53,10 +53,11 @@ class StockListRecord(StockListFields):
 
 
 class ListSaveBody(ChangeBody):
-    """`baseSnapshotId` is the synced snapshot that a refresh replaces on the phone."""
+    """The base is the `snapshotId` and `lastRefreshedAt` that the phone had last synced."""
 
     stock_list: StockListFields
     base_snapshot_id: UUID | None
+    base_refreshed_at: EpochMilliseconds | None = None
     device_time: EpochMilliseconds
 
 

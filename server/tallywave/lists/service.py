@@ -25,7 +25,9 @@ def save_list(scope: AccountScope, list_id: UUID, body: ListSaveBody) -> UploadS
     source_read_at = device_clock.convert_time(fields.last_refreshed_at)
     stock_list = scope.find_record(StockList, list_id)
     if stock_list is not None:
-        is_conflicting = stock_list.snapshot_id != body.base_snapshot_id
+        # A refresh that finds no changes keeps the snapshot, so its time is compared too.
+        base = (body.base_snapshot_id, body.base_refreshed_at)
+        is_conflicting = (stock_list.snapshot_id, stock_list.last_refreshed_at) != base
         is_outdated = is_conflicting and source_read_at < stock_list.source_read_at
         if is_outdated or scope.has_receipt(body):
             scope.claim_change(body)

@@ -95,6 +95,24 @@ def test_later_read_wins_conflicting_refreshes(phone, arrival_order):
     assert phone.get_json("/lists") == [refreshes[1]]
 
 
+def test_refresh_without_changes_needs_no_upload(phone):
+    stock_list = phone.upload_list()
+    confirmed_list = stock_list | {"lastRefreshedAt": 3000}
+
+    phone.put_list(confirmed_list, stock_list)
+
+    assert phone.get_json("/lists") == [confirmed_list]
+
+
+def test_later_refresh_without_changes_wins_over_earlier_read(phone):
+    stock_list = phone.upload_list()
+    confirmed_list = phone.upload_list(stock_list | {"lastRefreshedAt": 3000}, stock_list)
+
+    phone.upload_list(build_refresh(stock_list, lastRefreshedAt=2000), stock_list)
+
+    assert phone.get_json("/lists") == [confirmed_list]
+
+
 def test_refresh_of_current_snapshot_wins_whatever_its_time(phone):
     stock_list = phone.upload_list(build_list(lastRefreshedAt=5000))
 

@@ -27,6 +27,7 @@ class SyncClient:
         body = (change or build_change()) | {
             "stockList": stock_list,
             "baseSnapshotId": base_list and base_list["snapshotId"],
+            "baseRefreshedAt": base_list and base_list["lastRefreshedAt"],
             "deviceTime": self.get_time(),
         }
         return self.send_request("PUT", f"/lists/{stock_list['id']}", body)
