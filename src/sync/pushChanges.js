@@ -1,7 +1,7 @@
 import { HttpStatusCode } from 'axios';
 
 import { OPERATION, READ_FAILED_CODE } from '../database';
-import { sendEntry } from './sendEntry';
+import { sendEntry, UPLOAD_INCOMPLETE_CODE } from './sendEntry';
 
 const { InternalServerError, RequestTimeout, TooManyRequests, Unauthorized } = HttpStatusCode;
 
@@ -13,7 +13,8 @@ const isRefusal = ({ code, details: { status } = {} }) =>
 
 /** The failure may concern only this entry, so the others are still worth sending. */
 const isEntryFailure = ({ code, details }) =>
-  details?.status === InternalServerError || code === READ_FAILED_CODE;
+  details?.status === InternalServerError ||
+  [READ_FAILED_CODE, UPLOAD_INCOMPLETE_CODE].includes(code);
 
 const isCreation = ({ operation, payload }) =>
   operation === OPERATION.SAVE_SESSION ||

@@ -1,4 +1,13 @@
 import { OPERATION } from '../database';
+import { AppError } from '../domain/AppError';
+
+export const UPLOAD_INCOMPLETE_CODE = 'upload_incomplete';
+
+/** A link that is too slow for a chunk can still carry small changes, so it is not offline. */
+const rethrowChunkError = error => {
+  if (error.code !== 'request_timeout') throw error;
+  throw new AppError(UPLOAD_INCOMPLETE_CODE, 'A chunk upload timed out', { cause: error });
+};
 
 /**
  * Sends one outbox entry. It returns early if the user replaces or deletes the change meanwhile.
@@ -26,12 +35,13 @@ export const sendEntry = async ({ syncApi, database: { outbox }, clock, onTransf
       if (!outbox.isEntryCurrent(entry)) return;
       const fraction = index / chunkIds.length;
       onTransfer({ direction: 'upload', listName: outbox.getListName(entry), fraction });
-      await uploadChunk(rowSetId, index, await readChunk(index));
+      await uploadChunk(rowSetId, index, await readChunk(index)).catch(rethrowChunkError);
     }
 
     const uploadState = await saveRecord(recordId, buildBody());
     if (uploadState.nextChunkIndex !== null) {
-      throw new Error(`Upload ${rowSetId} lacks chunk ${uploadState.nextChunkIndex}`);
+      const message = `Upload ${rowSetId} lacks chunk ${uploadState.nextChunkIndex}`;
+      throw new AppError(UPLOAD_INCOMPLETE_CODE, message);
     }
   };
 

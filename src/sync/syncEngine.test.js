@@ -144,6 +144,28 @@ it('sends other changes while one fails with status 500', async () => {
   expect(listPendingStates()).toEqual([[OPERATION.RENAME_LIST, false]]);
 });
 
+describe.each([
+  ['has a chunk that times out', () => Promise.reject(buildApiError('request_timeout'))],
+  ['is still incomplete after its last chunk', async () => ({})],
+])('an upload that %s', (_, respondToChunk) => {
+  beforeEach(async () => {
+    await database.createStockList(buildStockList(), buildItems(1));
+    await database.renameStockList(list.id, 'Safe');
+    api.put.mockImplementation(async path =>
+      path.includes('/chunks/') ? respondToChunk() : { data: { nextChunkIndex: 0 } }
+    );
+    await startEngine();
+  });
+
+  it('does not block later changes', () => {
+    expect(listPendingStates()).toEqual([[OPERATION.SAVE_LIST, false]]);
+  });
+
+  it('does not block the pull', () => {
+    expect(api.get).toHaveBeenCalledWith('/changes', expect.anything());
+  });
+});
+
 describe('the socket', () => {
   beforeEach(startEngine);
 
