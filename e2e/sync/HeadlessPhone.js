@@ -41,8 +41,12 @@ export class HeadlessPhone {
     return this.services.database;
   }
 
+  get store() {
+    return this.#host.getState().runtime.store;
+  }
+
   get state() {
-    return this.#host.getState().runtime.store.getState();
+    return this.store.getState();
   }
 
   async launchApp() {
