@@ -604,7 +604,7 @@ export interface components {
     };
     /**
      * ListSaveBody
-     * @description `baseSnapshotId` is the synced snapshot that a refresh replaces on the phone.
+     * @description The base is the `snapshotId` and `lastRefreshedAt` that the phone had last synced.
      */
     ListSaveBody: {
       /**
@@ -617,6 +617,8 @@ export interface components {
       stockList: components['schemas']['StockListFields'];
       /** Basesnapshotid */
       baseSnapshotId: string | null;
+      /** Baserefreshedat */
+      baseRefreshedAt?: number | null;
       /** Devicetime */
       deviceTime: number;
     };
