@@ -1,3 +1,4 @@
+export { useAndroidBack } from './useAndroidBack';
 export { useAnnouncement } from './useAnnouncement';
 export { useAsyncAction } from './useAsyncAction';
 export { useAsyncData } from './useAsyncData';
