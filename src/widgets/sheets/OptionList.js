@@ -11,7 +11,12 @@ import { ListRow } from '../layout/ListRow';
 const MIN_SEARCHABLE_OPTION_COUNT = 12;
 
 /** The content of `OptionSheet`. A long list gets a search field. */
-export const OptionList = ({ options, value, onSelect }) => {
+export const OptionList = ({
+  options,
+  value,
+  onSelect,
+  getDescription = option => option.description,
+}) => {
   const styles = useStyles();
   const [query, setQuery] = useState('');
 
@@ -30,7 +35,7 @@ export const OptionList = ({ options, value, onSelect }) => {
         aria-label={option.label}
         aria-checked={isSelected}
         title={option.label}
-        subtitle={option.description}
+        subtitle={getDescription(option)}
         trailing={
           <Icon
             name={isSelected ? 'radiobox-marked' : 'radiobox-blank'}

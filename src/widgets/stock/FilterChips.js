@@ -18,17 +18,27 @@ const FilterOptions = ({ items, filter, field, onSelect }) => {
     const valueOptions = listFilterValues(candidates, field).map(({ value, itemCount }) => ({
       value,
       label: formatFilterValue(value),
-      description: t('itemCount', { count: itemCount }),
+      itemCount,
     }));
     const allOption = {
       value: null,
       label: t(`filter.${field}.all`),
-      description: t('itemCount', { count: candidates.length }),
+      itemCount: candidates.length,
     };
     return [allOption, ...valueOptions];
   }, [items, filter, field, formatFilterValue, t]);
 
-  return <OptionList options={options} value={filter[field]} onSelect={onSelect} />;
+  // A list can have thousands of locations, so only the rendered ones are translated.
+  const getDescription = ({ itemCount }) => t('itemCount', { count: itemCount });
+
+  return (
+    <OptionList
+      options={options}
+      getDescription={getDescription}
+      value={filter[field]}
+      onSelect={onSelect}
+    />
+  );
 };
 
 const FilterChip = ({ items, filter, field, onChange }) => {
