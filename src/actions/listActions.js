@@ -71,8 +71,9 @@ export const planListUpdate =
   };
 
 /**
- * Applies the saved mapping of `list` to `source`, and leaves the list as it is. Resolves to
- * `{ update }`, or to `{ layoutChange }` when the mapping no longer applies.
+ * Applies the saved mapping of `list` to `source`, and leaves the items as they are. Resolves to
+ * `{ update }`, or to `{ layoutChange }` when the mapping no longer applies. An update without
+ * changes needs no confirmation, so it is recorded here as the list's latest refresh.
  */
 export const planRefresh =
   (list, source, task) =>
@@ -84,8 +85,10 @@ export const planRefresh =
     const result = await validateTable(table, options, scaleProgress(task, 0, 0.6));
     const version = { source, table, ...options, result };
     const update = await dispatch(planListUpdate(list, version, scaleProgress(task, 0.6, 1)));
-    // No update follows, and the next refresh should not ask for the same file again.
-    if (!update.hasChanges) await saveFileReference(database, list.id, source);
+    if (!update.hasChanges) {
+      await database.confirmStockListItems(list.id, list.snapshotId, getListFields(version));
+      await saveFileReference(database, list.id, source);
+    }
     return { update };
   };
 

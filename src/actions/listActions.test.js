@@ -98,12 +98,29 @@ describe('readListSource', () => {
 });
 
 describe('planRefresh', () => {
-  it('leaves the list as it is', async () => {
+  const planLaterRefresh = async (list, content) => {
+    const source = { ...(await readSource(content)), readAt: list.lastRefreshedAt + 1 };
+    return store.dispatch(planRefresh(list, source));
+  };
+
+  it('leaves the list as it is when the source has changed', async () => {
     const list = await importList();
 
-    await planRefreshFrom(list, { items: items.slice(1) });
+    await planLaterRefresh(list, { items: items.slice(1) });
 
     expect(await readStoredList(list.id)).toEqual({ ...list, items });
+  });
+
+  it('updates only the refresh time when the source has not changed', async () => {
+    const list = await importList();
+
+    await planLaterRefresh(list, { items });
+
+    expect(await readStoredList(list.id)).toEqual({
+      ...list,
+      items,
+      lastRefreshedAt: list.lastRefreshedAt + 1,
+    });
   });
 
   it('applies the saved choice to leave out quantity 0', async () => {
