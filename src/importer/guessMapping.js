@@ -61,7 +61,7 @@ const IGNORED_PATTERN = /[\s!-/:-@[-`{-~\u2000-\u206F\u104A\u104B]/g;
 
 const REMARK_PATTERN = /\((?:required|optional)\)/;
 const MYANMAR_PATTERN = /[\u1000-\u109F]/;
-const TRANSLATION_SEPARATOR_PATTERN = /[()/\n]| - /;
+const TRANSLATION_SEPARATOR_PATTERN = /[()（）/\n]| - /;
 
 const getHeaderKey = header =>
   header

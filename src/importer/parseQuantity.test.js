@@ -1,5 +1,5 @@
 import limits from '../domain/limits.json';
-import { parseQuantity } from './parseQuantity';
+import { createQuantityParser, parseQuantity } from './parseQuantity';
 
 it.each([
   ['0', 0],
@@ -23,3 +23,11 @@ it.each(['-2', '2.5', '1,5', '1.200', '0,500', '1 2', '3 pcs', '1E3', `${limits.
     expect(parseQuantity(text)).toBeNull();
   }
 );
+
+it.each([
+  [['3', '1.200'], null],
+  [['3.000', '0'], 25],
+  [['3', '2.5'], 25],
+])('reads "25.000" beside %j as %p', (sampleTexts, expectedQuantity) => {
+  expect(createQuantityParser(sampleTexts)('25.000')).toBe(expectedQuantity);
+});

@@ -2,12 +2,12 @@ import { isScientificNotation, normalizeEpc, validateEpc } from '../domain/epc';
 import limits from '../domain/limits.json';
 import { cleanText, truncateText } from './cellText';
 import { FIELDS } from './guessMapping';
-import { parseQuantity } from './parseQuantity';
+import { createQuantityParser } from './parseQuantity';
+import { listSampleRows } from './table';
 
 const { maxTextLength } = limits;
 
 const DEFAULT_QTY = 1;
-const SAMPLE_ROW_COUNT = 200;
 const JOINED_EPCS_PATTERN = /[0-9A-F]{20}[\s:-]+[0-9A-F]{20}/i;
 const FORMULA_GUARD_PATTERN = /^="([^"]*)"$/;
 
@@ -16,9 +16,13 @@ const readCell = cell => {
   return text[0] === '=' ? text.replace(FORMULA_GUARD_PATTERN, '$1').trim() : text;
 };
 
-const readQuantity = cell => {
-  const text = readCell(cell);
-  return text ? parseQuantity(text) : DEFAULT_QTY;
+const createQuantityReader = ({ rows }, qtyIndex) => {
+  const sampleTexts = listSampleRows(rows).map(({ cells }) => readCell(cells[qtyIndex]));
+  const parseQuantity = createQuantityParser(sampleTexts);
+  return cell => {
+    const text = readCell(cell);
+    return text ? parseQuantity(text) : DEFAULT_QTY;
+  };
 };
 
 const limitLength = (text, warnings) => {
@@ -45,7 +49,7 @@ const createShiftDetector = ({ sheet, headerCells, rows }) => {
   if (!sheet.isDelimited || headerCells.length === 0) return () => false;
 
   // Some programs end every data row with a delimiter, so an empty surplus cell can be usual.
-  const cellCounts = rows.slice(0, SAMPLE_ROW_COUNT).map(row => row.cells.length);
+  const cellCounts = listSampleRows(rows).map(row => row.cells.length);
   cellCounts.sort((first, second) => first - second);
   const medianCellCount = cellCounts[Math.floor((cellCounts.length - 1) / 2)];
   return cells =>
@@ -63,7 +67,7 @@ export const createRowParser = (table, mapping) => {
   );
   // These columns repeat a few values. Their items also share one string for each value.
   const readRepeatedCell = memoizeByCell(readCell);
-  const readRepeatedQuantity = memoizeByCell(readQuantity);
+  const readRepeatedQuantity = memoizeByCell(createQuantityReader(table, qtyIndex));
   const isShifted = createShiftDetector(table);
 
   return cells => {

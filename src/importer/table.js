@@ -23,9 +23,12 @@ const SAMPLE_ROW_COUNT = 200;
  * @property {import('./sheetRows').Row[]} rows The rows below the header.
  */
 
+/** Returns the rows that stand for a whole table when its layout is guessed. */
+export const listSampleRows = rows => rows.slice(0, SAMPLE_ROW_COUNT);
+
 const listColumns = (headerCells, rows) => {
   const samples = [];
-  for (const { cells } of rows.slice(0, SAMPLE_ROW_COUNT)) {
+  for (const { cells } of listSampleRows(rows)) {
     cells.forEach((cell, index) => {
       samples[index] ||= cleanText(cell);
     });
