@@ -1,14 +1,6 @@
 import { SOURCE_TYPE } from '../domain/records';
-import { MIME_TYPE, sanitizeFileName, serializeCsv } from '../exporter';
-import {
-  checkFileSize,
-  cleanText,
-  createTemplate,
-  FIELDS,
-  readSheets,
-  removeExtension,
-  truncateText,
-} from '../importer';
+import { buildTemplateFile, MIME_TYPE, sanitizeFileName, serializeCsv } from '../exporter';
+import { checkFileSize, cleanText, readSheets, removeExtension, truncateText } from '../importer';
 import { forEachInBatches } from '../tasks';
 
 /**
@@ -60,8 +52,9 @@ export const readLinkSource =
 export const readListSource =
   (list, task) =>
   async (dispatch, getState, { database, files }) => {
-    if (list.sourceType === SOURCE_TYPE.SHEET)
+    if (list.sourceType === SOURCE_TYPE.SHEET) {
       return dispatch(readLinkSource(list.sourceRef, task));
+    }
 
     const reference = await database.readFileReference(list.id);
     const file = reference && (await files.reopenFile(reference));
@@ -73,17 +66,8 @@ export const readListSource =
 
 export const shareTemplateFile =
   () =>
-  (dispatch, getState, { i18n, share }) => {
-    const t = i18n.getFixedT(null, 'import');
-    return share.shareFile({
-      fileName: `${t('template.fileName')}.xlsx`,
-      mimeType: MIME_TYPE.XLSX,
-      content: createTemplate({
-        sheetName: t('template.sheetName'),
-        headers: FIELDS.map(field => t(`fields.${field}`)),
-      }),
-    });
-  };
+  async (dispatch, getState, { i18n, share }) =>
+    share.shareFile(await buildTemplateFile(i18n.t));
 
 /** Shares every issue of `issueGroups` as CSV, in the order of the source's rows. */
 export const shareRowIssues =

@@ -5,9 +5,17 @@ const LINE_BREAK = '\r\n';
 // Some spreadsheets trim a cell first, and some accept the full-width forms of these operators.
 const FORMULA_PATTERN = /^\s*[=+\-@＝＋－＠]/;
 
+// LibreOffice also splits at an unquoted semicolon, and the text after it can be a formula.
+const hasSemicolon = value => typeof value === 'string' && value.includes(';');
+
+const WRITE_OPTIONS = {
+  escapeFormulae: FORMULA_PATTERN,
+  newline: LINE_BREAK,
+  quotes: hasSemicolon,
+};
+
 /** Returns one terminated line per row. A string that starts like a formula gains an apostrophe. */
-export const serializeCsvLines = rows =>
-  Papa.unparse(rows, { escapeFormulae: FORMULA_PATTERN, newline: LINE_BREAK }) + LINE_BREAK;
+export const serializeCsvLines = rows => Papa.unparse(rows, WRITE_OPTIONS) + LINE_BREAK;
 
 /**
  * Returns a whole CSV file. Without the byte-order mark, Excel does not decode it as UTF-8.

@@ -11,6 +11,10 @@ describe('serializeCsvLines', () => {
     expect(serializeCsvLines([['Chain, 18"']])).toBe('"Chain, 18"""\r\n');
   });
 
+  it.each(['Ring\nSize 7', 'Ring;=1+1'])('quotes %j, so that it stays one cell', text => {
+    expect(serializeCsvLines([[text]])).toBe(`"${text}"\r\n`);
+  });
+
   it('writes null as an empty cell', () => {
     expect(serializeCsvLines([['a', null, 'b']])).toBe('a,,b\r\n');
   });

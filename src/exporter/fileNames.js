@@ -1,4 +1,4 @@
-import { format } from 'date-fns';
+import { lightFormat } from 'date-fns/lightFormat';
 import { strToU8 } from 'fflate';
 
 // A file name holds 255 bytes of UTF-8: two parts, a timestamp and an extension.
@@ -25,6 +25,6 @@ export const sanitizeFileName = text => {
 
 /** Returns `<list>_<label>_<yyyyMMdd-HHmm>.<extension>`, with the local time of Finish. */
 export const buildExportFileName = ({ listName, finishedAt }, label, extension) => {
-  const timestamp = format(finishedAt, 'yyyyMMdd-HHmm');
+  const timestamp = lightFormat(finishedAt, 'yyyyMMdd-HHmm');
   return `${sanitizeFileName(listName)}_${sanitizeFileName(label)}_${timestamp}.${extension}`;
 };

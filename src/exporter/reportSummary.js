@@ -1,11 +1,45 @@
 import { CATEGORIES, CATEGORY, getExpectedCount, getFoundPercent } from '../domain/classification';
+import { LIGHT_COLORS } from '../theme/colors';
+import { buildHeaderCell, getRowHeight, LABEL_STYLE, NUMBER_STYLE, TEXT_STYLE } from './cellStyles';
 import { formatReportTime } from './reportTables';
-import { HEADER_STYLE } from './workbook';
+
+const COLUMN_WIDTHS = [34, 14, 14, 48];
+const ROW_HEIGHT = getRowHeight(1);
+const MUTED_STYLE = { textColor: LIGHT_COLORS.textMuted };
+
+const buildTitleRow = (value, fontSize, textColor) => [
+  {
+    ...LABEL_STYLE,
+    value,
+    fontSize,
+    textColor,
+    fontWeight: 'bold',
+    height: 2 * fontSize,
+    columnSpan: COLUMN_WIDTHS.length,
+  },
+];
 
 const buildDetailRow = (title, value, style) => [
-  { value: title, fontWeight: 'bold' },
-  { value, align: 'left', ...style },
+  { ...LABEL_STYLE, ...MUTED_STYLE, value: title, height: ROW_HEIGHT },
+  // Without wrapping, a long value extends over the empty cells beside it.
+  { ...LABEL_STYLE, ...style, value, wrap: false },
 ];
+
+const buildCountRow = ({ title, titleStyle, tagCount, unitCount, explanation }) => [
+  { ...TEXT_STYLE, ...titleStyle, value: title, height: ROW_HEIGHT },
+  { ...NUMBER_STYLE, value: tagCount, fontWeight: 'bold' },
+  { ...NUMBER_STYLE, value: unitCount },
+  { ...TEXT_STYLE, ...MUTED_STYLE, value: explanation },
+];
+
+const buildCategoryRow = (category, { counts, units }, t) =>
+  buildCountRow({
+    title: t(`common:category.${category}`),
+    titleStyle: { fontWeight: 'bold', textColor: LIGHT_COLORS[category] },
+    tagCount: counts[category],
+    unitCount: category === CATEGORY.UNKNOWN ? null : units[category],
+    explanation: t(`results:explanations.${category}`),
+  });
 
 /**
  * Returns the first sheet of the report, in the format of write-excel-file.
@@ -17,13 +51,16 @@ const buildDetailRow = (title, value, style) => [
 export const buildSummarySheet = ({ session, totals, label, t }) => {
   const { counts, units, unexplainedCount, manualFindCount } = totals;
   const getText = key => t(`results:report.summary.${key}`);
+  const expectedCount = getExpectedCount(counts);
+  const headline = t('results:summary.found', { found: counts.matched, expected: expectedCount });
 
   return {
     sheet: getText('sheetName'),
-    columns: [{ width: 38 }, { width: 18 }, { width: 18 }],
+    columns: COLUMN_WIDTHS.map(width => ({ width })),
+    showGridLines: false,
     data: [
-      [{ value: getText('title'), fontWeight: 'bold', fontSize: 16 }],
-      [],
+      buildTitleRow(getText('title'), 12, LIGHT_COLORS.accent),
+      buildTitleRow(headline, 22, LIGHT_COLORS.text),
       buildDetailRow(getText('list'), session.listName),
       buildDetailRow(getText('label'), label),
       buildDetailRow(getText('startedAt'), formatReportTime(session.startedAt)),
@@ -31,24 +68,28 @@ export const buildSummarySheet = ({ session, totals, label, t }) => {
       ...session.sourceSessions.map(({ finishedAt }) =>
         buildDetailRow(getText('source'), formatReportTime(finishedAt))
       ),
-      buildDetailRow(getText('foundShare'), getFoundPercent(counts) / 100, { format: '0%' }),
+      buildDetailRow(getText('foundShare'), getFoundPercent(counts) / 100, {
+        type: Number,
+        format: '0%',
+      }),
       [],
       [
-        { value: getText('category'), ...HEADER_STYLE },
-        { value: getText('tags'), align: 'right', ...HEADER_STYLE },
-        { value: getText('units'), align: 'right', ...HEADER_STYLE },
+        buildHeaderCell(getText('category'), TEXT_STYLE),
+        buildHeaderCell(getText('tags'), NUMBER_STYLE),
+        buildHeaderCell(getText('units'), NUMBER_STYLE),
+        buildHeaderCell(null, TEXT_STYLE),
       ],
-      [getText('expected'), getExpectedCount(counts), getExpectedCount(units)],
-      ...CATEGORIES.map(category => [
-        t(`common:category.${category}`),
-        counts[category],
-        category === CATEGORY.UNKNOWN ? null : units[category],
-      ]),
+      buildCountRow({
+        title: getText('expected'),
+        tagCount: expectedCount,
+        unitCount: getExpectedCount(units),
+      }),
+      ...CATEGORIES.map(category => buildCategoryRow(category, totals, t)),
       [],
-      [getText('explained'), counts.missing - unexplainedCount],
-      [getText('unexplained'), unexplainedCount],
-      [getText('manualFinds'), manualFindCount],
-      [getText('skippedRows'), session.skippedRowCount],
+      buildCountRow({ title: getText('explained'), tagCount: counts.missing - unexplainedCount }),
+      buildCountRow({ title: getText('unexplained'), tagCount: unexplainedCount }),
+      buildCountRow({ title: getText('manualFinds'), tagCount: manualFindCount }),
+      buildCountRow({ title: getText('skippedRows'), tagCount: session.skippedRowCount }),
     ],
   };
 };

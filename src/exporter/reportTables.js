@@ -1,58 +1,69 @@
-import { lightFormat } from 'date-fns';
+import { lightFormat } from 'date-fns/lightFormat';
 
 import { CATEGORY } from '../domain/classification';
+import { LIGHT_COLORS } from '../theme/colors';
+import { NUMBER_STYLE, TEXT_STYLE } from './cellStyles';
 
-const NUMBER_WIDTH = 12;
-// Room for the filter button beside a header.
-const HEADER_PADDING = 4;
+const NUMBER_WIDTH = 13;
+const SHORTAGE_STYLE = {
+  fontWeight: 'bold',
+  textColor: LIGHT_COLORS.missing,
+  backgroundColor: LIGHT_COLORS.missingTint,
+};
 
 export const formatReportTime = time => lightFormat(time, 'yyyy-MM-dd HH:mm');
 
-const createColumnFactory =
-  t =>
-  (key, width, getValue = record => record[key]) => {
-    const title = t(`results:report.columns.${key}`);
-    return { title, width: Math.max(width, title.length + HEADER_PADDING), getValue };
+const createColumnBuilders = t => {
+  const buildColumn = (key, width, style, getValue = record => record[key]) => ({
+    title: t(`results:report.columns.${key}`),
+    width,
+    style,
+    getValue,
+  });
+  return {
+    buildTextColumn: (key, width, getValue) => buildColumn(key, width, TEXT_STYLE, getValue),
+    buildNumberColumn: (key, getValue) => buildColumn(key, NUMBER_WIDTH, NUMBER_STYLE, getValue),
   };
+};
 
 /** Returns the columns of the sheet by stock code, whose records are roll-ups. */
 export const listStockCodeColumns = t => {
-  const createColumn = createColumnFactory(t);
+  const { buildTextColumn, buildNumberColumn } = createColumnBuilders(t);
   return [
-    createColumn('stockCode', 18, rollUp => rollUp.value),
-    createColumn('name', 34),
-    createColumn('expectedTags', NUMBER_WIDTH, rollUp => rollUp.foundTags + rollUp.shortTags),
-    createColumn('foundTags', NUMBER_WIDTH),
-    createColumn('shortTags', NUMBER_WIDTH),
-    createColumn('expectedUnits', NUMBER_WIDTH, rollUp => rollUp.foundUnits + rollUp.shortUnits),
-    createColumn('foundUnits', NUMBER_WIDTH),
-    createColumn('shortUnits', NUMBER_WIDTH),
+    buildTextColumn('stockCode', 18, rollUp => rollUp.value),
+    buildTextColumn('name', 34),
+    buildNumberColumn('expectedTags', rollUp => rollUp.foundTags + rollUp.shortTags),
+    buildNumberColumn('foundTags'),
+    { ...buildNumberColumn('shortTags'), positiveStyle: SHORTAGE_STYLE },
+    buildNumberColumn('expectedUnits', rollUp => rollUp.foundUnits + rollUp.shortUnits),
+    buildNumberColumn('foundUnits'),
+    { ...buildNumberColumn('shortUnits'), positiveStyle: SHORTAGE_STYLE },
   ];
 };
 
 /** Returns the columns of the sheet of `category`, whose records are session results. */
 export const listCategoryColumns = (category, t) => {
-  const createColumn = createColumnFactory(t);
+  const { buildTextColumn, buildNumberColumn } = createColumnBuilders(t);
   const reasonLabels = t('results:notes.reasons', { returnObjects: true });
   const yesLabel = t('results:report.yes');
 
-  const epc = createColumn('epc', 30);
+  const epc = buildTextColumn('epc', 30);
   const item = [
-    createColumn('stockCode', 18),
-    createColumn('name', 34),
-    createColumn('group', 18),
-    createColumn('location', 20),
+    buildTextColumn('stockCode', 18),
+    buildTextColumn('name', 34),
+    buildTextColumn('group', 18),
+    buildTextColumn('location', 20),
     epc,
-    createColumn('qty', NUMBER_WIDTH),
+    buildNumberColumn('qty'),
   ];
-  const reads = [createColumn('readCount', NUMBER_WIDTH), createColumn('lastRssi', NUMBER_WIDTH)];
-  const manualFind = createColumn('foundManually', 16, row =>
+  const reads = [buildNumberColumn('readCount'), buildNumberColumn('lastRssi')];
+  const manualFind = buildTextColumn('foundManually', 20, row =>
     row.foundManually ? yesLabel : null
   );
   const notes = [
-    createColumn('noteReason', 16, ({ note }) => note && reasonLabels[note.reason]),
-    createColumn('noteText', 30, ({ note }) => note && note.text),
-    createColumn('notedAt', 18, ({ note }) => note && formatReportTime(note.notedAt)),
+    buildTextColumn('noteReason', 18, ({ note }) => note && reasonLabels[note.reason]),
+    buildTextColumn('noteText', 30, ({ note }) => note && note.text),
+    buildTextColumn('notedAt', 18, ({ note }) => note && formatReportTime(note.notedAt)),
   ];
 
   return {

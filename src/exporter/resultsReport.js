@@ -40,5 +40,8 @@ export const buildResultsReport = async ({ session, results, label, t }, options
   }
 
   const summarySheet = buildSummarySheet({ session, totals, label, t });
-  return writeWorkbook(summarySheet, tables, scaleProgress(options, PREPARATION_SHARE, 1));
+  return writeWorkbook(
+    { leadingSheets: [summarySheet], tables },
+    scaleProgress(options, PREPARATION_SHARE, 1)
+  );
 };

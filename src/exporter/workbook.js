@@ -1,58 +1,25 @@
 import { strFromU8, unzipSync } from 'fflate';
 import writeExcelFile from 'write-excel-file/universal-single-thread';
-import {
-  findElement,
-  getCellAddress,
-  getChildElements,
-  replaceElement,
-} from 'write-excel-file/utility';
+import { findElement, getChildElements } from 'write-excel-file/utility';
 
 import { createCheckpoint, scaleProgress } from '../tasks';
+import { DEFAULT_FONT } from './cellStyles';
+import { PRINT_LAYOUT_FEATURE } from './printLayout';
 import { createRowSerializer, serializeSharedString } from './rowMarkup';
+import { buildTableSheet, FIRST_RECORD_ROW_NUMBER, prepareTableXml } from './tableSheet';
 import { createZipWriter } from './zipWriter';
 
-/**
- * @typedef {object} Table A worksheet with a header row and one row per record.
- * @property {string} name
- * @property {{ title: string, width: number, getValue: Function }[]} columns At most 26.
- * @property {object[]} records
- */
-
 const BATCH_SIZE = 200;
-const FIRST_RECORD_ROW_NUMBER = 2;
 const SHARED_STRINGS_PATH = 'xl/sharedStrings.xml';
 // The rest of the progress belongs to the shared strings.
 const ROWS_PROGRESS_SHARE = 0.85;
 
-const DEFAULT_FONT = { fontFamily: 'Calibri', fontSize: 11 };
-export const HEADER_STYLE = { fontWeight: 'bold', backgroundColor: '#E9EEF6' };
-
-const buildHeaderSheet = ({ name, columns, records }) => ({
-  sheet: name,
-  data: [columns.map(({ title }) => ({ value: title, ...HEADER_STYLE }))],
-  columns: columns.map(({ width }) => ({ width })),
-  stickyRowsCount: 1,
-  autoFilter: {
-    from: { row: 1, column: 1 },
-    to: { row: records.length + 1, column: columns.length },
-  },
-});
-
-/** Returns the XML parts, by path, of the workbook without its tables' records. */
-const writeTemplateParts = async (firstSheet, tables) => {
-  const sheets = [firstSheet, ...tables.map(buildHeaderSheet)];
-  const buffer = await writeExcelFile(sheets, DEFAULT_FONT).toArrayBuffer();
+/** Returns the XML parts of a workbook with `sheets`, by path. */
+const writeParts = async sheets => {
+  const options = { ...DEFAULT_FONT, features: [PRINT_LAYOUT_FEATURE] };
+  const buffer = await writeExcelFile(sheets, options).toArrayBuffer();
   const entries = Object.entries(unzipSync(new Uint8Array(buffer)));
   return new Map(entries.map(([path, bytes]) => [path, strFromU8(bytes)]));
-};
-
-const extendDimension = (sheetXml, { columns, records }) => {
-  const range = `A1:${getCellAddress(records.length, columns.length - 1)}`;
-  return replaceElement(
-    sheetXml,
-    findElement(sheetXml, 'dimension'),
-    `<dimension ref="${range}"/>`
-  );
 };
 
 /** Writes the part `xml`, with the markup of `elements` inserted before `closingTag`. */
@@ -68,27 +35,31 @@ const writeExtendedPart = async (entry, { xml, closingTag, elements, serialize }
   entry.end(xml.slice(insertionIndex));
 };
 
-const describeTablePart = (table, templateXml, serializeRow) => ({
-  xml: extendDimension(templateXml, table),
-  closingTag: '</sheetData>',
-  elements: table.records,
-  serialize: (record, index) => {
-    const values = table.columns.map(column => column.getValue(record));
-    return serializeRow(values, FIRST_RECORD_ROW_NUMBER + index);
-  },
-});
+const describeTablePart = (table, sheetXml, serializeRow) => {
+  const { xml, styledColumns } = prepareTableXml(sheetXml, table);
+  return {
+    xml,
+    closingTag: '</sheetData>',
+    elements: table.records,
+    serialize: (record, index) =>
+      serializeRow(record, styledColumns, FIRST_RECORD_ROW_NUMBER + index),
+  };
+};
 
 /**
  * Returns the bytes of an XLSX workbook. write-excel-file builds a whole workbook in memory in one
  * blocking call, so it receives everything but the records, which are appended in batches.
  *
- * @param {object} firstSheet A small sheet in the format of write-excel-file.
- * @param {Table[]} tables
+ * @param {object} workbook
+ * @param {object[]} [workbook.leadingSheets] Small sheets in the format of write-excel-file.
+ * @param {import('./tableSheet').Table[]} workbook.tables
  * @param {import('../tasks/batches').TaskOptions} [options]
  */
-export const writeWorkbook = async (firstSheet, tables, options) => {
-  const parts = await writeTemplateParts(firstSheet, tables);
-  const tablePaths = tables.map((_, index) => `xl/worksheets/sheet${index + 2}.xml`);
+export const writeWorkbook = async ({ leadingSheets = [], tables }, options) => {
+  const parts = await writeParts([...leadingSheets, ...tables.map(buildTableSheet)]);
+  const tablePaths = tables.map(
+    (_, index) => `xl/worksheets/sheet${leadingSheets.length + index + 1}.xml`
+  );
   const zip = createZipWriter();
   for (const [path, xml] of parts) {
     if (path !== SHARED_STRINGS_PATH && !tablePaths.includes(path)) zip.openEntry(path).end(xml);

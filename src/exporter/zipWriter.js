@@ -3,6 +3,8 @@ import { strToU8, Zip, ZipDeflate } from 'fflate';
 
 // Level 1 already shrinks worksheet XML about sixfold, and higher levels are much slower.
 const DEFLATE_OPTIONS = { level: 1 };
+// A constant local time makes the bytes of an archive depend on its content alone.
+const ENTRY_TIME = '2000-01-01T00:00';
 
 /** Returns a writer that compresses text as it arrives, so that only the archive is in memory. */
 export const createZipWriter = () => {
@@ -15,6 +17,7 @@ export const createZipWriter = () => {
   return {
     openEntry: path => {
       const entry = new ZipDeflate(path, DEFLATE_OPTIONS);
+      entry.mtime = ENTRY_TIME;
       zip.add(entry);
       return {
         write: text => entry.push(strToU8(text)),

@@ -20,5 +20,4 @@ export { findSavedTable, getImportOptions } from './savedTable';
 export { createSheetClient } from './sheetClient';
 export { checkFileSize, STATED_LIMITS } from './sizeLimits';
 export { createTable, findDefaultTable, listHeaders } from './table';
-export { createTemplate } from './template';
 export { checkHasItems, groupRowIssues, validateTable } from './validateTable';

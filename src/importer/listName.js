@@ -1,4 +1,4 @@
-import { format } from 'date-fns/format';
+import { lightFormat } from 'date-fns/lightFormat';
 
 import limits from '../domain/limits.json';
 import { normalizeText } from '../domain/text';
@@ -26,5 +26,5 @@ export const makeListNameUnique = (name, takenNames) =>
 /** Returns the file name without its extension, plus the local date of `importedAt`. */
 export const getDefaultListName = (fileName, importedAt, takenNames) => {
   const baseName = truncateText(removeExtension(fileName), MAX_BASE_NAME_LENGTH);
-  return makeListNameUnique(`${baseName} ${format(importedAt, 'yyyy-MM-dd')}`, takenNames);
+  return makeListNameUnique(`${baseName} ${lightFormat(importedAt, 'yyyy-MM-dd')}`, takenNames);
 };
