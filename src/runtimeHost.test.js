@@ -43,7 +43,11 @@ it('stays signed out when a renewed token is still being saved', async () => {
     tokenWrite = waitForTimeout(0).then(() => saveCredentials(credentials));
     return tokenWrite;
   };
-  const adapter = async config => ({ config, headers: { 'x-renewed-token': 'token-3' } });
+  const adapter = async config => ({
+    config,
+    status: 204,
+    headers: { 'x-renewed-token': 'token-3' },
+  });
   await getRuntime().services.api.get('/changes', { adapter });
 
   await changeCredentials(null);

@@ -1,7 +1,7 @@
 import axios from 'axios';
 
 import { throwIfCancelled } from '../tasks';
-import { convertAxiosError } from './apiError';
+import { checkResponseBody, convertAxiosError } from './apiError';
 
 const REQUEST_TIMEOUT_MS = 15000;
 const RENEWED_TOKEN_HEADER = 'x-renewed-token';
@@ -41,12 +41,14 @@ export const createApiClient = ({ baseUrl, getToken, onTokenRenewed, onUnauthori
   const prepareRequest = config => {
     const token = getToken();
     if (token) config.headers.setAuthorization(`Bearer ${token}`);
-    return { ...config, ...linkSignals([signal, config.signal].filter(Boolean)) };
+    const timeoutAt = performance.now() + config.timeout;
+    return { ...config, timeoutAt, ...linkSignals([signal, config.signal].filter(Boolean)) };
   };
 
   const handleResponse = response => {
     response.config.unlinkSignals();
     throwIfCancelled(signal);
+    checkResponseBody(response);
     const renewedToken = response.headers[RENEWED_TOKEN_HEADER];
     if (renewedToken) onTokenRenewed(renewedToken);
     return response;

@@ -1,6 +1,8 @@
+import { AxiosError } from 'axios';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 
+import { waitForTimeout } from '../tasks';
 import { createApiClient } from './apiClient';
 
 let server;
@@ -82,6 +84,26 @@ describe('errors', () => {
     await expect(createClient().api.get('/lists')).rejects.toMatchObject({
       code: 'network_unavailable',
     });
+  });
+
+  it("reports Android's network error after the timeout as request_timeout", async () => {
+    const adapter = async config => {
+      await waitForTimeout(2 * config.timeout);
+      throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
+    };
+
+    await expect(createClient().api.get('/lists', { adapter, timeout: 10 })).rejects.toMatchObject({
+      code: 'request_timeout',
+    });
+  });
+
+  it.each([
+    ['', 'network_unavailable'],
+    ['<html>Maintenance</html>', 'server_error'],
+  ])('converts status 200 with the body %j to %s', async (body, expectedCode) => {
+    setResponse(200, body);
+
+    await expect(createClient().api.get('/lists')).rejects.toMatchObject({ code: expectedCode });
   });
 
   it('reports an unanswered request as request_timeout', async () => {
