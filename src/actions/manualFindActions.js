@@ -1,11 +1,16 @@
+import { NOT_FOUND_CODE } from '../database';
+import { AppError } from '../domain/AppError';
 import { CATEGORY, classifyTag } from '../domain/classification';
 import { RECORD_TYPE, SESSION_STATUS } from '../domain/records';
 import { listCategoryResults, orderForReview } from '../domain/resultOrder';
 
 const NO_READ = { readCount: 0, lastRssi: null, lastReadAt: null, foundManually: false };
 
-const isFinished = (database, sessionId) =>
-  database.getRecord(RECORD_TYPE.SCAN_SESSION, sessionId)?.status === SESSION_STATUS.FINISHED;
+const isFinished = (database, sessionId) => {
+  const session = database.getRecord(RECORD_TYPE.SCAN_SESSION, sessionId);
+  if (!session) throw new AppError(NOT_FOUND_CODE, `Session ${sessionId} does not exist`);
+  return session.status === SESSION_STATUS.FINISHED;
+};
 
 const loadResult = async (syncEngine, { sessionId, epc }) =>
   (await syncEngine.loadResults(sessionId)).find(result => result.epc === epc);

@@ -77,6 +77,28 @@ describe.each([
   });
 });
 
+it('does not undo a find that a later inventory read has confirmed', async () => {
+  const { reader, scanner, scanTags, store } = await createScanStore();
+  const sessionId = await scanTags([EPC_A]);
+  await store.dispatch(markItemFound({ sessionId, epc: EPC_B, ...UNREAD }));
+  reader.emitTags([EPC_B]);
+  await scanner.finishSession(sessionId);
+
+  await store.dispatch(undoItemFound({ sessionId, epc: EPC_B }));
+
+  expect(await listMissingEpcs(store, sessionId)).toEqual([EPC_C]);
+});
+
+it('rejects a find in a deleted session as not found', async () => {
+  const { runCheck, scanner, store } = await createScanStore();
+  const sessionId = await runCheck([EPC_A]);
+  await scanner.deleteSession(sessionId);
+
+  const marking = store.dispatch(markItemFound({ sessionId, epc: EPC_B, ...UNREAD }));
+
+  await expect(marking).rejects.toMatchObject({ code: 'record_not_found' });
+});
+
 it('restores a find and an undo of an open session from the journal', async () => {
   const { createSession, scanner, store } = await createScanStore();
   const sessionId = await createSession();

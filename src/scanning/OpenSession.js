@@ -36,7 +36,8 @@ export class OpenSession {
       lastReadAt: readAt,
       lastRssi: Math.round(rssi),
       readCount: (previousRead?.readCount ?? 0) + 1,
-      foundManually: previousRead?.foundManually ?? false,
+      // The read supersedes a manual find, whose undo would otherwise make a read tag missing.
+      foundManually: false,
     });
     return previousRead === undefined;
   }
