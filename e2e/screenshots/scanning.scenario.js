@@ -4,9 +4,10 @@ import { buildReminder } from '../../dev/testing/builders';
 import { getButton, getHeading, getText, pressButton } from '../support/app';
 import { test } from '../support/fixtures';
 import { chooseFilter, startCheck } from '../support/lists';
-import { callSimulation, setTagsInRange } from '../support/reader';
+import { callSimulation, setTagsInRange, switchReaderOff } from '../support/reader';
 import { getCounter, prepareReader, reportTags, startScanning } from '../support/scanning';
 import { seedPhone } from '../support/seedPhone';
+import { setStorageFaults, stallStorage } from '../support/storage';
 import { captureScreen } from './captureScreen';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -17,8 +18,6 @@ const UNKNOWN_EPC = 'E28011606000020A1B7CE82D';
 
 const listEpcs = items => items.map(({ epc }) => epc);
 const addSignals = epcs => epcs.map((epc, index) => ({ epc, rssi: -42 - ((index * 7) % 29) }));
-const setWriteFault = (page, write) =>
-  page.evaluate(faults => window.standIns.storage.setFaults(faults), { write });
 
 const seedPausedCheck = (phone, { ageMs, isListDeleted = false } = {}) =>
   seedPhone(phone, async ({ addList, addPausedCheck, database }) => {
@@ -27,12 +26,6 @@ const seedPausedCheck = (phone, { ageMs, isListDeleted = false } = {}) =>
     await addPausedCheck(list, listEpcs(RINGS.slice(138)), { filter: RINGS_FILTER, ageMs });
     if (isListDeleted) await database.deleteStockList(list.id);
   });
-
-/** Makes the storage methods `methodNames` never settle, which holds a screen in its busy state. */
-const stallStorage = (page, methodNames) =>
-  page.evaluate(names => {
-    for (const name of names) window.standIns.storage[name] = () => new Promise(() => {});
-  }, methodNames);
 
 const openRingsCheck = async page => {
   await pressButton(page, /^Gold showroom.* items/);
@@ -61,7 +54,7 @@ test('Scan session from start to Finish', async ({ page, account }) => {
   await getButton(page, 'Find item').first().waitFor();
   await captureScreen(page, 'live-tags-missing');
   await page.getByRole('searchbox').fill('tiara');
-  await getHeading(page, 'No match').waitFor();
+  await getHeading(page, 'No match in Missing').waitFor();
   await captureScreen(page, 'live-tags-no-match');
   await pressButton(page, 'Back');
 
@@ -77,6 +70,11 @@ test('Scan session from start to Finish', async ({ page, account }) => {
 
   await pressButton(page, 'Discard this check');
   await captureScreen(page, 'scan-discard');
+  await pressButton(page, 'Cancel');
+
+  await switchReaderOff(page);
+  await getHeading(page, 'Reader disconnected').waitFor();
+  await captureScreen(page, 'scan-disconnected');
 });
 
 test('Scan session with faults', async ({ page, account }) => {
@@ -89,7 +87,7 @@ test('Scan session with faults', async ({ page, account }) => {
   await getText(page, 'Scanning paused').waitFor();
   await captureScreen(page, 'scan-reader-fault');
 
-  await setWriteFault(page, true);
+  await setStorageFaults(page, { write: true });
   await pressButton(page, 'Start');
   await getButton(page, 'Try again').waitFor();
   await captureScreen(page, 'scan-write-failure');

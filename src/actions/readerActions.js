@@ -1,5 +1,5 @@
 import { READER_ERROR } from '../bluetooth';
-import { AppError } from '../domain/AppError';
+import { AppError, serializeError } from '../domain/AppError';
 import {
   batteryChanged,
   connectionAttempted,
@@ -15,8 +15,6 @@ import { selectPowerDbm, selectReaderState } from '../selectors/readerSelectors'
 import { CANCELLED_CODE } from '../tasks';
 
 const RECONNECT_ATTEMPT_COUNT = 3;
-
-const serializeError = ({ code, details }) => ({ code, details });
 
 /** Reports each advertisement to `onReader` until the scan ends or `signal` aborts. */
 export const scanForReaders =

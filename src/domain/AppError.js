@@ -12,3 +12,6 @@ export class AppError extends Error {
     this.details = details;
   }
 }
+
+/** Returns the fields that a screen needs to describe `error`, as a plain object for the store. */
+export const serializeError = ({ code, details }) => ({ code, details });

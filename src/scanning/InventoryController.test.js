@@ -6,7 +6,10 @@ import { SESSION_STATUS } from '../domain/records';
 jest.useFakeTimers();
 afterEach(() => jest.clearAllTimers());
 
-const READER_ERROR = new AppError('reader_fault', 'The RFID module reported error 0x0309');
+const READER_ERROR = new AppError('reader_fault', 'The operation ended with status 0x0302', {
+  details: { statusHex: '0302' },
+});
+const REPORTED_ERROR = { code: 'reader_fault', details: { statusHex: '0302' } };
 
 const loadStoredSession = async ({ relaunch, sessionId }) => {
   const { scanner } = await relaunch();
@@ -90,7 +93,7 @@ describe('a failed write', () => {
     expect(reader.stopInventory).toHaveBeenCalledTimes(1);
     expect(scanner.getProgress()).toMatchObject({
       status: SESSION_STATUS.PAUSED,
-      errorCode: 'storage_write_failed',
+      error: { code: 'storage_write_failed' },
     });
   });
 
@@ -109,15 +112,15 @@ describe('a failed write', () => {
     storage.clearFaults();
     await scanner.flush();
 
-    expect(scanner.getProgress().errorCode).toBeNull();
+    expect(scanner.getProgress().error).toBeNull();
   });
 });
 
 describe('reader', () => {
   it.each([
     ['disconnect', undefined, null],
-    ['fault', READER_ERROR, READER_ERROR.code],
-  ])('pauses and stores the reads on a %s', async (eventName, payload, errorCode) => {
+    ['fault', READER_ERROR, REPORTED_ERROR],
+  ])('pauses and stores the reads on a %s', async (eventName, payload, error) => {
     const fixture = await createScanningFixture();
     fixture.reader.emitTags([EPC_A]);
 
@@ -125,7 +128,7 @@ describe('reader', () => {
     await jest.advanceTimersByTimeAsync(0);
 
     const status = SESSION_STATUS.PAUSED;
-    expect(fixture.scanner.getProgress()).toMatchObject({ status, errorCode });
+    expect(fixture.scanner.getProgress()).toMatchObject({ status, error });
     expect(await countStoredMatches(fixture)).toBe(1);
   });
 
@@ -137,7 +140,7 @@ describe('reader', () => {
 
     expect(scanner.getProgress()).toMatchObject({
       status: SESSION_STATUS.PAUSED,
-      errorCode: READER_ERROR.code,
+      error: REPORTED_ERROR,
     });
   });
 

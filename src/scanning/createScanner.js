@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 import throttle from 'lodash.throttle';
 
-import { AppError } from '../domain/AppError';
+import { AppError, serializeError } from '../domain/AppError';
 import { isResumable } from '../domain/openSession';
 import { RECORD_TYPE, SESSION_STATUS } from '../domain/records';
 import { createEvent, scaleProgress } from '../tasks';
@@ -16,7 +16,7 @@ const PROGRESS_INTERVAL_MS = 250;
  * @property {string} status A `SESSION_STATUS` value.
  * @property {import('../domain/records').ScanSession['counts']} counts
  * @property {number} readRate Reads per second, repeats included.
- * @property {?string} errorCode The storage or reader failure that paused the session.
+ * @property {?{ code: string, details: object }} error The failure that paused the session.
  */
 
 const createNotOpenError = sessionId =>
@@ -37,7 +37,7 @@ export const createScanner = ({ database, reader, clock }) => {
       status: session.status,
       counts: session.counter.getCounts(),
       readRate: inventory.readRate,
-      errorCode: inventory.error && (inventory.error.code ?? 'unexpected'),
+      error: inventory.error && serializeError(inventory.error),
     };
 
   const emitProgress = throttle(() => progressEvent.emit(getProgress()), PROGRESS_INTERVAL_MS);
@@ -126,20 +126,20 @@ export const createScanner = ({ database, reader, clock }) => {
     await (session.status === SESSION_STATUS.DRAFT ? deleteDrafts() : inventory.pause());
   };
 
-  const serialize =
+  const wrapInMutex =
     operation =>
     (...parameters) =>
       lifecycleMutex.runExclusive(() => operation(...parameters));
 
   return {
     /** Opens a draft with the options of `buildDraft`, and resolves to its ID. */
-    createSession: serialize(createSession),
-    resumeSession: serialize(resumeSession),
-    finishSession: serialize(finishSession),
-    deleteSession: serialize(deleteSession),
+    createSession: wrapInMutex(createSession),
+    resumeSession: wrapInMutex(resumeSession),
+    finishSession: wrapInMutex(finishSession),
+    deleteSession: wrapInMutex(deleteSession),
     /** Pauses a session whose screen has closed, or deletes it if it is an untouched draft. */
-    releaseSession: serialize(releaseSession),
-    deleteDrafts: serialize(deleteDrafts),
+    releaseSession: wrapInMutex(releaseSession),
+    deleteDrafts: wrapInMutex(deleteDrafts),
 
     /** Has no effect while a session is being opened, finished or deleted. */
     start: async () => (lifecycleMutex.isLocked() ? undefined : inventory?.start()),

@@ -13,7 +13,6 @@ import {
   EmptyState,
   ItemTable,
   LoadingState,
-  NoMatchState,
   Page,
   PageHeader,
   SearchField,
@@ -27,8 +26,17 @@ import { useOpenSession } from './useOpenSession';
 
 const NoRowsState = ({ category, count, query, isLoading }) => {
   const { t } = useTranslation('scanning');
-  if (count > 0)
-    return query.trim() && !isLoading ? <NoMatchState query={query} /> : <LoadingState />;
+  if (count > 0) {
+    return query && !isLoading ? (
+      <EmptyState
+        icon="magnify"
+        title={t('live.noMatch.title', { category: t(`common:category.${category}`) })}
+        message={t('live.noMatch.message')}
+      />
+    ) : (
+      <LoadingState />
+    );
+  }
 
   const tone = category === CATEGORY.MISSING ? CATEGORY.MATCHED : category;
   return (
@@ -47,7 +55,7 @@ const LiveTagsView = ({ session, progress, initialCategory }) => {
   const navigation = useNavigation();
   const [category, setCategory] = useState(initialCategory);
   const [query, setQuery] = useState('');
-  const { counts, errorCode, readRate, status } = progress;
+  const { counts, error, readRate, status } = progress;
   const count = counts[category];
   const rows = useLiveRows(session, { category, count, query });
 
@@ -75,7 +83,7 @@ const LiveTagsView = ({ session, progress, initialCategory }) => {
       }
       primaryAction={<ScanButton />}
     >
-      <ScanErrorBanner errorCode={errorCode} />
+      <ScanErrorBanner error={error} />
       <CategoryTabs counts={counts} category={category} onChange={setCategory} />
       <SearchField value={query} onChangeText={setQuery} placeholder={t('live.search')} />
       <ItemTable
@@ -83,7 +91,12 @@ const LiveTagsView = ({ session, progress, initialCategory }) => {
         rows={rows ?? []}
         renderRow={renderRow}
         emptyState={
-          <NoRowsState category={category} count={count} query={query} isLoading={rows === null} />
+          <NoRowsState
+            category={category}
+            count={count}
+            query={query.trim()}
+            isLoading={rows === null}
+          />
         }
       />
       <ReconnectSheet tagCount={countReadTags(counts)} />

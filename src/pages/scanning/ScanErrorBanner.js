@@ -4,14 +4,13 @@ import { useDispatch } from 'react-redux';
 import { flushScanReads } from '../../actions/scanActions';
 import { ErrorBanner } from '../../widgets';
 
-/** Says which failure paused the scan. It renders nothing without `errorCode`. */
-export const ScanErrorBanner = ({ errorCode }) => {
+/** Says which failure paused the scan. It renders nothing without `error`. */
+export const ScanErrorBanner = ({ error }) => {
   const { t } = useTranslation('scanning');
   const dispatch = useDispatch();
-  if (!errorCode) return null;
+  if (!error) return null;
 
-  const error = { code: errorCode };
-  return errorCode === 'storage_write_failed' ? (
+  return error.code === 'storage_write_failed' ? (
     <ErrorBanner
       error={error}
       title={t('writeFailure.title')}

@@ -78,7 +78,7 @@ export const ScanView = memo(({ session, progress }) => {
       primaryAction={<ScanButton />}
       secondaryAction={<FinishButton session={session} />}
     >
-      <ScanErrorBanner errorCode={progress.errorCode} />
+      <ScanErrorBanner error={progress.error} />
       <ItemTable
         rows={rows}
         renderRow={renderRow}
