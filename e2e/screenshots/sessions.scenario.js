@@ -10,17 +10,24 @@ const HOUR_MS = 60 * 60 * 1000;
 const addHistory = async ({ addList, addFinishedCheck }) => {
   const addChecks = async (name, items, checks) => {
     const list = await addList(items, { name });
-    for (const { unreadCount, ageHours, filter = WHOLE_FILE_FILTER } of checks) {
+    const sessions = [];
+    for (const { unreadCount, ageHours, sourceCount = 0, filter = WHOLE_FILE_FILTER } of checks) {
       const epcs = items
         .filter(createFilterPredicate(filter))
         .slice(unreadCount)
         .map(({ epc }) => epc);
-      await addFinishedCheck(list, epcs, { filter, ageMs: ageHours * HOUR_MS });
+      const options = {
+        filter,
+        ageMs: ageHours * HOUR_MS,
+        sourceSessions: sessions.slice(0, sourceCount),
+      };
+      sessions.push(await addFinishedCheck(list, epcs, options));
     }
   };
   await addChecks('Gold showroom', SAMPLES.goldShowroom.getItems(), [
     { unreadCount: 1480, ageHours: 0.2 },
     { unreadCount: 1395, ageHours: 0.3 },
+    { unreadCount: 38, ageHours: 0.1, sourceCount: 2 },
     { unreadCount: 12, ageHours: 50, filter: { group: 'Rings', location: 'Front counter' } },
     { unreadCount: 41, ageHours: 300 },
   ]);
@@ -46,7 +53,7 @@ test('Sessions', async ({ page, account }) => {
   await pressButton(page, 'Cancel');
 
   await pressButton(page, 'Combine');
-  await page.getByRole('checkbox').nth(0).click();
   await page.getByRole('checkbox').nth(1).click();
+  await page.getByRole('checkbox').nth(2).click();
   await captureScreen(page, 'sessions-combine');
 });

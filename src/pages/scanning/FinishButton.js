@@ -3,7 +3,7 @@ import { useDispatch } from 'react-redux';
 
 import { pauseScan } from '../../actions/scanActions';
 import { finishScanSession } from '../../actions/sessionActions';
-import { useAsyncAction, useDisclosure, useFormatters } from '../../hooks';
+import { useAsyncAction, useDisclosure, useFormatters, useIsNarrowScreen } from '../../hooks';
 import { Button, ConfirmSheet, ProgressSheet } from '../../widgets';
 import { FinishSheet } from './FinishSheet';
 
@@ -12,6 +12,7 @@ export const FinishButton = ({ session }) => {
   const { t } = useTranslation('scanning');
   const dispatch = useDispatch();
   const { formatError } = useFormatters();
+  const isNarrowScreen = useIsNarrowScreen();
   const confirmSheet = useDisclosure();
   const finishing = useAsyncAction();
 
@@ -30,7 +31,7 @@ export const FinishButton = ({ session }) => {
     <>
       <Button
         variant="secondary"
-        icon="flag-checkered"
+        icon={isNarrowScreen ? null : 'flag-checkered'}
         label={t('actions.finish')}
         isLoading={finishing.isRunning}
         onPress={requestFinish}

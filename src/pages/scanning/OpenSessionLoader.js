@@ -14,6 +14,17 @@ import { ScanView } from './ScanView';
 import { SessionError } from './SessionError';
 import { useOpenSession } from './useOpenSession';
 
+/** Replaces this page, and also the outdated Results that a recount was started from. */
+const openResults = (navigation, sessionId) => {
+  const earlierRoutes = navigation
+    .getState()
+    .routes.filter(({ name }) => name !== ROUTE.SCAN_SESSION && name !== ROUTE.RESULTS);
+  navigation.reset({
+    index: earlierRoutes.length,
+    routes: [...earlierRoutes, { name: ROUTE.RESULTS, params: { sessionId, isEditable: true } }],
+  });
+};
+
 /** Shows the session `sessionId` while it is open, and leaves once it is finished or discarded. */
 export const OpenSessionLoader = ({ sessionId }) => {
   const { t } = useTranslation('scanning');
@@ -31,7 +42,7 @@ export const OpenSessionLoader = ({ sessionId }) => {
   useEffect(() => {
     if (!shouldLeave) return;
     if (storedStatus === SESSION_STATUS.FINISHED) {
-      navigation.replace(ROUTE.RESULTS, { sessionId, isEditable: true });
+      openResults(navigation, sessionId);
     } else {
       navigation.goBack();
     }

@@ -1,14 +1,13 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
+import { useDispatch } from 'react-redux';
 
 import { pauseScan } from '../../actions/scanActions';
 import { deleteScanSession } from '../../actions/sessionActions';
 import { useDisclosure, useToast } from '../../hooks';
-import { settingsChanged } from '../../reducers/settingsReducer';
-import { Chip, IconButton } from '../../widgets';
-import { ReaderPowerChip } from '../../widgets/reader';
+import { IconButton } from '../../widgets';
+import { FeedbackSwitch, ReaderPowerChip } from '../../widgets/reader';
 import { DiscardSessionSheet } from '../../widgets/scanning';
 
 /** The beep, the reader's power and Discard. */
@@ -17,7 +16,6 @@ export const ScanToolbar = memo(({ session }) => {
   const dispatch = useDispatch();
   const showToast = useToast();
   const discardSheet = useDisclosure();
-  const isSoundOn = useSelector(state => state.settings.isScanSoundOn);
 
   const requestDiscard = () => {
     dispatch(pauseScan());
@@ -32,13 +30,11 @@ export const ScanToolbar = memo(({ session }) => {
   return (
     <View style={styles.toolbar}>
       <View style={styles.chips}>
-        <Chip
-          role="switch"
-          aria-checked={isSoundOn}
-          icon={isSoundOn ? 'volume-high' : 'volume-off'}
+        <FeedbackSwitch
+          settingName="isScanSoundOn"
           label={t('sound')}
-          isSelected={isSoundOn}
-          onPress={() => dispatch(settingsChanged({ isScanSoundOn: !isSoundOn }))}
+          onIcon="volume-high"
+          offIcon="volume-off"
         />
         <ReaderPowerChip />
       </View>

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useAndroidBack } from '../../hooks';
 import { ROUTE } from '../../navigation/routes';
 import { Banner, Button, Chip, Icon, ItemTable, Page, PageHeader } from '../../widgets';
 import { SessionCountsRow } from './SessionCountsRow';
@@ -15,6 +16,7 @@ export const CombineSelection = ({ sessions, onClose }) => {
   const [selectedIds, setSelectedIds] = useState([]);
   const selectedSessions = sessions.filter(({ id }) => selectedIds.includes(id));
   const canCombine = selectedSessions.length >= MIN_SOURCE_COUNT;
+  useAndroidBack(onClose);
 
   const combineSessions = () => {
     const sourceSessionIds = selectedSessions.map(({ id }) => id);

@@ -1,3 +1,4 @@
+export { FeedbackSwitch } from './FeedbackSwitch';
 export { LowBatteryBanner } from './LowBatteryBanner';
 export { PowerControl } from './PowerControl';
 export { ReaderChip } from './ReaderChip';

@@ -12,6 +12,8 @@ import { ListRow } from '../layout/ListRow';
 export const SessionRow = ({ session, ...rowProps }) => {
   const { t } = useTranslation();
   const { formatAuditLabel, formatDateTime } = useFormatters();
+  const { listName, sourceSessions } = session;
+  const titleKey = sourceSessions.length === 1 ? 'recountTitle' : 'combinedTitle';
   const percent = getFoundPercent(session.counts);
   const isComplete = session.counts.missing === 0;
 
@@ -28,7 +30,7 @@ export const SessionRow = ({ session, ...rowProps }) => {
           )}
         </ProgressRing>
       }
-      title={session.listName}
+      title={sourceSessions.length === 0 ? listName : t(`sessions:${titleKey}`, { listName })}
       subtitle={`${formatDateTime(session.finishedAt)} · ${formatAuditLabel(session.filter)}`}
       trailing={
         <Typography
