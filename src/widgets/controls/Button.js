@@ -27,6 +27,7 @@ export const Button = ({
   isCompact = false,
   isLoading = false,
   onPress,
+  style,
   ...touchableProps
 }) => {
   const styles = useStyles();
@@ -38,6 +39,7 @@ export const Button = ({
       aria-label={label}
       aria-busy={isLoading}
       onPress={isLoading ? undefined : onPress}
+      style={[styles.target, style]}
       {...touchableProps}
     >
       <View style={[styles.body, isCompact ? styles.compact : styles.regular, styles[variant]]}>
@@ -58,6 +60,7 @@ export const Button = ({
 };
 
 const useStyles = createStylesHook(colors => ({
+  target: { maxWidth: '100%' },
   body: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
   regular: {
     flexGrow: 1,

@@ -2,21 +2,17 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '../../hooks';
-import { Button } from './Button';
+import { LinkButton } from './LinkButton';
 
 /** Links to the terms of service and the privacy policy. */
 export const LegalLinks = () => {
   const { t } = useTranslation('auth');
-  const { configuration, links } = useServices();
-
-  const renderLink = (label, url) => (
-    <Button isCompact role="link" variant="text" label={label} onPress={() => links.openUrl(url)} />
-  );
+  const { configuration } = useServices();
 
   return (
     <View style={styles.links}>
-      {renderLink(t('legal.terms'), configuration.termsUrl)}
-      {renderLink(t('legal.privacy'), configuration.privacyUrl)}
+      <LinkButton isCompact label={t('legal.terms')} url={configuration.termsUrl} />
+      <LinkButton isCompact label={t('legal.privacy')} url={configuration.privacyUrl} />
     </View>
   );
 };

@@ -53,6 +53,7 @@ const useStyles = createStylesHook(colors => ({
   segment: {
     flex: 1,
     alignItems: 'center',
+    paddingHorizontal: 2,
     paddingVertical: 4,
     borderRadius: RADIUS.CARD - 3,
     borderWidth: 1,

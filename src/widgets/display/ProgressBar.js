@@ -10,6 +10,7 @@ export const ProgressBar = ({ fraction, label, color = 'accent' }) => {
 
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

@@ -17,6 +17,8 @@ export const ProgressRing = ({
   const easedPercent = useEasedValue(percent);
   const radius = (size - strokeWidth) / 2;
   const circumference = 2 * Math.PI * radius;
+  // The two round caps add `strokeWidth` to the arc, and must not close it below 100%.
+  const maxArcLength = easedPercent < 100 ? circumference - strokeWidth : circumference;
   const circleProps = { cx: size / 2, cy: size / 2, r: radius, strokeWidth, fill: 'none' };
 
   return (
@@ -29,7 +31,7 @@ export const ProgressRing = ({
               {...circleProps}
               stroke={colors[color]}
               strokeLinecap="round"
-              strokeDasharray={[(circumference * easedPercent) / 100, circumference]}
+              strokeDasharray={[(maxArcLength * easedPercent) / 100, circumference]}
             />
           ) : null}
         </Svg>

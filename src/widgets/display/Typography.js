@@ -26,6 +26,8 @@ export const Typography = ({
 
   return (
     <Text
+      // Unlike View, Text does not map `aria-live` to its native prop.
+      accessibilityLiveRegion={textProps['aria-live']}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[variantStyle, metrics, { color: colors[color], textAlign: align }, style]}
       {...textProps}

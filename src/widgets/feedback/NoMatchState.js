@@ -2,13 +2,15 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from './EmptyState';
 
-export const NoMatchState = ({ query }) => {
+export const NoMatchState = ({ query, children }) => {
   const { t } = useTranslation();
   return (
     <EmptyState
       icon="magnify"
       title={t('noMatch.title')}
       message={t('noMatch.message', { query: query.trim() })}
-    />
+    >
+      {children}
+    </EmptyState>
   );
 };

@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useState } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ToastContext } from '../../hooks';
@@ -10,8 +10,9 @@ import { Typography } from '../display/Typography';
 
 const SHORT_DURATION_MS = 2500;
 const LONG_DURATION_MS = 6000;
-// Clears a page's footer and the tab bar.
+// The first clears a page's footer or the tab bar, and the second clears both.
 const BOTTOM_OFFSET = 88;
+const RAISED_BOTTOM_OFFSET = 152;
 
 /** Shows the message of the latest `useToast` call above `children`. */
 export const ToastProvider = ({ children }) => {
@@ -20,6 +21,8 @@ export const ToastProvider = ({ children }) => {
   const [toast, setToast] = useState(null);
 
   const showToast = useCallback((message, options) => {
+    // An open keyboard would cover the toast.
+    Keyboard.dismiss();
     setToast({ message, ...options });
     AccessibilityInfo.announceForAccessibility(message);
   }, []);
@@ -46,7 +49,7 @@ export const ToastProvider = ({ children }) => {
           style={[
             styles.toast,
             !toast.action && styles.passive,
-            { bottom: insets.bottom + BOTTOM_OFFSET },
+            { bottom: insets.bottom + (toast.isRaised ? RAISED_BOTTOM_OFFSET : BOTTOM_OFFSET) },
           ]}
         >
           <Icon

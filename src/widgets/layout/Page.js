@@ -86,5 +86,6 @@ const useStyles = createStylesHook(colors => ({
     backgroundColor: colors.surface,
   },
   primaryAction: { flex: 1 },
-  secondaryAction: { maxWidth: '48%' },
+  // As a row, it stretches its button to the height of a primary one whose label wraps.
+  secondaryAction: { flexDirection: 'row', maxWidth: '48%' },
 }));
