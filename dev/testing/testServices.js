@@ -33,15 +33,20 @@ export const createMemoryServices = overrides => ({
   ...overrides,
 });
 
+const createNotificationsMock = () => {
+  const pressEvent = createEvent();
+  return {
+    maxTriggerCount: 50,
+    getPermission: jest.fn(async () => 'granted'),
+    requestPermission: jest.fn(async () => 'granted'),
+    isExactAlarmDenied: jest.fn(async () => false),
+    openSettings: jest.fn(async () => {}),
+    replaceTriggers: jest.fn(async () => {}),
+    onPress: pressEvent.subscribe,
+    emitPress: pressEvent.emit,
+  };
+};
+
 /** Returns in-memory device services for Jest. */
 export const createTestServices = overrides =>
-  createMemoryServices({
-    notifications: {
-      maxTriggerCount: 50,
-      getPermission: jest.fn(async () => 'granted'),
-      requestPermission: jest.fn(async () => 'granted'),
-      isExactAlarmDenied: jest.fn(async () => false),
-      replaceTriggers: jest.fn(async () => {}),
-    },
-    ...overrides,
-  });
+  createMemoryServices({ notifications: createNotificationsMock(), ...overrides });
