@@ -1,6 +1,7 @@
 import { string } from 'yup';
 
 import limits from '../../domain/limits.json';
+import { normalizeDigits } from '../../localization';
 
 // The server has the exact rules for an address. This catches typing errors without a request.
 const EMAIL_PATTERN = /^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/;
@@ -26,6 +27,6 @@ export const NEW_PASSWORD_SCHEMA = string()
   );
 
 export const RESET_CODE_SCHEMA = string()
-  .transform(code => code.replace(/\s/g, ''))
+  .transform(code => normalizeDigits(code).replace(/\s/g, ''))
   .required('codeInvalid')
   .matches(RESET_CODE_PATTERN, 'codeInvalid');

@@ -29,6 +29,10 @@ it('removes the spaces from a pasted reset code', () => {
   expect(RESET_CODE_SCHEMA.validateSync(' 0123 4567\n')).toBe('01234567');
 });
 
+it('accepts a reset code in Myanmar digits', () => {
+  expect(RESET_CODE_SCHEMA.validateSync('၀၁၂၃၄၅၆၇')).toBe('01234567');
+});
+
 it.each(['1234567', '123456789', '1234567a', undefined])('rejects the reset code %p', code => {
   expect(RESET_CODE_SCHEMA.isValidSync(code)).toBe(false);
 });
