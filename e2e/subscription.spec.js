@@ -38,7 +38,7 @@ test.describe('signed out', () => {
     await pressButton(page, 'See plans');
     await pressSubscribe(page);
     await expectStatus(page, 'Active');
-    await pressButton(page, 'Back');
+    await pressButton(page, 'Continue to your check');
     await scanTags(page, [ITEMS[0].epc]);
 
     await expectCounts(page, { matched: 1, missing: 1 });

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { SUBSCRIPTION_PHASE } from '../../domain/entitlement';
+import { useIsNarrowScreen } from '../../hooks';
 import { RADIUS, createStylesHook } from '../../theme';
 import { Icon, Typography } from '../../widgets';
 import { useEntitlementText } from '../../widgets/subscription';
@@ -27,6 +28,7 @@ export const StatusPanel = ({ entitlement, phase }) => {
   const { t } = useTranslation('subscription');
   const styles = useStyles();
   const entitlementText = useEntitlementText(entitlement);
+  const isNarrowScreen = useIsNarrowScreen();
   const badge = BADGES[phase];
 
   return (
@@ -43,8 +45,12 @@ export const StatusPanel = ({ entitlement, phase }) => {
         </Typography>
         <Typography color="onPanelMuted">{t(`phase.${phase}.message`, entitlementText)}</Typography>
       </View>
-      <View style={styles.divider} />
-      <BenefitList />
+      {isNarrowScreen ? null : (
+        <>
+          <View style={styles.divider} />
+          <BenefitList />
+        </>
+      )}
     </WavePanel>
   );
 };

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { SUBSCRIPTION_PHASE } from '../../domain/entitlement';
 import { canOfferPlans, getRenewalPlanId } from '../../domain/purchaseRules';
 import { useSubscription } from '../../hooks';
-import { Banner, Page, PageHeader } from '../../widgets';
+import { Banner, Button, Page, PageHeader } from '../../widgets';
 import {
   ManageSubscriptionButton,
   PendingPaymentBanner,
@@ -26,7 +26,8 @@ const { CANCELLED, GRACE_PERIOD, NONE, PENDING, RENEWAL_DUE, RENEWING, SUSPENDED
 const PAID_PHASES = [RENEWING, RENEWAL_DUE, CANCELLED, GRACE_PERIOD];
 const PHASES_WITH_STORE_ACTION = [CANCELLED, GRACE_PERIOD, SUSPENDED];
 
-export const SubscriptionPage = () => {
+/** With `route.params.isScanWaiting`, it leads back to the check once the account has access. */
+export const SubscriptionPage = ({ navigation, route }) => {
   const { t } = useTranslation('subscription');
   const { entitlement, phase, billingStore } = useSubscription();
   const storefront = useStorefront();
@@ -34,12 +35,12 @@ export const SubscriptionPage = () => {
   const [chosenPlanId, setChosenPlanId] = useState(null);
 
   const billingStoreText = billingStore && { store: t(`store.${billingStore}`) };
-  const header = (
-    <PageHeader
-      title={t('title')}
-      subtitle={billingStore ? t('billedThrough', billingStoreText) : null}
-    />
-  );
+  const getSubtitle = () => {
+    if (billingStore) return t('billedThrough', billingStoreText);
+    return phase === NONE ? t('phase.none.summary') : null;
+  };
+
+  const header = <PageHeader title={t('title')} subtitle={getSubtitle()} />;
   if (phase === UNKNOWN) {
     return (
       <Page header={header}>
@@ -58,22 +59,32 @@ export const SubscriptionPage = () => {
   const isSwitch = Boolean(paidEntitlement && selectedPlan && selectedPlan.id !== renewalPlanId);
   const isPurchaseNext = hasOffer && (isSwitch || !paidEntitlement);
 
-  const primaryAction = isPurchaseNext ? (
-    <PurchaseButton
-      plan={selectedPlan}
-      isSwitch={isSwitch}
-      storefront={storefront}
-      purchases={purchases}
-    />
-  ) : (
-    <ManageSubscriptionButton
-      variant={PHASES_WITH_STORE_ACTION.includes(phase) ? 'primary' : 'secondary'}
-      label={t([`phase.${phase}.action`, 'manage'])}
-    />
-  );
+  const renderPrimaryAction = () => {
+    if (isPurchaseNext) {
+      return (
+        <PurchaseButton
+          plan={selectedPlan}
+          isSwitch={isSwitch}
+          storefront={storefront}
+          purchases={purchases}
+        />
+      );
+    }
+    if (route.params?.isScanWaiting && (paidEntitlement || phase === PENDING)) {
+      return (
+        <Button icon="play" label={t('continueToCheck')} onPress={() => navigation.goBack()} />
+      );
+    }
+    return (
+      <ManageSubscriptionButton
+        variant={PHASES_WITH_STORE_ACTION.includes(phase) ? 'primary' : 'secondary'}
+        label={t([`phase.${phase}.action`, 'manage'])}
+      />
+    );
+  };
 
   return (
-    <Page header={header} primaryAction={primaryAction}>
+    <Page header={header} primaryAction={renderPrimaryAction()}>
       <PendingPaymentBanner />
       {phase === NONE ? <OfferPanel /> : <StatusPanel entitlement={entitlement} phase={phase} />}
       {billingStore && billingStore !== store ? (
