@@ -28,7 +28,7 @@ test('choosing Myanmar changes dates and numbers at once', async ({ page }) => {
   await chooseLanguage(page, 'my');
   await openTab(page, 'ပင်မ');
 
-  await expect(getText(page, /^၁၂ ခု · ယနေ့ [၀-၉]+:[၀-၉]{2}/)).toBeVisible();
+  await expect(getText(page, /^ပစ္စည်း ၁၂ ခု · ယနေ့ [၀-၉]+:[၀-၉]{2}/)).toBeVisible();
 });
 
 test("the app follows the phone's language until one is chosen", async ({ page }) => {

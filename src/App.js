@@ -50,6 +50,11 @@ export const App = ({ services }) => {
 
   useEffect(() => host.attach(), [host]);
 
+  useEffect(() => {
+    const { i18n, locale } = launchServices;
+    return locale.onChange(() => i18n.changeLanguage(locale.getLanguage()));
+  }, [launchServices]);
+
   const launchPage = <LaunchPage error={error} onRetry={host.start} />;
 
   return (

@@ -78,7 +78,7 @@ test('List refresh', async ({ page, server }) => {
   await captureRefresh(page, 'The columns have changed', 'refresh-headers-changed');
 
   await sheet.delete();
-  await captureRefresh(page, 'The source could not be read', 'refresh-error');
+  await captureRefresh(page, 'The list was not refreshed', 'refresh-error');
 });
 
 test('List detail after its items or the list itself are gone', async ({

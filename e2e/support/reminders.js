@@ -1,15 +1,13 @@
 import { getHeading, openTab, pressButton } from './app';
 import { chooseFilter } from './lists';
 
-export const getReminderCard = page => page.getByTestId('reminder-card');
-
 export const getNotification = page => page.locator('#notification-tray').getByRole('button');
 
 export const getPendingTriggers = page =>
   page.evaluate(() => window.standIns.notifications.getPendingTriggers());
 
 /** Sets the form's time to `offsetMs` from the phone's clock. */
-export const chooseTime = async (page, offsetMs) => {
+const chooseTime = async (page, offsetMs) => {
   const time = await page.evaluate(
     delayMs => new Date(window.standIns.clock.getTime() + delayMs).toTimeString().slice(0, 5),
     offsetMs

@@ -41,9 +41,19 @@ export const TabBar = ({ state, descriptors, navigation, insets }) => {
 const useStyles = createStylesHook(colors => ({
   bar: {
     flexDirection: 'row',
+    paddingHorizontal: 4,
     borderTopWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  tab: { flex: 1, alignItems: 'center', paddingTop: 9, paddingBottom: 7, gap: 1 },
+  // Tabs are equally wide unless a label needs more.
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: '21%',
+    alignItems: 'center',
+    paddingTop: 9,
+    paddingBottom: 7,
+    gap: 1,
+  },
 }));

@@ -15,13 +15,13 @@ import { useAuthForm } from './useAuthForm';
 const SCHEMA = object({ email: EMAIL_SCHEMA, password: PASSWORD_SCHEMA });
 const TONES_BY_SIGN_OUT_REASON = { expired: 'warning', deleted: 'extra' };
 
-export const SignInPage = ({ navigation }) => {
+export const SignInPage = ({ navigation, route }) => {
   const { t } = useTranslation('auth');
   const dispatch = useDispatch();
   const { signOutReason, previousEmail } = useSelector(selectAccount);
   const form = useAuthForm({
     schema: SCHEMA,
-    initialValues: { email: previousEmail ?? '', password: '' },
+    initialValues: { email: route.params?.email ?? previousEmail ?? '', password: '' },
     onSubmit: values => dispatch(signIn(values)),
   });
   const openPage = routeName => navigation.navigate(routeName, { email: form.values.email });

@@ -24,8 +24,9 @@ export const useAuthForm = ({ schema, initialValues, onSubmit }) => {
   const { t } = useTranslation('auth');
   const { formatError } = useFormatters();
   const submission = useAsyncAction();
-  const { values, errors, submitCount, resetForm, setFieldValue, submitForm } = useFormik({
+  const { values, dirty, errors, submitCount, resetForm, setFieldValue, submitForm } = useFormik({
     initialValues,
+    enableReinitialize: true,
     validationSchema: schema,
     onSubmit: submittedValues => submission.run(() => onSubmit(schema.cast(submittedValues))),
   });
@@ -55,6 +56,8 @@ export const useAuthForm = ({ schema, initialValues, onSubmit }) => {
 
   return {
     values,
+    hasChanges: dirty,
+    errorCode: submission.error?.code,
     clearForm,
     getFieldProps,
     formError: refusedFieldName ? null : submission.error,

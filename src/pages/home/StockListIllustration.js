@@ -1,5 +1,6 @@
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 
+import { useIsNarrowScreen } from '../../hooks';
 import { useTheme } from '../../theme';
 
 const ROWS = [
@@ -18,12 +19,13 @@ const WAVES = [
 /** A checklist that answers a reader. */
 export const StockListIllustration = () => {
   const { colors } = useTheme();
+  const scale = useIsNarrowScreen() ? 0.7 : 1;
 
   return (
     <Svg
       aria-hidden
-      width={200}
-      height={180}
+      width={200 * scale}
+      height={180 * scale}
       viewBox="0 0 200 180"
       fill="none"
       strokeLinecap="round"

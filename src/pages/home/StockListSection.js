@@ -3,16 +3,30 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SOURCE_TYPE } from '../../domain/records';
-import { useFormatters } from '../../hooks';
 import { ROUTE } from '../../navigation/routes';
 import { Button, Card, IconTile, ListRow, SectionHeader } from '../../widgets';
+import { useListSummary } from '../../widgets/lists';
 
 // Keeps the recent sessions within reach in an account with many lists.
 const COLLAPSED_LIST_COUNT = 5;
 
+const StockListRow = ({ list }) => {
+  const navigation = useNavigation();
+  const summary = useListSummary(list);
+  const icon = list.sourceType === SOURCE_TYPE.SHEET ? 'link-variant' : 'file-table-outline';
+
+  return (
+    <ListRow
+      leading={<IconTile name={icon} />}
+      title={list.name}
+      subtitle={summary}
+      onPress={() => navigation.navigate(ROUTE.LIST_DETAIL, { listId: list.id })}
+    />
+  );
+};
+
 export const StockListSection = ({ lists }) => {
   const { t } = useTranslation('home');
-  const { formatDateTime } = useFormatters();
   const navigation = useNavigation();
   const [isExpanded, setIsExpanded] = useState(false);
   const visibleLists = isExpanded ? lists : lists.slice(0, COLLAPSED_LIST_COUNT);
@@ -30,20 +44,7 @@ export const StockListSection = ({ lists }) => {
       </SectionHeader>
       <Card hasRows>
         {visibleLists.map(list => (
-          <ListRow
-            key={list.id}
-            leading={
-              <IconTile
-                name={list.sourceType === SOURCE_TYPE.SHEET ? 'link-variant' : 'file-table-outline'}
-              />
-            }
-            title={list.name}
-            subtitle={t('listSummary', {
-              count: list.rowCount,
-              time: formatDateTime(list.lastRefreshedAt, { isInline: true }),
-            })}
-            onPress={() => navigation.navigate(ROUTE.LIST_DETAIL, { listId: list.id })}
-          />
+          <StockListRow key={list.id} list={list} />
         ))}
         {lists.length > COLLAPSED_LIST_COUNT ? (
           <Button

@@ -4,7 +4,7 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { createStockList, planListUpdate } from '../../actions/listActions';
 import limits from '../../domain/limits.json';
-import { useAsyncAction, useInitialImportDraft, useToast } from '../../hooks';
+import { useAsyncAction, useDiscardGuard, useInitialImportDraft, useToast } from '../../hooks';
 import { cleanListName, getDefaultListName, listUnmappedFields } from '../../importer';
 import { ROUTE } from '../../navigation/routes';
 import { selectStockList, selectStockLists } from '../../selectors/recordSelectors';
@@ -12,6 +12,7 @@ import {
   Banner,
   BottomSheet,
   Button,
+  DiscardChangesSheet,
   ErrorBanner,
   LoadingState,
   Page,
@@ -29,6 +30,7 @@ const ValidationStatus = ({ form }) => {
   const [unmappedField] = listUnmappedFields(form.mapping);
 
   if (unmappedField) return <Banner message={t(`mapping.unmapped.${unmappedField}`)} />;
+  if (form.error) return <ErrorBanner error={form.error} />;
   if (!form.result || form.progress !== null) {
     return <LoadingState message={t('mapping.checking')} progress={form.progress} />;
   }
@@ -56,17 +58,24 @@ export const ColumnMappingPage = ({ navigation, route }) => {
   );
   const [name, setName] = useState(defaultName);
   const [update, setUpdate] = useState(null);
+  const discardGuard = useDiscardGuard(form.hasChanges || name !== defaultName);
 
   const saveList = async task => {
     const listName = cleanListName(name) || defaultName;
     const savedList = await dispatch(createStockList(listName, form.version, task));
     showToast(t('mapping.saved'));
+    discardGuard.allowClose();
     navigation.popToTop();
     navigation.navigate(ROUTE.LIST_DETAIL, { listId: savedList.id });
   };
 
   const reviewChanges = async task =>
     setUpdate(await dispatch(planListUpdate(list, form.version, task)));
+
+  const returnToList = () => {
+    discardGuard.allowClose();
+    navigation.popTo(ROUTE.LIST_DETAIL, { listId: list.id });
+  };
 
   const saveLabel = form.version
     ? t('mapping.save', { count: form.result.items.length })
@@ -97,7 +106,7 @@ export const ColumnMappingPage = ({ navigation, route }) => {
           list={list}
           update={update}
           onClose={() => setUpdate(null)}
-          onUpdated={() => navigation.popTo(ROUTE.LIST_DETAIL, { listId: list.id })}
+          onUpdated={returnToList}
         />
       ) : (
         <TextField
@@ -123,6 +132,7 @@ export const ColumnMappingPage = ({ navigation, route }) => {
       >
         <ErrorBanner error={saving.error} />
       </BottomSheet>
+      <DiscardChangesSheet {...discardGuard.sheetProps} />
     </Page>
   );
 };

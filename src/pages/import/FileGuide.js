@@ -1,10 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
 
-import { shareTemplateFile } from '../../actions/importActions';
-import { useAsyncAction } from '../../hooks';
 import { STATED_LIMITS } from '../../importer';
-import { Button, Card, EmptyState, ErrorBanner, IconTile, ListRow } from '../../widgets';
+import { Card, EmptyState, IconTile, ListRow } from '../../widgets';
+import { TemplateButton } from '../../widgets/lists';
 
 const COLUMN_GUIDES = [
   { name: 'epc', icon: 'tag-outline', tone: 'accent' },
@@ -14,8 +12,6 @@ const COLUMN_GUIDES = [
 
 export const FileGuide = () => {
   const { t } = useTranslation('import');
-  const dispatch = useDispatch();
-  const sharing = useAsyncAction();
 
   return (
     <>
@@ -34,14 +30,7 @@ export const FileGuide = () => {
           />
         ))}
       </Card>
-      <ErrorBanner error={sharing.error} />
-      <Button
-        isCompact
-        variant="text"
-        label={t('home:firstImport.template')}
-        isLoading={sharing.isRunning}
-        onPress={() => sharing.run(() => dispatch(shareTemplateFile()))}
-      />
+      <TemplateButton />
     </>
   );
 };

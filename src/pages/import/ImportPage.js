@@ -1,7 +1,8 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 
-import { useImportDraft } from '../../hooks';
+import { useDiscardGuard, useImportDraft, useSourceReader } from '../../hooks';
 import { findDefaultTable } from '../../importer';
+import { DiscardChangesSheet } from '../../widgets';
 import { PreviewStep } from './PreviewStep';
 import { SourceStep } from './SourceStep';
 
@@ -9,21 +10,33 @@ import { SourceStep } from './SourceStep';
 export const ImportPage = ({ route }) => {
   const listId = route.params?.listId;
   const { draft, setDraft } = useImportDraft();
+  const [link, setLink] = useState('');
+  const reading = useSourceReader();
+  // A user who leaves after a link was refused has no further use for it.
+  const discardGuard = useDiscardGuard(link.trim() !== '' && !reading.error);
 
   useEffect(() => () => setDraft(null), [setDraft]);
 
-  return draft ? (
-    <PreviewStep
-      listId={listId}
-      source={draft.source}
-      table={draft.table}
-      onChangeTable={table => setDraft({ source: draft.source, table })}
-      onChangeSource={() => setDraft(null)}
-    />
-  ) : (
-    <SourceStep
-      listId={listId}
-      onRead={source => setDraft({ source, table: findDefaultTable(source.sheets) })}
-    />
+  return (
+    <>
+      {draft ? (
+        <PreviewStep
+          listId={listId}
+          source={draft.source}
+          table={draft.table}
+          onChangeTable={table => setDraft({ source: draft.source, table })}
+          onChangeSource={() => setDraft(null)}
+        />
+      ) : (
+        <SourceStep
+          listId={listId}
+          reading={reading}
+          link={link}
+          onChangeLink={setLink}
+          onRead={source => setDraft({ source, table: findDefaultTable(source.sheets) })}
+        />
+      )}
+      <DiscardChangesSheet {...discardGuard.sheetProps} />
+    </>
   );
 };

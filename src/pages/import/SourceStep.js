@@ -4,7 +4,6 @@ import { useDispatch } from 'react-redux';
 
 import { readLinkSource } from '../../actions/importActions';
 import { SOURCE_TYPE } from '../../domain/records';
-import { useSourceReader } from '../../hooks';
 import {
   Button,
   ErrorBanner,
@@ -16,17 +15,21 @@ import {
 import { FileGuide } from './FileGuide';
 import { LinkForm } from './LinkForm';
 
-export const SourceStep = ({ listId, onRead }) => {
+/** `reading` is a `useSourceReader` result. */
+export const SourceStep = ({ listId, reading, link, onChangeLink, onRead }) => {
   const { t } = useTranslation('import');
   const dispatch = useDispatch();
-  const reading = useSourceReader();
-  const [sourceType, setSourceType] = useState(SOURCE_TYPE.FILE);
-  const [link, setLink] = useState('');
+  const [sourceType, setSourceType] = useState(link ? SOURCE_TYPE.SHEET : SOURCE_TYPE.FILE);
   const isFile = sourceType === SOURCE_TYPE.FILE;
 
   const changeSourceType = value => {
     reading.clearError();
     setSourceType(value);
+  };
+
+  const changeLink = text => {
+    reading.clearError();
+    onChangeLink(text);
   };
 
   const readLink = () =>
@@ -69,7 +72,7 @@ export const SourceStep = ({ listId, onRead }) => {
           <FileGuide />
         </>
       ) : (
-        <LinkForm link={link} error={reading.error} onChange={setLink} onSubmit={readLink} />
+        <LinkForm link={link} error={reading.error} onChange={changeLink} onSubmit={readLink} />
       )}
       <ProgressSheet
         action={reading}

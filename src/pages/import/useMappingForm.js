@@ -14,13 +14,14 @@ import {
  * from those of `list`, if there is one. `version` is `null` until the choices can be saved.
  */
 export const useMappingForm = ({ source, table }, list) => {
-  const [options, setOptions] = useState(() => {
+  const [initialOptions] = useState(() => {
     const headers = listHeaders(table);
     return {
       mapping: list ? restoreMapping(list.mapping, headers) : guessMapping(headers),
       skipZeroQty: list?.importOptions.skipZeroQty ?? false,
     };
   });
+  const [options, setOptions] = useState(initialOptions);
 
   const validation = useAsyncData(
     useCallback(
@@ -42,6 +43,8 @@ export const useMappingForm = ({ source, table }, list) => {
   return {
     ...options,
     result,
+    hasChanges: options !== initialOptions,
+    error: validation.error,
     progress: validation.isLoading ? validation.progress : null,
     version: canSave ? { source, table, ...options, result } : null,
     mapField,

@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { WHOLE_FILE_FILTER } from '../../domain/filter';
+import { isWholeFile, WHOLE_FILE_FILTER } from '../../domain/filter';
 import { useSearch } from '../../hooks';
 import {
   Banner,
@@ -59,6 +59,8 @@ export const ItemBrowser = ({
     tableRef.current.scrollToOffset({ offset: 0, animated: false });
   };
 
+  const clearFilter = () => onChangeFilter(WHOLE_FILE_FILTER);
+
   const getStatus = () => {
     if (isSorting) return t('sort.running');
     if (isSearching) return t('searching');
@@ -103,9 +105,13 @@ export const ItemBrowser = ({
         }
         emptyState={
           filteredItems.length > 0 ? (
-            <NoMatchState query={query} />
+            <NoMatchState query={query}>
+              {isWholeFile(filter) ? null : (
+                <Button variant="secondary" label={t('searchWholeList')} onPress={clearFilter} />
+              )}
+            </NoMatchState>
           ) : (
-            <EmptyFilterState onClear={() => onChangeFilter(WHOLE_FILE_FILTER)} />
+            <EmptyFilterState onClear={clearFilter} />
           )
         }
       />

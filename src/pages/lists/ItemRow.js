@@ -10,7 +10,7 @@ export const ItemRow = ({ item }) => {
   const quantityText = item.qty === 1 ? null : t('quantity', { qty: item.qty });
 
   if (isNarrowScreen) {
-    const detail = [item.group, item.location, quantityText].filter(Boolean).join(' · ');
+    const detail = [quantityText, item.group, item.location].filter(Boolean).join(' · ');
     return (
       <View style={styles.row}>
         <ItemSummary item={item} detail={detail} />

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { createFilterPredicate, WHOLE_FILE_FILTER } from '../../domain/filter';
-import { useAsyncData, useDisclosure, useFormatters, useServices } from '../../hooks';
+import { useAsyncData, useDisclosure, useServices } from '../../hooks';
 import { ROUTE } from '../../navigation/routes';
 import { selectStockList } from '../../selectors/recordSelectors';
 import {
@@ -16,6 +16,7 @@ import {
   Page,
   PageHeader,
 } from '../../widgets';
+import { useListSummary } from '../../widgets/lists';
 import { ItemBrowser } from './ItemBrowser';
 import { ListMenu } from './ListMenu';
 import { RefreshSheets } from './RefreshSheets';
@@ -23,16 +24,19 @@ import { useListRefresh } from './useListRefresh';
 
 const DeletedList = () => {
   const { t } = useTranslation('lists');
+  const navigation = useNavigation();
   return (
     <Page header={<PageHeader title={t('title')} />}>
-      <EmptyState icon="delete-outline" title={t('deleted.title')} message={t('deleted.message')} />
+      <EmptyState icon="delete-outline" title={t('deleted.title')} message={t('deleted.message')}>
+        <Button label={t('deleted.back')} onPress={() => navigation.goBack()} />
+      </EmptyState>
     </Page>
   );
 };
 
 const ListDetail = ({ list }) => {
   const { t } = useTranslation('lists');
-  const { formatDateTime } = useFormatters();
+  const summary = useListSummary(list);
   const { database } = useServices();
   const navigation = useNavigation();
   const menu = useDisclosure();
@@ -65,10 +69,7 @@ const ListDetail = ({ list }) => {
   const header = (
     <PageHeader
       title={list.name}
-      subtitle={t('home:listSummary', {
-        count: list.rowCount,
-        time: formatDateTime(list.lastRefreshedAt, { isInline: true }),
-      })}
+      subtitle={summary}
       actions={
         <>
           <IconButton icon="refresh" label={t('refresh.action')} onPress={refresh.refreshList} />

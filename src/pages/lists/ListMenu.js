@@ -5,8 +5,8 @@ import { useDispatch } from 'react-redux';
 import { deleteStockList } from '../../actions/listActions';
 import { useDisclosure, useToast } from '../../hooks';
 import { ROUTE } from '../../navigation/routes';
-import { BottomSheet, ConfirmSheet, MenuSheet } from '../../widgets';
-import { RenameForm } from './RenameForm';
+import { ConfirmSheet, MenuSheet } from '../../widgets';
+import { RenameSheet } from './RenameSheet';
 
 export const ListMenu = ({ list, isOpen, onClose, onRemap }) => {
   const { t } = useTranslation('lists');
@@ -47,13 +47,7 @@ export const ListMenu = ({ list, isOpen, onClose, onRemap }) => {
   return (
     <>
       <MenuSheet isOpen={isOpen} onClose={onClose} title={list.name} commands={commands} />
-      <BottomSheet
-        isOpen={renameSheet.isOpen}
-        onClose={renameSheet.close}
-        title={t('rename.title')}
-      >
-        <RenameForm list={list} onRenamed={renameSheet.close} />
-      </BottomSheet>
+      <RenameSheet list={list} isOpen={renameSheet.isOpen} onClose={renameSheet.close} />
       <ConfirmSheet
         isDestructive
         isOpen={deleteSheet.isOpen}

@@ -30,6 +30,7 @@ const LayoutChangeSummary = ({ list, layoutChange }) => {
             leading={<Icon name="minus-circle" color="missing" />}
             title={t('layout.removed')}
             subtitle={removedHeaders.join(', ')}
+            subtitleLineCount={3}
           />
         ) : null}
         {addedHeaders.length > 0 ? (
@@ -37,6 +38,7 @@ const LayoutChangeSummary = ({ list, layoutChange }) => {
             leading={<Icon name="plus-circle" color="matched" />}
             title={t('layout.added')}
             subtitle={addedHeaders.join(', ')}
+            subtitleLineCount={3}
           />
         ) : null}
       </Card>

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { reconcileNotifications, setNotificationsOn } from '../../actions/notificationActions';
-import { useAsyncAction, useServices } from '../../hooks';
+import { useAsyncAction, useIsNarrowScreen, useServices } from '../../hooks';
 import { selectNotificationState } from '../../selectors/reminderSelectors';
 import { selectSettings } from '../../selectors/settingsSelectors';
 import { Banner, Card, ErrorBanner, IconTile, ListRow, Toggle } from '../../widgets';
@@ -13,6 +13,7 @@ export const NotificationCard = () => {
   const { t } = useTranslation('reminders');
   const dispatch = useDispatch();
   const { notifications } = useServices();
+  const isNarrowScreen = useIsNarrowScreen();
   const opening = useAsyncAction();
   const { notificationsOn } = useSelector(selectSettings);
   const { permission, isExactAlarmDenied, hasScheduleFailed } =
@@ -26,10 +27,12 @@ export const NotificationCard = () => {
       <Card hasRows>
         <ListRow
           leading={
-            <IconTile
-              name={isOn ? 'bell-outline' : 'bell-off-outline'}
-              tone={isOn ? 'accent' : undefined}
-            />
+            isNarrowScreen ? null : (
+              <IconTile
+                name={isOn ? 'bell-outline' : 'bell-off-outline'}
+                tone={isOn ? 'accent' : undefined}
+              />
+            )
           }
           title={t('notifications.title')}
           subtitle={t(isBlocked ? 'notifications.blocked' : statusKey)}

@@ -1,5 +1,5 @@
 import { useFormik } from 'formik';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
@@ -7,12 +7,20 @@ import { useDispatch, useSelector } from 'react-redux';
 import { deleteReminder, saveReminder } from '../../actions/reminderActions';
 import { WHOLE_FILE_FILTER } from '../../domain/filter';
 import { getNextOccurrence } from '../../domain/reminderSchedule';
-import { useAsyncAction, useDisclosure, useFormatters, useServices, useToast } from '../../hooks';
+import {
+  useAsyncAction,
+  useDiscardGuard,
+  useDisclosure,
+  useFormatters,
+  useServices,
+  useToast,
+} from '../../hooks';
 import { selectStockLists } from '../../selectors/recordSelectors';
 import { selectReminder } from '../../selectors/reminderSelectors';
 import {
   Button,
   ConfirmSheet,
+  DiscardChangesSheet,
   Dropdown,
   ErrorBanner,
   FormField,
@@ -33,24 +41,24 @@ export const ReminderFormPage = ({ navigation, route }) => {
   const showToast = useToast();
   const saving = useAsyncAction();
   const deleteSheet = useDisclosure();
+  const [isFinished, setIsFinished] = useState(false);
   const { reminderId } = route.params;
   const reminder = useSelector(state => selectReminder(state, reminderId));
   const lists = useSelector(selectStockLists);
   const [initialValues] = useState(() =>
-    buildInitialValues({ reminder, listId: lists[0].id, now: clock.getTime() })
+    buildInitialValues({ reminder, listId: lists[0]?.id, now: clock.getTime() })
   );
+
+  const closeWithToast = message => {
+    showToast(message, { isRaised: true });
+    setIsFinished(true);
+  };
 
   const saveAndClose = async values => {
     const nextTime = getNextOccurrence(values, clock.getTime());
-    await dispatch(saveReminder(values));
-    showToast(t('form.saved', { time: formatDateTime(nextTime, { isInline: true }) }));
-    navigation.goBack();
-  };
-
-  const deleteAndClose = async () => {
-    await dispatch(deleteReminder(reminderId));
-    showToast(t('delete.done'));
-    navigation.goBack();
+    // A deletion wins over an edit in sync, so a reminder deleted meanwhile gets a new ID.
+    await dispatch(saveReminder({ ...values, id: reminder?.id }));
+    closeWithToast(t('form.saved', { time: formatDateTime(nextTime, { isInline: true }) }));
   };
 
   const form = useFormik({
@@ -58,14 +66,25 @@ export const ReminderFormPage = ({ navigation, route }) => {
     validate: values => validateValues(values, clock.getTime()),
     onSubmit: values => saving.run(() => saveAndClose(values)),
   });
+  const discardGuard = useDiscardGuard(form.dirty && !isFinished);
   const list = lists.find(({ id }) => id === form.values.listId);
+
+  useEffect(() => {
+    // The page has lost focus if the user pressed Back during the write.
+    if (isFinished && navigation.isFocused()) navigation.goBack();
+  }, [isFinished, navigation]);
+
+  const deleteAndClose = async () => {
+    await dispatch(deleteReminder(reminderId));
+    closeWithToast(t('delete.done'));
+  };
 
   const changeList = listId => {
     if (listId !== list?.id) form.setValues({ ...form.values, listId, filter: WHOLE_FILE_FILTER });
   };
 
   const deleteButton = (
-    <IconButton icon="trash-can-outline" label={t('delete.action')} onPress={deleteSheet.open} />
+    <IconButton icon="delete-outline" label={t('delete.action')} onPress={deleteSheet.open} />
   );
 
   return (
@@ -73,17 +92,22 @@ export const ReminderFormPage = ({ navigation, route }) => {
       header={
         <PageHeader
           title={t(reminderId ? 'editReminder' : 'newReminder')}
-          actions={reminderId ? deleteButton : null}
+          actions={reminder ? deleteButton : null}
         />
       }
       primaryAction={
-        <Button label={t('form.save')} isLoading={saving.isRunning} onPress={form.submitForm} />
+        <Button
+          label={t('form.save')}
+          isDisabled={!list}
+          isLoading={saving.isRunning}
+          onPress={form.submitForm}
+        />
       }
       contentStyle={styles.content}
     >
       <ErrorBanner error={saving.error} />
       {reminderId ? <SyncRefusalBanner recordId={reminderId} /> : null}
-      <FormField label={t('form.list')}>
+      <FormField label={t('form.list')} error={list ? null : t('form.listDeleted')}>
         <Dropdown
           label={t('form.list')}
           placeholder={t('form.chooseList')}
@@ -110,11 +134,12 @@ export const ReminderFormPage = ({ navigation, route }) => {
         isOpen={deleteSheet.isOpen}
         onClose={deleteSheet.close}
         onConfirm={deleteAndClose}
-        icon="trash-can-outline"
+        icon="delete-outline"
         title={t('delete.title')}
         message={t('delete.message')}
         confirmLabel={t('common:actions.delete')}
       />
+      <DiscardChangesSheet {...discardGuard.sheetProps} />
     </Page>
   );
 };

@@ -6,7 +6,7 @@ import { useDispatch } from 'react-redux';
 import { saveReminder } from '../../actions/reminderActions';
 import { REPEAT } from '../../domain/records';
 import { getNextOccurrence } from '../../domain/reminderSchedule';
-import { useCurrentTime, useErrorToast, useFormatters } from '../../hooks';
+import { useCurrentTime, useErrorToast, useFormatters, useIsNarrowScreen } from '../../hooks';
 import { ROUTE } from '../../navigation/routes';
 import { IconTile, ListRow, Toggle, Typography } from '../../widgets';
 import { useScheduleText } from '../../widgets/reminders';
@@ -23,6 +23,7 @@ export const ReminderRow = ({ reminder, list }) => {
   const navigation = useNavigation();
   const dispatch = useDispatch();
   const showError = useErrorToast();
+  const isNarrowScreen = useIsNarrowScreen();
   const scheduleText = useScheduleText(reminder);
   const nextTime = getNextOccurrence(reminder, useCurrentTime());
   const isOn = reminder.enabled && nextTime !== null;
@@ -42,7 +43,9 @@ export const ReminderRow = ({ reminder, list }) => {
     <View style={styles.row}>
       <ListRow
         leading={
-          <IconTile name={REPEAT_ICONS[reminder.repeat]} tone={isOn ? 'accent' : undefined} />
+          isNarrowScreen ? null : (
+            <IconTile name={REPEAT_ICONS[reminder.repeat]} tone={isOn ? 'accent' : undefined} />
+          )
         }
         title={list.name}
         subtitle={scheduleText}

@@ -22,6 +22,7 @@ export const WeekdayField = ({ weekdays, error, onChange }) => {
               label={t(`common:date.shortWeekdays.${weekday}`)}
               icon={isSelected ? 'check-circle' : 'circle-outline'}
               isSelected={isSelected}
+              style={styles.chip}
               onPress={() =>
                 onChange(
                   isSelected ? weekdays.filter(day => day !== weekday) : [...weekdays, weekday]
@@ -37,4 +38,5 @@ export const WeekdayField = ({ weekdays, error, onChange }) => {
 
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8, marginVertical: -6 },
+  chip: { flexGrow: 1, minWidth: '22%' },
 });

@@ -1,1 +1,3 @@
 export { ListUpdateSheet } from './ListUpdateSheet';
+export { TemplateButton } from './TemplateButton';
+export { useListSummary } from './useListSummary';

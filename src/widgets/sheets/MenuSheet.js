@@ -27,6 +27,7 @@ export const MenuSheet = ({ isOpen, onClose, title, commands }) => (
             title={label}
             titleColor={tone}
             subtitle={description}
+            subtitleLineCount={3}
             trailing={null}
             onPress={closeAndRun}
           />

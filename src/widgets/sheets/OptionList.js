@@ -36,6 +36,7 @@ export const OptionList = ({
         aria-checked={isSelected}
         title={option.label}
         subtitle={getDescription(option)}
+        subtitleLineCount={2}
         trailing={
           <Icon
             name={isSelected ? 'radiobox-marked' : 'radiobox-blank'}

@@ -2,20 +2,33 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { getFoundPercent } from '../../domain/classification';
-import { useFormatters } from '../../hooks';
+import { useFormatters, useIsNarrowScreen } from '../../hooks';
 import { Icon } from '../display/Icon';
 import { ProgressRing } from '../display/ProgressRing';
 import { Typography } from '../display/Typography';
 import { ListRow } from '../layout/ListRow';
 
 /** A finished session: its share found, list, date, label and missing count. */
-export const SessionRow = ({ session, ...rowProps }) => {
+export const SessionRow = ({ session, children, ...rowProps }) => {
   const { t } = useTranslation();
   const { formatAuditLabel, formatDateTime } = useFormatters();
   const { listName, sourceSessions } = session;
   const titleKey = sourceSessions.length === 1 ? 'recountTitle' : 'combinedTitle';
   const percent = getFoundPercent(session.counts);
   const isComplete = session.counts.missing === 0;
+  const isNarrowScreen = useIsNarrowScreen();
+
+  const outcome = (
+    <Typography
+      variant="captionStrong"
+      color={isComplete ? 'matched' : 'missing'}
+      style={isNarrowScreen ? null : styles.trailingOutcome}
+    >
+      {isComplete
+        ? t('session.allFound')
+        : t('session.missingCount', { value: session.counts.missing })}
+    </Typography>
+  );
 
   return (
     <ListRow
@@ -32,23 +45,15 @@ export const SessionRow = ({ session, ...rowProps }) => {
       }
       title={sourceSessions.length === 0 ? listName : t(`sessions:${titleKey}`, { listName })}
       subtitle={`${formatDateTime(session.finishedAt)} · ${formatAuditLabel(session.filter)}`}
-      trailing={
-        <Typography
-          variant="captionStrong"
-          color={isComplete ? 'matched' : 'missing'}
-          align="right"
-          style={styles.outcome}
-        >
-          {isComplete
-            ? t('session.allFound')
-            : t('session.missingCount', { value: session.counts.missing })}
-        </Typography>
-      }
+      trailing={isNarrowScreen ? null : outcome}
       {...rowProps}
-    />
+    >
+      {isNarrowScreen ? outcome : null}
+      {children}
+    </ListRow>
   );
 };
 
 const styles = StyleSheet.create({
-  outcome: { maxWidth: '30%' },
+  trailingOutcome: { maxWidth: '24%', textAlign: 'right' },
 });

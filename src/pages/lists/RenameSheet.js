@@ -4,26 +4,31 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { renameStockList } from '../../actions/listActions';
 import limits from '../../domain/limits.json';
-import { useAsyncAction, useToast } from '../../hooks';
+import { useAsyncAction, useDisclosure, useToast } from '../../hooks';
 import { cleanListName, isListNameTaken } from '../../importer';
 import { selectStockLists } from '../../selectors/recordSelectors';
-import { Button, ErrorBanner, TextField } from '../../widgets';
+import { BottomSheet, Button, DiscardChangesSheet, ErrorBanner, TextField } from '../../widgets';
 
 const findNameError = (name, takenNames) => {
   if (!name) return 'name.empty';
   return isListNameTaken(name, takenNames) ? 'name.taken' : null;
 };
 
-export const RenameForm = ({ list, onRenamed }) => {
+const RenameForm = ({ list, initialName, onChange, onRenamed }) => {
   const { t } = useTranslation('lists');
   const dispatch = useDispatch();
   const showToast = useToast();
   const saving = useAsyncAction();
-  const [name, setName] = useState(list.name);
+  const [name, setName] = useState(initialName);
   const takenNames = useSelector(selectStockLists)
     .filter(({ id }) => id !== list.id)
     .map(otherList => otherList.name);
   const errorKey = findNameError(cleanListName(name), takenNames);
+
+  const changeName = text => {
+    setName(text);
+    onChange(text);
+  };
 
   const saveName = () => {
     if (errorKey) return;
@@ -40,7 +45,7 @@ export const RenameForm = ({ list, onRenamed }) => {
         label={t('name.label')}
         value={name}
         error={errorKey ? t(errorKey) : null}
-        onChangeText={setName}
+        onChangeText={changeName}
         onSubmitEditing={saveName}
         maxLength={limits.maxListNameLength}
         enterKeyHint="done"
@@ -51,6 +56,36 @@ export const RenameForm = ({ list, onRenamed }) => {
         isDisabled={errorKey !== null}
         isLoading={saving.isRunning}
         onPress={saveName}
+      />
+    </>
+  );
+};
+
+export const RenameSheet = ({ list, isOpen, onClose }) => {
+  const { t } = useTranslation('lists');
+  const discardSheet = useDisclosure();
+  // The form unmounts while the discard question shows, so this holds a copy of its text.
+  const [typedName, setTypedName] = useState(null);
+  const name = typedName ?? list.name;
+
+  const closeSheet = () => {
+    setTypedName(null);
+    onClose();
+  };
+
+  return (
+    <>
+      <BottomSheet
+        isOpen={discardSheet.isOpen ? false : isOpen}
+        onClose={name === list.name ? closeSheet : discardSheet.open}
+        title={t('rename.title')}
+      >
+        <RenameForm list={list} initialName={name} onChange={setTypedName} onRenamed={closeSheet} />
+      </BottomSheet>
+      <DiscardChangesSheet
+        isOpen={discardSheet.isOpen}
+        onClose={discardSheet.close}
+        onDiscard={closeSheet}
       />
     </>
   );
