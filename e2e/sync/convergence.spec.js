@@ -6,11 +6,13 @@ import { waitForTimeout } from '../../src/tasks';
 import { expectLatestEditsWon, expectNothingLost } from './editHistory';
 import { expect, test } from './fixtures';
 import { NETWORK_FAULT } from './HeadlessPhone';
-import { RANDOM_EDITS } from './randomEdits';
+import { importList, RANDOM_EDITS } from './randomEdits';
 import { readAccountData } from './readAccountData';
 
 const SEED_COUNT = Number(process.env.SYNC_SEED_COUNT ?? 4);
-const STEP_COUNT = 80;
+// Short rounds keep a later edit from hiding a wrong outcome.
+const ROUND_COUNT = 5;
+const STEPS_PER_ROUND = 12;
 const NETWORK_OUTCOMES = [...Object.values(NETWORK_FAULT), ...Array(17).fill(undefined)];
 
 const DISRUPTIONS = [
@@ -29,7 +31,8 @@ const runRandomStep = async (step, histories) => {
   const { phone, phoneIndex, choose } = step;
   if (choose([true, false, false, false])) await choose(DISRUPTIONS)(step);
   try {
-    const edit = await choose(RANDOM_EDITS)(step);
+    const hasList = Object.keys(phone.state.stockLists).length > 0;
+    const edit = await (hasList ? choose(RANDOM_EDITS) : importList)(step);
     if (edit) histories.get(phone.credentials).push({ ...edit, phoneIndex });
   } catch (error) {
     // The other phone's deletion can arrive in the middle of an edit.
@@ -49,6 +52,19 @@ const syncWithoutFaults = async (phones, credentials) => {
   for (const phone of [...phones, ...phones, ...phones]) await phone.completeSync();
 };
 
+const expectConvergence = async (phones, newPhone, history) => {
+  await newPhone.completeSync();
+  const serverData = await readAccountData(newPhone);
+  await newPhone.stopApp();
+
+  for (const phone of phones) {
+    expect(phone.state.sync.pendingChanges).toEqual([]);
+    expect(await readAccountData(phone)).toEqual(serverData);
+  }
+  expectNothingLost(history, serverData);
+  if (phones.every(phone => phone.clockErrorMs === 0)) expectLatestEditsWon(history, serverData);
+};
+
 for (let seed = 1; seed <= SEED_COUNT; seed += 1) {
   test(`two phones converge with seed ${seed}`, async ({ account, server, launchPhone }) => {
     const choose = createChooser(seed);
@@ -57,31 +73,30 @@ for (let seed = 1; seed <= SEED_COUNT; seed += 1) {
     const clockErrorMs = seed % 3 === 0 ? choose([1, -1]) * millisecondsInDay : 0;
     const accounts = [account, (await server.devApi.post('/accounts', {})).data];
     const histories = new Map(accounts.map(credentials => [credentials, []]));
-    const phones = [
-      await launchPhone({ chooseNetworkFault }),
-      await launchPhone({ chooseNetworkFault, clockErrorMs }),
-    ];
+    const phones = [await launchPhone(), await launchPhone({ clockErrorMs })];
+    let stepTime = Date.now();
 
-    const startTime = Date.now();
-    for (let stepIndex = 0; stepIndex < STEP_COUNT; stepIndex += 1) {
-      const phoneIndex = choose([0, 1]);
-      const phone = phones[phoneIndex];
-      const time = startTime + stepIndex + phone.clockErrorMs;
-      await runRandomStep({ phone, phoneIndex, choose, time, accounts }, histories);
-    }
+    for (let roundIndex = 0; roundIndex < ROUND_COUNT; roundIndex += 1) {
+      for (const phone of phones) phone.chooseNetworkFault = chooseNetworkFault;
+      choose(phones).setOnline(choose([true, false, false, false]));
 
-    for (const [credentials, history] of histories) {
-      await syncWithoutFaults(phones, credentials);
-      const newPhone = await launchPhone({ credentials });
-      await newPhone.completeSync();
-      const serverData = await readAccountData(newPhone);
-
-      for (const phone of phones) {
-        expect(phone.state.sync.pendingChanges).toEqual([]);
-        expect(await readAccountData(phone)).toEqual(serverData);
+      for (let stepIndex = 0; stepIndex < STEPS_PER_ROUND; stepIndex += 1) {
+        const phoneIndex = choose([0, 1]);
+        const phone = phones[phoneIndex];
+        stepTime += 1;
+        const time = stepTime + phone.clockErrorMs;
+        await runRandomStep({ phone, phoneIndex, choose, time, accounts }, histories);
       }
-      expectNothingLost(history, serverData);
-      if (clockErrorMs === 0) expectLatestEditsWon(history, serverData);
+
+      // The first account comes last, so that both phones start the next round on it.
+      for (const credentials of accounts.toReversed()) {
+        await syncWithoutFaults(phones, credentials);
+        await expectConvergence(
+          phones,
+          await launchPhone({ credentials }),
+          histories.get(credentials)
+        );
+      }
     }
   });
 }

@@ -20,7 +20,7 @@ const UNREAD = { category: CATEGORY.MISSING, readCount: 0, lastRssi: null, lastR
 const buildVersionItems = ({ choose, time }) =>
   buildItems(choose([1, 2, 3]), () => ({ name: `လက်စွပ် ${time}` }));
 
-const importList = async step => {
+export const importList = async step => {
   const items = buildVersionItems(step);
   const fields = buildStockList({ lastRefreshedAt: step.time });
   const { id } = await step.phone.database.createStockList(fields, items);
@@ -80,10 +80,10 @@ const applyToRandomRecord = (stateKey, editRecord) => async step => {
   return record && editRecord(step, record);
 };
 
-/** An edit that is listed twice is twice as likely. */
+/** An edit is listed once for each unit of its weight. */
 export const RANDOM_EDITS = [
   importList,
-  importList,
+  applyToRandomRecord('stockLists', refreshList),
   ...[refreshList, renameList, changeNote, changeNote, finishSession, saveReminder]
     .flatMap(editList => [editList, editList])
     .map(editList => applyToRandomRecord('stockLists', editList)),

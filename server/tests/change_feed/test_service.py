@@ -5,7 +5,7 @@ import pytest
 from tallywave.change_feed import service
 from tallywave.sync.dependencies import begin_write
 from tallywave.sync.scope import AccountScope
-from tests.sync.builders import build_change, build_epc, build_reminder
+from tests.sync.builders import build_change, build_epc, build_refresh, build_reminder
 
 
 def test_cursor_skips_delivered_changes(phone):
@@ -59,6 +59,16 @@ def test_retry_delivers_current_record_again(phone):
     phone.rename_list(stock_list, "First", change)
 
     assert phone.get_changes(cursor)["stockLists"] == [stock_list | {"name": "Second"}]
+
+
+def test_losing_refresh_delivers_winning_refresh_again(phone):
+    stock_list = phone.upload_list()
+    winning_refresh = phone.upload_list(build_refresh(stock_list, lastRefreshedAt=3000), stock_list)
+    cursor = phone.get_changes()["cursor"]
+
+    phone.upload_list(build_refresh(stock_list, lastRefreshedAt=2000), stock_list)
+
+    assert phone.get_changes(cursor)["stockLists"] == [winning_refresh]
 
 
 def test_write_cannot_commit_before_earlier_write(phone, session_factory, account, clock):
