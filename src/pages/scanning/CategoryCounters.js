@@ -8,6 +8,9 @@ import { RADIUS, useTheme } from '../../theme';
 import { CategoryIcon, Touchable, Typography } from '../../widgets';
 import { FittedNumber } from './FittedNumber';
 
+// A tile is a quarter of the screen wide.
+const MAX_LABEL_FONT_SCALE = 1.05;
+
 const CounterTile = memo(({ category, count, onSelect }) => {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -29,6 +32,7 @@ const CounterTile = memo(({ category, count, onSelect }) => {
           color={category}
           numberOfLines={1}
           adjustsFontSizeToFit
+          maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
           style={styles.labelText}
         >
           {label}

@@ -5,10 +5,18 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { TEXT_VARIANTS } from '../../theme';
 import { Typography } from '../../widgets';
 
-// The advance of a digit relative to the font size, in the wider of the two scripts.
-const DIGIT_WIDTH_RATIO = 0.62;
+// The advance of the widest digit, and of a separator, relative to the font size.
+const DIGIT_WIDTH_RATIOS = { en: 0.62, my: 0.76 };
+const SEPARATOR_WIDTH_RATIO = 0.3;
 const LINE_HEIGHT_RATIO = 1.4;
 const MYANMAR_DESCENDER_RATIO = 0.2;
+
+const getWidthRatio = (text, language) =>
+  [...text].reduce(
+    (sum, character) =>
+      sum + (character === ',' ? SEPARATOR_WIDTH_RATIO : DIGIT_WIDTH_RATIOS[language]),
+    0
+  );
 
 /** A formatted number that shrinks until it fits on one line. */
 export const FittedNumber = ({ text, variant, ...textProps }) => {
@@ -16,7 +24,7 @@ export const FittedNumber = ({ text, variant, ...textProps }) => {
   const { fontScale } = useWindowDimensions();
   const [width, setWidth] = useState(0);
   const fullSize = TEXT_VARIANTS[variant].fontSize * fontScale;
-  const fittedSize = width > 0 ? width / (text.length * DIGIT_WIDTH_RATIO) : fullSize;
+  const fittedSize = width > 0 ? width / getWidthRatio(text, i18n.language) : fullSize;
   const spacing = {
     minHeight: Math.round(fullSize * LINE_HEIGHT_RATIO),
     marginBottom: i18n.language === 'my' ? fullSize * MYANMAR_DESCENDER_RATIO : 0,

@@ -11,6 +11,8 @@ import { FittedNumber } from './FittedNumber';
 
 const RING_SIZE = 128;
 const NARROW_RING_SIZE = 92;
+// The status keeps to one line, or the panel's height would change with the read rate.
+const MAX_STATUS_FONT_SCALE = 1.05;
 
 const STATUS_ICONS = {
   [SESSION_STATUS.DRAFT]: 'circle-outline',
@@ -53,7 +55,14 @@ export const ProgressPanel = memo(({ progress: { counts, readRate, status } }) =
         </Typography>
         <View style={styles.status}>
           {isNarrow ? null : <Icon name={STATUS_ICONS[status]} size={16} color={statusColor} />}
-          <Typography variant="captionStrong" color={statusColor} style={styles.statusText}>
+          <Typography
+            variant="captionStrong"
+            color={statusColor}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            maxFontSizeMultiplier={MAX_STATUS_FONT_SCALE}
+            style={styles.statusText}
+          >
             {t(`panel.status.${status}`, { readRate })}
           </Typography>
         </View>

@@ -5,7 +5,7 @@ import { useDispatch } from 'react-redux';
 
 import { pauseScan } from '../../actions/scanActions';
 import { deleteScanSession } from '../../actions/sessionActions';
-import { useDisclosure, useToast } from '../../hooks';
+import { useDisclosure, useIsNarrowScreen, useToast } from '../../hooks';
 import { IconButton } from '../../widgets';
 import { FeedbackSwitch, ReaderPowerChip } from '../../widgets/reader';
 import { DiscardSessionSheet } from '../../widgets/scanning';
@@ -15,6 +15,7 @@ export const ScanToolbar = memo(({ session }) => {
   const { t } = useTranslation('scanning');
   const dispatch = useDispatch();
   const showToast = useToast();
+  const isNarrowScreen = useIsNarrowScreen();
   const discardSheet = useDisclosure();
 
   const requestDiscard = () => {
@@ -35,6 +36,7 @@ export const ScanToolbar = memo(({ session }) => {
           label={t('sound')}
           onIcon="volume-high"
           offIcon="volume-off"
+          isIconOnly={isNarrowScreen}
         />
         <ReaderPowerChip />
       </View>

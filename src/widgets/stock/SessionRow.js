@@ -48,8 +48,7 @@ export const SessionRow = ({ session, children, ...rowProps }) => {
       trailing={isNarrowScreen ? null : outcome}
       {...rowProps}
     >
-      {isNarrowScreen ? outcome : null}
-      {children}
+      {children ?? (isNarrowScreen ? outcome : null)}
     </ListRow>
   );
 };
