@@ -9,10 +9,11 @@ import { createList, createReaderStub, createSettableClock } from './scannerFixt
 import { createTestStore } from './testStore';
 
 /** Returns a subscribed store with one list and a running `watchScanSession`, and its services. */
-export const createScanStore = async () => {
+export const createScanStore = async ({ items, listFields } = {}) => {
   const { store, services } = await createTestStore({
     clock: createSettableClock(),
     keepAwake: { activate: jest.fn(), deactivate: jest.fn() },
+    permissions: { checkBluetooth: async () => 'granted' },
     reader: createReaderStub(),
     sound: { playBeep: jest.fn() },
   });
@@ -22,7 +23,7 @@ export const createScanStore = async () => {
 
   const entitlement = buildEntitlement({ serverTime: TEST_TIME });
   store.dispatch(entitlementReceived({ entitlement, deviceTime: TEST_TIME }));
-  const list = await createList(database);
+  const list = await createList(database, items, listFields);
 
   const createSession = (request = { listId: list.id, filter: WHOLE_FILE_FILTER }) =>
     store.dispatch(createScanSession(request));

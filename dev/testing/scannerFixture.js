@@ -9,6 +9,7 @@ import { buildStockList, TEST_TIME } from './builders';
 export const createReaderStub = () => {
   const events = {
     tag: createEvent(),
+    searchRead: createEvent(),
     disconnect: createEvent(),
     fault: createEvent(),
     triggerChange: createEvent(),
@@ -16,6 +17,10 @@ export const createReaderStub = () => {
   return {
     startInventory: jest.fn(async () => {}),
     stopInventory: jest.fn(async () => {}),
+    startTagSearch: jest.fn(async () => {}),
+    setPower: jest.fn(async () => {}),
+    waitForConnection: async () => true,
+    onSearchRead: events.searchRead.subscribe,
     onTag: events.tag.subscribe,
     onDisconnect: events.disconnect.subscribe,
     onFault: events.fault.subscribe,
@@ -25,14 +30,23 @@ export const createReaderStub = () => {
   };
 };
 
-/** Returns a clock whose `time` a test can assign. */
+/** Returns a clock whose `time` a test can assign. `setTime` also notifies the screens. */
 export const createSettableClock = () => {
-  const clock = { time: TEST_TIME, getTime: () => clock.time };
+  const changeEvent = createEvent();
+  const clock = {
+    time: TEST_TIME,
+    getTime: () => clock.time,
+    onChange: changeEvent.subscribe,
+    setTime: time => {
+      clock.time = time;
+      changeEvent.emit();
+    },
+  };
   return clock;
 };
 
-export const createList = (database, items = ITEMS) => {
-  const { id, snapshotId, version, rowCount, ...fields } = buildStockList();
+export const createList = (database, items = ITEMS, overrides = {}) => {
+  const { id, snapshotId, version, rowCount, ...fields } = buildStockList(overrides);
   return database.createStockList(fields, items);
 };
 

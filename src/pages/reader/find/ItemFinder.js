@@ -34,7 +34,7 @@ const TargetCard = ({ item, isFound }) => {
   const category = isFound ? CATEGORY.MATCHED : CATEGORY.MISSING;
   const details = [item.group, item.location && t('expectedAt', { location: item.location })];
   return (
-    <Card testID="find-target" style={styles.target}>
+    <Card style={styles.target}>
       {isNarrowScreen ? null : <IconTile name={CATEGORY_ICONS[category]} tone={category} />}
       <ItemSummary item={item} detail={details.filter(Boolean).join(' · ')} />
     </Card>

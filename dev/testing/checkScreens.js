@@ -1,0 +1,44 @@
+import { screen } from '@testing-library/react-native';
+
+import { connectionOpened } from '../../src/reducers/readerReducer';
+import { pressButton, renderApp } from './renderApp';
+
+/** Renders Home over the result of `createScanStore`, with a connected reader. */
+export const openHome = async ({ store, ...services }) => {
+  store.dispatch(connectionOpened({ id: 'reader-1', name: 'CS108Reader4F21C8' }));
+  await renderApp({ store, services });
+};
+
+/** Renders Home with a paused check that has read `epcs`. */
+export const openHomeWithPausedCheck = async (fixture, epcs) => {
+  await fixture.scanTags(epcs);
+  await fixture.scanner.pause();
+  await openHome(fixture);
+};
+
+/** On Scan session, with items missing. */
+export const finishCheck = async () => {
+  await pressButton('Finish');
+  await pressButton(/^Finish (check|anyway)$/);
+};
+
+/** Renders the Results that Finish opens for a check that has read `epcs`. */
+export const openEditableResults = async (fixture, epcs = []) => {
+  await openHomeWithPausedCheck(fixture, epcs);
+  await pressButton('Resume');
+  await finishCheck();
+};
+
+/** Asserts the counters or tabs that `countsByLabel` names, such as `{ Matched: 2 }`. */
+export const expectCounts = countsByLabel => {
+  for (const [label, count] of Object.entries(countsByLabel)) {
+    expect(screen.getByLabelText(`${label}: ${count}`)).toBeOnTheScreen();
+  }
+};
+
+/** Asserts that the rows with `testId` match `patterns`, in order. */
+export const expectRows = (patterns, testId = 'result-row') => {
+  const rows = screen.getAllByTestId(testId);
+  expect(rows).toHaveLength(patterns.length);
+  rows.forEach((row, index) => expect(row).toHaveTextContent(patterns[index]));
+};
