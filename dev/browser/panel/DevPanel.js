@@ -1,4 +1,4 @@
-import { DemoLoginSection } from './DemoLoginSection';
+import { Introduction } from './Introduction';
 import { PhoneSection } from './PhoneSection';
 import { ReaderSection } from './ReaderSection';
 import { SamplesSection } from './SamplesSection';
@@ -8,7 +8,8 @@ import { StoreSection } from './StoreSection';
 /** Controls for the stand-ins, beside the phone frame. */
 export const DevPanel = ({ standIns }) => (
   <>
-    <DemoLoginSection standIns={standIns} />
+    <a href="#introduction">Demo login and simulator ↓</a>
+    <Introduction standIns={standIns} />
     <SamplesSection standIns={standIns} />
     <ReaderSection standIns={standIns} />
     <PhoneSection standIns={standIns} />

@@ -1,5 +1,7 @@
 import { useEffect, useState } from 'react';
 
+import { Section } from './Section';
+
 const MINUTE_MS = 60000;
 const HOUR_MS = 60 * MINUTE_MS;
 const CLOCK_STEPS = {
@@ -10,7 +12,7 @@ const CLOCK_STEPS = {
 };
 
 const Checkbox = ({ label, onChange }) => (
-  <label>
+  <label className="checkbox">
     <input type="checkbox" onChange={event => onChange(event.target.checked)} />
     {label}
   </label>
@@ -37,18 +39,18 @@ export const PhoneSection = ({ standIns }) => {
   };
 
   return (
-    <section>
-      <h2>Phone</h2>
+    <Section title="Phone" description="Clock, permissions, storage">
       <p>Clock: {new Date(time).toLocaleString()}</p>
       {Object.entries(CLOCK_STEPS).map(([label, advanceMs]) => (
         <button key={label} type="button" onClick={() => clock.advanceTime(advanceMs)}>
           {label}
         </button>
       ))}
-      <p>To go offline, use the browser&apos;s network tools.</p>
+      <hr />
       <Checkbox label="Deny Bluetooth" onChange={blockBluetooth} />
       <Checkbox label="Block notifications" onChange={blockNotifications} />
       <Checkbox label="Storage full" onChange={write => storage.setFaults({ write })} />
-    </section>
+      <p>To go offline, use the browser&apos;s network tools.</p>
+    </Section>
   );
 };

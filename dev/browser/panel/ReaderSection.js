@@ -7,6 +7,7 @@ import {
   FAULT,
   MAX_READ_RATE,
 } from '../../reader';
+import { Section } from './Section';
 
 // The first value of each control is the simulation's initial one.
 const CONTROLS = [
@@ -28,7 +29,7 @@ const CONTROLS = [
     ),
   },
   {
-    label: 'Find target',
+    label: 'Distance in Find item',
     methodName: 'setTargetRssi',
     values: {
       '2 m': DEFAULT_TARGET_RSSI,
@@ -44,7 +45,7 @@ const CONTROLS = [
     methodName: 'setBluetoothState',
     values: { On: 'PoweredOn', Off: 'PoweredOff', Absent: 'Unsupported' },
   },
-  { label: 'Location', methodName: 'setLocationOn', values: { On: true, Off: false } },
+  { label: "Phone's location", methodName: 'setLocationOn', values: { On: true, Off: false } },
 ];
 
 const formatFault = fault => fault.replace(/[A-Z]/g, letter => ` ${letter.toLowerCase()}`);
@@ -53,8 +54,7 @@ export const ReaderSection = ({ standIns: { reader } }) => {
   const [fault, setFault] = useState(FAULT.ANTENNA_ERROR);
 
   return (
-    <section>
-      <h2>Reader</h2>
+    <Section title="Reader" description="Power, trigger, distance, faults">
       <p>A simulated shop answers for the list being checked, with a few tags out of place.</p>
       {CONTROLS.map(({ label, methodName, values }) => (
         <label key={label}>
@@ -66,28 +66,27 @@ export const ReaderSection = ({ standIns: { reader } }) => {
           </select>
         </label>
       ))}
+      <label>
+        Fault
+        <select value={fault} onChange={event => setFault(event.target.value)}>
+          {Object.values(FAULT).map(value => (
+            <option key={value} value={value}>
+              {formatFault(value)}
+            </option>
+          ))}
+        </select>
+      </label>
+      <button type="button" onClick={() => reader.injectFault(fault)}>
+        Inject
+      </button>
       <button
         type="button"
         onPointerDown={() => reader.setTriggerPressed(true)}
         onPointerUp={() => reader.setTriggerPressed(false)}
         onPointerLeave={() => reader.setTriggerPressed(false)}
       >
-        Trigger
+        Hold trigger
       </button>
-      <select
-        aria-label="Reader fault"
-        value={fault}
-        onChange={event => setFault(event.target.value)}
-      >
-        {Object.values(FAULT).map(value => (
-          <option key={value} value={value}>
-            {formatFault(value)}
-          </option>
-        ))}
-      </select>
-      <button type="button" onClick={() => reader.injectFault(fault)}>
-        Inject
-      </button>
-    </section>
+    </Section>
   );
 };

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { generateRowsWithIssues, getSheetLink, SAMPLES, serializeFile } from '../../samples';
+import { Section } from './Section';
 
 const SAMPLE_FILES = [
   ...Object.values(SAMPLES),
@@ -12,16 +13,14 @@ const FAILING_SHEET_IDS = ['private', 'sign-in', 'forbidden', 'deleted', 'unavai
 const REMOVED_ROW_COUNT = 5;
 
 export const SamplesSection = ({ standIns: { devApi, files } }) => {
-  const [message, setMessage] = useState(
-    'Choose a sample, then Import and Choose file in the app.'
-  );
+  const [queuedFileName, setQueuedFileName] = useState(null);
   const [sheetRows, setSheetRows] = useState(null);
 
   const queueSample = ({ fileName, getRows }) => {
     const file = new File([serializeFile(fileName, getRows())], fileName);
     files.queueFile(file);
     files.setOriginalFile(file);
-    setMessage(`In the app, Import and Choose file now opens ${fileName}.`);
+    setQueuedFileName(fileName);
   };
 
   const publishRows = async rows => {
@@ -30,14 +29,20 @@ export const SamplesSection = ({ standIns: { devApi, files } }) => {
   };
 
   return (
-    <section>
-      <h2>Sample lists</h2>
-      <p>{message}</p>
+    <Section isOpen title="Sample lists" description="Files and a shared sheet">
+      {queuedFileName ? (
+        <p role="status">
+          Now press Import, then Choose file, in the app. It opens {queuedFileName}.
+        </p>
+      ) : (
+        <p>Pick one, and Choose file in the app opens it.</p>
+      )}
       {SAMPLE_FILES.map(sample => (
         <button key={sample.fileName} type="button" onClick={() => queueSample(sample)}>
           {sample.fileName} {sample.itemCount ? `(${sample.itemCount.toLocaleString()})` : null}
         </button>
       ))}
+      <p>To try Link and Refresh, publish a sheet and paste its link.</p>
       <button type="button" onClick={() => publishRows(SAMPLES.goldShowroom.getRows())}>
         Publish a sheet
       </button>
@@ -51,6 +56,7 @@ export const SamplesSection = ({ standIns: { devApi, files } }) => {
           </button>
           <input
             readOnly
+            type="text"
             aria-label="Sheet link"
             value={getSheetLink(DEMO_SHEET_ID)}
             onFocus={event => event.target.select()}
@@ -61,6 +67,6 @@ export const SamplesSection = ({ standIns: { devApi, files } }) => {
           </p>
         </>
       ) : null}
-    </section>
+    </Section>
   );
 };

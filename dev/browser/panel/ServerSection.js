@@ -1,5 +1,7 @@
 import { useEffect, useState } from 'react';
 
+import { Section } from './Section';
+
 const MAILBOX_POLL_INTERVAL_MS = 2000;
 const FAULTS_BY_LABEL = {
   'Work normally': [],
@@ -43,26 +45,24 @@ export const ServerSection = ({ standIns: { devApi } }) => {
   }, [devApi, faultLabel, pathPrefix]);
 
   return (
-    <section>
-      <h2>Server and mailbox</h2>
-      Routes under
-      <input
-        type="text"
-        aria-label="Path prefix"
-        size={8}
-        value={pathPrefix}
-        onChange={event => setPathPrefix(event.target.value)}
-      />
-      <select
-        aria-label="Fault"
-        value={faultLabel}
-        onChange={event => setFaultLabel(event.target.value)}
-      >
-        {Object.keys(FAULTS_BY_LABEL).map(label => (
-          <option key={label}>{label}</option>
-        ))}
-      </select>
+    <Section title="Server" description="Failures and password reset mail">
+      <label>
+        Routes under
+        <input
+          type="text"
+          value={pathPrefix}
+          onChange={event => setPathPrefix(event.target.value)}
+        />
+      </label>
+      <label>
+        Behaviour
+        <select value={faultLabel} onChange={event => setFaultLabel(event.target.value)}>
+          {Object.keys(FAULTS_BY_LABEL).map(label => (
+            <option key={label}>{label}</option>
+          ))}
+        </select>
+      </label>
       <p>{mailText}</p>
-    </section>
+    </Section>
   );
 };

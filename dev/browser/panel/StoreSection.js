@@ -1,6 +1,8 @@
 import { useEffect, useState } from 'react';
 import { v4 as createUuid } from 'uuid';
 
+import { Section } from './Section';
+
 const STORE_LABELS = { google: 'Google Play', apple: 'App Store' };
 const OUTCOME_LABELS = {
   paid: 'Paid',
@@ -20,7 +22,7 @@ const STATE_LABELS = {
 
 export const StoreSection = ({ standIns: { appState, payments } }) => {
   const [settings, setSettings] = useState(null);
-  const [hint, setHint] = useState('Latest purchase of this store account:');
+  const [hint, setHint] = useState('Change the latest purchase:');
 
   useEffect(() => {
     payments.loadSettings().then(setSettings);
@@ -41,7 +43,7 @@ export const StoreSection = ({ standIns: { appState, payments } }) => {
     await payments.changePurchaseState(state, { shouldNotifyApp: true });
     // The user makes such a change in the store's own app, and then returns.
     appState.setActive(true);
-    setHint(`Latest purchase: ${state}. The Subscription screen asks the store when it opens.`);
+    setHint(`Done: ${STATE_LABELS[state]}. The Subscription screen asks the store when it opens.`);
   };
 
   const renderSelect = (label, name, optionLabels) => (
@@ -61,11 +63,10 @@ export const StoreSection = ({ standIns: { appState, payments } }) => {
   );
 
   return (
-    <section>
-      <h2>Store</h2>
+    <Section title="App store" description="Payments and renewals">
       {renderSelect('This phone uses', 'store', STORE_LABELS)}
       {renderSelect('Next purchase', 'outcome', OUTCOME_LABELS)}
-      <label>
+      <label className="checkbox">
         <input
           type="checkbox"
           checked={!settings.isReachable}
@@ -82,6 +83,6 @@ export const StoreSection = ({ standIns: { appState, payments } }) => {
           {label}
         </button>
       ))}
-    </section>
+    </Section>
   );
 };
