@@ -25,6 +25,8 @@ for (const event of ['SIGINT', 'SIGTERM', 'exit']) process.once(event, server.st
 const preview = await createServer({
   configFile: 'vite.config.mjs',
   clearScreen: false,
+  // Vite's scan misses this import, and finding it later makes the first page load fail and reload.
+  optimizeDeps: { include: ['react/jsx-runtime'] },
   server: { port: PREVIEW_PORT, proxy: { '/api/': { target: server.url } } },
 });
 await preview.listen();
