@@ -2,17 +2,15 @@ import { Portal } from '@gorhom/portal';
 import { useContext, useEffect, useRef, useState } from 'react';
 import {
   Animated,
-  BackHandler,
   Easing,
   Keyboard,
   KeyboardAvoidingView,
-  Platform,
   Pressable,
   StyleSheet,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useReducedMotion } from '../../hooks';
+import { useAndroidBack, useReducedMotion } from '../../hooks';
 import { PAGE_MARGIN, RADIUS, createStylesHook } from '../../theme';
 import { SheetHostContext } from './SheetHost';
 
@@ -55,14 +53,7 @@ export const SheetOverlay = ({ isVisible, onClose, label, children }) => {
     return registerOpenSheet();
   }, [isVisible, registerOpenSheet]);
 
-  useEffect(() => {
-    if (!isVisible || Platform.OS !== 'android') return undefined;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose?.();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isVisible, onClose]);
+  useAndroidBack(onClose, isVisible);
 
   if (!isMounted) return null;
 
