@@ -9,9 +9,9 @@ import {
   submitResetCode,
   submitSignIn,
 } from '../support/accounts';
-import { advanceTime, getText, pressButton } from '../support/app';
+import { advanceTime, pressButton } from '../support/app';
 import { test } from '../support/fixtures';
-import { captureScreen } from './captureScreen';
+import { captureScreen, captureWithText } from './captureScreen';
 
 const HOUR_MS = 3600000;
 
@@ -34,11 +34,6 @@ const addSystemFonts = async page => {
   }
 };
 
-const captureWithText = async (page, text, name) => {
-  await getText(page, text).waitFor();
-  await captureScreen(page, name);
-};
-
 test.describe('signed out', () => {
   test.use({ isSignedIn: false });
 
@@ -53,7 +48,7 @@ test.describe('signed out', () => {
     await captureWithText(page, 'No connection', 'sign-in-offline');
   });
 
-  test('Sign up', async ({ page }) => {
+  test('Sign up', async ({ page, account }) => {
     await pressButton(page, 'Create account');
     await captureWithText(page, 'One account per shop', 'sign-up-empty');
 
@@ -61,6 +56,11 @@ test.describe('signed out', () => {
     await getField(page, 'Password').fill('short');
     await pressButton(page, 'Create account');
     await captureWithText(page, 'Use at least', 'sign-up-invalid');
+
+    await getField(page, 'E-mail').fill(account.email);
+    await getField(page, 'Password').fill('a new password');
+    await pressButton(page, 'Create account');
+    await captureWithText(page, 'already has an account', 'sign-up-taken');
   });
 
   test('Reset password', async ({ page, server, account }) => {

@@ -2,6 +2,7 @@ import path from 'node:path';
 
 import axe from 'axe-core';
 
+import { getText } from '../support/app';
 import { expect } from '../support/fixtures';
 
 const AXE_OPTIONS = {
@@ -52,4 +53,10 @@ export const captureScreen = async (page, name, { hasToast = false } = {}) => {
   }
   await applyVariant(page, 'light.en');
   expect.soft(await findAccessibilityViolations(page), `accessibility of ${name}`).toEqual([]);
+};
+
+/** Waits until the screen shows `text`, then captures it. */
+export const captureWithText = async (page, text, name) => {
+  await getText(page, text).first().waitFor();
+  await captureScreen(page, name);
 };

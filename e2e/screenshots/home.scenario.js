@@ -34,8 +34,10 @@ test('Home offline, with many lists and long names', async ({ page, account }) =
   await getHeading(page, 'Stock lists').waitFor();
   await page.context().setOffline(true);
   await captureScreen(page, 'home-long-names');
-  await page.getByText('1,200 missing').scrollIntoViewIfNeeded();
+  await page.getByText('1,200 missing').evaluate(element => element.scrollIntoView());
   await captureScreen(page, 'home-many-lists');
+  await openTab(page, 'Reminders');
+  await captureScreen(page, 'reminders-long-names');
 });
 
 test('Home on a new phone', async ({ page, account, openPhone }) => {

@@ -6,8 +6,8 @@ import {
 } from '../../dev/samples';
 import { chooseOption, getHeading, getText, openTab, pressButton } from '../support/app';
 import { test } from '../support/fixtures';
-import { chooseFile, loadLink, openMapping } from '../support/lists';
-import { captureScreen } from './captureScreen';
+import { chooseFile, loadLink, openMapping, saveList } from '../support/lists';
+import { captureScreen, captureWithText } from './captureScreen';
 
 test('Import sources', async ({ page }) => {
   await pressButton(page, 'Import');
@@ -50,6 +50,34 @@ test('Import preview and mapping', async ({ page }) => {
 
   await pressButton(page, 'Name: Description');
   await captureScreen(page, 'mapping-columns');
+
+  await chooseOption(page, 'Not used');
+  await pressButton(page, 'Back');
+  await captureScreen(page, 'mapping-discard');
+  await pressButton(page, 'Keep editing');
+
+  await page.evaluate(() => window.standIns.storage.setFaults({ write: true }));
+  await pressButton(page, /^Save /);
+  await captureWithText(page, 'The list was not saved', 'mapping-save-error');
+});
+
+test('Import of 100,000 items', async ({ page }) => {
+  await page.context().setOffline(true);
+  await pressButton(page, 'Import');
+  await chooseFile(page, {
+    fileName: 'Mandalay warehouse and second floor reserve stock, year-end count.csv',
+    rows: SAMPLES.warehouse.getRows(),
+  });
+  await captureWithText(page, '100,000 rows', 'import-preview-large');
+
+  await pressButton(page, 'Continue');
+  await captureWithText(page, '100,000 items ready', 'mapping-large');
+
+  await saveList(page);
+  await captureScreen(page, 'list-large');
+
+  await pressButton(page, 'Back');
+  await captureScreen(page, 'home-large');
 });
 
 test('Import with problem rows', async ({ page }) => {

@@ -10,7 +10,8 @@ import {
   publishSheet,
   refreshList,
 } from '../support/lists';
-import { captureScreen } from './captureScreen';
+import { seedPhone } from '../support/seedPhone';
+import { captureScreen, captureWithText } from './captureScreen';
 
 const items = SAMPLES.goldShowroom.getItems();
 
@@ -59,6 +60,25 @@ test('List detail with long names and skipped rows', async ({ page }) => {
     items: [longItem, ...otherItems, longItem],
   });
   await captureScreen(page, 'list-long-names');
+
+  await chooseFilter(page, longItem);
+  await captureScreen(page, 'list-long-filters');
+});
+
+test('List detail while its items cannot be read', async ({ page, account }) => {
+  // An upload would leave the items in the database's cache.
+  await page.route('**/api/lists/**', () => {});
+  await seedPhone({ page, account }, ({ addList }) => addList(items));
+  await page.evaluate(() => window.standIns.storage.setFaults({ read: true }));
+  await pressButton(page, /Gold showroom/);
+  await captureWithText(page, 'could not be read', 'list-error');
+
+  await page.evaluate(() => {
+    const stallRead = () => new Promise(() => {});
+    Object.assign(window.standIns.storage, { getItem: stallRead, getMany: stallRead });
+  });
+  await pressButton(page, 'Try again');
+  await captureWithText(page, 'Loading', 'list-loading');
 });
 
 test('List refresh', async ({ page, server }) => {

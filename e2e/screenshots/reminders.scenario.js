@@ -1,7 +1,7 @@
-import { getText, openTab, pressButton } from '../support/app';
+import { openTab, pressButton } from '../support/app';
 import { test } from '../support/fixtures';
 import { blockNotifications } from '../support/reminders';
-import { captureScreen } from './captureScreen';
+import { captureScreen, captureWithText } from './captureScreen';
 import { seedShop } from './seedShop';
 
 test('Reminders', async ({ page, account }) => {
@@ -24,8 +24,7 @@ test('Reminder form', async ({ page, account }) => {
   await seedShop({ page, account });
   await openTab(page, 'Reminders');
   await pressButton(page, /^Watches/);
-  await getText(page, 'This check covers').waitFor();
-  await captureScreen(page, 'reminder-form-weekly');
+  await captureWithText(page, 'This check covers', 'reminder-form-weekly');
 
   for (const name of ['Monday', 'Friday']) await page.getByRole('checkbox', { name }).click();
   await pressButton(page, 'Save reminder');

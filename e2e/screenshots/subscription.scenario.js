@@ -9,14 +9,9 @@ import {
   openSubscription,
   pressSubscribe,
 } from '../support/subscription';
-import { captureScreen } from './captureScreen';
+import { captureScreen, captureWithText } from './captureScreen';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
-
-const captureWhenShown = async (page, text, name) => {
-  await getText(page, text).first().waitFor();
-  await captureScreen(page, name);
-};
 
 test.describe('without a subscription', () => {
   test.use({ isSubscribed: false });
@@ -24,7 +19,7 @@ test.describe('without a subscription', () => {
   test('Subscription offer and refusal', async ({ page }) => {
     await configureStore(page, { outcome: 'refused' });
     await openSubscription(page);
-    await captureWhenShown(page, 'Choose a plan', 'subscription-none');
+    await captureWithText(page, 'Choose a plan', 'subscription-none');
 
     await pressSubscribe(page);
     await getSheet(page).waitFor();
@@ -34,47 +29,53 @@ test.describe('without a subscription', () => {
   test('Start check without a subscription', async ({ page }) => {
     await importList(page, { items: buildItems(3) });
     await startCheck(page);
-    await captureWhenShown(page, 'Scanning needs a subscription', 'scan-no-subscription');
+    await captureWithText(page, 'Scanning needs a subscription', 'scan-no-subscription');
 
     await pressButton(page, 'Back');
     await page.context().setOffline(true);
     await startCheck(page);
-    await captureWhenShown(page, "Can't check your subscription", 'scan-subscription-offline');
+    await captureWithText(page, "Can't check your subscription", 'scan-subscription-offline');
+
+    await page.context().setOffline(false);
+    await pressButton(page, 'Try again');
+    await pressButton(page, 'See plans');
+    await pressSubscribe(page);
+    await captureWithText(page, 'Continue to your check', 'subscription-bought');
   });
 
   test('Subscription loading', async ({ page }) => {
     await configureStore(page, { delayMs: DAY_MS });
     await openSubscription(page);
-    await captureWhenShown(page, 'Getting prices', 'subscription-loading');
+    await captureWithText(page, 'Getting prices', 'subscription-loading');
   });
 
   test('Subscription without the store or a network', async ({ page }) => {
     await configureStore(page, { isReachable: false });
     await openSubscription(page);
-    await captureWhenShown(page, "Plans didn't load", 'subscription-store-unreachable');
+    await captureWithText(page, "Plans didn't load", 'subscription-store-unreachable');
 
     await page.context().setOffline(true);
-    await captureWhenShown(page, "You're offline", 'subscription-offline');
+    await captureWithText(page, "You're offline", 'subscription-offline');
   });
 
   test('Subscription pending, then unpaid', async ({ page }) => {
     await configureStore(page, { outcome: 'pending' });
     await openSubscription(page);
     await pressSubscribe(page);
-    await captureWhenShown(page, 'to confirm your payment', 'subscription-pending');
+    await captureWithText(page, 'to confirm your payment', 'subscription-pending');
 
     await returnHome(page);
     await captureScreen(page, 'home-pending-payment');
 
     await advanceTime(page, 3 * DAY_MS);
     await openSubscription(page);
-    await captureWhenShown(page, 'Choose a plan', 'subscription-unpaid');
+    await captureWithText(page, 'Choose a plan', 'subscription-unpaid');
   });
 });
 
 test('Subscription active and changing plan', async ({ page }) => {
   await openSubscription(page);
-  await captureWhenShown(page, 'Current plan', 'subscription-active');
+  await captureWithText(page, 'Current plan', 'subscription-active');
 
   await choosePlan(page, 'Monthly');
   await captureScreen(page, 'subscription-switch');
@@ -91,7 +92,7 @@ test('Subscription after changes in the store', async ({ page }) => {
   for (const [state, text, name] of stateChanges) {
     await changePurchaseState(page, state);
     await page.evaluate(() => window.standIns.appState.setActive(true));
-    await captureWhenShown(page, text, name);
+    await captureWithText(page, text, name);
   }
 });
 
@@ -101,17 +102,17 @@ test('Subscription whose renewal cannot be confirmed', async ({ page, server }) 
   await server.devApi.put('/faults', [{ status: 503 }]);
 
   await advanceTime(page, 366 * DAY_MS);
-  await captureWhenShown(page, 'Waiting for Google Play', 'subscription-renewal-due');
+  await captureWithText(page, 'Waiting for Google Play', 'subscription-renewal-due');
 
   await advanceTime(page, 3 * DAY_MS);
-  await captureWhenShown(page, "isn't confirmed yet", 'subscription-unconfirmed');
+  await captureWithText(page, "isn't confirmed yet", 'subscription-unconfirmed');
 });
 
 test('Subscription bought in the other store', async ({ page }) => {
   await configureStore(page, { store: 'apple' });
   await openSubscription(page);
-  await captureWhenShown(page, 'It covers this phone too', 'subscription-other-store');
+  await captureWithText(page, 'It covers this phone too', 'subscription-other-store');
 
   await pressButton(page, 'Restore purchases');
-  await captureWhenShown(page, 'Nothing to restore', 'subscription-nothing-to-restore');
+  await captureWithText(page, 'Nothing to restore', 'subscription-nothing-to-restore');
 });
