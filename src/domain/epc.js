@@ -8,7 +8,8 @@ const TEXT_GUARD_PATTERN = /^'|^="(.*)"$/;
 const SCIENTIFIC_NOTATION_PATTERN = /^\d+(?:[.,]\d+E\+?|E\+)\d+$/i;
 const HEX_GROUPS_PATTERN = /^[0-9A-F]+(?:[-:][0-9A-F]+)+$/;
 // FEB and DEC are the month names that are also hexadecimal. A time can follow the date.
-const DATE_PATTERN = /^(?:\d{4}-\d\d?-\d\d?|\d\d?-(?:\d\d?|FEB|DEC)-\d{4})(?:\d\d?(?::\d\d)+)?$/;
+const DATE_PATTERN =
+  /^(?:\d{4}-\d\d?-\d\d?|\d\d?-(?:\d\d?|FEB|DEC)-(?:\d{4}|\d\d))(?:\d\d?(?::\d\d)+)?$/;
 
 /** Tells whether `text` is a number that a spreadsheet has rounded, such as `3.00834E+23`. */
 export const isScientificNotation = text => SCIENTIFIC_NOTATION_PATTERN.test(text);

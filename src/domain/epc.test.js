@@ -26,6 +26,7 @@ it.each([
   ['-12345678', 'epc_not_hex'],
   ['2026-11-02', 'epc_not_hex'],
   ['02-11-2026', 'epc_not_hex'],
+  ['12-11-26 10:30', 'epc_not_hex'],
   ['2-Feb-2026', 'epc_not_hex'],
   ['2026-11-02 09:15:00', 'epc_not_hex'],
   ['A1B2C3', 'epc_length_invalid'],

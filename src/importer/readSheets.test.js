@@ -71,13 +71,23 @@ describe('workbooks', () => {
     ['a time', { t: 'n', v: 0.4375, z: 'h:mm:ss' }, '10:30'],
     ['a formula result with binary error', { t: 'n', v: 2.9999999999999996 }, '3'],
     ['a padded number with a literal', { t: 'n', v: 12, z: '"No. 0"0000' }, '0012'],
+    ['a number with an unquoted unit', { t: 'n', v: 12, z: '0 pcs' }, '12'],
     ['a boolean', { t: 'b', v: true }, 'TRUE'],
   ])('reads %s as text', async (_, cell, expectedText) => {
     expect(await readCells(serializeWorkbook({ Stock: [[cell]] }))).toEqual([[expectedText]]);
   });
 
+  it('reads an emoji that an XLSX file stores as a character reference', async () => {
+    const parts = Object.entries(unzipSync(serializeWorkbook({ Stock: [['CONTENT']] }))).map(
+      ([name, bytes]) => [name, strToU8(strFromU8(bytes).replace('CONTENT', '&#4123; &#128141;'))]
+    );
+
+    expect(await readCells(zipSync(Object.fromEntries(parts)))).toEqual([['ရ 💍']]);
+  });
+
   it.each([
     ['formatted runs', '<B>E280</B><Font>1160</Font><I>ABCD</I>', 'E2801160ABCD'],
+    ['an emoji as a character reference', 'Ring &#x1F48D;', 'Ring 💍'],
     ['markup inside CDATA', '<![CDATA[Ring <18K> &amp;]]>', 'Ring <18K> &amp;'],
   ])('reads a SpreadsheetML cell with %s', async (_, markup, expectedText) => {
     const xml = strFromU8(serializeWorkbook({ Stock: [['CONTENT']] }, 'xlml'));

@@ -1,6 +1,7 @@
 import { AppError } from '../domain/AppError';
 import { forEachInBatches, scaleProgress } from '../tasks';
 import { cleanText, truncateText } from './cellText';
+import { decodeSupplementaryReferences } from './characterReferences';
 import { parseWorkbook } from './parseWorkbook';
 import { appendRow } from './sheetRows';
 import { formatCell } from './workbookCells';
@@ -67,7 +68,7 @@ export const readSpreadsheetMl = async (xml, task) => {
     throw new AppError('file_corrupt', 'The Workbook element is not closed');
   }
   // SheetJS reads markup inside CDATA as tags, and drops a formatted run that has no Font element.
-  const plainXml = xml
+  const plainXml = decodeSupplementaryReferences(xml)
     .replace(CDATA_PATTERN, (_, text) => escapeMarkup(text))
     .replace(FORMATTING_TAG_PATTERN, '');
   return readWorkbook(plainXml.trimStart(), task);

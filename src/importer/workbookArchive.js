@@ -2,6 +2,7 @@ import { Buffer } from 'buffer';
 import { unzipSync, zipSync } from 'fflate';
 
 import { AppError } from '../domain/AppError';
+import { decodePartReferences, mayHaveSupplementaryReference } from './characterReferences';
 import { checkExpandedSize, checkRowCount, STATED_LIMITS } from './sizeLimits';
 
 const WORKBOOK_PART_PATTERN = /^\/?xl[\\/]workbook\w*\.(?:xml|bin)$/i;
@@ -82,5 +83,10 @@ export const expandWorkbookArchive = bytes => {
   }
   const copy = zipSync(parts, COPY_OPTIONS);
   verifyChecksums(parts, viewAsBuffer(bytes), copy);
-  return viewAsBuffer(copy);
+
+  const encodedNames = Object.keys(parts).filter(
+    name => name.endsWith('.xml') && mayHaveSupplementaryReference(parts[name])
+  );
+  for (const name of encodedNames) parts[name] = decodePartReferences(parts[name]);
+  return viewAsBuffer(encodedNames.length > 0 ? zipSync(parts, COPY_OPTIONS) : copy);
 };

@@ -10,6 +10,10 @@ const countRequiredDigits = numberFormat => {
   return integerFormat.replace(/[^0]/g, '').length;
 };
 
+// SheetJS takes the unquoted unit in a format such as `0 pcs` for a date code.
+const isDateFormat = numberFormat =>
+  SSF.is_date(numberFormat) && !/^\s*[#0]/.test(numberFormat.replace(FORMAT_LITERAL_PATTERN, ''));
+
 const formatNumber = (value, numberFormat, date1904) => {
   if (Math.abs(value) >= 10 ** MAX_EXACT_DIGIT_COUNT) return value.toExponential().toUpperCase();
 
@@ -18,7 +22,7 @@ const formatNumber = (value, numberFormat, date1904) => {
     Number.isInteger(value) ? value : Number(value.toPrecision(MAX_EXACT_DIGIT_COUNT))
   );
   if (!numberFormat || numberFormat === 'General') return text;
-  if (SSF.is_date(numberFormat)) {
+  if (isDateFormat(numberFormat)) {
     // The value counts days, so one below 1 is a time with no date.
     return SSF.format(value < 1 ? 'h:mm' : 'yyyy-mm-dd', value, { date1904 }) || text;
   }
