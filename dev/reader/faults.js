@@ -8,6 +8,7 @@ export const FAULT = {
   LOST_ABORT: 'lostAbort',
   REPORTS_AFTER_ABORT: 'reportsAfterAbort',
   ABORT_REPLY_IN_TAG_FRAME: 'abortReplyInTagFrame',
+  LATE_STOP_REPORT: 'lateStopReport',
   REPEATED_RELEASE: 'repeatedRelease',
   OTHER_EPC_DURING_SEARCH: 'otherEpcDuringSearch',
   UNANSWERED_POWER_OFF: 'unansweredPowerOff',

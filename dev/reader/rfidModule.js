@@ -7,6 +7,7 @@ const KEEP_ALIVE_TICK_COUNT = 50;
 const MAX_TICK_MS = 250;
 const LATE_ABORT_DELAY_MS = 800;
 const STOP_REPORT_DELAY_MS = 10;
+const LATE_STOP_REPORT_DELAY_MS = 300;
 
 /**
  * @typedef {object} CommandInterpreter The registers and packets of one model.
@@ -46,7 +47,10 @@ export const createRfidModule = (
     const stopReports = isRunning() ? interpreter.encodeStopReports() : [];
     haltOperation();
     replyPackets.forEach(sendPacket);
-    stopReports.forEach(packet => schedule(() => sendPacket(packet), STOP_REPORT_DELAY_MS));
+    const delayMs = consumeFault(FAULT.LATE_STOP_REPORT)
+      ? LATE_STOP_REPORT_DELAY_MS
+      : STOP_REPORT_DELAY_MS;
+    stopReports.forEach(packet => schedule(() => sendPacket(packet), delayMs));
   };
 
   const reportReads = reads => {

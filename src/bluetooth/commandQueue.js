@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 
 import { AppError } from '../domain/AppError';
+import { createEvent } from '../tasks';
 import { READER_ERROR } from './errors';
 import { encodeFrame, EVENT } from './frames';
 import { MESSAGE } from './messages';
@@ -24,7 +25,7 @@ export const STOP_ATTEMPT_COUNT = 5;
 /** Sends commands one at a time, with a timeout and retries, until `signal` aborts. */
 export const createCommandQueue = ({ writeFrame, signal }) => {
   const mutex = new Mutex();
-  let messageListener = null;
+  const messageEvent = createEvent();
 
   const attemptCommand = async ({ event = EVENT.RFID_COMMAND, data, isReply }) => {
     const frame = encodeFrame(event, data);
@@ -35,18 +36,16 @@ export const createCommandQueue = ({ writeFrame, signal }) => {
 
     await waitForEvent(
       resolve => {
-        messageListener = message => {
+        const unsubscribe = messageEvent.subscribe(message => {
           messages.push(message);
           // An acknowledgement that trails its reply must not be taken for the next command's.
           const isAnswered = messages.some(isResponse) && messages.some(isReply ?? isResponse);
           if (isAnswered || isRefusal(message)) resolve();
-        };
+        });
         writeFrame(frame).catch(error => {
           writeError = error;
         });
-        return () => {
-          messageListener = null;
-        };
+        return unsubscribe;
       },
       { timeoutMs: COMMAND_TIMEOUT_MS, signal }
     );
@@ -70,9 +69,17 @@ export const createCommandQueue = ({ writeFrame, signal }) => {
       throw new AppError(READER_ERROR.NOT_RESPONDING, message, { cause: result.writeError });
     });
 
+  /** Resolves at the next message that `isMatch` accepts, or after `timeoutMs`. */
+  const waitForMessage = (isMatch, timeoutMs) =>
+    waitForEvent(resolve => messageEvent.subscribe(message => isMatch(message) && resolve()), {
+      timeoutMs,
+      signal,
+    });
+
   return {
     sendCommand,
-    handleMessage: message => messageListener?.(message),
+    waitForMessage,
+    handleMessage: messageEvent.emit,
     waitForDelay: delayMs => waitForDelay(delayMs, signal),
   };
 };

@@ -128,6 +128,15 @@ describe.each(['cs108', 'cs710s'])('%s', modelId => {
       expect([simulation.getPowerDbm(), simulation.isReading()]).toEqual([11, true]);
     });
 
+    it("does not take a stop's late report for the end of the next operation", async () => {
+      simulation.setReadRate(100);
+      simulation.injectFault(FAULT.LATE_STOP_REPORT, Infinity);
+
+      await advanceUntilSettled(reader.setPower(11));
+
+      expect(await collectEvents(reader.onTag, 4000)).toHaveLength(400);
+    });
+
     it('restarts after the abort that a trigger release causes, and then runs undisturbed', async () => {
       simulation.setReadRate(100);
       simulation.setTriggerPressed(true);

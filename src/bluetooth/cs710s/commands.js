@@ -43,6 +43,7 @@ const FIRMWARE_VERSION_LENGTH = 32;
 const MASK_LENGTH = 32;
 const DWELL_TIME_MS = 2000;
 const PACKET_DELAY_MS = 4;
+const OPERATION_END_TIMEOUT_MS = 500;
 const KEEP_ALIVE_AND_TAG_RATE_EVENTS = 0b1001;
 // Gen2 session S0; Q from 0 to 15, initially 7; a full Query after each change of Q.
 const DYNAMIC_Q_CONTROL = 0x000630f7;
@@ -89,8 +90,10 @@ const getSearchSettings = epc => {
   ];
 };
 
+const isOperationEnd = message => message.type === MESSAGE.OPERATION_END;
+
 /** @returns {import('../models').CommandSet} */
-export const createCs710sCommands = ({ sendCommand }) => {
+export const createCs710sCommands = ({ sendCommand, waitForMessage }) => {
   let lastSequenceNumber = 0;
   let startCode = COMMAND.START_INVENTORY;
 
@@ -142,13 +145,17 @@ export const createCs710sCommands = ({ sendCommand }) => {
       return writeRegisters(getSearchSettings(epc));
     },
     startOperation: () => sendCommand({ ...buildCommand(startCode), attemptCount: 1 }),
-    stopOperation: () => {
+    stopOperation: async () => {
       const { data, isReply } = buildCommand(COMMAND.STOP);
-      return sendCommand({
+      const { messages } = await sendCommand({
         data,
-        isReply: message => isReply(message) || message.type === MESSAGE.OPERATION_END,
+        isReply: message => isReply(message) || isOperationEnd(message),
         attemptCount: STOP_ATTEMPT_COUNT,
       });
+      // An end report that trails the reply must not be taken for the next operation's.
+      if (!messages.some(isOperationEnd)) {
+        await waitForMessage(isOperationEnd, OPERATION_END_TIMEOUT_MS);
+      }
     },
   };
 };
