@@ -3,7 +3,6 @@ import { screen } from '@testing-library/react-native';
 import { buildReminder } from '../../dev/testing/builders';
 import { pressButton, renderApp, runAndSettle } from '../../dev/testing/renderApp';
 import { createScanStore } from '../../dev/testing/scanStore';
-import { createTestServices } from '../../dev/testing/testServices';
 
 const FILTER = { group: null, location: 'L1' };
 
@@ -11,7 +10,7 @@ jest.useFakeTimers({ advanceTimers: true });
 
 const openHome = async () => {
   const { store, ...fixture } = await createScanStore();
-  await renderApp({ store, services: { ...fixture, clock: createTestServices().clock } });
+  await renderApp({ store, services: fixture });
   const pressNotification = filter =>
     runAndSettle(() => fixture.notifications.emitPress({ listId: fixture.list.id, filter }));
   return { ...fixture, pressNotification };

@@ -7,6 +7,7 @@ const TEXT_PAIRS = [
   ...['text', 'textMuted', ...TONES].flatMap(color => [
     [color, 'background'],
     [color, 'surface'],
+    [color, 'surfaceRaised'],
   ]),
   ...TONES.flatMap(tone => [
     [tone, `${tone}Tint`],

@@ -1,5 +1,6 @@
 import { useFormik } from 'formik';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import limits from '../../domain/limits.json';
 import { useAsyncAction, useFormatters } from '../../hooks';
@@ -49,6 +50,12 @@ export const useAuthForm = ({ schema, initialValues, onSubmit }) => {
     enterKeyHint: 'go',
   });
 
+  const dismissKeyboardAndSubmit = () => {
+    // The keyboard can cover the error that follows.
+    Keyboard.dismiss();
+    submitForm();
+  };
+
   const clearForm = () => {
     submission.clearError();
     resetForm();
@@ -61,6 +68,6 @@ export const useAuthForm = ({ schema, initialValues, onSubmit }) => {
     clearForm,
     getFieldProps,
     formError: refusedFieldName ? null : submission.error,
-    submitButtonProps: { isLoading: submission.isRunning, onPress: submitForm },
+    submitButtonProps: { isLoading: submission.isRunning, onPress: dismissKeyboardAndSubmit },
   };
 };

@@ -72,6 +72,8 @@ export const ColumnMappingPage = ({ navigation, route }) => {
   const reviewChanges = async task =>
     setUpdate(await dispatch(planListUpdate(list, form.version, task)));
 
+  const submitForm = () => saving.run(list ? reviewChanges : saveList);
+
   const returnToList = () => {
     discardGuard.allowClose();
     navigation.popTo(ROUTE.LIST_DETAIL, { listId: list.id });
@@ -95,7 +97,7 @@ export const ColumnMappingPage = ({ navigation, route }) => {
           label={list ? t('mapping.review') : saveLabel}
           isDisabled={!form.version}
           isLoading={saving.isRunning}
-          onPress={() => saving.run(list ? reviewChanges : saveList)}
+          onPress={submitForm}
         />
       }
     >
@@ -129,6 +131,7 @@ export const ColumnMappingPage = ({ navigation, route }) => {
         icon="alert-circle-outline"
         tone="missing"
         title={t('mapping.notSaved')}
+        footer={<Button label={t('common:actions.retry')} onPress={submitForm} />}
       >
         <ErrorBanner error={saving.error} />
       </BottomSheet>

@@ -1,6 +1,5 @@
 import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { createFilterPredicate } from '../../domain/filter';
 import { useAsyncData, useFormatters, useServices } from '../../hooks';
@@ -34,11 +33,7 @@ export const FilterField = ({ list, filter, onChange }) => {
       hint={t('form.itemCount', { count: itemCount })}
       error={itemCount === 0 ? t('form.emptyFilter') : null}
     >
-      <FilterChips items={items} filter={filter} onChange={onChange} style={styles.chips} />
+      <FilterChips items={items} filter={filter} onChange={onChange} />
     </FormField>
   );
 };
-
-const styles = StyleSheet.create({
-  chips: { marginVertical: -4 },
-});

@@ -1,12 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsNarrowScreen } from '../../hooks';
 import { Chip, FormField } from '../../widgets';
 
 const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
 
 export const WeekdayField = ({ weekdays, error, onChange }) => {
   const { t } = useTranslation('reminders');
+  const isNarrowScreen = useIsNarrowScreen();
 
   return (
     <FormField label={t('form.weekdays')} error={error}>
@@ -22,7 +24,7 @@ export const WeekdayField = ({ weekdays, error, onChange }) => {
               label={t(`common:date.shortWeekdays.${weekday}`)}
               icon={isSelected ? 'check-circle' : 'circle-outline'}
               isSelected={isSelected}
-              style={styles.chip}
+              style={isNarrowScreen ? styles.narrowChip : styles.chip}
               onPress={() =>
                 onChange(
                   isSelected ? weekdays.filter(day => day !== weekday) : [...weekdays, weekday]
@@ -39,4 +41,5 @@ export const WeekdayField = ({ weekdays, error, onChange }) => {
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8, marginVertical: -6 },
   chip: { flexGrow: 1, minWidth: '22%' },
+  narrowChip: { minWidth: '31%' },
 });

@@ -59,5 +59,5 @@ const useStyles = createStylesHook(colors => ({
     borderWidth: 1,
     borderColor: colors.surfaceAlt,
   },
-  selectedSegment: { borderColor: colors.border, backgroundColor: colors.surface },
+  selectedSegment: { borderColor: colors.border, backgroundColor: colors.surfaceRaised },
 }));

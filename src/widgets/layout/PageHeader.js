@@ -2,9 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { PAGE_MARGIN } from '../../theme';
+import { MAX_FONT_SCALE, PAGE_MARGIN } from '../../theme';
 import { IconButton } from '../controls/IconButton';
 import { Typography } from '../display/Typography';
+
+// A tab's title is large already, and shares its line with chips that grow with the text.
+const MAX_ROOT_TITLE_SCALE = 1.1;
 
 /**
  * @param {object} props
@@ -30,6 +33,7 @@ export const PageHeader = ({ title, subtitle, isRoot = false, status, actions })
           role="heading"
           aria-level={1}
           variant={isRoot ? 'title' : 'heading'}
+          maxFontSizeMultiplier={isRoot ? MAX_ROOT_TITLE_SCALE : MAX_FONT_SCALE}
           numberOfLines={1}
         >
           {title}

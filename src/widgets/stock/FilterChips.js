@@ -80,8 +80,8 @@ const FilterChip = ({ items, filter, field, onChange }) => {
 };
 
 /** The group and location chips. A field that none of `items` fills has no chip. */
-export const FilterChips = ({ items, filter, onChange, style }) => (
-  <View style={[styles.chips, style]}>
+export const FilterChips = ({ items, filter, onChange }) => (
+  <View style={styles.chips}>
     {FILTER_FIELDS.map(field => (
       <FilterChip key={field} items={items} filter={filter} field={field} onChange={onChange} />
     ))}
@@ -90,5 +90,5 @@ export const FilterChips = ({ items, filter, onChange, style }) => (
 
 const styles = StyleSheet.create({
   // The chips' touch targets extend into the gaps above and below the row.
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8, marginVertical: -7 },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8, marginVertical: -4 },
 });
