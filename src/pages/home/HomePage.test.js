@@ -3,25 +3,20 @@ import { screen } from '@testing-library/react-native';
 import { buildReminder, TEST_TIME } from '../../../dev/testing/builders';
 import { pressButton, renderApp, runAndSettle } from '../../../dev/testing/renderApp';
 import { createScanStore } from '../../../dev/testing/scanStore';
-import { createTestServices } from '../../../dev/testing/testServices';
 
 const DAY_MS = 86400000;
 
 jest.useFakeTimers({ advanceTimers: true });
 
 const openHome = async () => {
-  const { store, list, ...fixture } = await createScanStore();
-  const services = { ...fixture, clock: createTestServices().clock };
+  const { store, list, ...services } = await createScanStore();
   const filter = { group: null, location: 'L1' };
   await services.database.saveReminder(buildReminder({ listId: list.id, filter }));
   await renderApp({ store, services });
   return services;
 };
 
-const advanceOneDay = clock => {
-  jest.spyOn(clock, 'getTime').mockReturnValue(TEST_TIME + DAY_MS);
-  return runAndSettle(clock.emitChange);
-};
+const advanceOneDay = clock => runAndSettle(() => clock.setTime(TEST_TIME + DAY_MS));
 
 it('updates "today" when the app returns to the foreground a day later', async () => {
   const { clock } = await openHome();

@@ -71,6 +71,13 @@ describe('on Match columns', () => {
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });
 
+  it('disables Save while no row is valid', async () => {
+    await pressButton('EPC: EPC');
+    await pressControl('radio', 'Name');
+
+    expect(screen.getByRole('button', { name: /^Save/ })).toBeDisabled();
+  });
+
   it('leaves only Home under the saved list', async () => {
     await enterText('List name', 'Front room');
     await pressButton('Save 3 items');
