@@ -3,6 +3,9 @@ import { useEffect, useRef, useState } from 'react';
 import { createSearchPredicate, isNarrowerQuery } from '../domain/search';
 import { CANCELLED_CODE, forEachInBatches } from '../tasks';
 
+// One screen of rows. Mounting those below it would only delay them.
+const FIRST_MATCH_COUNT = 12;
+
 /** A further keystroke searches only the matches of the last completed search. */
 const listCandidates = (rows, searchText, lastResult) =>
   lastResult?.searchedRows === rows && isNarrowerQuery(searchText, lastResult.searchText)
@@ -39,7 +42,7 @@ export const useSearch = (rows, query) => {
       setResult(current =>
         current?.searchText === searchText || matches.length === 0
           ? current
-          : { searchText, matches: [...matches], searchedRows: null }
+          : { searchText, matches: matches.slice(0, FIRST_MATCH_COUNT), searchedRows: null }
       );
     const showAllMatches = () => {
       lastResultRef.current = { searchText, matches, searchedRows: rows };

@@ -20,9 +20,6 @@ import { useSortedItems } from './useSortedItems';
 
 const renderItem = item => <ItemRow item={item} />;
 
-// With its position as key, a row is updated by a search instead of being mounted again.
-const getPositionKey = (item, index) => String(index);
-
 // A refresh can remove the last item of the selected group or location.
 const EmptyFilterState = ({ onClear }) => {
   const { t } = useTranslation('lists');
@@ -88,7 +85,6 @@ export const ItemBrowser = ({
         isStriped
         rows={rows}
         renderRow={renderItem}
-        getRowKey={getPositionKey}
         header={
           <>
             <FilterChips items={items} filter={filter} onChange={onChangeFilter} />
