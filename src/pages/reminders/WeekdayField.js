@@ -40,6 +40,6 @@ export const WeekdayField = ({ weekdays, error, onChange }) => {
 
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8, marginVertical: -6 },
-  chip: { flexGrow: 1, minWidth: '22%' },
+  chip: { flexGrow: 1, minWidth: '22%', maxWidth: '38%' },
   narrowChip: { minWidth: '31%' },
 });

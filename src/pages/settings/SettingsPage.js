@@ -31,8 +31,8 @@ export const SettingsPage = () => {
       <Card hasRows>
         <ListRow
           leading={<IconTile name="storefront-outline" tone="accent" />}
-          title={account.email}
-          subtitle={t('signedIn')}
+          title={t('signedIn')}
+          subtitle={account.email}
         />
         <SubscriptionSettingsRow />
         <SyncSettingsRow />
