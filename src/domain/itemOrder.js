@@ -8,7 +8,8 @@ const getSortKey = text =>
   (text ?? '').toLowerCase().replace(/\d+/g, digits => digits.padStart(NUMBER_WIDTH, '0'));
 
 /**
- * Returns a copy of `items`, sorted by one text field.
+ * Returns a copy of `items`, sorted by one text field and then by EPC. The EPC is unique, so the
+ * order never depends on the order of the input.
  *
  * @param {{ field: string, isDescending: boolean }} order
  */
@@ -23,7 +24,9 @@ export const sortItems = async (items, { field, isDescending }, task) => {
   const direction = isDescending ? -1 : 1;
   const sortedEntries = await sortInBatches(
     entries,
-    (first, second) => direction * compareText(first.key, second.key),
+    (first, second) =>
+      direction * compareText(first.key, second.key) ||
+      compareText(first.item.epc, second.item.epc),
     scaleProgress(task, 0.3, 1)
   );
   return sortedEntries.map(entry => entry.item);

@@ -1,10 +1,6 @@
-import { compareText, sortInBatches } from './sorting';
+import { sortItems } from './itemOrder';
 
-// The EPC is unique within a session, so the order never depends on the order of the input.
-const compareResults = (first, second) =>
-  first.stockCode === second.stockCode
-    ? compareText(first.epc, second.epc)
-    : compareText(first.stockCode, second.stockCode);
+const RESULT_ORDER = { field: 'stockCode', isDescending: false };
 
 /**
  * Returns the results of `category`, sorted by stock code and then EPC.
@@ -12,9 +8,9 @@ const compareResults = (first, second) =>
  * @param {import('../tasks/batches').TaskOptions} [options]
  */
 export const listCategoryResults = (results, category, options) =>
-  sortInBatches(
+  sortItems(
     results.filter(result => result.category === category),
-    compareResults,
+    RESULT_ORDER,
     options
   );
 

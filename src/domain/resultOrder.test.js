@@ -20,6 +20,14 @@ describe('listCategoryResults', () => {
 
     expect(rows).toEqual([first, second, third]);
   });
+
+  it('sorts the numbers in stock codes by value', async () => {
+    const results = ['R-10', 'R-2'].map(stockCode => buildResult({ stockCode }));
+
+    const rows = await listCategoryResults(results, CATEGORY.MATCHED);
+
+    expect(rows.map(row => row.stockCode)).toEqual(['R-2', 'R-10']);
+  });
 });
 
 describe('orderForReview', () => {
