@@ -32,6 +32,8 @@ class StockList(SyncedRow):
     created_at: Mapped[MillisecondsColumn]
     # `last_refreshed_at` in server time.
     source_read_at: Mapped[MillisecondsColumn]
+    # The ID of the change that last imported or refreshed the list.
+    refresh_change_id: Mapped[UUID | None]
 
 
 class StockItem(TagRow):

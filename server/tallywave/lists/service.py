@@ -16,6 +16,15 @@ def publish_list(scope: AccountScope, stock_list: StockList) -> None:
         scope.publish_row(reminder)
 
 
+def has_conflicting_refresh(stock_list: StockList, body: ListSaveBody) -> bool:
+    # A phone's base does not advance when the response to its previous version is lost.
+    if stock_list.refresh_change_id == body.change_id:
+        return False
+    # A refresh that finds no changes keeps the snapshot, so its time is compared too.
+    base = (body.base_snapshot_id, body.base_refreshed_at)
+    return (stock_list.snapshot_id, stock_list.last_refreshed_at) != base
+
+
 def save_list(scope: AccountScope, list_id: UUID, body: ListSaveBody) -> UploadState:
     if scope.republish_deletion("stockList", list_id):
         return UPLOAD_DONE
@@ -25,9 +34,7 @@ def save_list(scope: AccountScope, list_id: UUID, body: ListSaveBody) -> UploadS
     source_read_at = device_clock.convert_time(fields.last_refreshed_at)
     stock_list = scope.find_record(StockList, list_id)
     if stock_list is not None:
-        # A refresh that finds no changes keeps the snapshot, so its time is compared too.
-        base = (body.base_snapshot_id, body.base_refreshed_at)
-        is_conflicting = (stock_list.snapshot_id, stock_list.last_refreshed_at) != base
+        is_conflicting = has_conflicting_refresh(stock_list, body)
         is_outdated = is_conflicting and source_read_at < stock_list.source_read_at
         if is_outdated or scope.has_receipt(body):
             scope.claim_change(body)
@@ -39,6 +46,7 @@ def save_list(scope: AccountScope, list_id: UUID, body: ListSaveBody) -> UploadS
         scope.claim_change(body)
         stock_list = stock_list or StockList(id=list_id, **fields.model_dump())
         stock_list.source_read_at = source_read_at
+        stock_list.refresh_change_id = body.change_id
         replace_list_version(scope, stock_list, body)
     return upload_state
 

@@ -135,6 +135,18 @@ def test_wrong_clock_does_not_decide_refresh_conflict(client, account, clock, cl
     assert later.get_json("/lists") == [later_refresh]
 
 
+def test_refresh_replaces_its_unacknowledged_version_whatever_its_time(phone):
+    stock_list = phone.upload_list()
+    change = build_change()
+    first_refresh = build_refresh(stock_list, lastRefreshedAt=5000)
+    phone.upload_list(first_refresh, stock_list, change)
+    second_refresh = build_refresh(first_refresh, lastRefreshedAt=4000)
+
+    phone.upload_list(second_refresh, stock_list, change | {"changeVersion": 2})
+
+    assert phone.get_json("/lists") == [second_refresh]
+
+
 def test_retried_import_does_not_undo_later_refresh(phone):
     change = build_change()
     stock_list = phone.upload_list(change=change)
