@@ -46,7 +46,7 @@ const useStyles = createStylesHook(colors => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  // Tabs are equally wide unless a label needs more.
+  // A tab's width follows its label, because equal quarters would clip the Myanmar ones.
   tab: {
     flexGrow: 1,
     flexShrink: 1,

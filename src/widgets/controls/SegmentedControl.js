@@ -1,8 +1,11 @@
 import { View } from 'react-native';
 
-import { RADIUS, createStylesHook } from '../../theme';
+import { MAX_FONT_SCALE, RADIUS, createStylesHook } from '../../theme';
 import { Typography } from '../display/Typography';
 import { Touchable } from './Touchable';
+
+// Four segments with headers share a narrow screen, where larger labels break in mid-word.
+const MAX_SUBLABEL_SCALE = 1.05;
 
 /**
  * A bar of tabs, of which one is selected.
@@ -32,6 +35,7 @@ export const SegmentedControl = ({ options, value, onChange, label }) => {
               variant="label"
               size={option.header ? 12 : 14}
               color={isSelected ? 'text' : 'textMuted'}
+              maxFontSizeMultiplier={option.header ? MAX_SUBLABEL_SCALE : MAX_FONT_SCALE}
               align="center"
             >
               {option.label}

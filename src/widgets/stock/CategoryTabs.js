@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CATEGORIES } from '../../domain/classification';
 import { useFormatters } from '../../hooks';
+import { MAX_FONT_SCALE } from '../../theme';
 import { SegmentedControl } from '../controls/SegmentedControl';
 import { Typography } from '../display/Typography';
 
@@ -19,6 +20,7 @@ export const CategoryTabs = ({ counts, category, onChange }) => {
     const count = formatNumber(counts[value]);
     const header = (
       <Typography
+        maxFontSizeMultiplier={hasLongCount ? 1 : MAX_FONT_SCALE}
         variant="heading"
         size={hasLongCount ? LONG_COUNT_FONT_SIZE : undefined}
         color={value}
