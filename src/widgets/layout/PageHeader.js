@@ -2,12 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { MAX_FONT_SCALE, PAGE_MARGIN } from '../../theme';
+import { useIsNarrowScreen } from '../../hooks';
+import { PAGE_MARGIN } from '../../theme';
 import { IconButton } from '../controls/IconButton';
 import { Typography } from '../display/Typography';
-
-// A tab's title is large already, and shares its line with chips that grow with the text.
-const MAX_ROOT_TITLE_SCALE = 1.1;
 
 /**
  * @param {object} props
@@ -18,6 +16,7 @@ const MAX_ROOT_TITLE_SCALE = 1.1;
 export const PageHeader = ({ title, subtitle, isRoot = false, status, actions }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const rootVariant = useIsNarrowScreen() ? 'headline' : 'title';
 
   return (
     <View style={[styles.header, isRoot && styles.rootHeader, !actions && styles.endMargin]}>
@@ -32,8 +31,9 @@ export const PageHeader = ({ title, subtitle, isRoot = false, status, actions })
         <Typography
           role="heading"
           aria-level={1}
-          variant={isRoot ? 'title' : 'heading'}
-          maxFontSizeMultiplier={isRoot ? MAX_ROOT_TITLE_SCALE : MAX_FONT_SCALE}
+          variant={isRoot ? rootVariant : 'heading'}
+          // A tab's title is large already, and shares its line with chips that grow with the text.
+          allowFontScaling={!isRoot}
           numberOfLines={1}
         >
           {title}
@@ -60,6 +60,6 @@ const styles = StyleSheet.create({
   },
   rootHeader: { paddingStart: PAGE_MARGIN },
   endMargin: { paddingEnd: PAGE_MARGIN },
-  titles: { flex: 1, minWidth: 132 },
+  titles: { flex: 1, minWidth: 116 },
   status: { flexDirection: 'row', alignItems: 'center', flexShrink: 1, marginStart: 4 },
 });
