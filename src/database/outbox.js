@@ -25,7 +25,7 @@ export const OPERATION = {
  */
 
 /** @returns {OutboxEntry[]} The entries of a store or a transaction, in sending order. */
-export const listOutboxEntries = source =>
+const listOutboxEntries = source =>
   source
     .getAll(COLLECTION.OUTBOX)
     .sort((first, second) => first.sequenceNumber - second.sequenceNumber);

@@ -3,7 +3,7 @@ import { SESSION_STATUS } from './records';
 import { normalizeText } from './text';
 
 /** An older read no longer shows that the item is in stock, so counting it would hide a loss. */
-export const MAX_READ_AGE_MS = 24 * 60 * 60 * 1000;
+const MAX_READ_AGE_MS = 24 * 60 * 60 * 1000;
 
 export const isReadExpired = (readAt, now) => now - readAt > MAX_READ_AGE_MS;
 

@@ -2,7 +2,7 @@ import { classifyTag } from '../domain/classification';
 import { createFilterPredicate } from '../domain/filter';
 import { CategoryCounter } from './CategoryCounter';
 
-export const RECENT_TAG_COUNT = 50;
+const RECENT_TAG_COUNT = 50;
 
 /** The items and reads of one session by EPC. Every change takes constant time. */
 export class TagIndex {
