@@ -17,7 +17,7 @@ const REPEAT_ICONS = {
   [REPEAT.WEEKLY]: 'calendar-week-outline',
 };
 
-export const ReminderRow = ({ reminder, list }) => {
+export const ReminderRow = ({ reminder, list, handledUntil }) => {
   const { t } = useTranslation('reminders');
   const { formatDateTime } = useFormatters();
   const navigation = useNavigation();
@@ -25,7 +25,7 @@ export const ReminderRow = ({ reminder, list }) => {
   const showError = useErrorToast();
   const isNarrowScreen = useIsNarrowScreen();
   const scheduleText = useScheduleText(reminder);
-  const nextTime = getNextOccurrence(reminder, useCurrentTime());
+  const nextTime = getNextOccurrence(reminder, Math.max(useCurrentTime(), handledUntil));
   const isOn = reminder.enabled && nextTime !== null;
 
   const getStatusText = () => {

@@ -51,8 +51,8 @@ export const RemindersPage = () => {
     <Page header={header} primaryAction={createButton}>
       <NotificationCard />
       <Card hasRows>
-        {entries.map(({ reminder, list }) => (
-          <ReminderRow key={reminder.id} reminder={reminder} list={list} />
+        {entries.map(entry => (
+          <ReminderRow key={entry.reminder.id} {...entry} />
         ))}
       </Card>
     </Page>

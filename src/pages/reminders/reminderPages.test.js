@@ -28,6 +28,16 @@ const openEditedForm = async () => {
   return fixture;
 };
 
+it('names the following occurrence as the next after one is dismissed', async () => {
+  await openReminders();
+  await openTab('Home');
+
+  await pressButton('Dismiss');
+  await openTab('Reminders');
+
+  expect(screen.getByText('Next: tomorrow 9:30')).toBeOnTheScreen();
+});
+
 it('saves an edit without asking to discard it', async () => {
   await openEditedForm();
 
