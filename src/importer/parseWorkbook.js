@@ -1,10 +1,12 @@
 import { read } from 'xlsx';
 
 import { AppError } from '../domain/AppError';
-import { throwIfCancelled, waitForTimeout } from '../tasks';
+import { createCheckpoint, throwIfCancelled, waitForTimeout } from '../tasks';
 import { extractWorkbookStream } from './compoundFile';
 import { isZipArchive } from './fileFormat';
+import { createStoredArchive } from './storedArchive';
 import { expandWorkbookArchive } from './workbookArchive';
+import { sliceWorkbook } from './workbookSlices';
 
 const READ_OPTIONS = {
   dense: true,
@@ -17,22 +19,37 @@ const READ_OPTIONS = {
 
 // Long enough for the progress indicator to appear before the JavaScript thread blocks.
 const RENDER_DELAY_MS = 300;
+// An indicator that misses this delay appears before the first slice is parsed.
+const SLICED_RENDER_DELAY_MS = 100;
 const MIN_SLOW_CONTENT_LENGTH = 32 * 1024;
 
+const parseBytes = bytes => read(bytes, { ...READ_OPTIONS, type: 'array' });
+
+const parseInSlices = async (bytes, onWorkbook, task) => {
+  const passCheckpoint = createCheckpoint(task);
+  for (const { parts, fraction } of sliceWorkbook(expandWorkbookArchive(bytes))) {
+    await passCheckpoint(fraction);
+    onWorkbook(parseBytes(createStoredArchive(parts)));
+  }
+};
+
 /**
- * Returns a SheetJS workbook. This is the importer's one call that blocks for long.
+ * Calls `onWorkbook` with a SheetJS workbook for each slice of an XLSX file. The other formats are
+ * parsed whole, in one blocking call.
  *
  * @param {Uint8Array | string} content XLSX or XLS bytes, or SpreadsheetML text.
  */
-export const parseWorkbook = async (content, task) => {
-  if (content.length >= MIN_SLOW_CONTENT_LENGTH) await waitForTimeout(RENDER_DELAY_MS);
+export const parseWorkbook = async (content, onWorkbook, task) => {
+  const isText = typeof content === 'string';
+  const isSliced = !isText && isZipArchive(content);
+  if (content.length >= MIN_SLOW_CONTENT_LENGTH) {
+    await waitForTimeout(isSliced ? SLICED_RENDER_DELAY_MS : RENDER_DELAY_MS);
+  }
   throwIfCancelled(task?.signal);
   try {
-    if (typeof content === 'string') return read(content, { ...READ_OPTIONS, type: 'string' });
-    const bytes = isZipArchive(content)
-      ? expandWorkbookArchive(content)
-      : extractWorkbookStream(content);
-    return read(bytes, { ...READ_OPTIONS, type: 'array' });
+    if (isText) onWorkbook(read(content, { ...READ_OPTIONS, type: 'string' }));
+    else if (isSliced) await parseInSlices(content, onWorkbook, task);
+    else onWorkbook(parseBytes(extractWorkbookStream(content)));
   } catch (error) {
     if (error instanceof AppError) throw error;
     const code = /password|encrypt/i.test(error.message) ? 'file_encrypted' : 'file_corrupt';

@@ -88,6 +88,7 @@ describe('workbooks', () => {
   it.each([
     ['formatted runs', '<B>E280</B><Font>1160</Font><I>ABCD</I>', 'E2801160ABCD'],
     ['an emoji as a character reference', 'Ring &#x1F48D;', 'Ring 💍'],
+    ['brackets inside CDATA', '<![CDATA[Ring [18K]]]> <![CDATA[]]x]]>', 'Ring [18K] ]]x'],
     ['markup inside CDATA', '<![CDATA[Ring <18K> &amp;]]>', 'Ring <18K> &amp;'],
   ])('reads a SpreadsheetML cell with %s', async (_, markup, expectedText) => {
     const xml = strFromU8(serializeWorkbook({ Stock: [['CONTENT']] }, 'xlml'));

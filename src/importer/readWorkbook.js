@@ -6,32 +6,52 @@ import { parseWorkbook } from './parseWorkbook';
 import { appendRow } from './sheetRows';
 import { formatCell } from './workbookCells';
 
-const CDATA_PATTERN = /<!\[CDATA\[([^]*?)\]\]>/g;
+// On Hermes, each match of the shorter `[^]*?` scans to the end of the input.
+const CDATA_PATTERN = /<!\[CDATA\[([^\]]*(?:\](?!\]>)[^\]]*)*)\]\]>/g;
 const FORMATTING_TAG_PATTERN = /<\/?(?:html:)?(?:B|I|U|S|Sub|Sup|Span|Font)\b[^>]*>/g;
+const PARSE_PROGRESS_SHARE = 0.95;
 
 const escapeMarkup = text => text.replace(/[&<>]/g, character => `&#${character.charCodeAt(0)};`);
 
-const fillMergedRows = ({ '!data': grid, '!merges': merges = [] }) => {
+/** Adds the cell texts and merged ranges of the visible sheets of `workbook` to `sheetsByName`. */
+const collectSheets = (sheetsByName, workbook) => {
+  const date1904 = workbook.Workbook?.WBProps?.date1904;
+  for (const [index, name] of workbook.SheetNames.entries()) {
+    if (workbook.Workbook?.Sheets?.[index]?.Hidden) continue;
+    // SheetJS leaves out a sheet that it fails to parse.
+    const worksheet = workbook.Sheets[name];
+    if (!worksheet) throw new AppError('file_corrupt', `Sheet "${name}" cannot be parsed`);
+
+    const { grid, merges } = sheetsByName.get(name) ?? { grid: [], merges: [] };
+    for (const [rowIndex, cells] of Object.entries(worksheet['!data'] ?? [])) {
+      const texts = grid[rowIndex] ?? new Array(cells.length);
+      // A hyperlink adds an empty cell to the last slice, even if its text is in an earlier one.
+      cells.forEach((cell, columnIndex) => {
+        texts[columnIndex] ||= formatCell(cell, date1904);
+      });
+      grid[rowIndex] = texts;
+    }
+    sheetsByName.set(name, { grid, merges: worksheet['!merges'] ?? merges });
+  }
+};
+
+const fillMergedRows = (grid, merges) => {
   for (const { s: start, e: end } of merges) {
-    const cell = grid[start.r]?.[start.c];
-    if (!cell) continue;
-    for (const cells of grid.slice(start.r + 1, end.r + 1)) {
-      if (cells) cells[start.c] = cell;
+    const text = grid[start.r]?.[start.c];
+    if (text === undefined) continue;
+    for (const texts of grid.slice(start.r + 1, end.r + 1)) {
+      if (texts) texts[start.c] = text;
     }
   }
 };
 
-const readRows = async (worksheet, getCellText, task) => {
-  const grid = worksheet['!data'] ?? [];
-  fillMergedRows(worksheet);
+const readRows = async ({ grid, merges }, task) => {
+  fillMergedRows(grid, merges);
   const rows = [];
   // The keys of a sparse array leave out its empty rows, however many there are.
   await forEachInBatches(
     Object.keys(grid),
-    rowIndex => {
-      appendRow(rows, Number(rowIndex) + 1, grid[rowIndex].map(getCellText));
-      grid[rowIndex] = null;
-    },
+    rowIndex => appendRow(rows, Number(rowIndex) + 1, grid[rowIndex]),
     task
   );
   return rows;
@@ -44,19 +64,19 @@ const readRows = async (worksheet, getCellText, task) => {
  * @returns {Promise<import('./sheetRows').Sheet[]>}
  */
 export const readWorkbook = async (content, task) => {
-  const workbook = await parseWorkbook(content, task);
-  const date1904 = workbook.Workbook?.WBProps?.date1904;
-  const names = workbook.SheetNames.filter(
-    (_, index) => !workbook.Workbook?.Sheets?.[index]?.Hidden
+  const sheetsByName = new Map();
+  await parseWorkbook(
+    content,
+    workbook => collectSheets(sheetsByName, workbook),
+    scaleProgress(task, 0, PARSE_PROGRESS_SHARE)
   );
+
+  const rowsTask = scaleProgress(task, PARSE_PROGRESS_SHARE, 1);
+  const names = [...sheetsByName.keys()];
   const sheets = [];
   for (const [index, name] of names.entries()) {
-    // SheetJS leaves out a sheet that it fails to parse.
-    const worksheet = workbook.Sheets[name];
-    if (!worksheet) throw new AppError('file_corrupt', `Sheet "${name}" cannot be parsed`);
-
-    const sheetTask = scaleProgress(task, index / names.length, (index + 1) / names.length);
-    const rows = await readRows(worksheet, cell => formatCell(cell, date1904), sheetTask);
+    const sheetTask = scaleProgress(rowsTask, index / names.length, (index + 1) / names.length);
+    const rows = await readRows(sheetsByName.get(name), sheetTask);
     sheets.push({ name: truncateText(cleanText(name)) || null, rows });
   }
   return sheets;
