@@ -60,6 +60,8 @@ def run_server(arguments: argparse.Namespace) -> None:
             port=arguments.port,
             log_level="warning",
             timeout_graceful_shutdown=1,
+            # The default of 5 s closes idle connections just as clients reuse them.
+            timeout_keep_alive=75,
         )
 
 
