@@ -4,7 +4,10 @@ import { createEvent } from '../../../src/tasks';
 export const createClock = async devApi => {
   const changeEvent = createEvent();
   // The preview also starts while the dev server is down.
-  let offsetMs = await devApi.get('/clock').then(({ data }) => data.offsetMs, () => 0);
+  let offsetMs = await devApi.get('/clock').then(
+    ({ data }) => data.offsetMs,
+    () => 0
+  );
 
   return {
     getTime: () => Date.now() + offsetMs,
