@@ -1,10 +1,11 @@
 import { useEffect, useRef, useState } from 'react';
 
 import { createSearchPredicate, isNarrowerQuery } from '../domain/search';
-import { CANCELLED_CODE, forEachInBatches } from '../tasks';
+import { CANCELLED_CODE, forEachInBatches, throwIfCancelled, waitForTimeout } from '../tasks';
 
 // One screen of rows. Mounting those below it would only delay them.
 const FIRST_MATCH_COUNT = 12;
+const REMAINING_MATCHES_DELAY_MS = 50;
 
 /** A further keystroke searches only the matches of the last completed search. */
 const listCandidates = (rows, searchText, lastResult) =>
@@ -13,7 +14,7 @@ const listCandidates = (rows, searchText, lastResult) =>
     : rows;
 
 /**
- * Filters `rows` by stock code, name and EPC without blocking input. A long search shows its first
+ * Filters `rows` by stock code, name and EPC without blocking input. A search shows its first
  * matches early, and the previous matches until then.
  *
  * @param {object[]} rows Keep the reference stable: a new array restarts the search.
@@ -44,15 +45,21 @@ export const useSearch = (rows, query) => {
           ? current
           : { searchText, matches: matches.slice(0, FIRST_MATCH_COUNT), searchedRows: null }
       );
-    const showAllMatches = () => {
+
+    const runSearch = async () => {
+      const { signal } = controller;
+      const candidates = listCandidates(rows, searchText, lastResultRef.current);
+      await forEachInBatches(candidates, collectMatch, { signal, onProgress: showFirstMatches });
+      if (matches.length > FIRST_MATCH_COUNT) {
+        showFirstMatches();
+        await waitForTimeout(REMAINING_MATCHES_DELAY_MS);
+        throwIfCancelled(signal);
+      }
       lastResultRef.current = { searchText, matches, searchedRows: rows };
       setResult(lastResultRef.current);
     };
 
-    forEachInBatches(listCandidates(rows, searchText, lastResultRef.current), collectMatch, {
-      signal: controller.signal,
-      onProgress: showFirstMatches,
-    }).then(showAllMatches, error => {
+    runSearch().catch(error => {
       if (error.code !== CANCELLED_CODE) throw error;
     });
     return () => controller.abort();

@@ -21,6 +21,8 @@ import { useReaderControl } from './useReaderControl';
 
 // Every row can be new on each update, so the table mounts little more than the visible ones.
 const TABLE_WINDOW_SIZE = 2;
+// Mounting more rows in one task would stall the screen as the first tags arrive.
+const TABLE_BATCH_SIZE = 3;
 
 const renderTag = result => <RecentTagRow {...result} />;
 const renderLocation = ({ location, counts }) => <LocationRow location={location} {...counts} />;
@@ -86,6 +88,8 @@ export const ScanView = memo(({ session, progress }) => {
         header={tableHeader}
         emptyState={<NoTagsCard />}
         windowSize={TABLE_WINDOW_SIZE}
+        initialNumToRender={TABLE_BATCH_SIZE}
+        maxToRenderPerBatch={TABLE_BATCH_SIZE}
       />
       <ReconnectSheet tagCount={countReadTags(progress.counts)} />
     </Page>
