@@ -3,12 +3,12 @@ const BEEP_DURATION_SECONDS = 0.04;
 const BEEP_GAIN = 0.03;
 
 export const createSound = () => {
-  let audioContext;
+  // Created at launch, as the phone loads its sound, because that blocks for tens of milliseconds.
+  const audioContext = new AudioContext();
   let beepCount = 0;
   return {
     playBeep: () => {
       beepCount += 1;
-      audioContext ??= new AudioContext();
       const oscillator = new OscillatorNode(audioContext, { frequency: BEEP_FREQUENCY_HZ });
       oscillator
         .connect(new GainNode(audioContext, { gain: BEEP_GAIN }))
