@@ -94,7 +94,7 @@ test('Delete account', async ({ page, account }) => {
   await captureScreen(page, 'delete-account-summary');
 
   await submitAccountDeletion(page, 'wrong password');
-  await captureWithText(page, "don't match", 'delete-account-error');
+  await captureWithText(page, 'That password is wrong', 'delete-account-error');
 
   await getField(page, 'Password').fill(account.password);
   await pressButton(page, 'Delete permanently');

@@ -19,11 +19,16 @@ const DeletionForm = ({ email, onCancel }) => {
     initialValues: { password: '' },
     onSubmit: ({ password }) => dispatch(deleteAccount(password)),
   });
+  const passwordProps = form.getFieldProps('password');
+  const isPasswordWrong = form.errorCode === 'credentials_invalid';
 
   return (
     <>
       <Typography color="textMuted">{t('deletion.confirm.message', { email })}</Typography>
-      <PasswordField {...form.getFieldProps('password')} />
+      <PasswordField
+        {...passwordProps}
+        error={isPasswordWrong ? t('deletion.confirm.wrongPassword') : passwordProps.error}
+      />
       <ErrorBanner error={form.formError} />
       <Button variant="danger" label={t('deletion.confirm.submit')} {...form.submitButtonProps} />
       <Button variant="secondary" label={t('common:actions.cancel')} onPress={onCancel} />

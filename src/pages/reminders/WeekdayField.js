@@ -7,8 +7,10 @@ import { Chip, FormField } from '../../widgets';
 const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
 
 export const WeekdayField = ({ weekdays, error, onChange }) => {
-  const { t } = useTranslation('reminders');
-  const isNarrowScreen = useIsNarrowScreen();
+  const { t, i18n } = useTranslation('reminders');
+  const abbreviatedChipStyle = useIsNarrowScreen() ? styles.thirdWidth : styles.quarterWidth;
+  // Myanmar weekday names have no abbreviations.
+  const chipStyle = i18n.language === 'my' ? styles.halfWidth : abbreviatedChipStyle;
 
   return (
     <FormField label={t('form.weekdays')} error={error}>
@@ -24,7 +26,7 @@ export const WeekdayField = ({ weekdays, error, onChange }) => {
               label={t(`common:date.shortWeekdays.${weekday}`)}
               icon={isSelected ? 'check-circle' : 'circle-outline'}
               isSelected={isSelected}
-              style={isNarrowScreen ? styles.narrowChip : styles.chip}
+              style={chipStyle}
               onPress={() =>
                 onChange(
                   isSelected ? weekdays.filter(day => day !== weekday) : [...weekdays, weekday]
@@ -40,6 +42,7 @@ export const WeekdayField = ({ weekdays, error, onChange }) => {
 
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8, marginVertical: -6 },
-  chip: { flexGrow: 1, minWidth: '22%', maxWidth: '38%' },
-  narrowChip: { minWidth: '31%' },
+  quarterWidth: { minWidth: '23%' },
+  thirdWidth: { minWidth: '31%' },
+  halfWidth: { minWidth: '48.5%' },
 });

@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { MAX_FONT_SCALE, RADIUS, createStylesHook } from '../../theme';
@@ -15,6 +16,7 @@ const MAX_SUBLABEL_SCALE = 1.05;
  *   `header` is shown above the label.
  */
 export const SegmentedControl = ({ options, value, onChange, label }) => {
+  const { i18n } = useTranslation();
   const styles = useStyles();
 
   return (
@@ -28,7 +30,11 @@ export const SegmentedControl = ({ options, value, onChange, label }) => {
             aria-label={option.accessibilityLabel ?? option.label}
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && styles.selectedSegment]}
+            style={[
+              styles.segment,
+              i18n.language === 'my' && styles.descenderGap,
+              isSelected && styles.selectedSegment,
+            ]}
           >
             {option.header}
             <Typography
@@ -63,5 +69,7 @@ const useStyles = createStylesHook(colors => ({
     borderWidth: 1,
     borderColor: colors.surfaceAlt,
   },
+  // Myanmar digits in a header descend into the marks above the label's letters.
+  descenderGap: { gap: 4 },
   selectedSegment: { borderColor: colors.border, backgroundColor: colors.surfaceRaised },
 }));

@@ -6,9 +6,9 @@ import Svg, { Circle, Polygon, Polyline } from 'react-native-svg';
 import { useTheme } from '../../theme';
 import { Typography } from '../display/Typography';
 
-const HEIGHT = 70;
+const HEIGHT = 74;
 const LABEL_WIDTH = 40;
-const LABEL_HEIGHT = 26;
+const LABEL_HEIGHT = 30;
 const BOTTOM_MARGIN = 10;
 // The scale ends at the lowest value, but spans at least this, so that one point looks small.
 const MIN_RANGE_PERCENT = 5;

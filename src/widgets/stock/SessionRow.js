@@ -54,5 +54,5 @@ export const SessionRow = ({ session, children, ...rowProps }) => {
 };
 
 const styles = StyleSheet.create({
-  trailingOutcome: { maxWidth: '24%', textAlign: 'right' },
+  trailingOutcome: { maxWidth: '28%', textAlign: 'right' },
 });
