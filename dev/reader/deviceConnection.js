@@ -28,7 +28,7 @@ export const createDeviceConnection = (device, { environment, tagField, consumeF
   let sequenceNumber = 0xf8;
   let unansweredCount = 0;
 
-  const schedule = (callback, delayMs) => {
+  const scheduleCallback = (callback, delayMs) => {
     const timer = setTimeout(() => {
       timers.delete(timer);
       callback();
@@ -72,7 +72,7 @@ export const createDeviceConnection = (device, { environment, tagField, consumeF
 
   const eventHandlers = {
     0x8000: () => {
-      const options = { tagField, consumeFault, schedule, sendPacket, sendReport };
+      const options = { tagField, consumeFault, scheduleCallback, sendPacket, sendReport };
       rfidModule ??= createRfidModule(device.createInterpreter(environment), options);
       poweredOnAt = performance.now();
       sendEvent(0x8000, [0]);
@@ -131,7 +131,7 @@ export const createDeviceConnection = (device, { environment, tagField, consumeF
     receiveFrame: frame => {
       const isSubscribed = notificationListener !== null;
       unansweredCount += 1;
-      schedule(() => {
+      scheduleCallback(() => {
         assertProtocol(isSubscribed, 'write before the subscription to notifications');
         assertProtocol(unansweredCount === 1, 'more than one command is outstanding');
         unansweredCount -= 1;
@@ -142,7 +142,7 @@ export const createDeviceConnection = (device, { environment, tagField, consumeF
     handleTriggerRelease: () => {
       sendRelease();
       if (device.repeatsRelease || consumeFault(FAULT.REPEATED_RELEASE)) {
-        schedule(sendRelease, REPEATED_RELEASE_DELAY_MS);
+        scheduleCallback(sendRelease, REPEATED_RELEASE_DELAY_MS);
       }
     },
     close: () => {

@@ -26,7 +26,7 @@ export const createFakeBluetooth = ({ environment, connectDevice }) => {
   let connection = null;
   let isDiscovered = false;
 
-  const subscribe = (event, listener) => {
+  const createSubscription = (event, listener) => {
     emitter.on(event, listener);
     return { remove: () => emitter.off(event, listener) };
   };
@@ -71,7 +71,7 @@ export const createFakeBluetooth = ({ environment, connectDevice }) => {
   const manager = {
     onStateChange: (listener, emitCurrentState) => {
       if (emitCurrentState) Promise.resolve(environment.bluetoothState).then(listener);
-      return subscribe('state', listener);
+      return createSubscription('state', listener);
     },
 
     startDeviceScan: async (serviceUuids, options, listener) => {
@@ -110,7 +110,8 @@ export const createFakeBluetooth = ({ environment, connectDevice }) => {
       dropConnection();
     },
 
-    onDeviceDisconnected: (deviceId, listener) => subscribe(`disconnect/${deviceId}`, listener),
+    onDeviceDisconnected: (deviceId, listener) =>
+      createSubscription(`disconnect/${deviceId}`, listener),
 
     discoverAllServicesAndCharacteristicsForDevice: async deviceId => {
       const { device } = requireConnection(deviceId);
@@ -154,6 +155,6 @@ export const createFakeBluetooth = ({ environment, connectDevice }) => {
     dropConnection,
     getConnection: () => connection,
     emitState: () => emitter.emit('state', environment.bluetoothState),
-    onWrite: listener => subscribe('write', listener).remove,
+    onWrite: listener => createSubscription('write', listener).remove,
   };
 };

@@ -27,7 +27,7 @@ const LATE_STOP_REPORT_DELAY_MS = 300;
  */
 export const createRfidModule = (
   interpreter,
-  { tagField, consumeFault, schedule, sendPacket, sendReport }
+  { tagField, consumeFault, scheduleCallback, sendPacket, sendReport }
 ) => {
   let reportTimer = null;
   let abortTimer = null;
@@ -50,7 +50,7 @@ export const createRfidModule = (
     const delayMs = consumeFault(FAULT.LATE_STOP_REPORT)
       ? LATE_STOP_REPORT_DELAY_MS
       : STOP_REPORT_DELAY_MS;
-    stopReports.forEach(packet => schedule(() => sendPacket(packet), delayMs));
+    stopReports.forEach(packet => scheduleCallback(() => sendPacket(packet), delayMs));
   };
 
   const reportReads = reads => {
