@@ -79,6 +79,13 @@ export const ReminderFormPage = ({ navigation, route }) => {
     closeWithToast(t('delete.done'));
   };
 
+  const submitForm = () => {
+    // On a small phone, the error beside the field can be below the visible area.
+    const [errorKey] = Object.values(validateValues(form.values, clock.getTime()));
+    if (errorKey) showToast(t(errorKey), { isError: true });
+    form.submitForm();
+  };
+
   const changeList = listId => {
     if (listId !== list?.id) form.setValues({ ...form.values, listId, filter: WHOLE_FILE_FILTER });
   };
@@ -100,7 +107,7 @@ export const ReminderFormPage = ({ navigation, route }) => {
           label={t('form.save')}
           isDisabled={!list}
           isLoading={saving.isRunning}
-          onPress={form.submitForm}
+          onPress={submitForm}
         />
       }
       contentStyle={styles.content}

@@ -92,7 +92,8 @@ it('refuses a single reminder in the past', async () => {
 
   await pressButton('Save reminder');
 
-  expect(screen.getByText(/^That time has passed/)).toBeOnTheScreen();
+  // Beside the field, and in a toast.
+  expect(screen.getAllByText(/^That time has passed/)).toHaveLength(2);
 });
 
 it('removes a deleted reminder from the list', async () => {

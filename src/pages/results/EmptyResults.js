@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { CATEGORIES, CATEGORY, countCategories } from '../../domain/classification';
 import { isWholeFile } from '../../domain/filter';
 import { useSearch } from '../../hooks';
-import { Button, CATEGORY_ICONS, EmptyState, NoMatchState } from '../../widgets';
+import { Button, CATEGORY_ICONS, EmptyState, IconTile, NoMatchState } from '../../widgets';
 
 // An empty Missing tab is good news, and an empty Matched tab is not.
-const EMPTY_APPEARANCES = {
-  [CATEGORY.MATCHED]: { icon: 'tag-off-outline' },
-  [CATEGORY.MISSING]: { icon: CATEGORY_ICONS.matched, tone: CATEGORY.MATCHED },
-  [CATEGORY.EXTRA]: { icon: CATEGORY_ICONS.extra, tone: CATEGORY.EXTRA },
-  [CATEGORY.UNKNOWN]: { icon: CATEGORY_ICONS.unknown, tone: CATEGORY.UNKNOWN },
+const EMPTY_ICONS = {
+  [CATEGORY.MATCHED]: { name: 'tag-off-outline' },
+  [CATEGORY.MISSING]: { name: CATEGORY_ICONS.matched, tone: CATEGORY.MATCHED },
+  [CATEGORY.EXTRA]: { name: CATEGORY_ICONS.extra, tone: CATEGORY.EXTRA },
+  [CATEGORY.UNKNOWN]: { name: CATEGORY_ICONS.unknown, tone: CATEGORY.UNKNOWN },
 };
 
 /** A search with no match in the current view, which leads to the tabs that have one. */
@@ -58,7 +58,7 @@ export const EmptyResults = ({ session, results, view, query, onOpenCategory }) 
     category === CATEGORY.EXTRA && isWholeFile(session.filter) ? 'wholeFileExtra' : category;
   return (
     <EmptyState
-      {...EMPTY_APPEARANCES[category]}
+      illustration={<IconTile {...EMPTY_ICONS[category]} size={48} />}
       title={t(`empty.${key}.title`)}
       message={t(`empty.${key}.message`)}
     />

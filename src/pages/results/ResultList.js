@@ -79,6 +79,7 @@ export const ResultList = ({ session, results, isEditable, summary, selection, o
     ]
   );
 
+  const isCategoryEmpty = !view.rollUpField && session.counts[view.category] === 0;
   const header = (
     <>
       {/* The keyboard leaves no room for both the summary and the matches. */}
@@ -89,7 +90,9 @@ export const ResultList = ({ session, results, isEditable, summary, selection, o
         onChange={openCategory}
       />
       <ViewControls view={view} query={query} onChangeView={changeView} onChangeQuery={setQuery} />
-      <ListCaption view={view} rows={rows} selection={selection} isEditable={isEditable} />
+      {isCategoryEmpty ? null : (
+        <ListCaption view={view} rows={rows} selection={selection} isEditable={isEditable} />
+      )}
     </>
   );
   const emptyState =

@@ -56,7 +56,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     minHeight: 64,
     paddingHorizontal: 2,
-    paddingVertical: 4,
+    paddingVertical: 8,
   },
   rootHeader: { paddingStart: PAGE_MARGIN },
   endMargin: { paddingEnd: PAGE_MARGIN },
