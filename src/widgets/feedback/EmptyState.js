@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useIsNarrowScreen } from '../../hooks';
 import { RADIUS, useTheme } from '../../theme';
 import { Icon } from '../display/Icon';
 import { Typography } from '../display/Typography';
@@ -7,9 +8,10 @@ import { Typography } from '../display/Typography';
 /** Fills the free space with an `icon` or `illustration`, an explanation, and buttons as children. */
 export const EmptyState = ({ icon, tone = 'accent', illustration, title, message, children }) => {
   const { colors } = useTheme();
+  const isNarrowScreen = useIsNarrowScreen();
 
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, isNarrowScreen && styles.narrowContainer]}>
       {illustration ?? (
         <View
           style={[styles.circle, styles.outerCircle, { backgroundColor: colors[`${tone}Tint`] }]}
@@ -41,6 +43,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 16,
     paddingVertical: 24,
   },
+  narrowContainer: { paddingHorizontal: 0, paddingVertical: 12 },
   circle: { padding: 16, borderRadius: RADIUS.PILL },
   outerCircle: { padding: 20, marginBottom: 8 },
   message: { alignSelf: 'stretch' },
