@@ -26,6 +26,8 @@ const ITEMS = buildItems(3, index => ({ name: `လက်စွပ်, "${index}"
 const UNLISTED_EPC = 'E28011700000020F1A2B3C4D';
 
 const importShowroom = page => importList(page, { name: LIST_NAME, items: ITEMS });
+// Home also names the list in its progress message while it downloads.
+const getListRow = page => getButton(page, new RegExp(`^${LIST_NAME} \\d+ item`));
 const openLatestSession = page => pressButton(page, /Whole file/);
 const getSyncIndicator = page => getButton(page, /^Sync: /);
 
@@ -40,14 +42,14 @@ test.describe('on a second phone, with no reload', () => {
   test('an import appears with its items', async ({ page }) => {
     await importShowroom(page);
 
-    await getText(otherPage, LIST_NAME).click();
+    await getListRow(otherPage).click();
 
     await expect(getText(otherPage, ITEMS[2].stockCode)).toBeVisible();
   });
 
   test('a rename appears', async ({ page }) => {
     await importShowroom(page);
-    await getText(otherPage, LIST_NAME).waitFor();
+    await getListRow(otherPage).waitFor();
 
     await renameList(page, 'Safe');
 
@@ -57,7 +59,7 @@ test.describe('on a second phone, with no reload', () => {
   test('a refresh appears in the open list', async ({ page, server }) => {
     const sheet = await publishSheet(server, { items: ITEMS.slice(0, 2) });
     await importSheet(page, { link: sheet.link, name: LIST_NAME });
-    await getText(otherPage, LIST_NAME).click();
+    await getListRow(otherPage).click();
     await sheet.update({ items: ITEMS });
 
     await refreshList(page);
@@ -91,7 +93,7 @@ test.describe('on a second phone, with no reload', () => {
 
   test('a deletion appears', async ({ page }) => {
     await importShowroom(page);
-    await getText(otherPage, LIST_NAME).waitFor();
+    await getListRow(otherPage).waitFor();
 
     await deleteList(page);
 
