@@ -63,8 +63,11 @@ const LAYERS = [
   ['hooks'],
   ['actions'],
   ['selectors'],
-  ['reducers', 'api', 'bluetooth', 'database', 'exporter', 'importer', 'scanning', 'sync'],
-  ['domain', 'tasks'],
+  ['scanning', 'lists', 'results'],
+  ['reducers', 'api', 'bluetooth', 'database', 'exporter', 'importer', 'sync'],
+  ['queries'],
+  ['tasks'],
+  ['domain'],
 ].map(layer => layer.map(directory => `./src/${directory}`));
 
 const IMPORT_ZONES = [

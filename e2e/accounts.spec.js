@@ -139,25 +139,32 @@ test('stores a renewed token in the keychain', async ({ page, account }) => {
     .toMatchObject({ token: expect.not.stringContaining(account.token) });
 });
 
-test('a 401 returns to Sign in with the open check paused and saved', async ({
-  page,
-  server,
-  account,
-}) => {
-  await importList(page, LIST);
-  await startCheck(page);
-  await startScanning(page);
-  await reportTags(page, ['AAAA0001']);
-  await expectCounts(page, { matched: 1 });
+test.describe('a 401 during a check', () => {
+  test.beforeEach(async ({ page, server, account }) => {
+    await importList(page, LIST);
+    await startCheck(page);
+    await startScanning(page);
+    await reportTags(page, ['AAAA0001']);
+    await expectCounts(page, { matched: 1 });
 
-  await resetPasswordByApi(server, { ...account, password: NEW_PASSWORD });
+    await resetPasswordByApi(server, { ...account, password: NEW_PASSWORD });
+    await getText(page, 'You were signed out').waitFor();
+  });
 
-  await expect(getText(page, 'You were signed out')).toBeVisible();
-  await expectReading(page, false);
-  expect(await readCredentials(page)).toBeNull();
-  await submitSignIn(page, { ...account, password: NEW_PASSWORD });
-  await pressButton(page, 'Resume');
-  await expectCounts(page, { matched: 1, missing: 1 });
+  test('stops the reader', async ({ page }) => {
+    await expectReading(page, false);
+  });
+
+  test('clears the token', async ({ page }) => {
+    expect(await readCredentials(page)).toBeNull();
+  });
+
+  test('keeps the reads for the next sign-in', async ({ page, account }) => {
+    await submitSignIn(page, { ...account, password: NEW_PASSWORD });
+    await pressButton(page, 'Resume');
+
+    await expectCounts(page, { matched: 1, missing: 1 });
+  });
 });
 
 test('deleting the account erases it on both phones', async ({ page, openPhone, account }) => {

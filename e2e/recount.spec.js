@@ -9,7 +9,7 @@ import { expectCounts, exportCategories, finishCheck, scanTags } from './support
 const openList = page => pressButton(page, /^Showroom.* items/);
 const getSessionRows = page => getButton(page, /Showroom.*Whole file/);
 
-const runCheck = async (page, epcs) => {
+const runScanSession = async (page, epcs) => {
   await startCheck(page);
   await scanTags(page, epcs);
   await finishCheck(page);
@@ -26,7 +26,7 @@ test('workflow: two phones count overlapping halves offline, sync and Combine to
   await openList(otherPage);
   const countOffline = async (phone, readEpcs) => {
     await phone.context().setOffline(true);
-    await runCheck(phone, readEpcs);
+    await runScanSession(phone, readEpcs);
   };
   await Promise.all([
     countOffline(page, epcs.slice(0, 11)),
@@ -70,7 +70,7 @@ test('workflow: items removed from the sheet in mid-count are gone after Refresh
 
 test("workflow: Recount leaves the first session's export unchanged", async ({ page }) => {
   await importList(page, { name: 'Showroom', items: ITEMS });
-  await runCheck(page, [EPC_A]);
+  await runScanSession(page, [EPC_A]);
   const firstExport = await exportCsv(page);
 
   await pressButton(page, /^Recount/);

@@ -1,21 +1,21 @@
-import { weakMapMemoize } from '@reduxjs/toolkit';
 import { useEffect, useMemo, useSyncExternalStore } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider, useSelector } from 'react-redux';
 
+import { memoize } from './domain/memoize';
 import { ServicesContext } from './hooks';
 import { createI18n } from './localization';
 import { RootNavigator } from './navigation/RootNavigator';
 import { LaunchPage } from './pages/launch/LaunchPage';
-import { createRuntimeHost } from './runtimeHost';
+import { RuntimeHost } from './RuntimeHost';
 import { selectSettings } from './selectors/settingsSelectors';
 import { ThemeProvider } from './widgets';
 
 // Android mounts the app again when it recreates the activity. The mounts share a host, so that
 // the database never has two writers.
-const getRuntimeHost = weakMapMemoize(createRuntimeHost);
+const getRuntimeHost = memoize(services => new RuntimeHost(services));
 
 const AppProviders = ({ services, themeSetting, children }) => (
   <ServicesContext value={services}>
@@ -46,7 +46,7 @@ export const App = ({ services }) => {
     () => ({ ...services, i18n: createI18n(services.locale.getLanguage()) }),
     [services]
   );
-  const { runtime, isReady, error } = useSyncExternalStore(host.onChange, host.getState);
+  const { runtime, isReady, error } = useSyncExternalStore(host.onChange, () => host.getState());
 
   useEffect(() => host.attach(), [host]);
 
@@ -55,7 +55,7 @@ export const App = ({ services }) => {
     return locale.onChange(() => i18n.changeLanguage(locale.getLanguage()));
   }, [launchServices]);
 
-  const launchPage = <LaunchPage error={error} onRetry={host.start} />;
+  const launchPage = <LaunchPage error={error} onRetry={() => host.start()} />;
 
   return (
     <GestureHandlerRootView>

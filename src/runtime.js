@@ -6,14 +6,16 @@ import { watchScanSession } from './actions/scanActions';
 import { watchSubscription } from './actions/subscriptionActions';
 import { watchSync } from './actions/syncActions';
 import { createApiClient } from './api';
-import { createReader } from './bluetooth';
+import { Reader } from './bluetooth';
 import { openDatabase } from './database';
+import { ListRepository, SourceReader } from './lists';
 import { createI18n } from './localization';
 import { settingsChanged } from './reducers/settingsReducer';
-import { createScanner } from './scanning';
+import { ResultRepository } from './results';
+import { Scanner } from './scanning';
 import { selectLanguage } from './selectors/settingsSelectors';
 import { createStore } from './store';
-import { createSyncEngine } from './sync';
+import { SyncEngine } from './sync';
 
 // Each thunk subscribes to its services, or to the store, and returns the function that stops it.
 const SIGNED_IN_WATCHERS = [
@@ -27,24 +29,22 @@ const SIGNED_IN_WATCHERS = [
 // Without an account there are no reminders, so this cancels the last account's notifications.
 const SIGNED_OUT_WATCHERS = [watchNotifications];
 
-const createAccountServices = async ({ account, api, ...services }) => {
-  const { appState, clock, configuration, createBleManager, network, storage } = services;
-  const database = await openDatabase({ storage, accountId: account.id });
-  const reader = createReader({ createBleManager });
-  return {
-    database,
-    reader,
-    scanner: createScanner({ database, reader, clock }),
-    syncEngine: createSyncEngine({
-      api,
-      database,
-      network,
-      appState,
-      clock,
-      apiBaseUrl: configuration.apiBaseUrl,
-      getToken: account.getToken,
-    }),
-  };
+const createAccountServices = async baseServices => {
+  const { account, configuration, storage } = baseServices;
+  const services = { ...baseServices };
+  // Each service takes those before it.
+  services.database = await openDatabase({ storage, accountId: account.id });
+  services.reader = new Reader(services);
+  services.syncEngine = new SyncEngine({
+    ...services,
+    apiBaseUrl: configuration.apiBaseUrl,
+    getToken: account.getToken,
+  });
+  services.sourceReader = new SourceReader(services);
+  services.listRepository = new ListRepository(services);
+  services.resultRepository = new ResultRepository(services);
+  services.scanner = new Scanner(services);
+  return services;
 };
 
 const watchLanguage = (store, { i18n, locale }) => {
@@ -77,8 +77,15 @@ export const startRuntime = async ({
   const stopController = new AbortController();
   let token = credentials?.token ?? null;
   let tokenWrite = null;
-  const identity = { id: credentials?.accountId ?? null, email: credentials?.email ?? null };
-  const account = { ...identity, getToken: () => token, changeCredentials };
+  const { accountId: id = null, email = null } = credentials ?? {};
+  const account = {
+    id,
+    email,
+    signOutReason,
+    previousEmail,
+    getToken: () => token,
+    changeCredentials,
+  };
 
   const api = createApiClient({
     baseUrl: deviceServices.configuration.apiBaseUrl,
@@ -96,13 +103,8 @@ export const startRuntime = async ({
 
   const i18n = createI18n(deviceServices.locale.getLanguage());
   const baseServices = { ...deviceServices, account, api, i18n };
-  const services = {
-    ...baseServices,
-    ...(credentials && (await createAccountServices(baseServices))),
-  };
-  const { store, persistor } = await createStore(services, {
-    account: { ...identity, signOutReason, previousEmail },
-  });
+  const services = credentials ? await createAccountServices(baseServices) : baseServices;
+  const { store, persistor } = await createStore(services);
 
   const watchers = credentials ? SIGNED_IN_WATCHERS : SIGNED_OUT_WATCHERS;
   const stopFunctions = [

@@ -5,7 +5,6 @@ import { createReaderStub } from '../dev/testing/scannerFixture';
 import storedEntries from '../dev/testing/storageFormat1.json';
 import { createTestStore } from '../dev/testing/testStore';
 import { RECORD_TYPE, SESSION_STATUS } from './domain/records';
-import { createScanner } from './scanning';
 import { selectHasScanAccess } from './selectors/subscriptionSelectors';
 
 const FIXTURE_TIME = Date.UTC(2027, 0, 10, 9);
@@ -23,7 +22,7 @@ const UNKNOWN_RESULT = { epc: buildEpc(9), category: 'unknown' };
 
 // Phones hold data like this fixture. Never regenerate it: a later format must migrate it.
 describe('storage of format 1', () => {
-  let clock;
+  let scanner;
   let database;
   let list;
   let state;
@@ -32,8 +31,11 @@ describe('storage of format 1', () => {
     database.getRecords(RECORD_TYPE.SCAN_SESSION).find(session => session.status === status).id;
 
   beforeEach(async () => {
-    const testStore = await createTestStore({ storage: createMemoryStorage(storedEntries) });
-    ({ clock, database } = testStore.services);
+    const testStore = await createTestStore({
+      storage: createMemoryStorage(storedEntries),
+      reader: createReaderStub(),
+    });
+    ({ database, scanner } = testStore.services);
     [list] = database.getRecords(RECORD_TYPE.STOCK_LIST);
     state = testStore.store.getState();
   });
@@ -73,7 +75,6 @@ describe('storage of format 1', () => {
   });
 
   it('finishes its open session with the journaled reads', async () => {
-    const scanner = createScanner({ database, clock, reader: createReaderStub() });
     const sessionId = findSessionId(SESSION_STATUS.PAUSED);
 
     await scanner.resumeSession(sessionId);

@@ -49,10 +49,9 @@ const createRootReducer = ({ storage, account }) => {
 };
 
 /** Resolves once the persisted state is loaded. Thunks receive `services` as their extra argument. */
-export const createStore = async (services, preloadedState) => {
+export const createStore = async services => {
   const store = configureStore({
     reducer: createRootReducer(services),
-    preloadedState,
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
         thunk: { extraArgument: services },

@@ -7,14 +7,14 @@ import { App } from '../../src/App';
 import { createNativeServices } from '../../src/platform/createNativeServices';
 import { createFakePayments } from '../payments';
 import { createReaderSimulation } from '../reader';
-import { loadOpenCheck } from '../standIns/loadOpenCheck';
+import { loadOpenSession } from '../standIns/loadOpenSession';
 import { addDevMenuItems } from './addDevMenuItems';
 
 const nativeServices = createNativeServices();
 const { configuration, keychain, storage } = nativeServices;
 
 const reader = createReaderSimulation({
-  loadOpenCheck: () => loadOpenCheck({ storage, keychain }),
+  loadOpenSession: () => loadOpenSession({ storage, keychain }),
 });
 const payments = createFakePayments({ apiBaseUrl: configuration.apiBaseUrl, storage, keychain });
 addDevMenuItems({ reader, payments });

@@ -10,12 +10,12 @@ import { createTagField } from './tagField';
  * controls act on whichever reader is connected.
  *
  * @param {object} [options]
- * @param {() => Promise<?{ session: object, loadItems: Function }>} [options.loadOpenCheck]
+ * @param {() => Promise<?{ session: object, loadItems: Function }>} [options.loadOpenSession]
  * @param {string} [options.firmwareVersion] Replaces the model's RFID firmware version.
  * @param {number} [options.maxMtu] The largest MTU that the phone supports.
  */
 export const createReaderSimulation = ({
-  loadOpenCheck = async () => null,
+  loadOpenSession = async () => null,
   firmwareVersion,
   maxMtu = 517,
 } = {}) => {
@@ -29,7 +29,7 @@ export const createReaderSimulation = ({
     batteryMillivolts: BATTERY_MILLIVOLTS.CHARGED,
   };
   const { injectFault, consumeFault } = createFaultQueue();
-  const tagField = createTagField(loadOpenCheck);
+  const tagField = createTagField(loadOpenSession);
   const bluetooth = createFakeBluetooth({
     environment,
     connectDevice: device =>

@@ -10,7 +10,7 @@ const STRAY_READ = { epc: 'E28068940000400C55F0A913', rssi: -32 };
 const getRssi = index => -39 - ((index * 13 + 5) % 31);
 
 /** The tags in range of the antenna: a scripted set, or the shop of the open check. */
-export const createTagField = loadOpenCheck => {
+export const createTagField = loadOpenSession => {
   let scriptedTags = null;
   let shop = { sessionId: null, epcs: [] };
   let readRate = DEFAULT_READ_RATE;
@@ -27,7 +27,7 @@ export const createTagField = loadOpenCheck => {
     // The previous check's tags must not answer while this one loads.
     pendingLoadCount += 1;
     try {
-      const check = await loadOpenCheck();
+      const check = await loadOpenSession();
       if (check?.session.id === shop.sessionId) return;
       const epcs = check ? listShopEpcs({ ...check, items: await check.loadItems() }) : [];
       shop = { sessionId: check?.session.id, epcs };

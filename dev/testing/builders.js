@@ -1,6 +1,7 @@
 import { v4 as createUuid } from 'uuid';
 
 import { CATEGORY } from '../../src/domain/classification';
+import { buildEmptyRow, ITEM_FIELDS, RESULT_FIELDS } from '../../src/domain/fields';
 import { WHOLE_FILE_FILTER } from '../../src/domain/filter';
 import { REPEAT, SESSION_STATUS, SOURCE_TYPE } from '../../src/domain/records';
 
@@ -11,6 +12,7 @@ export const buildEpc = index =>
   `3034257BF400B780${index.toString(16).toUpperCase().padStart(8, '0')}`;
 
 export const buildItem = overrides => ({
+  ...buildEmptyRow(ITEM_FIELDS),
   epc: buildEpc(0),
   stockCode: 'RG-1000',
   name: 'Ruby ring 18K',
@@ -64,13 +66,12 @@ export const buildScanSession = overrides => ({
 });
 
 export const buildResult = overrides => ({
+  ...buildEmptyRow(RESULT_FIELDS),
   category: CATEGORY.MATCHED,
   ...buildItem(),
   readCount: 1,
   lastRssi: -50,
   lastReadAt: TEST_TIME,
-  foundManually: false,
-  note: null,
   ...overrides,
 });
 

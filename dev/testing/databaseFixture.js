@@ -24,6 +24,11 @@ export const buildNote = overrides => ({
 export const savePausedSession = (database, { id: listId, snapshotId }) =>
   database.saveOpenSession(buildScanSession({ listId, snapshotId, status: SESSION_STATUS.PAUSED }));
 
+export const appendReads = (journal, tagReads, session) => {
+  tagReads.forEach(tagRead => journal.addRead(tagRead));
+  return journal.flush(session);
+};
+
 /** Empties the outbox, as a successful push does. */
 export const confirmOutbox = async ({ outbox }) => {
   for (const entry of outbox.listEntries()) await outbox.removeEntry(entry);

@@ -1,8 +1,6 @@
 import { watchScanSession } from '../../src/actions/scanActions';
-import { createScanSession } from '../../src/actions/sessionActions';
 import { WHOLE_FILE_FILTER } from '../../src/domain/filter';
 import { entitlementReceived } from '../../src/reducers/subscriptionReducer';
-import { createScanner } from '../../src/scanning';
 import { buildEntitlement } from './buildEntitlement';
 import { TEST_TIME } from './builders';
 import { createList, createReaderStub, createSettableClock } from './scannerFixture';
@@ -17,16 +15,14 @@ export const createScanStore = async ({ items, listFields } = {}) => {
     reader: createReaderStub(),
     sound: { playBeep: jest.fn() },
   });
-  const { database, reader } = services;
-  const scanner = createScanner(services);
-  Object.assign(services, { scanner, syncEngine: { loadResults: database.readResults } });
+  const { database, reader, scanner } = services;
 
   const entitlement = buildEntitlement({ serverTime: TEST_TIME });
   store.dispatch(entitlementReceived({ entitlement, deviceTime: TEST_TIME }));
   const list = await createList(database, items, listFields);
 
   const createSession = (request = { listId: list.id, filter: WHOLE_FILE_FILTER }) =>
-    store.dispatch(createScanSession(request));
+    scanner.createSession(request);
 
   /** Opens a session, reads `epcs`, and resolves to the ID of the session, which keeps scanning. */
   const scanTags = async (epcs, request) => {
@@ -36,12 +32,12 @@ export const createScanStore = async ({ items, listFields } = {}) => {
     return sessionId;
   };
 
-  const runCheck = async (epcs, request) => {
+  const runScanSession = async (epcs, request) => {
     const sessionId = await scanTags(epcs, request);
     await scanner.finishSession(sessionId);
     return sessionId;
   };
 
   const stopWatcher = store.dispatch(watchScanSession());
-  return { ...services, store, list, stopWatcher, createSession, scanTags, runCheck };
+  return { ...services, store, list, stopWatcher, createSession, scanTags, runScanSession };
 };

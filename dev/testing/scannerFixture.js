@@ -1,10 +1,11 @@
 import { openDatabase } from '../../src/database';
 import { WHOLE_FILE_FILTER } from '../../src/domain/filter';
-import { createScanner } from '../../src/scanning';
+import { PUBLISH_INTERVAL_MS } from '../../src/scanning/Scanner';
 import { createEvent } from '../../src/tasks';
 import { createMemoryStorage } from '../standIns/memoryStorage';
 import { ITEMS } from './auditItems';
 import { buildStockList, TEST_TIME } from './builders';
+import { addDatabaseServices } from './databaseServices';
 
 export const createReaderStub = () => {
   const events = {
@@ -56,19 +57,24 @@ export const createScannerFixture = async (storage = createMemoryStorage()) => {
   const services = { storage, database, reader: createReaderStub(), clock: createSettableClock() };
 
   return {
-    ...services,
-    scanner: createScanner(services),
+    ...addDatabaseServices(services),
     /** Returns the fixture that a launch after a kill at this moment would have. */
     relaunch: () => createScannerFixture(createMemoryStorage(storage.getEntries())),
   };
+};
+
+/** Returns the snapshot that follows the throttling of the latest reads. Requires fake timers. */
+export const getNextSnapshot = scanner => {
+  jest.advanceTimersByTime(PUBLISH_INTERVAL_MS);
+  return scanner.getSnapshot();
 };
 
 /** Adds a list and a draft session on it to `createScannerFixture`. */
 export const createDraftFixture = async ({ items, filter = WHOLE_FILE_FILTER } = {}) => {
   const fixture = await createScannerFixture();
   const list = await createList(fixture.database, items);
-  const sessionId = await fixture.scanner.createSession({ list, filter });
-  return { ...fixture, list, sessionId, session: fixture.scanner.getSession(sessionId) };
+  const sessionId = await fixture.scanner.createSession({ listId: list.id, filter });
+  return { ...fixture, list, sessionId };
 };
 
 export const createScanningFixture = async options => {

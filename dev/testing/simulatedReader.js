@@ -1,4 +1,4 @@
-import { createReader } from '../../src/bluetooth';
+import { Reader } from '../../src/bluetooth';
 import { createReaderSimulation, SIMULATED_DEVICES } from '../reader';
 
 const MAX_TIMER_COUNT = 5000;
@@ -30,7 +30,7 @@ export const recordEvents = subscribe => {
 
 export const createSimulatedReader = simulationOptions => {
   const simulation = createReaderSimulation(simulationOptions);
-  return { simulation, reader: createReader(simulation) };
+  return { simulation, reader: new Reader(simulation) };
 };
 
 /** Requires fake timers. */

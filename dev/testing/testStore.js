@@ -2,6 +2,7 @@ import { watchRecords } from '../../src/actions/recordActions';
 import { openDatabase } from '../../src/database';
 import { createI18n } from '../../src/localization';
 import { createStore } from '../../src/store';
+import { addDatabaseServices } from './databaseServices';
 import { createTestServices } from './testServices';
 
 /** Returns a signed-in store over a real database, with no watcher but `watchRecords`. */
@@ -12,7 +13,7 @@ export const createTestStore = async overrides => {
     storage: deviceServices.storage,
     accountId: deviceServices.account.id,
   });
-  const services = { ...deviceServices, database };
+  const services = addDatabaseServices({ ...deviceServices, database });
   const { store, persistor } = await createStore(services);
   store.dispatch(watchRecords());
   return { store, persistor, services };

@@ -2,15 +2,18 @@ import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
-import { FIELDS } from '../../src/importer';
+import { ITEM_FIELDS, listFieldNames } from '../../src/domain/fields';
 import { inspectBytes } from '../testing/inspectBytes';
 
 const USAGE = 'Usage: npm run inspect:import -- [--map field=header]... FILE...';
 
 const parseMappingEntry = entry => {
   const [, field, header] = entry.match(/^(\w+)=(.+)$/s) ?? [];
-  if (!FIELDS.includes(field)) {
-    throw new Error(`--map needs field=header with one of ${FIELDS.join(', ')}, received ${entry}`);
+  const fieldNames = listFieldNames(ITEM_FIELDS);
+  if (!fieldNames.includes(field)) {
+    throw new Error(
+      `--map needs field=header with one of ${fieldNames.join(', ')}, received ${entry}`
+    );
   }
   return [field, header];
 };

@@ -1,14 +1,16 @@
 import { openDatabase } from '../../src/database';
 import { classifyTag, countCategories } from '../../src/domain/classification';
+import { buildEmptyRow, ITEM_FIELDS } from '../../src/domain/fields';
 import { createFilterPredicate, WHOLE_FILE_FILTER } from '../../src/domain/filter';
 import { SESSION_STATUS } from '../../src/domain/records';
 import { createMemoryStorage } from '../../dev/standIns/memoryStorage';
 import { buildResult, buildScanSession, buildStockList } from '../../dev/testing/builders';
+import { appendReads } from '../../dev/testing/databaseFixture';
 import { getHeading } from './app';
 
 const CHECK_DURATION_MS = 360000;
 const NO_READ = { readCount: 0, lastRssi: null, lastReadAt: null };
-const UNKNOWN_FIELDS = { stockCode: null, name: null, group: null, location: null, qty: null };
+const UNKNOWN_FIELDS = buildEmptyRow(ITEM_FIELDS);
 
 const buildSession = (list, { filter = WHOLE_FILE_FILTER, ageMs = 0, sourceSessions = [] }) =>
   buildScanSession({
@@ -63,8 +65,8 @@ export const createSeeder = database => ({
     };
     const read = { firstSeen: Date.now(), lastReadAt: Date.now(), lastRssi: -50, readCount: 1 };
     await database.saveOpenSession(session);
-    const journal = await database.openJournal(session.id);
-    await journal.append(
+    await appendReads(
+      await database.openJournal(session.id),
       readEpcs.map(epc => ({ ...read, epc, foundManually: false })),
       session
     );

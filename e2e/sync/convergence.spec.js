@@ -5,7 +5,7 @@ import { NOT_FOUND_CODE } from '../../src/database';
 import { waitForTimeout } from '../../src/tasks';
 import { expectLatestEditsWon, expectNothingLost } from './editHistory';
 import { expect, test } from './fixtures';
-import { NETWORK_FAULT } from './HeadlessPhone';
+import { NETWORK_FAULT } from './RuntimeClient';
 import { importList, RANDOM_EDITS } from './randomEdits';
 import { readAccountData } from './readAccountData';
 

@@ -7,12 +7,12 @@ import {
   buildStockList,
 } from '../../dev/testing/builders';
 import { listOrphanKeys } from '../../dev/testing/storageInspection';
-import { MAX_CHUNK_ROW_COUNT } from '../../src/database/chunks';
+import limits from '../../src/domain/limits.json';
 import { expect, test } from './fixtures';
-import { NETWORK_FAULT } from './HeadlessPhone';
+import { NETWORK_FAULT } from './RuntimeClient';
 import { readAccountData } from './readAccountData';
 
-const THREE_CHUNKS_OF_ITEMS = buildItems(2 * MAX_CHUNK_ROW_COUNT + 1);
+const THREE_CHUNKS_OF_ITEMS = buildItems(2 * limits.maxChunkRowCount + 1);
 
 const countRequests = (phone, pattern) =>
   phone.requestLog.filter(line => pattern.test(line)).length;
@@ -147,7 +147,7 @@ test('a refresh in the middle of a download replaces that download', async ({ la
   const list = await sourcePhone.database.createStockList(buildStockList(), THREE_CHUNKS_OF_ITEMS);
   await sourcePhone.completeSync();
   const refreshBeforeSecondChunk = async ({ params }) => {
-    if (params?.offset !== MAX_CHUNK_ROW_COUNT) return;
+    if (params?.offset !== limits.maxChunkRowCount) return;
     await sourcePhone.database.replaceStockListItems(list.id, {}, buildItems(1));
     await sourcePhone.completeSync();
   };

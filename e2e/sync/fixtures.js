@@ -1,12 +1,12 @@
 import { test as baseTest, expect } from '../support/fixtures';
-import { HeadlessPhone } from './HeadlessPhone';
+import { RuntimeClient } from './RuntimeClient';
 
 export const test = baseTest.extend({
-  /** Launches a `HeadlessPhone` on the test's account. `properties` are set before the launch. */
+  /** Launches a `RuntimeClient` on the test's account. `properties` are set before the launch. */
   launchPhone: async ({ server, account }, use) => {
     const phones = [];
     await use(async ({ credentials = account, ...properties } = {}) => {
-      const phone = new HeadlessPhone({ apiUrl: server.apiUrl, credentials });
+      const phone = new RuntimeClient({ apiUrl: server.apiUrl, credentials });
       phones.push(Object.assign(phone, properties));
       await phone.launchApp();
       return phone;

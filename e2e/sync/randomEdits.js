@@ -55,7 +55,7 @@ const finishSession = async ({ phone, choose, time }, { id: listId }) => {
 const markItemFound = async ({ phone, choose, time }, { id, listId, isStartedOnDevice }) => {
   if (!isStartedOnDevice) return undefined;
   const foundRow = buildResult({ epc: choose(EPCS), lastReadAt: time, foundManually: true });
-  const previousResults = await phone.services.syncEngine.loadResults(id);
+  const previousResults = await phone.services.resultRepository.loadResults(id);
   await phone.database.updateResults(id, [foundRow]);
   const results = previousResults.map(row => (row.epc === foundRow.epc ? foundRow : row));
   return { kind: 'results', id, value: { listId, results } };

@@ -21,7 +21,7 @@ const syncAndGoOffline = async phone => {
   return phone;
 };
 
-const loadResults = (phone, sessionId) => phone.services.syncEngine.loadResults(sessionId);
+const loadResults = (phone, sessionId) => phone.services.resultRepository.loadResults(sessionId);
 
 test.beforeEach(async ({ launchPhone }) => {
   sourcePhone = await launchPhone();

@@ -1,12 +1,9 @@
 import { buildEpc } from '../../dev/testing/builders';
 import { serializeFile } from '../../dev/samples';
-import { readFileSource } from '../../src/actions/importActions';
-import { createStockList } from '../../src/actions/listActions';
-import { setTagNotes } from '../../src/actions/tagNoteActions';
 import limits from '../../src/domain/limits.json';
 import { NOTE_REASON, RECORD_TYPE } from '../../src/domain/records';
 import { findDefaultTable, guessMapping, listHeaders, validateTable } from '../../src/importer';
-import { createScanner } from '../../src/scanning';
+import { Scanner } from '../../src/scanning';
 import { createEvent } from '../../src/tasks';
 import { expect, test } from './fixtures';
 import { readAccountData } from './readAccountData';
@@ -29,14 +26,14 @@ const TAG_READS = [
 const importFile = async (phone, name) => {
   const bytes = serializeFile(name, FILE_ROWS);
   const file = { name, size: bytes.length, reference: null, readBytes: async () => bytes };
-  const source = await phone.store.dispatch(readFileSource(file));
+  const source = await phone.services.sourceReader.readFile(file);
   const table = findDefaultTable(source.sheets);
   const options = { mapping: guessMapping(listHeaders(table)), skipZeroQty: false };
   const result = await validateTable(table, options);
-  return phone.store.dispatch(createStockList(name, { source, table, ...options, result }));
+  return phone.services.listRepository.createList(name, { source, table, ...options, result });
 };
 
-const runCheck = async ({ database, services: { clock } }, list) => {
+const runScanSession = async ({ database, services }, list) => {
   const tagEvent = createEvent();
   const reader = {
     startInventory: async () => {},
@@ -45,9 +42,12 @@ const runCheck = async ({ database, services: { clock } }, list) => {
     onDisconnect: createEvent().subscribe,
     onFault: createEvent().subscribe,
   };
-  const scanner = createScanner({ database, reader, clock });
+  const scanner = new Scanner({ ...services, reader });
   const [{ group }] = await database.readItems(list.snapshotId);
-  const sessionId = await scanner.createSession({ list, filter: { group, location: null } });
+  const sessionId = await scanner.createSession({
+    listId: list.id,
+    filter: { group, location: null },
+  });
   await scanner.start();
   TAG_READS.forEach(tagEvent.emit);
   await scanner.finishSession(sessionId);
@@ -60,9 +60,9 @@ for (const extension of ['csv', 'xlsx']) {
   }) => {
     const [phone, otherPhone] = [await launchPhone(), await launchPhone()];
     const list = await importFile(phone, `${LONG_TEXT}.${extension}`);
-    const session = await runCheck(phone, list);
+    const session = await runScanSession(phone, list);
     const note = { reason: NOTE_REASON.OTHER, text: IRREGULAR_TEXT };
-    await phone.store.dispatch(setTagNotes({ session, epcs: [FILE_ROWS[2][0]], ...note }));
+    await phone.services.resultRepository.setNotes(session, { epcs: [FILE_ROWS[2][0]], ...note });
 
     await phone.completeSync();
     await otherPhone.completeSync();

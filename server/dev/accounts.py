@@ -7,6 +7,7 @@ from tallywave.accounts.models import Account
 from tallywave.accounts.schemas import Credentials
 from tallywave.accounts.service import create_account
 from tallywave.accounts.tokens import TokenService
+from tallywave.sync.dependencies import PROTOCOL_VERSION
 
 DEMO_EMAIL = "demo@tallywave.example"
 DEV_PASSWORD = "tallywave-demo"
@@ -19,7 +20,7 @@ class DevAccount(Credentials):
 
     @property
     def headers(self) -> dict[str, str]:
-        return {"Authorization": f"Bearer {self.token}"}
+        return {"Authorization": f"Bearer {self.token}", "X-Protocol-Version": PROTOCOL_VERSION}
 
 
 def create_dev_account(database: Session, now: datetime, email: str | None = None) -> Account:

@@ -7,12 +7,9 @@ from fastapi.middleware.gzip import GZipMiddleware
 from sqlalchemy.orm import sessionmaker
 
 from tallywave.accounts.passwords import MAX_CONCURRENT_HASHES
-from tallywave.accounts.router import router as accounts_router
 from tallywave.body_limit import BodyLimitMiddleware
-from tallywave.change_feed.router import router as change_feed_router
 from tallywave.clock import Clock
 from tallywave.database import POOL_SIZE, create_database_engine
-from tallywave.deletion_page.router import router as deletion_page_router
 from tallywave.error_handlers import add_error_handlers
 from tallywave.errors import (
     BodyTooLargeError,
@@ -20,25 +17,18 @@ from tallywave.errors import (
     RequestInvalidError,
     describe_errors,
 )
-from tallywave.health import router as health_router
 from tallywave.jobs.service import Job, run_scheduler
 from tallywave.limits import MAX_BODY_BYTES
-from tallywave.lists.router import router as lists_router
 from tallywave.live_updates.listener import NotificationListener
-from tallywave.live_updates.router import router as live_updates_router
 from tallywave.mail import Mailer
-from tallywave.password_reset.router import router as password_reset_router
 from tallywave.password_reset.service import RESET_CLEANUP_JOB
 from tallywave.rate_limits.service import RATE_LIMIT_CLEANUP_JOB
-from tallywave.reminders.router import router as reminders_router
+from tallywave.routers import ROUTERS
 from tallywave.row_sets.service import UPLOAD_CLEANUP_JOB
-from tallywave.scan_sessions.router import router as scan_sessions_router
 from tallywave.settings import Settings
-from tallywave.subscriptions.router import router as subscriptions_router
 from tallywave.subscriptions.service import create_verification_job
 from tallywave.subscriptions.stores.base import StoreClients
 from tallywave.subscriptions.stores.bounded import BoundedStoreClient
-from tallywave.tag_notes.router import router as tag_notes_router
 
 # The rest of the pool serves authentication, rate limits and jobs.
 MAX_CONCURRENT_TRANSACTIONS = POOL_SIZE - 5
@@ -88,15 +78,6 @@ def create_app(
     app.add_middleware(BodyLimitMiddleware, max_body_size=MAX_BODY_BYTES)
     app.add_middleware(GZipMiddleware, compresslevel=5)
 
-    app.include_router(health_router)
-    app.include_router(accounts_router)
-    app.include_router(password_reset_router)
-    app.include_router(deletion_page_router)
-    app.include_router(subscriptions_router)
-    app.include_router(lists_router)
-    app.include_router(scan_sessions_router)
-    app.include_router(reminders_router)
-    app.include_router(tag_notes_router)
-    app.include_router(change_feed_router)
-    app.include_router(live_updates_router)
+    for router in ROUTERS:
+        app.include_router(router)
     return app

@@ -13,8 +13,9 @@ from dev.app import create_app_with_stand_ins
 from dev.database import create_temporary_database, migrate_database
 from dev.settings import DevSettings
 from tallywave.models import metadata
+from tallywave.sync.dependencies import PROTOCOL_VERSION
 from tests.accounts.requests import sign_in
-from tests.sync.builders import build_item_row, build_result_row
+from tests.sync.builders import build_item_row, build_note, build_result_row, decode_rows
 from tests.sync.sync_client import SyncClient
 
 DUMP = (Path(__file__).parent / "fixtures" / "database_format_1.sql").read_text(encoding="utf-8")
@@ -38,7 +39,8 @@ def app(restored_settings, stand_ins):
 def phone(client, clock):
     """Signs in with the stored password hash."""
     token = sign_in(client).raise_for_status().json()["token"]
-    return SyncClient(client, SimpleNamespace(headers={"Authorization": f"Bearer {token}"}), clock)
+    headers = {"Authorization": f"Bearer {token}", "X-Protocol-Version": PROTOCOL_VERSION}
+    return SyncClient(client, SimpleNamespace(headers=headers), clock)
 
 
 def test_migrates_to_the_schema_of_the_models(client):
@@ -74,7 +76,7 @@ def test_keeps_its_change_feed(phone, page_field, expected_fields):
 def test_keeps_its_items(phone):
     [stock_list] = phone.get_json("/lists")
 
-    rows = phone.get_items(stock_list).json()["rows"]
+    rows = decode_rows(phone.get_items(stock_list))
 
     assert rows == [build_item_row(0), build_item_row(1, name="လက်စွပ်")]
 
@@ -82,9 +84,9 @@ def test_keeps_its_items(phone):
 def test_keeps_its_results(phone):
     [scan_session] = phone.get_json("/sessions")
 
-    assert phone.get_results(scan_session, revision=1).json()["rows"] == [
+    assert decode_rows(phone.get_results(scan_session, revision=1)) == [
         build_result_row(0, read_at=1500),
-        [*build_item_row(1), "missing", 0, None, None, False, "other", "On display", 1000],
+        build_result_row(1, note=build_note("other", text="On display")),
     ]
 
 

@@ -25,12 +25,6 @@ export const signIn = ({ email, password }) => authenticateWith(sendSignIn, { em
 
 export const signUp = ({ email, password }) => authenticateWith(sendSignUp, { email, password });
 
-/** The account's data, unsynced work included, stays on the phone for its next sign-in. */
-export const signOut =
-  () =>
-  (dispatch, getState, { account }) =>
-    account.changeCredentials(null);
-
 /** Returns the options of `changeCredentials` after a 401 with `errorCode`. */
 export const getSignOutOptions = errorCode =>
   errorCode === 'account_deleted' ? DELETION_SIGN_OUT : EXPIRY_SIGN_OUT;

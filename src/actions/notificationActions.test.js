@@ -3,7 +3,7 @@ import { createTestStore } from '../../dev/testing/testStore';
 import { settingsChanged } from '../reducers/settingsReducer';
 import { waitForTimeout } from '../tasks';
 import { setNotificationsOn, watchNotifications } from './notificationActions';
-import { deleteReminder, saveReminder } from './reminderActions';
+import { saveReminder } from './reminderActions';
 
 let store;
 let services;
@@ -59,7 +59,7 @@ it('rewrites the notification in a newly chosen language', async () => {
 
 it.each([
   ['the reminder is disabled', () => store.dispatch(saveReminder({ ...reminder, enabled: false }))],
-  ['the reminder is deleted', () => store.dispatch(deleteReminder(reminder.id))],
+  ['the reminder is deleted', () => services.database.deleteReminder(reminder.id)],
   ['its list is deleted', () => services.database.deleteStockList(reminder.listId)],
   ['notifications are switched off', () => store.dispatch(setNotificationsOn(false))],
 ])('cancels the notification when %s', async (_, applyChange) => {

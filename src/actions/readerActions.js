@@ -1,5 +1,4 @@
-import { READER_ERROR } from '../bluetooth';
-import { AppError, serializeError } from '../domain/AppError';
+import { serializeError } from '../domain/AppError';
 import {
   batteryChanged,
   connectionAttempted,
@@ -15,19 +14,6 @@ import { selectPowerDbm, selectReaderState } from '../selectors/readerSelectors'
 import { CANCELLED_CODE } from '../tasks';
 
 const RECONNECT_ATTEMPT_COUNT = 3;
-
-/** Reports each advertisement to `onReader` until the scan ends or `signal` aborts. */
-export const scanForReaders =
-  ({ shouldPrompt, onReader, signal }) =>
-  async (dispatch, getState, { permissions, reader }) => {
-    const status = await (shouldPrompt
-      ? permissions.requestBluetooth()
-      : permissions.checkBluetooth());
-    if (status !== 'granted') {
-      throw new AppError(READER_ERROR.PERMISSION_DENIED, `The Bluetooth permission is ${status}`);
-    }
-    await reader.scan({ onReader, signal });
-  };
 
 /** Resolves to `false` if a disconnection or a newer attempt cancels it. */
 export const connectReader =

@@ -23,8 +23,3 @@ export const saveReminder =
       await dispatch(requestNotificationPermission());
     }
   };
-
-export const deleteReminder =
-  reminderId =>
-  (dispatch, getState, { database }) =>
-    database.deleteReminder(reminderId);

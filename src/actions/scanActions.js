@@ -1,7 +1,6 @@
 import throttle from 'lodash.throttle';
 
-import { scanProgressChanged } from '../reducers/scanReducer';
-import { selectIsScanning } from '../selectors/scanSelectors';
+import { isScanning } from '../domain/sessions';
 import { selectHasScanAccess } from '../selectors/subscriptionSelectors';
 
 const BEEP_INTERVAL_MS = 200;
@@ -13,24 +12,13 @@ export const startScan =
     if (selectHasScanAccess(getState(), clock.getTime())) await scanner.start();
   };
 
-export const pauseScan =
-  () =>
-  (dispatch, getState, { scanner }) =>
-    scanner.pause();
-
-/** Retries the write of the reads that storage refused. */
-export const flushScanReads =
-  () =>
-  (dispatch, getState, { scanner }) =>
-    scanner.flush();
-
 /**
  * Lets the reader's trigger control the scan, and returns a stop function. Each pull starts or
  * pauses, and a pull that is held reads only until its release.
  */
 export const watchScanTrigger =
   () =>
-  (dispatch, getState, { appState, reader }) => {
+  (dispatch, getState, { appState, reader, scanner }) => {
     let isAppActive = true;
     let pressedAt = Infinity;
 
@@ -42,9 +30,10 @@ export const watchScanTrigger =
       if (!isAppActive) return;
       if (isPressed) {
         pressedAt = performance.now();
-        dispatch(selectIsScanning(getState()) ? pauseScan() : startScan());
+        if (isScanning(scanner.getSnapshot().session)) scanner.pause();
+        else dispatch(startScan());
       } else if (performance.now() - pressedAt >= MIN_TRIGGER_HOLD_MS) {
-        dispatch(pauseScan());
+        scanner.pause();
       }
     });
 
@@ -54,16 +43,16 @@ export const watchScanTrigger =
     };
   };
 
-/** Connects the scanner to the store and the phone, and returns a stop function that saves it. */
+/** Connects the scanner to the phone, and returns a stop function that saves it. */
 export const watchScanSession =
   () =>
   (dispatch, getState, { appState, keepAwake, scanner, sound }) => {
-    const handleProgress = progress => {
-      const wasScanning = selectIsScanning(getState());
-      dispatch(scanProgressChanged(progress));
-      const isScanning = selectIsScanning(getState());
-      if (isScanning && !wasScanning) keepAwake.activate();
-      if (wasScanning && !isScanning) keepAwake.deactivate();
+    let isKeptAwake = false;
+    const updateKeepAwake = () => {
+      if (isScanning(scanner.getSnapshot().session) === isKeptAwake) return;
+      isKeptAwake = !isKeptAwake;
+      if (isKeptAwake) keepAwake.activate();
+      else keepAwake.deactivate();
     };
 
     const playBeep = () => {
@@ -71,14 +60,13 @@ export const watchScanSession =
     };
 
     const unsubscribeFunctions = [
-      scanner.onProgress(handleProgress),
+      scanner.onChange(updateKeepAwake),
       scanner.onNewTag(throttle(playBeep, BEEP_INTERVAL_MS, { trailing: false })),
       // Android suspends the journal's timer in the background.
       appState.onChange(isActive => {
         if (!isActive) scanner.pause();
       }),
     ];
-    scanner.deleteDrafts();
 
     return async () => {
       await scanner.close();

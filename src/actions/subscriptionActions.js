@@ -70,7 +70,7 @@ export const recheckPayment = () => async (dispatch, getState) => {
 };
 
 /** Failures are ignored: the stored entitlement stays valid, and the next check repeats the work. */
-const checkInBackground = () => (dispatch, getState) => {
+const verifyInBackground = () => (dispatch, getState) => {
   const { renewalState } = selectEntitlement(getState()) ?? {};
   const thunks = [refreshSubscription(), recoverPurchases()];
   // A payment method is corrected in the store's own app, which creates no new purchase.
@@ -82,18 +82,18 @@ const checkInBackground = () => (dispatch, getState) => {
 export const watchSubscription =
   () =>
   (dispatch, getState, { clock, network, payments }) => {
-    const runCheck = () => dispatch(checkInBackground());
+    const verifySubscription = () => dispatch(verifyInBackground());
     let wasOnline = true;
 
     const stopFunctions = [
-      clock.onChange(runCheck),
-      payments.onChange(runCheck),
+      clock.onChange(verifySubscription),
+      payments.onChange(verifySubscription),
       network.onChange(isOnline => {
-        if (isOnline && !wasOnline) runCheck();
+        if (isOnline && !wasOnline) verifySubscription();
         wasOnline = isOnline;
       }),
     ];
-    runCheck();
+    verifySubscription();
 
     return () => stopFunctions.forEach(stop => stop());
   };

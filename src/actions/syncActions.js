@@ -12,10 +12,3 @@ export const watchSync =
       return syncEngine.stop();
     };
   };
-
-/** Never throws: a failure appears in `state.sync`. */
-export const syncNow =
-  () =>
-  async (dispatch, getState, { syncEngine }) => {
-    await syncEngine.syncNow();
-  };

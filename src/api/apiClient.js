@@ -4,6 +4,8 @@ import { throwIfCancelled } from '../tasks';
 import { checkResponseBody, convertAxiosError } from './apiError';
 
 const REQUEST_TIMEOUT_MS = 15000;
+// The server refuses a sync request with any other version.
+export const PROTOCOL_HEADERS = { 'X-Protocol-Version': '2' };
 const RENEWED_TOKEN_HEADER = 'x-renewed-token';
 
 /** Replaces `AbortSignal.any`, which Hermes lacks. `unlinkSignals` removes the listeners. */
@@ -33,6 +35,7 @@ const linkSignals = signals => {
 export const createApiClient = ({ baseUrl, getToken, onTokenRenewed, onUnauthorized, signal }) => {
   const api = axios.create({
     baseURL: baseUrl,
+    headers: PROTOCOL_HEADERS,
     timeout: REQUEST_TIMEOUT_MS,
     transitional: { clarifyTimeoutError: true },
   });

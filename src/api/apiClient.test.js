@@ -87,12 +87,14 @@ describe('errors', () => {
   });
 
   it("reports Android's network error after the timeout as request_timeout", async () => {
-    const adapter = async config => {
+    const sendRequest = async config => {
       await waitForTimeout(2 * config.timeout);
       throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
     };
 
-    await expect(createClient().api.get('/lists', { adapter, timeout: 10 })).rejects.toMatchObject({
+    await expect(
+      createClient().api.get('/lists', { adapter: sendRequest, timeout: 10 })
+    ).rejects.toMatchObject({
       code: 'request_timeout',
     });
   });

@@ -478,6 +478,8 @@ export interface components {
     /**
      * ChangePage
      * @description Pass `cursor` to the next request once the whole page is stored.
+     *
+     *     `clockOffsetMs` converts the `deviceTime` of the request to server time.
      */
     ChangePage: {
       /** Stocklists */
@@ -496,6 +498,8 @@ export interface components {
       hasMore: boolean;
       /** Servertime */
       serverTime: number;
+      /** Clockoffsetms */
+      clockOffsetMs: number;
     };
     /** Credentials */
     Credentials: {
@@ -582,13 +586,24 @@ export interface components {
       /** Skipzeroqty */
       skipZeroQty: boolean;
     };
-    /**
-     * ItemChunk
-     * @description A row is [epc, stockCode, name, group, location, qty].
-     */
+    /** ItemChunk */
     ItemChunk: {
-      /** Rows */
-      rows: [string, string, string | null, string | null, string | null, number][];
+      columns: components['schemas']['ItemColumns'];
+    };
+    /** ItemColumns */
+    ItemColumns: {
+      /** Name */
+      name?: (string | null)[] | null;
+      /** Group */
+      group?: (string | null)[] | null;
+      /** Location */
+      location?: (string | null)[] | null;
+      /** Epc */
+      epc: string[];
+      /** Stockcode */
+      stockCode: string[];
+      /** Qty */
+      qty: number[];
     };
     /** ListRenameBody */
     ListRenameBody: {
@@ -622,12 +637,31 @@ export interface components {
       /** Devicetime */
       deviceTime: number;
     };
+    /** Note */
+    Note: {
+      /**
+       * Reason
+       * @enum {string}
+       */
+      reason: 'sold' | 'repair' | 'loan' | 'other' | 'notStock';
+      /** Text */
+      text: string | null;
+      /** Notedat */
+      notedAt: number;
+    };
+    /** NoteColumns */
+    NoteColumns: {
+      /** Epc */
+      epc: string[];
+      /** Note */
+      note?: (components['schemas']['Note'] | null)[] | null;
+    };
     /**
      * NoteSaveBody
-     * @description A row is [epc, reason, text, notedAt], and three nulls remove the tag's note.
+     * @description Sets the note of each tag, or removes it if it is `null`. The later `changedAt` wins.
      *
-     *     The change with the later `changedAt` wins. With `null` the request changes nothing, and the
-     *     change feed delivers the server's notes of these tags again.
+     *     With a `changedAt` of `null`, the rows are notes that a phone has ended. Each is removed only if
+     *     it is still the tag's note.
      */
     NoteSaveBody: {
       /**
@@ -637,11 +671,7 @@ export interface components {
       changeId: string;
       /** Changeversion */
       changeVersion: number;
-      /** Rows */
-      rows: (
-        | [string, 'sold' | 'repair' | 'loan' | 'other' | 'notStock', string | null, number]
-        | [string, null, null, null]
-      )[];
+      columns: components['schemas']['NoteColumns'];
       /** Changedat */
       changedAt: number | null;
       /** Devicetime */
@@ -780,52 +810,43 @@ export interface components {
        */
       language?: 'en' | 'my';
     };
-    /**
-     * ResultChunk
-     * @description A row is [epc, stockCode, name, group, location, qty, category, readCount, lastRssi,
-     *     lastReadAt, foundManually, noteReason, noteText, notedAt].
-     */
+    /** ResultChunk */
     ResultChunk: {
-      /** Rows */
-      rows: [
-        string,
-        string | null,
-        string | null,
-        string | null,
-        string | null,
-        number | null,
-        'matched' | 'missing' | 'extra' | 'unknown',
-        number,
-        number | null,
-        number | null,
-        boolean,
-        ('sold' | 'repair' | 'loan' | 'other' | 'notStock') | null,
-        string | null,
-        number | null,
-      ][];
+      columns: components['schemas']['ResultColumns'];
+    };
+    /** ResultColumns */
+    ResultColumns: {
+      /** Name */
+      name?: (string | null)[] | null;
+      /** Group */
+      group?: (string | null)[] | null;
+      /** Location */
+      location?: (string | null)[] | null;
+      /** Epc */
+      epc: string[];
+      /** Stockcode */
+      stockCode?: (string | null)[] | null;
+      /** Qty */
+      qty?: (number | null)[] | null;
+      /** Category */
+      category: ('matched' | 'missing' | 'extra' | 'unknown')[];
+      /** Readcount */
+      readCount?: number[] | null;
+      /** Lastrssi */
+      lastRssi?: (number | null)[] | null;
+      /** Lastreadat */
+      lastReadAt?: (number | null)[] | null;
+      /** Foundmanually */
+      foundManually?: boolean[] | null;
+      /** Note */
+      note?: (components['schemas']['Note'] | null)[] | null;
     };
     /**
      * ResultUpdateBody
      * @description Replaces the rows with the same EPCs. `revision` is the session's revision afterwards.
      */
     ResultUpdateBody: {
-      /** Rows */
-      rows: [
-        string,
-        string | null,
-        string | null,
-        string | null,
-        string | null,
-        number | null,
-        'matched' | 'missing' | 'extra' | 'unknown',
-        number,
-        number | null,
-        number | null,
-        boolean,
-        ('sold' | 'repair' | 'loan' | 'other' | 'notStock') | null,
-        string | null,
-        number | null,
-      ][];
+      columns: components['schemas']['ResultColumns'];
       /** Revision */
       revision: number;
       /** Devicetime */
@@ -903,6 +924,17 @@ export interface components {
        * Format: uuid
        */
       id: string;
+      deviceClock: components['schemas']['SessionClock'];
+    };
+    /**
+     * SessionClock
+     * @description Converts the session's times to server time, which is never after `latestTime`.
+     */
+    SessionClock: {
+      /** Offsetms */
+      offsetMs: number;
+      /** Latesttime */
+      latestTime: number;
     };
     /** SessionSaveBody */
     SessionSaveBody: {
@@ -1058,8 +1090,11 @@ export type Filter = components['schemas']['Filter'];
 export type Health = components['schemas']['Health'];
 export type ImportOptions = components['schemas']['ImportOptions'];
 export type ItemChunk = components['schemas']['ItemChunk'];
+export type ItemColumns = components['schemas']['ItemColumns'];
 export type ListRenameBody = components['schemas']['ListRenameBody'];
 export type ListSaveBody = components['schemas']['ListSaveBody'];
+export type Note = components['schemas']['Note'];
+export type NoteColumns = components['schemas']['NoteColumns'];
 export type NoteSaveBody = components['schemas']['NoteSaveBody'];
 export type PendingPurchaseReport = components['schemas']['PendingPurchaseReport'];
 export type PendingReset = components['schemas']['PendingReset'];
@@ -1073,9 +1108,11 @@ export type ResetCodeBody = components['schemas']['ResetCodeBody'];
 export type ResetConfirmationBody = components['schemas']['ResetConfirmationBody'];
 export type ResetRequestBody = components['schemas']['ResetRequestBody'];
 export type ResultChunk = components['schemas']['ResultChunk'];
+export type ResultColumns = components['schemas']['ResultColumns'];
 export type ResultUpdateBody = components['schemas']['ResultUpdateBody'];
 export type ScanSessionFields = components['schemas']['ScanSessionFields'];
 export type ScanSessionRecord = components['schemas']['ScanSessionRecord'];
+export type SessionClock = components['schemas']['SessionClock'];
 export type SessionSaveBody = components['schemas']['SessionSaveBody'];
 export type SignInBody = components['schemas']['SignInBody'];
 export type SignUpBody = components['schemas']['SignUpBody'];
@@ -1843,7 +1880,9 @@ export interface operations {
   get_lists: {
     parameters: {
       query?: never;
-      header?: never;
+      header?: {
+        'x-protocol-version'?: string;
+      };
       path?: never;
       cookie?: never;
     };
@@ -1856,6 +1895,15 @@ export interface operations {
         };
         content: {
           'application/json': components['schemas']['StockListRecord'][];
+        };
+      };
+      /** @description `protocol_unsupported`: X-Protocol-Version is not the version of this server. */
+      400: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
         };
       };
       /** @description `token_invalid`: The bearer token is missing, malformed, expired or revoked (or: `account_deleted`). */
@@ -1908,7 +1956,9 @@ export interface operations {
   save_list: {
     parameters: {
       query?: never;
-      header?: never;
+      header?: {
+        'x-protocol-version'?: string;
+      };
       path: {
         list_id: string;
       };
@@ -1927,6 +1977,15 @@ export interface operations {
         };
         content: {
           'application/json': components['schemas']['UploadState'];
+        };
+      };
+      /** @description `protocol_unsupported`: X-Protocol-Version is not the version of this server. */
+      400: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
         };
       };
       /** @description `token_invalid`: The bearer token is missing, malformed, expired or revoked (or: `account_deleted`). */
@@ -1988,7 +2047,9 @@ export interface operations {
   delete_list: {
     parameters: {
       query?: never;
-      header?: never;
+      header?: {
+        'x-protocol-version'?: string;
+      };
       path: {
         list_id: string;
       };
@@ -2002,6 +2063,15 @@ export interface operations {
           [name: string]: unknown;
         };
         content?: never;
+      };
+      /** @description `protocol_unsupported`: X-Protocol-Version is not the version of this server. */
+      400: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
       };
       /** @description `token_invalid`: The bearer token is missing, malformed, expired or revoked (or: `account_deleted`). */
       401: {
@@ -2053,7 +2123,9 @@ export interface operations {
   rename_list: {
     parameters: {
       query?: never;
-      header?: never;
+      header?: {
+        'x-protocol-version'?: string;
+      };
       path: {
         list_id: string;
       };
@@ -2071,6 +2143,15 @@ export interface operations {
           [name: string]: unknown;
         };
         content?: never;
+      };
+      /** @description `protocol_unsupported`: X-Protocol-Version is not the version of this server. */
+      400: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
       };
       /** @description `token_invalid`: The bearer token is missing, malformed, expired or revoked (or: `account_deleted`). */
       401: {
@@ -2122,7 +2203,9 @@ export interface operations {
   upload_items: {
     parameters: {
       query?: never;
-      header?: never;
+      header?: {
+        'x-protocol-version'?: string;
+      };
       path: {
         snapshot_id: string;
         chunk_index: number;
@@ -2141,6 +2224,15 @@ export interface operations {
           [name: string]: unknown;
         };
         content?: never;
+      };
+      /** @description `protocol_unsupported`: X-Protocol-Version is not the version of this server. */
+      400: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
       };
       /** @description `token_invalid`: The bearer token is missing, malformed, expired or revoked (or: `account_deleted`). */
       401: {
@@ -2203,7 +2295,9 @@ export interface operations {
       query?: {
         offset?: number;
       };
-      header?: never;
+      header?: {
+        'x-protocol-version'?: string;
+      };
       path: {
         snapshot_id: string;
       };
@@ -2218,6 +2312,15 @@ export interface operations {
         };
         content: {
           'application/json': components['schemas']['ItemChunk'];
+        };
+      };
+      /** @description `protocol_unsupported`: X-Protocol-Version is not the version of this server. */
+      400: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
         };
       };
       /** @description `token_invalid`: The bearer token is missing, malformed, expired or revoked (or: `account_deleted`). */
@@ -2270,7 +2373,9 @@ export interface operations {
   get_sessions: {
     parameters: {
       query?: never;
-      header?: never;
+      header?: {
+        'x-protocol-version'?: string;
+      };
       path?: never;
       cookie?: never;
     };
@@ -2283,6 +2388,15 @@ export interface operations {
         };
         content: {
           'application/json': components['schemas']['ScanSessionRecord'][];
+        };
+      };
+      /** @description `protocol_unsupported`: X-Protocol-Version is not the version of this server. */
+      400: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
         };
       };
       /** @description `token_invalid`: The bearer token is missing, malformed, expired or revoked (or: `account_deleted`). */
@@ -2335,7 +2449,9 @@ export interface operations {
   save_session: {
     parameters: {
       query?: never;
-      header?: never;
+      header?: {
+        'x-protocol-version'?: string;
+      };
       path: {
         session_id: string;
       };
@@ -2354,6 +2470,15 @@ export interface operations {
         };
         content: {
           'application/json': components['schemas']['UploadState'];
+        };
+      };
+      /** @description `protocol_unsupported`: X-Protocol-Version is not the version of this server. */
+      400: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
         };
       };
       /** @description `token_invalid`: The bearer token is missing, malformed, expired or revoked (or: `account_deleted`). */
@@ -2415,7 +2540,9 @@ export interface operations {
   delete_session: {
     parameters: {
       query?: never;
-      header?: never;
+      header?: {
+        'x-protocol-version'?: string;
+      };
       path: {
         session_id: string;
       };
@@ -2429,6 +2556,15 @@ export interface operations {
           [name: string]: unknown;
         };
         content?: never;
+      };
+      /** @description `protocol_unsupported`: X-Protocol-Version is not the version of this server. */
+      400: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
       };
       /** @description `token_invalid`: The bearer token is missing, malformed, expired or revoked (or: `account_deleted`). */
       401: {
@@ -2480,7 +2616,9 @@ export interface operations {
   upload_results: {
     parameters: {
       query?: never;
-      header?: never;
+      header?: {
+        'x-protocol-version'?: string;
+      };
       path: {
         session_id: string;
         chunk_index: number;
@@ -2499,6 +2637,15 @@ export interface operations {
           [name: string]: unknown;
         };
         content?: never;
+      };
+      /** @description `protocol_unsupported`: X-Protocol-Version is not the version of this server. */
+      400: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
       };
       /** @description `token_invalid`: The bearer token is missing, malformed, expired or revoked (or: `account_deleted`). */
       401: {
@@ -2562,7 +2709,9 @@ export interface operations {
         revision: number;
         offset?: number;
       };
-      header?: never;
+      header?: {
+        'x-protocol-version'?: string;
+      };
       path: {
         session_id: string;
       };
@@ -2577,6 +2726,15 @@ export interface operations {
         };
         content: {
           'application/json': components['schemas']['ResultChunk'];
+        };
+      };
+      /** @description `protocol_unsupported`: X-Protocol-Version is not the version of this server. */
+      400: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
         };
       };
       /** @description `token_invalid`: The bearer token is missing, malformed, expired or revoked (or: `account_deleted`). */
@@ -2629,7 +2787,9 @@ export interface operations {
   update_results: {
     parameters: {
       query?: never;
-      header?: never;
+      header?: {
+        'x-protocol-version'?: string;
+      };
       path: {
         session_id: string;
       };
@@ -2647,6 +2807,15 @@ export interface operations {
           [name: string]: unknown;
         };
         content?: never;
+      };
+      /** @description `protocol_unsupported`: X-Protocol-Version is not the version of this server. */
+      400: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
       };
       /** @description `token_invalid`: The bearer token is missing, malformed, expired or revoked (or: `account_deleted`). */
       401: {
@@ -2707,7 +2876,9 @@ export interface operations {
   get_reminders: {
     parameters: {
       query?: never;
-      header?: never;
+      header?: {
+        'x-protocol-version'?: string;
+      };
       path?: never;
       cookie?: never;
     };
@@ -2720,6 +2891,15 @@ export interface operations {
         };
         content: {
           'application/json': components['schemas']['ReminderRecord'][];
+        };
+      };
+      /** @description `protocol_unsupported`: X-Protocol-Version is not the version of this server. */
+      400: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
         };
       };
       /** @description `token_invalid`: The bearer token is missing, malformed, expired or revoked (or: `account_deleted`). */
@@ -2772,7 +2952,9 @@ export interface operations {
   save_reminder: {
     parameters: {
       query?: never;
-      header?: never;
+      header?: {
+        'x-protocol-version'?: string;
+      };
       path: {
         reminder_id: string;
       };
@@ -2790,6 +2972,15 @@ export interface operations {
           [name: string]: unknown;
         };
         content?: never;
+      };
+      /** @description `protocol_unsupported`: X-Protocol-Version is not the version of this server. */
+      400: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
       };
       /** @description `token_invalid`: The bearer token is missing, malformed, expired or revoked (or: `account_deleted`). */
       401: {
@@ -2841,7 +3032,9 @@ export interface operations {
   delete_reminder: {
     parameters: {
       query?: never;
-      header?: never;
+      header?: {
+        'x-protocol-version'?: string;
+      };
       path: {
         reminder_id: string;
       };
@@ -2855,6 +3048,15 @@ export interface operations {
           [name: string]: unknown;
         };
         content?: never;
+      };
+      /** @description `protocol_unsupported`: X-Protocol-Version is not the version of this server. */
+      400: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
       };
       /** @description `token_invalid`: The bearer token is missing, malformed, expired or revoked (or: `account_deleted`). */
       401: {
@@ -2906,7 +3108,9 @@ export interface operations {
   save_notes: {
     parameters: {
       query?: never;
-      header?: never;
+      header?: {
+        'x-protocol-version'?: string;
+      };
       path: {
         list_id: string;
       };
@@ -2924,6 +3128,15 @@ export interface operations {
           [name: string]: unknown;
         };
         content?: never;
+      };
+      /** @description `protocol_unsupported`: X-Protocol-Version is not the version of this server. */
+      400: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
       };
       /** @description `token_invalid`: The bearer token is missing, malformed, expired or revoked (or: `account_deleted`). */
       401: {
@@ -2976,8 +3189,11 @@ export interface operations {
     parameters: {
       query?: {
         cursor?: number;
+        deviceTime?: number | null;
       };
-      header?: never;
+      header?: {
+        'x-protocol-version'?: string;
+      };
       path?: never;
       cookie?: never;
     };
@@ -2990,6 +3206,15 @@ export interface operations {
         };
         content: {
           'application/json': components['schemas']['ChangePage'];
+        };
+      };
+      /** @description `protocol_unsupported`: X-Protocol-Version is not the version of this server. */
+      400: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
         };
       };
       /** @description `token_invalid`: The bearer token is missing, malformed, expired or revoked (or: `account_deleted`). */

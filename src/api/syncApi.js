@@ -11,7 +11,8 @@ const getData = response => response.data;
 /** @param {import('axios').AxiosInstance} api */
 export const createSyncApi = api => ({
   /** @returns {Promise<import('./schema').ChangePage>} */
-  fetchChanges: cursor => api.get('/changes', { params: { cursor } }).then(getData),
+  fetchChanges: (cursor, deviceTime) =>
+    api.get('/changes', { params: { cursor, deviceTime } }).then(getData),
 
   /** @returns {Promise<import('./schema').ItemChunk>} */
   fetchItems: (snapshotId, { offset }) =>

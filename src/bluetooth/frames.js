@@ -1,6 +1,5 @@
+import { Buffer } from 'buffer';
 import calculateCrc from 'crc/calculators/crc16kermit';
-
-import { readUint16BE, toBigEndianBytes } from './bytes';
 
 /*
  * Both models use one frame format. Its 8-byte header is: A7, B3, payload length, module, sequence
@@ -38,14 +37,20 @@ const MODULE_BY_DOWNLINK_EVENT = new Map([
   [EVENT.TRIGGER_STATE, MODULE.NOTIFICATION],
 ]);
 
+export const encodeBigEndian = (value, byteCount) => {
+  const bytes = Buffer.alloc(byteCount);
+  bytes.writeUIntBE(value, 0, byteCount);
+  return bytes;
+};
+
 /** Returns a downlink frame in base64. Its CRC is zero, which means "not computed". */
 export const encodeFrame = (event, data = []) => {
   const moduleId = MODULE_BY_DOWNLINK_EVENT.get(event);
   if (!moduleId) throw new RangeError(`event 0x${event.toString(16)} is not a downlink event`);
 
-  const payload = [...toBigEndianBytes(event, EVENT_LENGTH), ...data];
+  const payload = [...encodeBigEndian(event, EVENT_LENGTH), ...data];
   const header = [PREFIX, BLUETOOTH_TRANSPORT, payload.length, moduleId, NO_SEQUENCE_NUMBER];
-  return btoa(String.fromCharCode(...header, DIRECTION.DOWNLINK, 0, 0, ...payload));
+  return Buffer.from([...header, DIRECTION.DOWNLINK, 0, 0, ...payload]).toString('base64');
 };
 
 const isUplinkHeader = (bytes, offset) =>
@@ -60,24 +65,27 @@ const isUplinkHeader = (bytes, offset) =>
  * Reassembles uplink frames from notifications, which can hold part of a frame or several frames.
  * After a header or CRC mismatch it advances by one byte, because an EPC can contain the prefix.
  *
- * @param {(event: number, data: Uint8Array, sequenceNumber: number) => void} onFrame `data` is a
- *   view of the parser's buffer, valid only during the call.
+ * @param {(event: number, data: Buffer, sequenceNumber: number) => void} onFrame `data` is a
+ *   view of the parser's buffer, valid only during the call. Take further views with `slice`,
+ *   because on Hermes `subarray` returns a plain `Uint8Array`.
  */
 export const createFrameParser = onFrame => {
-  let buffer = new Uint8Array(0);
+  let buffer = Buffer.alloc(0);
   let start = 0;
   let end = 0;
 
   const consumeFrame = frameEnd => {
-    const payload = buffer.subarray(start + HEADER_LENGTH, frameEnd);
+    const payloadStart = start + HEADER_LENGTH;
+    const payload = buffer.subarray(payloadStart, frameEnd);
     const crc = calculateCrc(payload, calculateCrc(buffer.subarray(start, start + CRC_OFFSET)));
-    if (crc !== readUint16BE(buffer, start + CRC_OFFSET)) {
+    if (crc !== buffer.readUInt16BE(start + CRC_OFFSET)) {
       start += 1;
       return;
     }
     const sequenceNumber = buffer[start + 4];
     start = frameEnd;
-    onFrame(readUint16BE(payload, 0), payload.subarray(EVENT_LENGTH), sequenceNumber);
+    const data = buffer.slice(payloadStart + EVENT_LENGTH, frameEnd);
+    onFrame(buffer.readUInt16BE(payloadStart), data, sequenceNumber);
   };
 
   const parseFrames = () => {
@@ -92,7 +100,7 @@ export const createFrameParser = onFrame => {
   const reserveSpace = byteCount => {
     if (end + byteCount <= buffer.length) return;
     const unparsedBytes = buffer.subarray(start, end);
-    buffer = new Uint8Array(unparsedBytes.length + byteCount + 16 * MAX_PAYLOAD_LENGTH);
+    buffer = Buffer.alloc(unparsedBytes.length + byteCount + 16 * MAX_PAYLOAD_LENGTH);
     buffer.set(unparsedBytes);
     start = 0;
     end = unparsedBytes.length;

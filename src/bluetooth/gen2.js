@@ -1,4 +1,4 @@
-import { formatHex, parseHex } from './bytes';
+import { Buffer } from 'buffer';
 
 /* The parts of the EPC Gen2 air protocol that both command sets expose. */
 
@@ -10,7 +10,7 @@ const MAX_MASK_BYTES = 31;
 export const SELECT = { EPC_BANK: 1, EPC_BIT_OFFSET: 32, TARGET_SL_FLAG: 4, SET_ON_MATCH: 0 };
 
 /** Returns the bytes of a Select mask for `epc`. Its bit count must fit in one byte. */
-export const getSelectMask = epc => parseHex(epc).slice(0, MAX_MASK_BYTES);
+export const getSelectMask = epc => Buffer.from(epc, 'hex').slice(0, MAX_MASK_BYTES);
 
 /** Returns the length of the PC word at `offset` plus that of the words which it announces. */
 export const getTagIdLength = (bytes, offset) => WORD_LENGTH * (1 + (bytes[offset] >> 3));
@@ -21,7 +21,7 @@ export const readEpc = (bytes, offset) => {
   if (bytes[offset] & PC_XPC_FLAG) {
     start += bytes[start] & XPC_EXTENSION_FLAG ? 2 * WORD_LENGTH : WORD_LENGTH;
   }
-  return formatHex(bytes, start, offset + getTagIdLength(bytes, offset));
+  return bytes.toString('hex', start, offset + getTagIdLength(bytes, offset)).toUpperCase();
 };
 
 /**

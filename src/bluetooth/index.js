@@ -1,4 +1,4 @@
-export { createReader } from './createReader';
+export { Reader } from './Reader';
 export { READER_ERROR } from './errors';
 export { READER_MODELS } from './models';
 export { createUplinkDecoder } from './uplinkDecoder';

@@ -65,7 +65,7 @@ describe.each(['cs108', 'cs710s'])('%s', modelId => {
     });
 
     it('resumes with one command', async () => {
-      await advanceUntilSettled(reader.startInventory().then(reader.stopInventory));
+      await advanceUntilSettled(reader.startInventory().then(() => reader.stopInventory()));
       const frames = recordEvents(simulation.onFrameWritten);
 
       await advanceUntilSettled(reader.startInventory());
@@ -157,7 +157,7 @@ describe.each(['cs108', 'cs710s'])('%s', modelId => {
 
     it('can start again after a fault', async () => {
       simulation.injectFault(FAULT.CHIP_ERROR);
-      await advanceUntilSettled(new Promise(reader.onFault).then(reader.startInventory));
+      await advanceUntilSettled(new Promise(reader.onFault).then(() => reader.startInventory()));
 
       expect(simulation.isReading()).toBe(true);
     });

@@ -1,4 +1,3 @@
-import { readUint16BE } from './bytes';
 import { createFrameParser, EVENT } from './frames';
 import { MESSAGE } from './messages';
 
@@ -37,7 +36,8 @@ export const createUplinkDecoder = (model, { onTag, onMessage }) => {
     } else {
       // Sequence numbers restart when the RFID module is powered on.
       if (event === EVENT.RFID_POWER_ON) packetDecoder = createPacketDecoder();
-      const value = event === EVENT.BATTERY_VOLTAGE ? readUint16BE(data, 0) : data[0];
+      const isVoltage = event === EVENT.BATTERY_VOLTAGE && data.length >= 2;
+      const value = isVoltage ? data.readUInt16BE(0) : data[0];
       onMessage({ type: MESSAGE.RESPONSE, event, value });
     }
   });

@@ -56,8 +56,8 @@ describe('tag reports', () => {
       'A7B321C2049EF159 8100 49DC3006040018 000000640000 3A00 0080 111122223333444455556666 EC78',
       [{ epc: '111122223333444455556666', rssi: -50 }],
     ],
-  ])('decodes %s', (_, modelId, frameHex, expectedTags) => {
-    expect(decodeNotifications(modelId, [parseHex(frameHex)]).tags).toEqual(expectedTags);
+  ])('decodes %s', (_, modelId, frameHex, expectedTagCount) => {
+    expect(decodeNotifications(modelId, [parseHex(frameHex)]).tags).toEqual(expectedTagCount);
   });
 
   it("decodes the normal report in the vendor's CS108 document", () => {

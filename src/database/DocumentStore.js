@@ -3,10 +3,9 @@ import { v4 as createUuid } from 'uuid';
 
 import { AppError } from '../domain/AppError';
 import { createEvent } from '../tasks';
-import { READ_FAILED_CODE, WRITE_FAILED_CODE } from './accountStorage';
+import { createDamageError, WRITE_FAILED_CODE } from './accountStorage';
 import {
   CHUNK_KEY_PREFIX,
-  FORMAT_VERSION,
   FORMAT_VERSION_KEY,
   getChunkKey,
   getDocumentKey,
@@ -18,8 +17,7 @@ import { Transaction } from './Transaction';
 /**
  * @typedef {object} Writer
  * @property {(text: string) => Promise<string>} writeChunk Resolves to the chunk's ID.
- * @property {(build: (transaction: Transaction) => any) => Promise<any>} commit Calls the
- *   synchronous `build` on the current state and stores its changes atomically.
+ * @property {(build: (transaction: Transaction) => any) => Promise<any>} runTransaction
  */
 
 /**
@@ -27,6 +25,7 @@ import { Transaction } from './Transaction';
  * chunk exists for as long as a document lists it in `chunkIds` or an operation uses it.
  */
 export class DocumentStore {
+  formatVersion;
   #storage;
   #documentsByCollection = new Map();
   #pageTable = new PageTable();
@@ -34,21 +33,21 @@ export class DocumentStore {
   #garbageKeys = new Set();
   #activeWrites = new Set();
   #commitEvent = createEvent();
-  #commitMutex = new Mutex();
-  #editMutex = new Mutex();
+  #transactionMutex = new Mutex();
+  #bulkWriteMutex = new Mutex();
   #isClosed = false;
 
   constructor(accountStorage) {
     this.#storage = accountStorage;
   }
 
-  async load() {
-    const [formatVersion] = await this.#storage.readValues([FORMAT_VERSION_KEY]);
-    if (formatVersion !== null && formatVersion !== FORMAT_VERSION) {
-      throw new AppError(
-        'storage_format_unsupported',
-        `formatVersion must be ${FORMAT_VERSION}, found ${formatVersion}`
-      );
+  /** Storage without data counts as being in `latestFormatVersion`. */
+  async load(latestFormatVersion) {
+    const [storedVersion] = await this.#storage.readValues([FORMAT_VERSION_KEY]);
+    this.formatVersion = storedVersion ?? latestFormatVersion;
+    if (this.formatVersion > latestFormatVersion) {
+      const message = `formatVersion must be at most ${latestFormatVersion}, found ${storedVersion}`;
+      throw new AppError('storage_format_unsupported', message);
     }
 
     const keys = await this.#storage.listKeys();
@@ -72,17 +71,21 @@ export class DocumentStore {
     return [...this.#getCollection(collection).values()];
   }
 
+  listCollections() {
+    return [...this.#documentsByCollection.keys()];
+  }
+
   /** Calls `listener` with the `{ collection, id, document }` changes of each commit. */
   onCommit(listener) {
     return this.#commitEvent.subscribe(listener);
   }
 
   async readChunk(chunkId) {
-    const [rows] = await this.retainChunks([chunkId], () =>
+    const [columns] = await this.retainChunks([chunkId], () =>
       this.#storage.readValues([getChunkKey(chunkId)])
     );
-    if (!rows) throw new AppError(READ_FAILED_CODE, `Chunk ${chunkId} does not exist`);
-    return rows;
+    if (!columns) throw createDamageError(`Chunk ${chunkId} does not exist`);
+    return columns;
   }
 
   /** Keeps `chunkIds` in storage while `operation` runs, even if their document is deleted. */
@@ -95,33 +98,21 @@ export class DocumentStore {
     }
   }
 
-  /** @param {(writer: Writer) => Promise<any>} operation */
-  async write(operation) {
-    if (this.#isClosed) throw new AppError(WRITE_FAILED_CODE, 'The database is closed');
-    const activeWrite = this.#runWrite(operation);
-    this.#activeWrites.add(activeWrite);
-    try {
-      return await activeWrite;
-    } finally {
-      this.#activeWrites.delete(activeWrite);
-    }
+  /**
+   * Calls the synchronous `build(transaction)` on the current state, stores its changes atomically,
+   * and resolves to its result. Even without changes, it then removes the unreferenced chunks.
+   */
+  runTransaction(build) {
+    return this.#trackWrite(() => this.#commitExclusively(build));
   }
 
-  /** Like `write`, for an operation that reads chunks and replaces them. Edits never overlap. */
-  edit(operation) {
-    return this.write(writer => this.#editMutex.runExclusive(() => operation(writer)));
-  }
-
-  commit(build) {
-    return this.write(writer => writer.commit(build));
-  }
-
-  async close() {
-    this.#isClosed = true;
-    await Promise.allSettled([...this.#activeWrites]);
-  }
-
-  async #runWrite(operation) {
+  /**
+   * Runs `operation(writer)`, which stores chunks one by one and then references them in one
+   * transaction. Bulk writes never overlap, so one can read rows and replace them.
+   *
+   * @param {(writer: Writer) => Promise<any>} operation
+   */
+  runBulkWrite(operation) {
     const writtenChunkIds = [];
     const writeChunk = async text => {
       const chunkId = createUuid();
@@ -130,30 +121,53 @@ export class DocumentStore {
       await this.#storage.writeTexts([[getChunkKey(chunkId), text]]);
       return chunkId;
     };
-    const commit = build => this.#commitMutex.runExclusive(() => this.#runTransaction(build));
+    const writer = { writeChunk, runTransaction: build => this.#commitExclusively(build) };
 
-    try {
-      return await operation({ writeChunk, commit });
-    } finally {
-      this.#addReferences(writtenChunkIds, -1);
-      await this.#commitMutex.runExclusive(() => this.#removeGarbage());
-    }
+    return this.#trackWrite(async () => {
+      try {
+        return await this.#bulkWriteMutex.runExclusive(() => operation(writer));
+      } finally {
+        this.#addReferences(writtenChunkIds, -1);
+        await this.#transactionMutex.runExclusive(() => this.#removeGarbage());
+      }
+    });
   }
 
-  async #runTransaction(build) {
+  async close() {
+    this.#isClosed = true;
+    await Promise.allSettled([...this.#activeWrites]);
+  }
+
+  async #trackWrite(startWrite) {
+    if (this.#isClosed) throw new AppError(WRITE_FAILED_CODE, 'The database is closed');
+    const activeWrite = startWrite();
+    this.#activeWrites.add(activeWrite);
+    return activeWrite.finally(() => this.#activeWrites.delete(activeWrite));
+  }
+
+  #commitExclusively(build) {
+    return this.#transactionMutex.runExclusive(() =>
+      this.#commitTransaction(build).finally(() => this.#removeGarbage())
+    );
+  }
+
+  async #commitTransaction(build) {
     const transaction = new Transaction(this);
     const result = build(transaction);
-    if (transaction.changesByKey.size === 0) return result;
+    const isMigration = transaction.formatVersion !== this.formatVersion;
+    if (transaction.changesByKey.size === 0 && !isMigration) return result;
 
     const pageWrites = this.#pageTable.repackPages(transaction.changesByKey);
     await this.#storage.writeTexts([
-      [FORMAT_VERSION_KEY, String(FORMAT_VERSION)],
+      [FORMAT_VERSION_KEY, String(transaction.formatVersion)],
       ...transaction.chunkEntries,
       ...pageWrites.map(({ page, text }) => [page.key, text]),
     ]);
+    this.formatVersion = transaction.formatVersion;
     pageWrites.forEach(({ page }) => this.#addPage(page));
     const changes = [...transaction.changesByKey.values()];
     changes.forEach(change => this.#applyChange(change));
+    transaction.commitCallbacks.forEach(callback => callback());
     this.#commitEvent.emit(changes);
     return result;
   }

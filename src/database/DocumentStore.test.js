@@ -11,13 +11,13 @@ let storage;
 
 const openStore = async () => {
   const store = new DocumentStore(createAccountStorage({ storage, accountId: 'account-1' }));
-  await store.load();
+  await store.load(1);
   return store;
 };
 
 /** Stores a document of `length` characters for each `[id, length]`. Length 0 deletes it. */
 const commitLengths = (store, lengths) =>
-  store.commit(transaction => {
+  store.runTransaction(transaction => {
     for (const [id, length] of lengths) {
       if (length > 0) transaction.put(COLLECTION, { id, text: 'x'.repeat(length) });
       else transaction.delete(COLLECTION, id);

@@ -18,9 +18,11 @@ export class Transaction {
   /** @type {Map<string, { collection: string, id: string, document: ?object }>} */
   changesByKey = new Map();
   chunkEntries = [];
+  commitCallbacks = [];
 
   constructor(store) {
     this.store = store;
+    this.formatVersion = store.formatVersion;
   }
 
   get(collection, id) {
@@ -47,6 +49,11 @@ export class Transaction {
   delete(collection, id) {
     if (!this.get(collection, id)) return;
     this.changesByKey.set(getDocumentKey(collection, id), { collection, id, document: null });
+  }
+
+  /** Calls `callback` once the changes are stored, before the next transaction starts. */
+  afterCommit(callback) {
+    this.commitCallbacks.push(callback);
   }
 
   /** Adds a chunk to this write and returns its ID. */

@@ -17,6 +17,18 @@ const translateFailure = async (code, operation) => {
   }
 };
 
+/** Unlike a storage call that has failed, a damaged value fails again on each retry. */
+export const createDamageError = message =>
+  new AppError(READ_FAILED_CODE, message, { details: { isDamaged: true } });
+
+const parseValue = (key, text) => {
+  try {
+    return JSON.parse(text);
+  } catch (error) {
+    throw createDamageError(`The value of ${key} is not JSON: ${error.message}`);
+  }
+};
+
 /** Returns the part of `storage` that belongs to one account. Its keys omit the account prefix. */
 export const createAccountStorage = ({ storage, accountId }) => {
   const prefix = getAccountKeyPrefix(accountId);
@@ -35,15 +47,14 @@ export const createAccountStorage = ({ storage, accountId }) => {
       }),
 
     /** Returns the parsed JSON value of each key, or `null` for a key that does not exist. */
-    readValues: keys =>
-      translateFailure(READ_FAILED_CODE, async () => {
-        const values = [];
-        for (const batch of splitKeys(keys)) {
-          const textsByKey = await storage.getMany(batch);
-          values.push(...batch.map(key => JSON.parse(textsByKey[key])));
-        }
-        return values;
-      }),
+    readValues: async keys => {
+      const values = [];
+      for (const batch of splitKeys(keys)) {
+        const textsByKey = await translateFailure(READ_FAILED_CODE, () => storage.getMany(batch));
+        values.push(...batch.map(key => parseValue(key, textsByKey[key])));
+      }
+      return values;
+    },
 
     /** Writes `[key, text]` pairs in one storage transaction. */
     writeTexts: entries =>

@@ -1,8 +1,7 @@
-import { RECORD_TYPE, SESSION_STATUS } from '../domain/records';
+import { RECORD_TYPE } from '../domain/records';
+import { isFinished } from '../domain/sessions';
 import { COLLECTION } from './format';
 import { enqueueChange, getListName, hasOutboxEntry, listRecordEntries, OPERATION } from './outbox';
-
-const isOpenSession = session => session.status !== SESSION_STATUS.FINISHED;
 
 /** The collections in which a document has the ID of the record that it belongs to. */
 const OWNED_COLLECTIONS = [
@@ -15,7 +14,7 @@ const OWNED_COLLECTIONS = [
 export const listUsedSnapshotIds = transaction =>
   [
     ...transaction.getAll(COLLECTION.STOCK_LIST),
-    ...transaction.getAll(COLLECTION.SCAN_SESSION).filter(isOpenSession),
+    ...transaction.getAll(COLLECTION.SCAN_SESSION).filter(session => !isFinished(session)),
   ].map(record => record.snapshotId);
 
 /** Deletes the items of `snapshotId` unless a list or an open session uses them. */
@@ -33,15 +32,15 @@ const enqueueDeletion = (transaction, recordType, record) =>
     payload: { listName: getListName(transaction, record) },
   });
 
-/** Deletes a record from this device, with its dependent data and its waiting changes. */
+/** Deletes a record from this device, with its dependent data and its pending changes. */
 export const removeRecord = (transaction, recordType, id) => {
   const record = transaction.get(recordType, id);
   const reminders = record ? transaction.getAll(COLLECTION.REMINDER) : [];
   for (const reminder of reminders.filter(({ listId }) => listId === id)) {
-    // With an edit waiting, the server may still have the reminder under another list.
-    const hasWaitingEdit = hasOutboxEntry(transaction, reminder.id);
+    // With an edit pending, the server may still have the reminder under another list.
+    const hasPendingEdit = hasOutboxEntry(transaction, reminder.id);
     removeRecord(transaction, RECORD_TYPE.REMINDER, reminder.id);
-    if (hasWaitingEdit) enqueueDeletion(transaction, RECORD_TYPE.REMINDER, reminder);
+    if (hasPendingEdit) enqueueDeletion(transaction, RECORD_TYPE.REMINDER, reminder);
   }
 
   [recordType, ...OWNED_COLLECTIONS].forEach(collection => transaction.delete(collection, id));
@@ -53,10 +52,10 @@ export const removeRecord = (transaction, recordType, id) => {
 
 /** Deletes a record from this device and enqueues its deletion from the account. */
 export const deleteRecord = (store, recordType, id) =>
-  store.commit(transaction => {
+  store.runTransaction(transaction => {
     const record = transaction.get(recordType, id);
     if (!record) return;
     removeRecord(transaction, recordType, id);
-    if (recordType === RECORD_TYPE.SCAN_SESSION && isOpenSession(record)) return;
+    if (recordType === RECORD_TYPE.SCAN_SESSION && !isFinished(record)) return;
     enqueueDeletion(transaction, recordType, record);
   });

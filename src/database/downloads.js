@@ -1,8 +1,9 @@
-import { SESSION_STATUS } from '../domain/records';
+import { listFinishedSessions } from '../domain/sessions';
 import { listUsedSnapshotIds } from './deletion';
 import { COLLECTION } from './format';
 import { hasOutboxEntry, OPERATION } from './outbox';
-import { countResults } from './scanSessions';
+import { countResults } from './results';
+import { countRows } from './rowCodecs';
 import { requireDocument } from './Transaction';
 
 export const RESULT_ROW_BUDGET = 500000;
@@ -15,21 +16,15 @@ export const RESULT_ROW_BUDGET = 500000;
 
 const getStoredRowCount = (source, collection, id) => source.get(collection, id)?.rowCount ?? 0;
 
-const appendRows = (transaction, collection, id, offset, encodedRows) => {
+const appendRows = (transaction, collection, id, offset, columns) => {
   const { chunkIds = [], rowCount = 0 } = transaction.get(collection, id) ?? {};
   if (offset !== rowCount) return;
   transaction.put(collection, {
     id,
-    chunkIds: [...chunkIds, transaction.addChunk(JSON.stringify(encodedRows))],
-    rowCount: rowCount + encodedRows.length,
+    chunkIds: [...chunkIds, transaction.addChunk(JSON.stringify(columns))],
+    rowCount: rowCount + countRows(columns),
   });
 };
-
-const listFinishedSessions = source =>
-  source
-    .getAll(COLLECTION.SCAN_SESSION)
-    .filter(({ status }) => status === SESSION_STATUS.FINISHED)
-    .sort((first, second) => second.finishedAt - first.finishedAt);
 
 const deleteUnusedSnapshots = transaction => {
   const usedIds = listUsedSnapshotIds(transaction);
@@ -40,7 +35,7 @@ const deleteUnusedSnapshots = transaction => {
 
 const deleteResultsOverBudget = (transaction, isSessionKept) => {
   let rowCount = 0;
-  for (const session of listFinishedSessions(transaction)) {
+  for (const session of listFinishedSessions(transaction.getAll(COLLECTION.SCAN_SESSION))) {
     rowCount += getStoredRowCount(transaction, COLLECTION.RESULTS, session.id);
     const isOverBudget =
       rowCount > RESULT_ROW_BUDGET && transaction.get(COLLECTION.RESULTS, session.id);
@@ -51,11 +46,8 @@ const deleteResultsOverBudget = (transaction, isSessionKept) => {
 };
 
 /** Stores downloaded rows chunk by chunk, so that a download resumes even after a restart. */
-export const createDownloadRepository = store => ({
-  /** Most recently finished first. */
-  listFinishedSessions: () => listFinishedSessions(store),
-
-  /** @returns {DownloadState} Empty while a waiting local change replaces the server's items. */
+export const createDownloadOperations = store => ({
+  /** @returns {DownloadState} Empty while a pending local change replaces the server's items. */
   getItemDownload: ({ id, snapshotId, rowCount }) =>
     hasOutboxEntry(store, id, OPERATION.SAVE_LIST) || hasOutboxEntry(store, id, OPERATION.DELETE)
       ? { offset: 0, rowCount: 0 }
@@ -68,15 +60,15 @@ export const createDownloadRepository = store => ({
     return { offset, rowCount: countResults(session), revision: session.revision };
   },
 
-  appendItems: (snapshotId, { offset }, encodedRows) =>
-    store.commit(transaction =>
-      appendRows(transaction, COLLECTION.ITEMS, snapshotId, offset, encodedRows)
+  appendItems: (snapshotId, { offset }, columns) =>
+    store.runTransaction(transaction =>
+      appendRows(transaction, COLLECTION.ITEMS, snapshotId, offset, columns)
     ),
 
-  appendResults: (sessionId, { offset, revision }, encodedRows) =>
-    store.commit(transaction => {
+  appendResults: (sessionId, { offset, revision }, columns) =>
+    store.runTransaction(transaction => {
       if (transaction.get(COLLECTION.SCAN_SESSION, sessionId)?.revision !== revision) return;
-      appendRows(transaction, COLLECTION.RESULTS, sessionId, offset, encodedRows);
+      appendRows(transaction, COLLECTION.RESULTS, sessionId, offset, columns);
     }),
 
   /**
@@ -84,7 +76,7 @@ export const createDownloadRepository = store => ({
    * unless `isSessionKept(session)`. Call it only when no item download is unfinished.
    */
   reclaimStorage: isSessionKept =>
-    store.commit(transaction => {
+    store.runTransaction(transaction => {
       deleteUnusedSnapshots(transaction);
       deleteResultsOverBudget(transaction, isSessionKept);
     }),

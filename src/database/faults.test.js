@@ -9,6 +9,7 @@ import {
   TEST_TIME,
 } from '../../dev/testing/builders';
 import {
+  appendReads,
   buildNote,
   buildTagRead,
   createDatabaseWithList,
@@ -33,7 +34,7 @@ const OPERATIONS = {
   import: database => database.createStockList(buildStockList(), ITEMS),
   refresh: database => database.replaceStockListItems(list.id, {}, ITEMS),
   scan: async database =>
-    (await database.openJournal(openSession.id)).append([buildTagRead(99)], openSession),
+    appendReads(await database.openJournal(openSession.id), [buildTagRead(99)], openSession),
   Finish: database => database.finishScanSession(openSession, RESULTS),
   'Mark as found': database => database.updateResults(finishedSession.id, [RESULTS[0]]),
   note: database => database.saveTagNotes(list.id, [[buildEpc(1), buildNote()]], TEST_TIME),
@@ -48,7 +49,7 @@ const describeDatabase = async database => {
     content.add([record.version, items.length, [...(await database.readTagNotes(record.id))]]);
   }
   for (const { id, status, counts, revision } of database.getRecords(RECORD_TYPE.SCAN_SESSION)) {
-    const { tagReads } = await database.openJournal(id);
+    const tagReads = (await database.openJournal(id)).listStoredReads();
     const results = await database.readResults(id);
     content.add([status, counts, revision, tagReads, results?.map(row => row.lastReadAt)]);
   }
@@ -89,7 +90,7 @@ beforeAll(async () => {
   // With eight small segments, the next append compacts the journal.
   const journal = await database.openJournal(openSession.id);
   for (let index = 0; index < 8; index += 1)
-    await journal.append([buildTagRead(index)], openSession);
+    await appendReads(journal, [buildTagRead(index)], openSession);
   initialEntries = storage.getEntries();
 });
 

@@ -1,8 +1,5 @@
 import { RECORD_TYPE } from '../domain/records';
 
-/** Raise it with any change to the keys, the documents or the row codecs. */
-export const FORMAT_VERSION = 1;
-
 export const FORMAT_VERSION_KEY = 'formatVersion';
 export const PAGE_KEY_PREFIX = 'page/';
 export const CHUNK_KEY_PREFIX = 'chunk/';

@@ -1,15 +1,16 @@
 import { RECORD_TYPE } from '../domain/records';
 import { createAccountStorage } from './accountStorage';
 import { DocumentStore } from './DocumentStore';
-import { createDownloadRepository } from './downloads';
-import { COLLECTION } from './format';
-import { openJournal } from './journal';
+import { createDownloadOperations } from './downloads';
+import { Journal } from './Journal';
+import { FORMAT_VERSION, migrateStore } from './migrations';
 import { createOutbox } from './outbox';
-import { createReminderRepository } from './reminders';
-import { createRemoteChangeRepository } from './remoteChanges';
-import { createScanSessionRepository } from './scanSessions';
-import { createStockListRepository } from './stockLists';
-import { createTagNoteRepository } from './tagNotes';
+import { createReminderOperations } from './reminders';
+import { createRemoteChangeOperations } from './remoteChanges';
+import { createResultOperations } from './results';
+import { createSessionOperations } from './scanSessions';
+import { createListOperations } from './stockLists';
+import { TagNoteTable } from './TagNoteTable';
 
 const RECORD_TYPES = Object.values(RECORD_TYPE);
 
@@ -27,38 +28,38 @@ const groupRecordChanges = changes =>
     });
 
 /**
- * Loads the records of one account. Opening writes nothing and reads no items or results. Only one
- * open copy of an account's database may write.
+ * Loads the records of one account. Unless it migrates, it writes nothing and reads no items or
+ * results. Only one open copy of an account's database may write.
  */
 export const openDatabase = async ({ storage, accountId }) => {
   const store = new DocumentStore(createAccountStorage({ storage, accountId }));
-  await store.load();
-  const tagNotes = createTagNoteRepository(store);
+  await store.load(FORMAT_VERSION);
+  await migrateStore(store);
+  const tagNotes = new TagNoteTable(store);
+  const resultOperations = createResultOperations(store, tagNotes);
 
   return {
-    ...createStockListRepository(store),
-    ...createScanSessionRepository(store, tagNotes.prepareNoteExpiry),
-    ...createReminderRepository(store),
-    openJournal: (sessionId, task) => openJournal(store, sessionId, task),
-    readTagNotes: tagNotes.readTagNotes,
-    saveTagNotes: tagNotes.saveTagNotes,
+    ...createListOperations(store),
+    ...createSessionOperations(store, tagNotes),
+    ...resultOperations,
+    ...createReminderOperations(store),
+    openJournal: (sessionId, options) => Journal.open(store, sessionId, options),
+    readTagNotes: listId => tagNotes.readNotes(listId),
+    saveTagNotes: (listId, entries, changedAt) =>
+      store.runBulkWrite(async writer =>
+        writer.runTransaction(await tagNotes.prepareSave(writer, listId, { entries, changedAt }))
+      ),
 
     // Only the sync engine uses these three.
     outbox: createOutbox(store),
-    downloads: createDownloadRepository(store),
-    remoteChanges: createRemoteChangeRepository(store, tagNotes.applyRemoteNotes),
+    downloads: createDownloadOperations(store),
+    remoteChanges: createRemoteChangeOperations(store, tagNotes, resultOperations.readResults),
 
     /** In no particular order. */
     getRecords: recordType => store.getAll(recordType),
     getRecord: (recordType, id) => store.get(recordType, id),
     onChange: listener =>
       store.onCommit(changes => groupRecordChanges(changes).forEach(event => listener(event))),
-    onTagNotesChange: listener =>
-      store.onCommit(changes =>
-        changes
-          .filter(({ collection }) => collection === COLLECTION.TAG_NOTES)
-          .forEach(({ id }) => listener(id))
-      ),
     close: () => store.close(),
   };
 };

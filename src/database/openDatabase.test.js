@@ -9,9 +9,10 @@ import {
   createDatabaseWithList,
   openTestDatabase,
 } from '../../dev/testing/databaseFixture';
+import limits from '../domain/limits.json';
 import { RECORD_TYPE } from '../domain/records';
 import { eraseAccountData } from './accountStorage';
-import { MAX_CHUNK_ROW_COUNT } from './chunks';
+import { FORMAT_VERSION } from './migrations';
 import { openDatabase } from './openDatabase';
 
 let storage;
@@ -53,7 +54,7 @@ it.each([0, 1, 2])('refuses to open when read %i fails', async after => {
 });
 
 it('refuses to open a newer format', async () => {
-  await storage.setItem('account/account-1/formatVersion', '2');
+  await storage.setItem('account/account-1/formatVersion', String(FORMAT_VERSION + 1));
 
   await expect(openTestDatabase(storage)).rejects.toMatchObject({
     code: 'storage_format_unsupported',
@@ -87,7 +88,7 @@ it('reports a change before the save resolves', async () => {
 });
 
 it('completes a write in flight before it closes', async () => {
-  database.createStockList(buildStockList(), buildItems(MAX_CHUNK_ROW_COUNT + 1));
+  database.createStockList(buildStockList(), buildItems(limits.maxChunkRowCount + 1));
 
   await database.close();
 

@@ -48,14 +48,12 @@ export const enqueueChange = (transaction, change) => {
 };
 
 /**
- * Makes `change` the next version of the record's waiting entry of the same operation. The entry
+ * Makes `change` the next version of the record's pending entry of the same operation. The entry
  * keeps its position, so a new list stays ahead of its reminders and notes.
  */
 export const replaceChange = (transaction, change) => {
   const [entry] = listRecordEntries(transaction, change.recordId, change.operation);
-  if (entry)
-    transaction.put(COLLECTION.OUTBOX, { ...entry, ...change, version: entry.version + 1 });
-  else enqueueChange(transaction, change);
+  enqueueChange(transaction, entry ? { ...entry, ...change, version: entry.version + 1 } : change);
 };
 
 /** Returns the name by which users know a record: that of its list. */
@@ -71,9 +69,9 @@ export const createOutbox = store => {
     listEntries: () => listOutboxEntries(store),
     getListName: ({ payload, recordType, recordId }) =>
       payload.listName ?? getListName(store, store.get(recordType, recordId)),
-    readRows: (entry, chunkIndex) => store.readChunk(entry.chunkIds[chunkIndex]),
+    readChunk: (entry, chunkIndex) => store.readChunk(entry.chunkIds[chunkIndex]),
     removeEntry: entry =>
-      store.commit(transaction => {
+      store.runTransaction(transaction => {
         if (isEntryCurrent(entry)) transaction.delete(COLLECTION.OUTBOX, entry.id);
       }),
 

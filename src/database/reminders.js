@@ -5,9 +5,9 @@ import { requireDocument } from './Transaction';
 
 const recordType = RECORD_TYPE.REMINDER;
 
-export const createReminderRepository = store => ({
+export const createReminderOperations = store => ({
   saveReminder: reminder =>
-    store.commit(transaction => {
+    store.runTransaction(transaction => {
       requireDocument(transaction, RECORD_TYPE.STOCK_LIST, reminder.listId);
       replaceChange(transaction, {
         operation: OPERATION.SAVE_REMINDER,

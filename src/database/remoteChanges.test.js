@@ -31,14 +31,16 @@ const completePage = changes =>
 
 const applyRemoteRefresh = async overrides => {
   const remoteList = buildStockList({ id: list.id, version: 2, ...overrides });
-  await database.downloads.appendItems(remoteList.snapshotId, { offset: 0 }, [
-    ITEM_CODEC.encode(buildItem()),
-  ]);
+  await database.downloads.appendItems(
+    remoteList.snapshotId,
+    { offset: 0 },
+    ITEM_CODEC.encode([buildItem()])
+  );
   await database.remoteChanges.applyList(remoteList);
   return remoteList;
 };
 
-it('combines a remote refresh with a waiting rename', async () => {
+it('combines a remote refresh with a pending rename', async () => {
   await database.renameStockList(list.id, 'Safe');
 
   const remoteList = await applyRemoteRefresh();
@@ -46,7 +48,7 @@ it('combines a remote refresh with a waiting rename', async () => {
   expect(getList()).toEqual({ ...remoteList, name: 'Safe' });
 });
 
-it('combines a remote rename with a waiting refresh', async () => {
+it('combines a remote rename with a pending refresh', async () => {
   const refreshedList = await database.replaceStockListItems(list.id, {}, buildItems(3));
 
   await database.remoteChanges.applyList({ ...list, name: 'Safe' });
@@ -54,7 +56,7 @@ it('combines a remote rename with a waiting refresh', async () => {
   expect(getList()).toEqual({ ...refreshedList, name: 'Safe' });
 });
 
-it('does not bring back a list whose deletion is waiting', async () => {
+it('does not recreate a list whose deletion is pending', async () => {
   await database.deleteStockList(list.id);
 
   await applyRemoteRefresh();
@@ -62,7 +64,7 @@ it('does not bring back a list whose deletion is waiting', async () => {
   expect(getList()).toBeUndefined();
 });
 
-it('drops a waiting edit when the record was deleted elsewhere', async () => {
+it('drops a pending edit when the record was deleted elsewhere', async () => {
   await database.renameStockList(list.id, 'Safe');
 
   await completePage({ deletions: [{ recordType: RECORD_TYPE.STOCK_LIST, recordId: list.id }] });
@@ -79,7 +81,7 @@ it('forgets the file reference when another phone has chosen a different file', 
 });
 
 describe('downloaded results', () => {
-  const encodedRows = [RESULT_CODEC.encode(buildResult())];
+  const columns = RESULT_CODEC.encode([buildResult()]);
 
   const downloadSession = async (rowCount, finishedAt = TEST_TIME) => {
     const counts = { matched: rowCount, missing: 0, extra: 0, unknown: 0 };
@@ -88,7 +90,7 @@ describe('downloaded results', () => {
     await database.downloads.appendResults(
       session.id,
       { offset: 0, revision: 1 },
-      Array(rowCount).fill([])
+      { epc: Array(rowCount).fill('') }
     );
     return session;
   };
@@ -107,7 +109,7 @@ describe('downloaded results', () => {
     const session = buildScanSession({ revision: 2 });
     await completePage({ scanSessions: [session] });
 
-    await database.downloads.appendResults(session.id, { offset: 0, revision: 1 }, encodedRows);
+    await database.downloads.appendResults(session.id, { offset: 0, revision: 1 }, columns);
 
     expect(await database.readResults(session.id)).toBeNull();
   });

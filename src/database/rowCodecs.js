@@ -1,66 +1,43 @@
-/*
- * Rows are stored and sent as arrays, which take half the bytes of objects. The server's row
- * schemas have the same column order.
+import {
+  buildEmptyRow,
+  ITEM_FIELDS,
+  RESULT_FIELDS,
+  TAG_NOTE_FIELDS,
+  TAG_READ_FIELDS,
+} from '../domain/fields';
+
+/**
+ * @typedef {Object<string, any[]>} Columns Rows as they are stored and sent: the values of each
+ *   field under its name. A field that is empty in every row is left out.
  */
 
-const encodeNote = note => (note ? [note.reason, note.text, note.notedAt] : [null, null, null]);
+/** @param {Columns} columns */
+export const countRows = columns => Object.values(columns)[0].length;
 
-const decodeNote = (reason, text, notedAt) => (reason ? { reason, text, notedAt } : null);
+export const createRowCodec = fields => {
+  const emptyRow = buildEmptyRow(fields);
+  const emptyEntries = Object.entries(emptyRow);
 
-export const ITEM_CODEC = {
-  encode: item => [item.epc, item.stockCode, item.name, item.group, item.location, item.qty],
-  decode: row => ({
-    epc: row[0],
-    stockCode: row[1],
-    name: row[2],
-    group: row[3],
-    location: row[4],
-    qty: row[5],
-  }),
+  return {
+    encode: rows => {
+      const columns = {};
+      for (const [name, emptyValue] of emptyEntries) {
+        const values = rows.map(row => row[name] ?? emptyValue);
+        if (values.some(value => value !== emptyValue)) columns[name] = values;
+      }
+      return columns;
+    },
+    decode: columns => {
+      const rows = Array.from({ length: countRows(columns) }, () => ({ ...emptyRow }));
+      for (const [name, values] of Object.entries(columns)) {
+        for (let index = 0; index < rows.length; index += 1) rows[index][name] = values[index];
+      }
+      return rows;
+    },
+  };
 };
 
-export const RESULT_CODEC = {
-  encode: result =>
-    ITEM_CODEC.encode(result).concat(
-      [result.category, result.readCount, result.lastRssi, result.lastReadAt, result.foundManually],
-      encodeNote(result.note)
-    ),
-  decode: row => ({
-    epc: row[0],
-    stockCode: row[1],
-    name: row[2],
-    group: row[3],
-    location: row[4],
-    qty: row[5],
-    category: row[6],
-    readCount: row[7],
-    lastRssi: row[8],
-    lastReadAt: row[9],
-    foundManually: row[10],
-    note: decodeNote(row[11], row[12], row[13]),
-  }),
-};
-
-export const TAG_NOTE_CODEC = {
-  encode: ({ epc, note }) => [epc, ...encodeNote(note)],
-  decode: row => ({ epc: row[0], note: decodeNote(row[1], row[2], row[3]) }),
-};
-
-export const TAG_READ_CODEC = {
-  encode: read => [
-    read.epc,
-    read.firstSeen,
-    read.lastReadAt,
-    read.lastRssi,
-    read.readCount,
-    read.foundManually,
-  ],
-  decode: row => ({
-    epc: row[0],
-    firstSeen: row[1],
-    lastReadAt: row[2],
-    lastRssi: row[3],
-    readCount: row[4],
-    foundManually: row[5],
-  }),
-};
+export const ITEM_CODEC = createRowCodec(ITEM_FIELDS);
+export const RESULT_CODEC = createRowCodec(RESULT_FIELDS);
+export const TAG_NOTE_CODEC = createRowCodec(TAG_NOTE_FIELDS);
+export const TAG_READ_CODEC = createRowCodec(TAG_READ_FIELDS);

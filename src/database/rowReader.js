@@ -7,15 +7,15 @@ import { forEachChunk } from './chunks';
 export const createRowReader = (store, codec) => {
   let cache = { document: null, rows: [], rowsByChunkId: new Map() };
 
-  return async (document, task) => {
+  return async (document, options) => {
     if (document === cache.document) return cache;
 
     const { chunkIds } = document;
     const rowsByChunkId = new Map();
     await store.retainChunks(chunkIds, () =>
-      forEachChunk(chunkIds, task, async chunkId => {
+      forEachChunk(chunkIds, options, async chunkId => {
         const rows =
-          cache.rowsByChunkId.get(chunkId) ?? (await store.readChunk(chunkId)).map(codec.decode);
+          cache.rowsByChunkId.get(chunkId) ?? codec.decode(await store.readChunk(chunkId));
         rowsByChunkId.set(chunkId, rows);
       })
     );

@@ -1,5 +1,6 @@
 import { buildEpc, buildResult, buildScanSession } from '../../dev/testing/builders';
 import {
+  appendReads,
   buildNote,
   buildTagRead,
   createDatabaseWithList,
@@ -42,7 +43,7 @@ it('returns every field of the results after a restart', async () => {
 });
 
 it('frees the journal and the items of a deleted list at Finish', async () => {
-  await (await database.openJournal(session.id)).append([buildTagRead(0)], session);
+  await appendReads(await database.openJournal(session.id), [buildTagRead(0)], session);
   await database.deleteStockList(list.id);
 
   await database.finishScanSession(session, []);
@@ -74,12 +75,14 @@ describe('updating results', () => {
     });
   });
 
-  it('leaves the waiting upload as it is and enqueues only the changed row', async () => {
+  it('leaves the pending upload as it is and enqueues only the changed row', async () => {
     await database.updateResults(session.id, [FOUND_ROW]);
 
     const { outbox } = database;
-    const uploads = await Promise.all(outbox.listEntries().map(entry => outbox.readRows(entry, 0)));
-    expect(uploads.map(rows => rows.map(RESULT_CODEC.decode))).toEqual([MISSING_ROWS, [FOUND_ROW]]);
+    const uploads = await Promise.all(
+      outbox.listEntries().map(entry => outbox.readChunk(entry, 0))
+    );
+    expect(uploads.map(RESULT_CODEC.decode)).toEqual([MISSING_ROWS, [FOUND_ROW]]);
   });
 
   it('keeps both of two concurrent updates', async () => {

@@ -13,8 +13,8 @@ const recordType = RECORD_TYPE.STOCK_LIST;
 
 const putList = (transaction, previousList, list) => {
   // The base is the last synced state. It tells the server whether two refreshes conflict.
-  const [waitingEntry] = listRecordEntries(transaction, list.id, OPERATION.SAVE_LIST);
-  const { baseSnapshotId, baseRefreshedAt } = waitingEntry?.payload ?? {
+  const [pendingEntry] = listRecordEntries(transaction, list.id, OPERATION.SAVE_LIST);
+  const { baseSnapshotId, baseRefreshedAt } = pendingEntry?.payload ?? {
     baseSnapshotId: previousList.snapshotId,
     baseRefreshedAt: previousList.lastRefreshedAt,
   };
@@ -38,38 +38,38 @@ const putListVersion = (transaction, previousList, fields, { chunkIds, rowCount 
   return list;
 };
 
-export const createStockListRepository = store => {
+export const createListOperations = store => {
   const readRows = createRowReader(store, ITEM_CODEC);
 
-  const saveListVersion = (getPreviousList, fields, items, task) =>
-    store.write(async writer => {
-      const chunkIds = await writeChunks(writer, items, ITEM_CODEC, task);
+  const saveListVersion = (getPreviousList, fields, items, options) =>
+    store.runBulkWrite(async writer => {
+      const chunkIds = await writeChunks(writer, items, ITEM_CODEC, options);
       const snapshot = { chunkIds, rowCount: items.length };
-      return writer.commit(transaction =>
+      return writer.runTransaction(transaction =>
         putListVersion(transaction, getPreviousList(transaction), fields, snapshot)
       );
     });
 
   return {
-    createStockList: (fields, items, task) => {
+    createStockList: (fields, items, options) => {
       const emptyList = { id: createUuid(), snapshotId: null, lastRefreshedAt: null, version: 0 };
-      return saveListVersion(() => emptyList, fields, items, task);
+      return saveListVersion(() => emptyList, fields, items, options);
     },
 
-    replaceStockListItems: (id, fields, items, task) => {
+    replaceStockListItems: (id, fields, items, options) => {
       const getList = transaction => requireDocument(transaction, recordType, id);
-      return saveListVersion(getList, fields, items, task);
+      return saveListVersion(getList, fields, items, options);
     },
 
     /** Records a refresh that found `snapshotId` unchanged, unless the list has other items now. */
     confirmStockListItems: (id, snapshotId, fields) =>
-      store.commit(transaction => {
+      store.runTransaction(transaction => {
         const list = requireDocument(transaction, recordType, id);
         if (list.snapshotId === snapshotId) putList(transaction, list, { ...list, ...fields });
       }),
 
     renameStockList: (id, name) =>
-      store.commit(transaction => {
+      store.runTransaction(transaction => {
         const list = requireDocument(transaction, recordType, id);
         replaceChange(transaction, {
           operation: OPERATION.RENAME_LIST,
@@ -82,16 +82,14 @@ export const createStockListRepository = store => {
 
     deleteStockList: id => deleteRecord(store, recordType, id),
 
-    readItems: async (snapshotId, task) => {
-      const { rows } = await readRows(requireDocument(store, COLLECTION.ITEMS, snapshotId), task);
-      return rows;
-    },
+    readItems: async (snapshotId, options) =>
+      (await readRows(requireDocument(store, COLLECTION.ITEMS, snapshotId), options)).rows,
 
     readFileReference: async listId =>
       store.get(COLLECTION.FILE_REFERENCE, listId)?.reference ?? null,
 
     saveFileReference: (listId, reference) =>
-      store.commit(transaction => {
+      store.runTransaction(transaction => {
         requireDocument(transaction, recordType, listId);
         transaction.put(COLLECTION.FILE_REFERENCE, { id: listId, reference });
       }),

@@ -15,7 +15,6 @@ import {
 import { listChunkTexts } from '../../dev/testing/storageInspection';
 import limits from '../domain/limits.json';
 import { RECORD_TYPE } from '../domain/records';
-import { MAX_CHUNK_BYTES, MAX_CHUNK_ROW_COUNT } from './chunks';
 import { OPERATION } from './outbox';
 
 let storage;
@@ -27,7 +26,7 @@ beforeEach(async () => {
 });
 
 it('returns the items of several chunks in source order after a restart', async () => {
-  const items = buildItems(MAX_CHUNK_ROW_COUNT + 1, () => ({ name: 'လက်စွပ်\n💍' })).reverse();
+  const items = buildItems(limits.maxChunkRowCount + 1, () => ({ name: 'လက်စွပ်\n💍' })).reverse();
   const { snapshotId } = await database.createStockList(buildStockList(), items);
 
   const reopenedDatabase = await openTestDatabase(storage);
@@ -47,15 +46,15 @@ it('bounds chunks in bytes when every text has the maximum length', async () => 
   await database.createStockList(buildStockList(), items);
 
   const byteCounts = listChunkTexts(storage).map(chunkText => Buffer.byteLength(chunkText));
-  expect(Math.max(...byteCounts)).toBeLessThanOrEqual(MAX_CHUNK_BYTES);
+  expect(Math.max(...byteCounts)).toBeLessThanOrEqual(limits.maxChunkBytes);
 });
 
 it('leaves nothing in storage when an import is cancelled', async () => {
   const previousEntries = storage.getEntries();
   const controller = new AbortController();
-  const task = { signal: controller.signal, onProgress: () => controller.abort() };
+  const options = { signal: controller.signal, onProgress: () => controller.abort() };
 
-  const creation = database.createStockList(buildStockList(), buildItems(1), task);
+  const creation = database.createStockList(buildStockList(), buildItems(1), options);
 
   await expect(creation).rejects.toMatchObject({ code: 'cancelled' });
   expect(storage.getEntries()).toEqual(previousEntries);
@@ -119,7 +118,7 @@ describe('deleting a list', () => {
     expect(listChunkTexts(storage)).toEqual([]);
   });
 
-  it('replaces its waiting changes with the deletion', async () => {
+  it('replaces its pending changes with the deletion', async () => {
     await database.renameStockList(list.id, 'Safe');
 
     await database.deleteStockList(list.id);
@@ -144,7 +143,7 @@ describe('deleting a list', () => {
   });
 
   it('lets a read in flight complete', async () => {
-    const items = buildItems(MAX_CHUNK_ROW_COUNT + 1);
+    const items = buildItems(limits.maxChunkRowCount + 1);
     const { id, snapshotId } = await database.createStockList(buildStockList(), items);
     const { getMany } = storage;
     jest.spyOn(storage, 'getMany').mockImplementationOnce(async keys => {

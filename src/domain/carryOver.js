@@ -1,5 +1,5 @@
 import { FILTER_FIELDS, WHOLE_FILE_FILTER } from './filter';
-import { SESSION_STATUS } from './records';
+import { isFinished } from './sessions';
 import { normalizeText } from './text';
 
 /** An older read no longer shows that the item is in stock, so counting it would hide a loss. */
@@ -9,7 +9,7 @@ export const isReadExpired = (readAt, now) => now - readAt > MAX_READ_AGE_MS;
 
 /** Tells whether a Recount or a Combine can start from `session`. */
 export const canCarryOver = (session, now) =>
-  session.status === SESSION_STATUS.FINISHED && !isReadExpired(session.finishedAt, now);
+  isFinished(session) && !isReadExpired(session.finishedAt, now);
 
 /** Returns the sessions that can be combined with another session of the same list. */
 export const listCombinableSessions = (sessions, now) => {

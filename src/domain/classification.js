@@ -26,6 +26,9 @@ export const countCategories = results => {
 
 export const getExpectedCount = counts => counts.matched + counts.missing;
 
+/** Returns the number of distinct tags that a session with `counts` has found. */
+export const countReadTags = counts => counts.matched + counts.extra + counts.unknown;
+
 /** Rounds down, so that 100 means that nothing is missing. */
 export const getFoundPercent = counts =>
   counts.missing === 0 ? 100 : Math.floor((counts.matched * 100) / getExpectedCount(counts));

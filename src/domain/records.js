@@ -3,15 +3,7 @@
  * `null`.
  */
 
-/**
- * @typedef {object} StockItem Identified by its EPC within an item snapshot.
- * @property {string} epc Upper-case hexadecimal.
- * @property {string} stockCode
- * @property {?string} name
- * @property {?string} group
- * @property {?string} location
- * @property {number} qty Units that the tag stands for.
- */
+/** @typedef {object} StockItem Has the `ITEM_FIELDS`. Its EPC identifies it in an item snapshot. */
 
 /**
  * @typedef {object} ImportOptions What a refresh needs, besides the mapping, to repeat an import.
@@ -52,7 +44,14 @@
  * @property {{ matched: number, missing: number, extra: number, unknown: number }} counts
  * @property {{ id: string, finishedAt: number }[]} sourceSessions Origins of carried reads.
  * @property {number} revision Raised by each change to the results after Finish.
+ * @property {?DeviceClock} deviceClock Set by the server when it receives the current revision.
  * @property {boolean} isStartedOnDevice Set by the database. Only that device edits the results.
+ */
+
+/**
+ * @typedef {object} DeviceClock Converts the times of one phone to server time.
+ * @property {number} offsetMs
+ * @property {number} latestTime No converted time is later than this.
  */
 
 /**
@@ -73,18 +72,9 @@
  */
 
 /**
- * @typedef {object} SessionResult The item fields of an unknown tag are `null`.
+ * @typedef {object} SessionResult Also has the fields of its item, which are `null` for an unknown
+ *   tag, and the `READ_FIELDS` of its tag.
  * @property {string} category A `CATEGORY` value.
- * @property {string} epc
- * @property {?string} stockCode
- * @property {?string} name
- * @property {?string} group
- * @property {?string} location
- * @property {?number} qty
- * @property {number} readCount
- * @property {?number} lastRssi
- * @property {?number} lastReadAt
- * @property {boolean} foundManually
  * @property {?TagNote} note The session's own copy.
  */
 

@@ -13,6 +13,13 @@ export const listNoteReasons = category => REASONS_BY_CATEGORY[category] ?? [];
 export const canHoldNote = category => category in REASONS_BY_CATEGORY;
 
 /**
+ * Tells whether a read at `readAt` ends `note`. Both times are on one clock. A read does not
+ * contradict "not stock".
+ */
+export const isNoteExpired = (note, readAt) =>
+  note.reason !== NOTE_REASON.NOT_STOCK && readAt > note.notedAt;
+
+/**
  * Returns a note. Only the reason "other" has text, and it requires some.
  *
  * @returns {import('./records').TagNote}

@@ -1,5 +1,6 @@
 import { lightFormat } from 'date-fns/lightFormat';
-import { strToU8 } from 'fflate';
+
+import { encodeUtf8 } from '../domain/text';
 
 // A file name holds 255 bytes of UTF-8: two parts, a timestamp and an extension.
 const MAX_PART_BYTES = 112;
@@ -11,7 +12,7 @@ const RESERVED_CHARACTERS_PATTERN = /[\\/:*?"<>|#%\s]+/g;
 const truncateToByteLength = (text, maxByteLength) => {
   let truncatedText = '';
   for (const character of text) {
-    if (strToU8(truncatedText + character).length > maxByteLength) break;
+    if (encodeUtf8(truncatedText + character).length > maxByteLength) break;
     truncatedText += character;
   }
   return truncatedText;

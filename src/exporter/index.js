@@ -1,5 +1,3 @@
-export { serializeCsv } from './csv';
-export { sanitizeFileName } from './fileNames';
-export { MIME_TYPE } from './mimeTypes';
 export { buildCsvFile, buildReportFile } from './resultFiles';
+export { buildRowIssuesFile } from './rowIssuesFile';
 export { buildTemplateFile } from './template';

@@ -46,7 +46,7 @@ const buildCategoryRow = (category, { counts, units }, t) =>
  *
  * @param {object} report
  * @param {import('../domain/records').ScanSession} report.session
- * @param {import('../domain/resultTotals').ResultTotals} report.totals
+ * @param {import('../queries/resultTotals').ResultTotals} report.totals
  */
 export const buildSummarySheet = ({ session, totals, label, t }) => {
   const { counts, units, unexplainedCount, manualFindCount } = totals;

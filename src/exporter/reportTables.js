@@ -1,6 +1,7 @@
 import { lightFormat } from 'date-fns/lightFormat';
 
 import { CATEGORY } from '../domain/classification';
+import { FIELD_TYPE, ITEM_FIELDS } from '../domain/fields';
 import { LIGHT_COLORS } from '../theme/colors';
 import { NUMBER_STYLE, TEXT_STYLE } from './cellStyles';
 
@@ -32,12 +33,15 @@ export const listStockCodeColumns = t => {
   return [
     buildTextColumn('stockCode', 18, rollUp => rollUp.value),
     buildTextColumn('name', 34),
-    buildNumberColumn('expectedTags', rollUp => rollUp.foundTags + rollUp.shortTags),
-    buildNumberColumn('foundTags'),
-    { ...buildNumberColumn('shortTags'), positiveStyle: SHORTAGE_STYLE },
-    buildNumberColumn('expectedUnits', rollUp => rollUp.foundUnits + rollUp.shortUnits),
-    buildNumberColumn('foundUnits'),
-    { ...buildNumberColumn('shortUnits'), positiveStyle: SHORTAGE_STYLE },
+    buildNumberColumn('expectedTagCount', rollUp => rollUp.foundTagCount + rollUp.missingTagCount),
+    buildNumberColumn('foundTagCount'),
+    { ...buildNumberColumn('missingTagCount'), positiveStyle: SHORTAGE_STYLE },
+    buildNumberColumn(
+      'expectedUnitCount',
+      rollUp => rollUp.foundUnitCount + rollUp.missingUnitCount
+    ),
+    buildNumberColumn('foundUnitCount'),
+    { ...buildNumberColumn('missingUnitCount'), positiveStyle: SHORTAGE_STYLE },
   ];
 };
 
@@ -47,14 +51,14 @@ export const listCategoryColumns = (category, t) => {
   const reasonLabels = t('results:notes.reasons', { returnObjects: true });
   const yesLabel = t('results:report.yes');
 
-  const epc = buildTextColumn('epc', 30);
+  const [epc, ...otherColumns] = ITEM_FIELDS.map(({ name, type, columnWidth }) =>
+    type === FIELD_TYPE.QUANTITY ? buildNumberColumn(name) : buildTextColumn(name, columnWidth)
+  );
+  // People read the EPC least, so it follows the other text.
   const item = [
-    buildTextColumn('stockCode', 18),
-    buildTextColumn('name', 34),
-    buildTextColumn('group', 18),
-    buildTextColumn('location', 20),
+    ...otherColumns.filter(({ style }) => style === TEXT_STYLE),
     epc,
-    buildNumberColumn('qty'),
+    ...otherColumns.filter(({ style }) => style !== TEXT_STYLE),
   ];
   const reads = [buildNumberColumn('readCount'), buildNumberColumn('lastRssi')];
   const manualFind = buildTextColumn('foundManually', 20, row =>

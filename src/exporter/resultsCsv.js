@@ -1,9 +1,9 @@
 import { Buffer } from 'buffer';
-import { strToU8 } from 'fflate';
 
 import { CATEGORIES } from '../domain/classification';
-import { listCategoryResults } from '../domain/resultOrder';
-import { createCheckpoint } from '../tasks';
+import { listCategoryResults } from '../queries/resultOrder';
+import { encodeUtf8 } from '../domain/text';
+import { createYieldFunction } from '../tasks';
 import { serializeCsv, serializeCsvLines } from './csv';
 
 const BATCH_ROW_COUNT = 500;
@@ -26,19 +26,18 @@ const buildRow = result => COLUMNS.map(column => result[column]);
  * Returns a session's CSV. Its bytes depend on neither the locale nor the order of `results`.
  *
  * @param {import('../domain/records').SessionResult[]} results
- * @param {import('../tasks/batches').TaskOptions} [options]
  */
 export const buildResultsCsv = async (results, options) => {
-  const passCheckpoint = createCheckpoint(options);
-  const chunks = [strToU8(serializeCsv([COLUMNS]))];
+  const yieldIfDue = createYieldFunction(options);
+  const chunks = [encodeUtf8(serializeCsv([COLUMNS]))];
   let writtenRowCount = 0;
 
   for (const category of CATEGORIES) {
     const rows = await listCategoryResults(results, category, { signal: options?.signal });
     for (let startIndex = 0; startIndex < rows.length; startIndex += BATCH_ROW_COUNT) {
-      await passCheckpoint(writtenRowCount / results.length);
+      await yieldIfDue(writtenRowCount / results.length);
       const batch = rows.slice(startIndex, startIndex + BATCH_ROW_COUNT);
-      chunks.push(strToU8(serializeCsvLines(batch.map(buildRow))));
+      chunks.push(encodeUtf8(serializeCsvLines(batch.map(buildRow))));
       writtenRowCount += batch.length;
     }
   }

@@ -1,21 +1,16 @@
 import { CATEGORIES } from '../domain/classification';
-import { listCategoryResults, orderForReview } from '../domain/resultOrder';
-import { calculateResultTotals } from '../domain/resultTotals';
-import { rollUpResults } from '../domain/rollUps';
-import { scaleProgress } from '../tasks';
+import { listCategoryResults, orderForReview } from '../queries/resultOrder';
+import { calculateResultTotals } from '../queries/resultTotals';
+import { rollUpResults } from '../queries/rollUps';
 import { buildSummarySheet } from './reportSummary';
 import { listCategoryColumns, listStockCodeColumns } from './reportTables';
 import { writeWorkbook } from './workbook';
-
-// The share of the time that passes before the first row is written.
-const PREPARATION_SHARE = 0.05;
 
 /**
  * Returns the bytes of a session's XLSX report: a summary, a sheet by stock code, and a sheet for
  * each category.
  *
  * @param {import('./resultFiles').ResultExport} source
- * @param {import('../tasks/batches').TaskOptions} [options]
  */
 export const buildResultsReport = async ({ session, results, label, t }, options) => {
   const cancellation = { signal: options?.signal };
@@ -24,11 +19,7 @@ export const buildResultsReport = async ({ session, results, label, t }, options
     {
       name: t('results:views.stockCode'),
       columns: listStockCodeColumns(t),
-      records: await rollUpResults(
-        results,
-        'stockCode',
-        scaleProgress(options, 0, PREPARATION_SHARE)
-      ),
+      records: await rollUpResults(results, 'stockCode', cancellation),
     },
   ];
   for (const category of CATEGORIES) {
@@ -40,8 +31,5 @@ export const buildResultsReport = async ({ session, results, label, t }, options
   }
 
   const summarySheet = buildSummarySheet({ session, totals, label, t });
-  return writeWorkbook(
-    { leadingSheets: [summarySheet], tables },
-    scaleProgress(options, PREPARATION_SHARE, 1)
-  );
+  return writeWorkbook({ leadingSheets: [summarySheet], tables }, options);
 };

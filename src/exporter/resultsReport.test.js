@@ -15,10 +15,10 @@ const buildManyResults = resultCount =>
 
 const writeReportBytes = (
   results,
-  { language = 'en', session = buildScanSession(), task } = {}
+  { language = 'en', session = buildScanSession(), taskOptions } = {}
 ) => {
   const { t } = createI18n(language);
-  return buildResultsReport({ session, results, label: 'Whole file', t }, task);
+  return buildResultsReport({ session, results, label: 'Whole file', t }, taskOptions);
 };
 
 const writeReport = async (results, options) =>
@@ -121,9 +121,9 @@ describe('the workbook', () => {
 
   it('stops when it is cancelled after its first progress', async () => {
     const controller = new AbortController();
-    const task = { signal: controller.signal, onProgress: () => controller.abort() };
+    const taskOptions = { signal: controller.signal, onProgress: () => controller.abort() };
 
-    const writing = writeReport(buildManyResults(50000), { task });
+    const writing = writeReport(buildManyResults(50000), { taskOptions });
 
     await expect(writing).rejects.toMatchObject({ code: 'cancelled' });
   });

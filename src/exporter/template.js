@@ -1,8 +1,8 @@
+import { FIELD_TYPE, ITEM_FIELDS } from '../domain/fields';
 import { NUMBER_STYLE, TEXT_STYLE } from './cellStyles';
 import { MIME_TYPE } from './mimeTypes';
 import { writeWorkbook } from './workbook';
 
-const COLUMN_WIDTHS = { epc: 32, stockCode: 18, name: 34, group: 18, location: 20, qty: 16 };
 // A number format would round a mistyped fraction when the list is saved as CSV.
 const QUANTITY_STYLE = { ...NUMBER_STYLE, format: undefined };
 
@@ -13,10 +13,10 @@ const QUANTITY_STYLE = { ...NUMBER_STYLE, format: undefined };
  * @param {import('i18next').TFunction} t
  */
 export const buildTemplateFile = async t => {
-  const columns = Object.entries(COLUMN_WIDTHS).map(([field, width]) => ({
-    title: t(`import:fields.${field}`),
-    width,
-    style: field === 'qty' ? QUANTITY_STYLE : TEXT_STYLE,
+  const columns = ITEM_FIELDS.map(({ name, type, columnWidth }) => ({
+    title: t(`import:fields.${name}`),
+    width: columnWidth,
+    style: type === FIELD_TYPE.QUANTITY ? QUANTITY_STYLE : TEXT_STYLE,
   }));
   const table = { name: t('import:template.sheetName'), columns, records: [] };
   return {

@@ -2,7 +2,7 @@ import { strFromU8, unzipSync } from 'fflate';
 import writeExcelFile from 'write-excel-file/universal-single-thread';
 import { findElement, getChildElements } from 'write-excel-file/utility';
 
-import { createCheckpoint, scaleProgress } from '../tasks';
+import { createYieldFunction, StepRunner } from '../tasks';
 import { DEFAULT_FONT } from './cellStyles';
 import { PRINT_LAYOUT_FEATURE } from './printLayout';
 import { createRowSerializer, serializeSharedString } from './rowMarkup';
@@ -11,8 +11,6 @@ import { createZipWriter } from './zipWriter';
 
 const BATCH_SIZE = 200;
 const SHARED_STRINGS_PATH = 'xl/sharedStrings.xml';
-// The rest of the progress belongs to the shared strings.
-const ROWS_PROGRESS_SHARE = 0.85;
 
 /** Returns the XML parts of a workbook with `sheets`, by path. */
 const writeParts = async sheets => {
@@ -24,11 +22,11 @@ const writeParts = async sheets => {
 
 /** Writes the part `xml`, with the markup of `elements` inserted before `closingTag`. */
 const writeExtendedPart = async (entry, { xml, closingTag, elements, serialize }, options) => {
-  const passCheckpoint = createCheckpoint(options);
+  const yieldIfDue = createYieldFunction(options);
   const insertionIndex = xml.lastIndexOf(closingTag);
   entry.write(xml.slice(0, insertionIndex));
   for (let startIndex = 0; startIndex < elements.length; startIndex += BATCH_SIZE) {
-    await passCheckpoint(startIndex / elements.length);
+    await yieldIfDue(startIndex / elements.length);
     const batch = elements.slice(startIndex, startIndex + BATCH_SIZE);
     entry.write(batch.map((element, index) => serialize(element, startIndex + index)).join(''));
   }
@@ -53,7 +51,6 @@ const describeTablePart = (table, sheetXml, serializeRow) => {
  * @param {object} workbook
  * @param {object[]} [workbook.leadingSheets] Small sheets in the format of write-excel-file.
  * @param {import('./tableSheet').Table[]} workbook.tables
- * @param {import('../tasks/batches').TaskOptions} [options]
  */
 export const writeWorkbook = async ({ leadingSheets = [], tables }, options) => {
   const parts = await writeParts([...leadingSheets, ...tables.map(buildTableSheet)]);
@@ -68,29 +65,22 @@ export const writeWorkbook = async ({ leadingSheets = [], tables }, options) => 
   const stringsXml = parts.get(SHARED_STRINGS_PATH);
   const stringCount = getChildElements(stringsXml, findElement(stringsXml, 'sst')).length;
   const { serializeRow, listNewStrings } = createRowSerializer(stringCount);
-  const recordCount = tables.reduce((sum, { records }) => sum + records.length, 0);
-  let progress = 0;
+  const steps = new StepRunner(tables.length + 1, options);
 
   for (const [index, table] of tables.entries()) {
     const path = tablePaths[index];
-    const endProgress = progress + (ROWS_PROGRESS_SHARE * table.records.length) / recordCount;
-    await writeExtendedPart(
-      zip.openEntry(path),
-      describeTablePart(table, parts.get(path), serializeRow),
-      scaleProgress(options, progress, endProgress)
-    );
-    progress = endProgress;
+    const part = describeTablePart(table, parts.get(path), serializeRow);
+    await steps.runNext(step => writeExtendedPart(zip.openEntry(path), part, step));
   }
 
-  await writeExtendedPart(
-    zip.openEntry(SHARED_STRINGS_PATH),
-    {
-      xml: stringsXml,
-      closingTag: '</sst>',
-      elements: listNewStrings(),
-      serialize: serializeSharedString,
-    },
-    scaleProgress(options, ROWS_PROGRESS_SHARE, 1)
+  const stringsPart = {
+    xml: stringsXml,
+    closingTag: '</sst>',
+    elements: listNewStrings(),
+    serialize: serializeSharedString,
+  };
+  await steps.runNext(step =>
+    writeExtendedPart(zip.openEntry(SHARED_STRINGS_PATH), stringsPart, step)
   );
   return zip.closeArchive();
 };

@@ -1,5 +1,7 @@
 import { Buffer } from 'buffer';
-import { strToU8, Zip, ZipDeflate } from 'fflate';
+import { Zip, ZipDeflate } from 'fflate';
+
+import { encodeUtf8 } from '../domain/text';
 
 // Level 1 already shrinks worksheet XML about sixfold, and higher levels are much slower.
 const DEFLATE_OPTIONS = { level: 1 };
@@ -20,8 +22,8 @@ export const createZipWriter = () => {
       entry.mtime = ENTRY_TIME;
       zip.add(entry);
       return {
-        write: text => entry.push(strToU8(text)),
-        end: text => entry.push(strToU8(text), true),
+        write: text => entry.push(encodeUtf8(text)),
+        end: text => entry.push(encodeUtf8(text), true),
       };
     },
     closeArchive: () => {

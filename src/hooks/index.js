@@ -11,6 +11,7 @@ export { useFormatters } from './useFormatters';
 export { useIsNarrowScreen } from './useIsNarrowScreen';
 export { ImportDraftProvider, useImportDraft, useInitialImportDraft } from './useImportDraft';
 export { ReducedMotionContext, useReducedMotion } from './useReducedMotion';
+export { useIsScanning, usePausedSession, useScanSnapshot } from './useScanSnapshot';
 export { useSearch } from './useSearch';
 export { ServicesContext, useServices } from './useServices';
 export { useSourceReader } from './useSourceReader';

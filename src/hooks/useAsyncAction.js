@@ -5,7 +5,7 @@ import { throttleProgress } from './throttleProgress';
 const IDLE_STATE = { isRunning: false, progress: null, error: null };
 
 /**
- * Tracks work that the user starts. `run(task => …)` passes `{ signal, onProgress }` to the
+ * Tracks work that the user starts. `run(options => …)` passes `{ signal, onProgress }` to the
  * callback, ignores a call while another is running, and stores a failure in `error`.
  * `cancel()` and unmounting abort the signal.
  */

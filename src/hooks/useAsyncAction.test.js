@@ -40,9 +40,9 @@ it('shows only the first progress report of a burst', () => {
   const { result } = renderHook(useAsyncAction);
 
   act(() => {
-    result.current.run(task => {
-      [0.1, 0.2, 0.3].forEach(fraction => task.onProgress(fraction));
-      return rejectOnAbort(task);
+    result.current.run(options => {
+      [0.1, 0.2, 0.3].forEach(fraction => options.onProgress(fraction));
+      return rejectOnAbort(options);
     });
   });
 

@@ -3,7 +3,7 @@ import { createContext, useContext, useMemo, useState } from 'react';
 /**
  * @typedef {object} ImportDraft The parsed source that the import screens share. It is too large
  *   for Redux or route parameters. The Import page releases it when it closes.
- * @property {import('../actions/importActions').Source} source
+ * @property {import('../lists/SourceReader').Source} source
  * @property {import('../importer/table').Table} table
  * @property {object[]} [issueGroups] For the problem-row list.
  */

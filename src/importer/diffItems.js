@@ -1,6 +1,7 @@
-import { forEachInBatches, scaleProgress } from '../tasks';
-import { FIELDS } from './guessMapping';
+import { ITEM_FIELDS, listFieldNames } from '../domain/fields';
+import { forEachInBatches, StepRunner } from '../tasks';
 
+const FIELD_NAMES = listFieldNames(ITEM_FIELDS);
 const LARGE_REMOVAL_FRACTION = 1 / 5;
 
 /**
@@ -16,13 +17,11 @@ const LARGE_REMOVAL_FRACTION = 1 / 5;
  *
  * @returns {Promise<ItemDiff>}
  */
-export const diffItems = async (previousItems, items, task) => {
+export const diffItems = async (previousItems, items, options) => {
   const unmatchedByEpc = new Map();
-  await forEachInBatches(
-    previousItems,
-    item => unmatchedByEpc.set(item.epc, item),
-    scaleProgress(task, 0, 0.3)
-  );
+  const indexItem = item => unmatchedByEpc.set(item.epc, item);
+  const steps = new StepRunner(2, options);
+  await steps.runNext(step => forEachInBatches(previousItems, indexItem, step));
 
   const added = [];
   const changed = [];
@@ -33,10 +32,10 @@ export const diffItems = async (previousItems, items, task) => {
       return;
     }
     unmatchedByEpc.delete(item.epc);
-    const fields = FIELDS.filter(field => item[field] !== previousItem[field]);
+    const fields = FIELD_NAMES.filter(field => item[field] !== previousItem[field]);
     if (fields.length > 0) changed.push({ item, previousItem, fields });
   };
-  await forEachInBatches(items, compareItem, scaleProgress(task, 0.3, 1));
+  await steps.runNext(step => forEachInBatches(items, compareItem, step));
 
   const removed = [...unmatchedByEpc.values()];
   const isLargeRemoval = removed.length / previousItems.length > LARGE_REMOVAL_FRACTION;

@@ -1,8 +1,8 @@
+import { parse } from 'content-disposition';
+
 import { cleanText, truncateText } from './cellText';
 import { isSheetExportUrl } from './sheetLinks';
 
-const ENCODED_NAME_PATTERN = /filename\*=UTF-8''([^;]+)/i;
-const PLAIN_NAME_PATTERN = /filename="?([^";]+)/i;
 const EXPORT_NAME_PATTERN = /^(.+) - (.+)\.csv$/;
 
 const decodeName = encodedName => {
@@ -16,11 +16,9 @@ const decodeName = encodedName => {
 
 /** Returns the file name of a download or, for a Google Sheets export, its title and tab. */
 export const getDownloadNames = (url, contentDisposition = '') => {
-  const encodedName =
-    contentDisposition.match(ENCODED_NAME_PATTERN)?.[1] ??
-    contentDisposition.match(PLAIN_NAME_PATTERN)?.[1] ??
-    url.split('?')[0].split('/').findLast(Boolean);
-  const fileName = truncateText(cleanText(decodeName(encodedName)));
+  const name =
+    parse(contentDisposition).parameters.filename ?? url.split('?')[0].split('/').findLast(Boolean);
+  const fileName = truncateText(cleanText(decodeName(name)));
 
   const exportMatch = isSheetExportUrl(url) && fileName.match(EXPORT_NAME_PATTERN);
   return exportMatch

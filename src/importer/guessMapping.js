@@ -1,5 +1,4 @@
-export const REQUIRED_FIELDS = ['epc', 'stockCode'];
-export const FIELDS = [...REQUIRED_FIELDS, 'name', 'group', 'location', 'qty'];
+import { ITEM_FIELDS, listFieldNames } from '../domain/fields';
 
 const ITEM = '(?:item|product|stock|article|goods|variant|asset|part|ကုန်ပစ္စည်း|ပစ္စည်း|ကုန်)';
 const CODE = '(?:code|no|nr|num|number|id|ကုဒ်|ကုတ်|နံပါတ်|အမှတ်)';
@@ -52,8 +51,8 @@ const HEADER_PATTERNS = {
   ],
 };
 
-const HEADER_RULES = FIELDS.flatMap(field =>
-  HEADER_PATTERNS[field].map(source => ({ field, pattern: new RegExp(`^(?:${source})$`) }))
+const HEADER_RULES = Object.entries(HEADER_PATTERNS).flatMap(([field, sources]) =>
+  sources.map(source => ({ field, pattern: new RegExp(`^(?:${source})$`) }))
 );
 
 // Spaces, ASCII punctuation, general punctuation and the Myanmar section marks.
@@ -103,4 +102,5 @@ export const restoreMapping = (savedMapping, headers) => {
   );
 };
 
-export const listUnmappedFields = mapping => REQUIRED_FIELDS.filter(field => !mapping[field]);
+export const listUnmappedFields = mapping =>
+  listFieldNames(ITEM_FIELDS.filter(({ name, isRequired }) => isRequired && !mapping[name]));

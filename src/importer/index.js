@@ -1,12 +1,6 @@
 export { cleanText, truncateText } from './cellText';
 export { diffItems } from './diffItems';
-export {
-  FIELDS,
-  guessMapping,
-  listUnmappedFields,
-  REQUIRED_FIELDS,
-  restoreMapping,
-} from './guessMapping';
+export { guessMapping, listUnmappedFields, restoreMapping } from './guessMapping';
 export { HEADER_SEARCH_ROW_COUNT, NO_HEADER_ROW } from './headerRow';
 export {
   cleanListName,

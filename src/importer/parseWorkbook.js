@@ -1,7 +1,7 @@
 import { read } from 'xlsx';
 
 import { AppError } from '../domain/AppError';
-import { createCheckpoint, throwIfCancelled, waitForTimeout } from '../tasks';
+import { createYieldFunction, throwIfCancelled, waitForTimeout } from '../tasks';
 import { extractWorkbookStream } from './compoundFile';
 import { isZipArchive } from './fileFormat';
 import { createStoredArchive } from './storedArchive';
@@ -25,10 +25,10 @@ const MIN_SLOW_CONTENT_LENGTH = 32 * 1024;
 
 const parseBytes = bytes => read(bytes, { ...READ_OPTIONS, type: 'array' });
 
-const parseInSlices = async (bytes, onWorkbook, task) => {
-  const passCheckpoint = createCheckpoint(task);
+const parseInSlices = async (bytes, onWorkbook, options) => {
+  const yieldIfDue = createYieldFunction(options);
   for (const { parts, fraction } of sliceWorkbook(expandWorkbookArchive(bytes))) {
-    await passCheckpoint(fraction);
+    await yieldIfDue(fraction);
     onWorkbook(parseBytes(createStoredArchive(parts)));
   }
 };
@@ -39,16 +39,16 @@ const parseInSlices = async (bytes, onWorkbook, task) => {
  *
  * @param {Uint8Array | string} content XLSX or XLS bytes, or SpreadsheetML text.
  */
-export const parseWorkbook = async (content, onWorkbook, task) => {
+export const parseWorkbook = async (content, onWorkbook, options) => {
   const isText = typeof content === 'string';
   const isSliced = !isText && isZipArchive(content);
   if (content.length >= MIN_SLOW_CONTENT_LENGTH) {
     await waitForTimeout(isSliced ? SLICED_RENDER_DELAY_MS : RENDER_DELAY_MS);
   }
-  throwIfCancelled(task?.signal);
+  throwIfCancelled(options?.signal);
   try {
     if (isText) onWorkbook(read(content, { ...READ_OPTIONS, type: 'string' }));
-    else if (isSliced) await parseInSlices(content, onWorkbook, task);
+    else if (isSliced) await parseInSlices(content, onWorkbook, options);
     else onWorkbook(parseBytes(extractWorkbookStream(content)));
   } catch (error) {
     if (error instanceof AppError) throw error;

@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 
 import { AppError } from '../domain/AppError';
-import { createCheckpoint } from '../tasks';
+import { createYieldFunction } from '../tasks';
 import { containsEpc, HEADER_SEARCH_ROW_COUNT, scoreHeaderCells } from './headerRow';
 import { appendRow } from './sheetRows';
 
@@ -47,12 +47,12 @@ const parseInChunks = (text, delimiter, handleChunk) =>
   });
 
 /** @returns {Promise<import('./sheetRows').Sheet>} */
-export const readDelimitedText = async (fileText, task) => {
+export const readDelimitedText = async (fileText, options) => {
   const normalizedText = fileText.replace(/\r\r\n|\r\n?/g, '\n');
   const [separatorLine = '', separator] = normalizedText.match(SEPARATOR_LINE_PATTERN) ?? [];
   const text = normalizedText.slice(separatorLine.length);
 
-  const passCheckpoint = createCheckpoint(task);
+  const yieldIfDue = createYieldFunction(options);
   const rows = [];
   let recordCount = 0;
   await parseInChunks(text, separator ?? guessDelimiter(text), async chunk => {
@@ -65,7 +65,7 @@ export const readDelimitedText = async (fileText, task) => {
     }
     chunk.data.forEach((cells, index) => appendRow(rows, recordCount + index + 1, cells));
     recordCount += chunk.data.length;
-    await passCheckpoint(chunk.meta.cursor / text.length);
+    await yieldIfDue(chunk.meta.cursor / text.length);
   });
   return { name: null, rows, isDelimited: true };
 };

@@ -1,7 +1,7 @@
 import { Parser } from 'htmlparser2';
 
 import { AppError } from '../domain/AppError';
-import { createCheckpoint } from '../tasks';
+import { createYieldFunction } from '../tasks';
 import { createTableBuilder } from './htmlTable';
 
 const CHUNK_LENGTH = 32 * 1024;
@@ -63,12 +63,12 @@ const createTableCollector = () => {
  *
  * @returns {Promise<import('./sheetRows').Sheet[]>}
  */
-export const readHtmlTables = async (html, task) => {
-  const passCheckpoint = createCheckpoint(task);
+export const readHtmlTables = async (html, options) => {
+  const yieldIfDue = createYieldFunction(options);
   const { tables, openTables, handlers } = createTableCollector();
   const parser = new Parser(handlers);
   for (let offset = 0; offset < html.length; offset += CHUNK_LENGTH) {
-    await passCheckpoint(offset / html.length);
+    await yieldIfDue(offset / html.length);
     parser.write(html.slice(offset, offset + CHUNK_LENGTH));
   }
 

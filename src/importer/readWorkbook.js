@@ -1,5 +1,5 @@
 import { AppError } from '../domain/AppError';
-import { forEachInBatches, scaleProgress } from '../tasks';
+import { forEachInBatches } from '../tasks';
 import { cleanText, truncateText } from './cellText';
 import { decodeSupplementaryReferences } from './characterReferences';
 import { parseWorkbook } from './parseWorkbook';
@@ -9,7 +9,6 @@ import { formatCell } from './workbookCells';
 // On Hermes, each match of the shorter `[^]*?` scans to the end of the input.
 const CDATA_PATTERN = /<!\[CDATA\[([^\]]*(?:\](?!\]>)[^\]]*)*)\]\]>/g;
 const FORMATTING_TAG_PATTERN = /<\/?(?:html:)?(?:B|I|U|S|Sub|Sup|Span|Font)\b[^>]*>/g;
-const PARSE_PROGRESS_SHARE = 0.95;
 
 const escapeMarkup = text => text.replace(/[&<>]/g, character => `&#${character.charCodeAt(0)};`);
 
@@ -45,14 +44,14 @@ const fillMergedRows = (grid, merges) => {
   }
 };
 
-const readRows = async ({ grid, merges }, task) => {
+const readRows = async ({ grid, merges }, options) => {
   fillMergedRows(grid, merges);
   const rows = [];
   // The keys of a sparse array leave out its empty rows, however many there are.
   await forEachInBatches(
     Object.keys(grid),
     rowIndex => appendRow(rows, Number(rowIndex) + 1, grid[rowIndex]),
-    task
+    options
   );
   return rows;
 };
@@ -63,26 +62,19 @@ const readRows = async ({ grid, merges }, task) => {
  * @param {Uint8Array | string} content
  * @returns {Promise<import('./sheetRows').Sheet[]>}
  */
-export const readWorkbook = async (content, task) => {
+export const readWorkbook = async (content, options) => {
   const sheetsByName = new Map();
-  await parseWorkbook(
-    content,
-    workbook => collectSheets(sheetsByName, workbook),
-    scaleProgress(task, 0, PARSE_PROGRESS_SHARE)
-  );
+  await parseWorkbook(content, workbook => collectSheets(sheetsByName, workbook), options);
 
-  const rowsTask = scaleProgress(task, PARSE_PROGRESS_SHARE, 1);
-  const names = [...sheetsByName.keys()];
   const sheets = [];
-  for (const [index, name] of names.entries()) {
-    const sheetTask = scaleProgress(rowsTask, index / names.length, (index + 1) / names.length);
-    const rows = await readRows(sheetsByName.get(name), sheetTask);
+  for (const [name, sheet] of sheetsByName) {
+    const rows = await readRows(sheet, { signal: options?.signal });
     sheets.push({ name: truncateText(cleanText(name)) || null, rows });
   }
   return sheets;
 };
 
-export const readSpreadsheetMl = async (xml, task) => {
+export const readSpreadsheetMl = async (xml, options) => {
   // SheetJS drops an unfinished sheet without an error.
   if (!/<\/(?:\w+:)?Workbook>/.test(xml)) {
     throw new AppError('file_corrupt', 'The Workbook element is not closed');
@@ -91,5 +83,5 @@ export const readSpreadsheetMl = async (xml, task) => {
   const plainXml = decodeSupplementaryReferences(xml)
     .replace(CDATA_PATTERN, (_, text) => escapeMarkup(text))
     .replace(FORMATTING_TAG_PATTERN, '');
-  return readWorkbook(plainXml.trimStart(), task);
+  return readWorkbook(plainXml.trimStart(), options);
 };

@@ -61,8 +61,8 @@ const sendRequest = async (http, url, { signal, onProgress } = {}) => {
   }
 };
 
-const downloadUrl = async (http, url, task) => {
-  const { data, headers } = await sendRequest(http, url, task);
+const downloadUrl = async (http, url, taskOptions) => {
+  const { data, headers } = await sendRequest(http, url, taskOptions);
   const bytes = new Uint8Array(data);
   checkFileSize(bytes.length);
   if (isWebPage(headers['content-type'] ?? '', bytes)) {
@@ -87,14 +87,14 @@ export const createSheetClient = ({ adapter } = {}) => {
 
   return {
     /** @returns {Promise<{ bytes: Uint8Array, fileName: string, tabName: ?string }>} */
-    downloadSheet: async (link, task) => {
+    downloadSheet: async (link, taskOptions) => {
       const [url, alternativeUrl] = listDownloadUrls(link);
       try {
-        return await downloadUrl(http, url, task);
+        return await downloadUrl(http, url, taskOptions);
       } catch (error) {
         const isRefused = ({ code }) => [NOT_PUBLIC_CODE, 'sheet_unavailable'].includes(code);
         if (!alternativeUrl || !isRefused(error)) throw error;
-        return downloadUrl(http, alternativeUrl, task).catch(alternativeError => {
+        return downloadUrl(http, alternativeUrl, taskOptions).catch(alternativeError => {
           throw isRefused(alternativeError) ? error : alternativeError;
         });
       }

@@ -22,11 +22,11 @@ const waitForAbort = config =>
 /** Each of `handlers` answers one request. The last one answers all further requests. */
 const startDownload = (handlers, { link = LINK, signal } = {}) => {
   const requests = [];
-  const adapter = config => {
+  const sendRequest = config => {
     requests.push(config);
     return (handlers[requests.length - 1] ?? handlers.at(-1))(config);
   };
-  const outcome = createSheetClient({ adapter })
+  const outcome = createSheetClient({ adapter: sendRequest })
     .downloadSheet(link, { signal })
     .catch(error => error);
   return { requests, outcome };

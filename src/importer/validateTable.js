@@ -37,10 +37,9 @@ const findShortEpcRows = (numericEpcRows, countsByEpcLength, itemCount) => {
  *
  * @param {import('./table').Table} table
  * @param {{ mapping: Object<string, string>, skipZeroQty?: boolean }} options
- * @param {import('../tasks/batches').TaskOptions} [task]
  * @returns {Promise<ValidationResult>}
  */
-export const validateTable = async (table, { mapping, skipZeroQty = false }, task) => {
+export const validateTable = async (table, { mapping, skipZeroQty = false }, options) => {
   const unmappedFields = listUnmappedFields(mapping);
   if (unmappedFields.length > 0) {
     throw new AppError('mapping_incomplete', `mapping has no column for ${unmappedFields}`);
@@ -77,7 +76,7 @@ export const validateTable = async (table, { mapping, skipZeroQty = false }, tas
     result.items.push(item);
     warnings.forEach(warning => result.warnings.push({ rowNumber, ...warning }));
   };
-  await forEachInBatches(table.rows, addRow, task);
+  await forEachInBatches(table.rows, addRow, options);
 
   return {
     ...result,

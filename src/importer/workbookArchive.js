@@ -1,5 +1,5 @@
 import { Buffer } from 'buffer';
-import CRC32 from 'crc-32';
+import calculateCrc32 from 'crc/calculators/crc32';
 import { unzipSync } from 'fflate';
 
 import { AppError } from '../domain/AppError';
@@ -58,7 +58,7 @@ const checkSheetLength = xml => {
 // damaged part almost never occurs in `archive` by chance.
 const verifyChecksum = (archive, name, content) => {
   const checksum = Buffer.alloc(Int32Array.BYTES_PER_ELEMENT);
-  checksum.writeInt32LE(CRC32.buf(content));
+  checksum.writeInt32LE(calculateCrc32(content));
   if (archive.lastIndexOf(checksum) === -1) {
     throw new AppError('file_corrupt', `The CRC-32 of ${name} does not match`);
   }

@@ -1,6 +1,6 @@
 import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding-lite.js';
-import { strToU8 } from 'fflate';
 
+import { encodeUtf8 } from '../domain/text';
 import { decodeSupplementaryReferences } from './characterReferences';
 import { listStringItems, subsetSharedStrings } from './sharedStrings';
 
@@ -18,7 +18,7 @@ const createDecoder = bytes => new TextDecoder(getBOMEncoding(bytes) ?? 'utf-8')
 
 const decodeXml = bytes => createDecoder(bytes).decode(bytes);
 
-const encodeXml = xml => strToU8(decodeSupplementaryReferences(xml));
+const encodeXml = xml => encodeUtf8(decodeSupplementaryReferences(xml));
 
 const countBytes = (parts, names) => names.reduce((sum, name) => sum + parts[name].length, 0);
 

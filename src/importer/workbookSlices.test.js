@@ -29,8 +29,8 @@ const buildParts = ({
   ),
 });
 
-const readRows = async (options, task) => {
-  const [sheet] = await readSheets(zipSync(buildParts(options), { level: 0 }), task);
+const readRows = async (options, taskOptions) => {
+  const [sheet] = await readSheets(zipSync(buildParts(options), { level: 0 }), taskOptions);
   return sheet.rows;
 };
 

@@ -2,8 +2,8 @@
 import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 
-import { strings as englishStrings } from './en';
-import { strings as myanmarStrings } from './my';
+import * as englishStrings from './en';
+import * as myanmarStrings from './my';
 import { formatNumber } from './numbers';
 
 export const NAMESPACES = Object.keys(englishStrings);
@@ -19,7 +19,7 @@ export const createI18n = language => {
   i18n.init({
     lng: language,
     fallbackLng: 'en',
-    resources: { en: englishStrings, my: myanmarStrings },
+    resources: { en: { ...englishStrings }, my: { ...myanmarStrings } },
     ns: NAMESPACES,
     defaultNS: 'common',
     initAsync: false,

@@ -1,5 +1,5 @@
-import { strings as englishStrings } from './en';
-import { strings as myanmarStrings } from './my';
+import * as englishStrings from './en';
+import * as myanmarStrings from './my';
 
 const flattenStrings = (node, path = []) =>
   typeof node === 'string'

@@ -10,6 +10,7 @@ import { toBase64 } from '@exodus/bytes/base64.js';
 import Share from 'react-native-share';
 
 import { AppError } from '../domain/AppError';
+import { encodeUtf8 } from '../domain/text';
 
 // react-native-share's Android file provider exposes no other private directory.
 const EXPORT_DIRECTORY = `${CachesDirectoryPath}/exports`;
@@ -39,7 +40,7 @@ const toFileUrl = path => `file://${path.split('/').map(encodeURIComponent).join
 /** Resolves to false if the share sheet was dismissed. Some Android targets report that too. */
 const shareFile = async ({ fileName, mimeType, content }) => {
   const path = `${EXPORT_DIRECTORY}/${fileName}`;
-  const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;
+  const bytes = typeof content === 'string' ? encodeUtf8(content) : content;
 
   try {
     await mkdir(EXPORT_DIRECTORY);

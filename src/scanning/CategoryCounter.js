@@ -1,16 +1,13 @@
-import { countCategories, getExpectedCount } from '../domain/classification';
+import { countCategories } from '../domain/classification';
 import { createTextNormalizer } from '../domain/text';
-
-/**
- * @typedef {object} LocationProgress
- * @property {string} location In its first spelling; `''` for the items that have none.
- * @property {import('../domain/records').ScanSession['counts']} counts
- */
 
 /** Counts tags by category, in total and by the location of their item. */
 export class CategoryCounter {
   #totalCounts = countCategories([]);
-  #progressByLocationKey = new Map();
+  #locations = [];
+  #indexesByLocationKey = new Map();
+  // A returned entry never changes, so the next count in its location goes to a copy.
+  #unpublishedIndexes = new Set();
   #getLocationKey = createTextNormalizer();
 
   /** Adds `delta` to `category`. `item` is undefined for an unknown tag. */
@@ -24,41 +21,24 @@ export class CategoryCounter {
     return { ...this.#totalCounts };
   }
 
-  /** Tells whether the expected items are in more than one location. */
-  hasSeveralLocations() {
-    let locationCount = 0;
-    for (const { counts } of this.#progressByLocationKey.values()) {
-      if (getExpectedCount(counts) > 0) locationCount += 1;
-      if (locationCount > 1) return true;
-    }
-    return false;
-  }
-
-  /** @returns {LocationProgress[]} The locations that hold expected items, incomplete ones first. */
+  /** @returns {import('../domain/locationProgress').LocationProgress[]} */
   listLocations() {
-    const incomplete = [];
-    const complete = [];
-    for (const { location, counts } of this.#progressByLocationKey.values()) {
-      if (getExpectedCount(counts) === 0) continue;
-      (counts.missing > 0 ? incomplete : complete).push({ location, counts: { ...counts } });
-    }
-    return incomplete.concat(complete);
-  }
-
-  /** @returns {LocationProgress[]} The named locations in which no tag was read, not even an extra. */
-  listSkippedLocations() {
-    return this.listLocations().filter(
-      ({ location, counts }) => location !== '' && counts.matched + counts.extra === 0
-    );
+    this.#unpublishedIndexes.clear();
+    return [...this.#locations];
   }
 
   #getLocationCounts(location) {
     const key = this.#getLocationKey(location);
-    let progress = this.#progressByLocationKey.get(key);
-    if (!progress) {
-      progress = { location: location ?? '', counts: countCategories([]) };
-      this.#progressByLocationKey.set(key, progress);
+    const index = this.#indexesByLocationKey.get(key) ?? this.#locations.length;
+    if (!this.#unpublishedIndexes.has(index)) {
+      const entry = this.#locations[index] ?? {
+        location: location ?? '',
+        counts: countCategories([]),
+      };
+      this.#locations[index] = { ...entry, counts: { ...entry.counts } };
+      this.#indexesByLocationKey.set(key, index);
+      this.#unpublishedIndexes.add(index);
     }
-    return progress.counts;
+    return this.#locations[index].counts;
   }
 }

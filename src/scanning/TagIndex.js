@@ -62,6 +62,11 @@ export class TagIndex {
     return this.#classifyItem(this.getItem(epc), this.#readsByEpc.has(epc));
   }
 
+  /** In source order. */
+  listItems() {
+    return [...this.#itemsByEpc.values()];
+  }
+
   /** Returns the EPCs that were read and belong to no item. */
   listUnknownEpcs() {
     return [...this.#unknownEpcs];

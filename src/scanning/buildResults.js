@@ -1,35 +1,29 @@
+import { CATEGORY } from '../domain/classification';
+import { buildEmptyRow, copyFields, READ_FIELDS, RESULT_FIELDS } from '../domain/fields';
+import { createSearchPredicate } from '../domain/search';
 import { listNoteReasons } from '../domain/tagNotes';
 import { forEachInBatches } from '../tasks';
 
+const EMPTY_RESULT = buildEmptyRow(RESULT_FIELDS);
+
 /** @returns {import('../domain/records').SessionResult} The current result of `epc`, without a note. */
 export const buildResult = (tagIndex, epc) => {
-  const item = tagIndex.getItem(epc);
+  const result = { ...EMPTY_RESULT, ...tagIndex.getItem(epc), epc };
+  result.category = tagIndex.getCategory(epc);
   const tagRead = tagIndex.getRead(epc);
-  return {
-    category: tagIndex.getCategory(epc),
-    epc,
-    stockCode: item?.stockCode ?? null,
-    name: item?.name ?? null,
-    group: item?.group ?? null,
-    location: item?.location ?? null,
-    qty: item?.qty ?? null,
-    readCount: tagRead?.readCount ?? 0,
-    lastRssi: tagRead?.lastRssi ?? null,
-    lastReadAt: tagRead?.lastReadAt ?? null,
-    foundManually: tagRead?.foundManually ?? false,
-    note: null,
-  };
+  return tagRead ? copyFields(result, tagRead, READ_FIELDS) : result;
 };
+
+/** The row of an unknown tag has only `epc`. */
+const listUnknownRows = tagIndex => tagIndex.listUnknownEpcs().map(epc => ({ epc }));
 
 /**
  * Returns the results of a session: its items in source order, then the unknown tags. A missing
  * or unknown row gets its own copy of the list's note.
- *
- * @param {import('../tasks/batches').TaskOptions} [task]
  */
-export const buildResults = async ({ items, tagIndex, notesByEpc }, task) => {
+export const buildResults = async (tagIndex, notesByEpc, options) => {
   const results = [];
-  const addResult = epc => {
+  const addResult = ({ epc }) => {
     const result = buildResult(tagIndex, epc);
     if (result.category === null) return;
 
@@ -37,8 +31,23 @@ export const buildResults = async ({ items, tagIndex, notesByEpc }, task) => {
     if (note && listNoteReasons(result.category).includes(note.reason)) result.note = { ...note };
     results.push(result);
   };
-
-  await forEachInBatches(items, item => addResult(item.epc), task);
-  await forEachInBatches(tagIndex.listUnknownEpcs(), addResult, { signal: task?.signal });
+  await forEachInBatches(
+    tagIndex.listItems().concat(listUnknownRows(tagIndex)),
+    addResult,
+    options
+  );
   return results;
+};
+
+/** Resolves to the items that are now in `category` and match the search `query`, in source order. */
+export const listCategoryRows = async (tagIndex, { category, query = '' }, options) => {
+  const candidates =
+    category === CATEGORY.UNKNOWN ? listUnknownRows(tagIndex) : tagIndex.listItems();
+  const isMatch = createSearchPredicate(query);
+  const rows = [];
+  const collectRow = row => {
+    if (tagIndex.getCategory(row.epc) === category && isMatch(row)) rows.push(row);
+  };
+  await forEachInBatches(candidates, collectRow, options);
+  return rows;
 };

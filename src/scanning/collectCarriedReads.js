@@ -1,6 +1,7 @@
 import { isReadExpired } from '../domain/carryOver';
 import { CATEGORY } from '../domain/classification';
-import { forEachInBatches, scaleProgress } from '../tasks';
+import { copyFields, READ_FIELDS } from '../domain/fields';
+import { forEachInBatches, StepRunner } from '../tasks';
 
 // Sorts below every RSSI that a reader reports.
 const ABSENT_RSSI_DBM = -1000;
@@ -12,14 +13,8 @@ const compareReads = (first, second) =>
   (first.lastRssi ?? ABSENT_RSSI_DBM) - (second.lastRssi ?? ABSENT_RSSI_DBM) ||
   first.foundManually - second.foundManually;
 
-const convertToTagRead = ({ epc, lastReadAt, lastRssi, readCount, foundManually }) => ({
-  epc,
-  firstSeen: lastReadAt,
-  lastReadAt,
-  lastRssi,
-  readCount,
-  foundManually,
-});
+const convertToTagRead = result =>
+  copyFields({ epc: result.epc, firstSeen: result.lastReadAt }, result, READ_FIELDS);
 
 /**
  * Returns the union of the tags that finished sessions found, with the latest read of each. A read
@@ -28,13 +23,12 @@ const convertToTagRead = ({ epc, lastReadAt, lastRssi, readCount, foundManually 
  *
  * @param {object} options
  * @param {string[]} options.sessionIds
- * @param {(sessionId: string, task: object) => Promise<object[]>} options.loadResults
+ * @param {(sessionId: string, options: object) => Promise<object[]>} options.loadResults
  * @param {(epc: string) => boolean} options.isListed Tests the list's current version.
  * @param {number} options.now
- * @param {import('../tasks/batches').TaskOptions} [task]
  * @returns {Promise<import('../domain/records').TagRead[]>}
  */
-export const collectCarriedReads = async ({ sessionIds, loadResults, isListed, now }, task) => {
+export const collectCarriedReads = async ({ sessionIds, loadResults, isListed, now }, options) => {
   const readsByEpc = new Map();
 
   const addResult = result => {
@@ -50,10 +44,10 @@ export const collectCarriedReads = async ({ sessionIds, loadResults, isListed, n
     }
   };
 
-  for (const [index, sessionId] of sessionIds.entries()) {
-    const step = scaleProgress(task, index / sessionIds.length, (index + 1) / sessionIds.length);
-    const results = await loadResults(sessionId, scaleProgress(step, 0, 0.7));
-    await forEachInBatches(results, addResult, scaleProgress(step, 0.7, 1));
+  const steps = new StepRunner(2 * sessionIds.length, options);
+  for (const sessionId of sessionIds) {
+    const results = await steps.runNext(step => loadResults(sessionId, step));
+    await steps.runNext(step => forEachInBatches(results, addResult, step));
   }
   return [...readsByEpc.values()];
 };

@@ -1,1 +1,1 @@
-export { createScanner } from './createScanner';
+export { Scanner } from './Scanner';

@@ -1,99 +1,109 @@
 import { v4 as createUuid } from 'uuid';
 
 import { AppError } from '../domain/AppError';
+import { canCarryOver, getSharedFilter } from '../domain/carryOver';
 import { getExpectedCount } from '../domain/classification';
-import { SESSION_STATUS } from '../domain/records';
-import { createCheckpoint, forEachInBatches, scaleProgress } from '../tasks';
+import { RECORD_TYPE, SESSION_STATUS } from '../domain/records';
+import { isReadTombstone } from '../domain/tagReads';
+import { createYieldFunction, forEachInBatches, StepRunner } from '../tasks';
 import { collectCarriedReads } from './collectCarriedReads';
-import { OpenSession } from './OpenSession';
 import { TagIndex } from './TagIndex';
 
 const CARRIED_READS_PER_WRITE = 2000;
 
-const indexSnapshot = async (database, { snapshotId, filter }, task) => {
-  const items = await database.readItems(snapshotId, scaleProgress(task, 0, 0.7));
-  const tagIndex = new TagIndex(filter);
-  await forEachInBatches(items, item => tagIndex.addItem(item), scaleProgress(task, 0.7, 1));
-  return { items, tagIndex };
+// Sorted and distinct, so that the order and repeats of `sessionIds` do not matter.
+const getSourceSessions = (database, sessionIds, now) => {
+  const sessions = [...new Set(sessionIds)].sort().map(sessionId => {
+    const session = database.getRecord(RECORD_TYPE.SCAN_SESSION, sessionId);
+    if (canCarryOver(session, now)) return session;
+    throw new AppError('scan_sources_unavailable', `Session ${sessionId} is deleted or expired`);
+  });
+  if (sessions.some(({ listId }) => listId !== sessions[0].listId)) {
+    throw new RangeError(`sessionIds must belong to one list, received ${sessionIds}`);
+  }
+  return sessions.sort((first, second) => first.finishedAt - second.finishedAt);
 };
 
-/**
- * Builds a draft against the current version of `list`, without writing to storage.
- *
- * @param {object} options
- * @param {import('../domain/records').StockList} options.list
- * @param {import('../domain/filter').Filter} options.filter
- * @param {import('../domain/records').ScanSession[]} [options.sourceSessions] To carry tags from.
- * @param {Function} [options.loadResults] Resolves to the results of a source session.
- * @param {number} options.now
- */
-export const buildDraft = async (database, options, task) => {
-  const { list, filter, sourceSessions = [], loadResults, now } = options;
-  const { snapshotId } = list;
-  const indexShare = 1 / (sourceSessions.length + 1);
+/** Takes two of `steps`. */
+const indexItems = async (database, { snapshotId, filter }, steps) => {
+  const items = await steps.runNext(step => database.readItems(snapshotId, step));
+  const tagIndex = new TagIndex(filter);
+  await steps.runNext(step => forEachInBatches(items, item => tagIndex.addItem(item), step));
+  return tagIndex;
+};
 
-  const indexTask = scaleProgress(task, 0, indexShare);
-  const { items, tagIndex } = await indexSnapshot(database, { snapshotId, filter }, indexTask);
+const restoreReads = (tagIndex, tagReads, options) =>
+  forEachInBatches(tagReads, read => isReadTombstone(read) || tagIndex.restoreRead(read), options);
+
+/**
+ * Builds a draft against the current version of its list, without writing to storage.
+ *
+ * @param {object} request `{ listId, filter }`, or `{ sourceSessionIds }` to carry their tags over.
+ */
+export const buildDraft = async ({ clock, database, resultRepository }, request, options) => {
+  const now = clock.getTime();
+  const sources = getSourceSessions(database, request.sourceSessionIds ?? [], now);
+  const { listId } = sources[0] ?? request;
+  const filter = sources.length > 0 ? getSharedFilter(sources) : request.filter;
+  const list = database.getRecord(RECORD_TYPE.STOCK_LIST, listId);
+  if (!list) throw new AppError('scan_list_deleted', `List ${listId} does not exist`);
+
+  const steps = new StepRunner(4, options);
+  const tagIndex = await indexItems(database, { snapshotId: list.snapshotId, filter }, steps);
   if (getExpectedCount(tagIndex.counter.getCounts()) === 0) {
-    throw new AppError(
-      'scan_filter_empty',
-      `No item of list ${list.id} matches filter ${JSON.stringify(filter)}`,
-      { details: { listId: list.id } }
-    );
+    const message = `No item of list ${listId} matches filter ${JSON.stringify(filter)}`;
+    throw new AppError('scan_filter_empty', message, { details: { listId } });
   }
 
-  const sessionIds = sourceSessions.map(({ id }) => id);
-  const carryTask = scaleProgress(task, indexShare, 1);
-  const carriedReads = await collectCarriedReads(
-    { sessionIds, loadResults, isListed: epc => tagIndex.hasItem(epc), now },
-    scaleProgress(carryTask, 0, 0.8)
-  );
-  const restoreRead = tagRead => tagIndex.restoreRead(tagRead);
-  await forEachInBatches(carriedReads, restoreRead, scaleProgress(carryTask, 0.8, 1));
+  const carryOver = {
+    sessionIds: sources.map(({ id }) => id),
+    loadResults: (sessionId, step) => resultRepository.loadResults(sessionId, step),
+    isListed: epc => tagIndex.hasItem(epc),
+    now,
+  };
+  const carriedReads = await steps.runNext(step => collectCarriedReads(carryOver, step));
+  await steps.runNext(step => restoreReads(tagIndex, carriedReads, step));
 
-  const record = {
+  const session = {
     id: createUuid(),
-    listId: list.id,
+    listId,
     listName: list.name,
     listVersion: list.version,
-    snapshotId,
+    snapshotId: list.snapshotId,
     skippedRowCount: list.skippedRowCount,
     filter,
     status: SESSION_STATUS.DRAFT,
     startedAt: now,
     finishedAt: null,
     counts: tagIndex.counter.getCounts(),
-    sourceSessions: sourceSessions.map(({ id, finishedAt }) => ({ id, finishedAt })),
+    sourceSessions: sources.map(({ id, finishedAt }) => ({ id, finishedAt })),
     revision: 1,
   };
-  return { record, items, tagIndex, carriedReads };
+  return { session, tagIndex, carriedReads };
 };
 
 /** Stores the result of `buildDraft`. A draft is never resumed, so this need not be atomic. */
-export const saveDraft = async (database, { record, items, tagIndex, carriedReads }, task) => {
-  await database.saveOpenSession(record);
-  const journal = await database.openJournal(record.id);
+export const saveDraft = async (database, { session, tagIndex, carriedReads }, options) => {
+  await database.saveOpenSession(session);
+  const journal = await database.openJournal(session.id);
 
-  const passCheckpoint = createCheckpoint(task);
+  const yieldIfDue = createYieldFunction(options);
   for (let index = 0; index < carriedReads.length; index += CARRIED_READS_PER_WRITE) {
-    await passCheckpoint(index / carriedReads.length);
-    await journal.append(carriedReads.slice(index, index + CARRIED_READS_PER_WRITE), record);
+    await yieldIfDue(index / carriedReads.length);
+    carriedReads
+      .slice(index, index + CARRIED_READS_PER_WRITE)
+      .forEach(read => journal.addRead(read));
+    await journal.flush(session);
   }
-  await passCheckpoint(1);
-  return new OpenSession({ record, items, tagIndex, journal });
+  await yieldIfDue(1);
+  return { tagIndex, journal };
 };
 
-/** Rebuilds the stored session `record` from its item snapshot and journal, paused. */
-export const loadOpenSession = async (database, record, task) => {
-  const { items, tagIndex } = await indexSnapshot(database, record, scaleProgress(task, 0, 0.5));
-  const { tagReads, append } = await database.openJournal(record.id, scaleProgress(task, 0.5, 0.8));
-
-  const restoreRead = tagRead => {
-    const isTombstone = tagRead.readCount === 0 && !tagRead.foundManually;
-    if (!isTombstone) tagIndex.restoreRead(tagRead);
-  };
-  await forEachInBatches(tagReads, restoreRead, scaleProgress(task, 0.8, 1));
-
-  const pausedRecord = { ...record, status: SESSION_STATUS.PAUSED };
-  return new OpenSession({ record: pausedRecord, items, tagIndex, journal: { append } });
+/** Rebuilds the tags of the stored `session` from its item snapshot and journal. */
+export const loadSessionTags = async (database, session, options) => {
+  const steps = new StepRunner(4, options);
+  const tagIndex = await indexItems(database, session, steps);
+  const journal = await steps.runNext(step => database.openJournal(session.id, step));
+  await steps.runNext(step => restoreReads(tagIndex, journal.listStoredReads(), step));
+  return { tagIndex, journal };
 };

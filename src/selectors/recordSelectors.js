@@ -1,7 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { shallowEqual } from 'react-redux';
 
-import { SESSION_STATUS } from '../domain/records';
+import { listFinishedSessions } from '../domain/sessions';
 
 export const selectStockList = (state, listId) => state.stockLists[listId];
 
@@ -12,12 +11,7 @@ export const selectStockLists = createSelector([state => state.stockLists], list
   Object.values(listsById).sort((first, second) => second.lastRefreshedAt - first.lastRefreshedAt)
 );
 
-/** Most recently finished first. The array stays the same while only the open session changes. */
-export const selectFinishedSessions = createSelector(
-  [state => state.scanSessions],
-  sessionsById =>
-    Object.values(sessionsById)
-      .filter(session => session.status === SESSION_STATUS.FINISHED)
-      .sort((first, second) => second.finishedAt - first.finishedAt),
-  { memoizeOptions: { resultEqualityCheck: shallowEqual } }
+/** Most recently finished first. */
+export const selectFinishedSessions = createSelector([state => state.scanSessions], sessionsById =>
+  listFinishedSessions(Object.values(sessionsById))
 );

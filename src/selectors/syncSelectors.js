@@ -1,4 +1,4 @@
-import { OFFLINE_CODE } from '../sync';
+import { OFFLINE_CODE, PROTOCOL_UNSUPPORTED_CODE } from '../sync';
 
 export const SYNC_STATE = {
   SYNCED: 'synced',
@@ -6,6 +6,7 @@ export const SYNC_STATE = {
   OFFLINE: 'offline',
   FAILED: 'failed',
   REFUSED: 'refused',
+  OUTDATED: 'outdated',
 };
 
 const UNREACHABLE_CODES = [OFFLINE_CODE, 'request_timeout'];
@@ -22,6 +23,7 @@ export const selectSyncState = ({
   sync: { errorCode, lastSyncedAt, pendingChanges, transfer },
 }) => {
   if (UNREACHABLE_CODES.includes(errorCode)) return SYNC_STATE.OFFLINE;
+  if (errorCode === PROTOCOL_UNSUPPORTED_CODE) return SYNC_STATE.OUTDATED;
   if (errorCode) return SYNC_STATE.FAILED;
   if (pendingChanges.some(change => change.isRefused)) return SYNC_STATE.REFUSED;
   const hasWork = pendingChanges.length > 0 || transfer !== null || lastSyncedAt === null;

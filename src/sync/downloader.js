@@ -13,8 +13,8 @@ export const createDownloader = ({ syncApi, database: { downloads } }) => {
       const download = getDownload();
       if (isComplete(download)) return;
       onProgress?.(download.offset / download.rowCount);
-      const { rows } = await fetchChunk(download);
-      await appendRows(download, rows);
+      const { columns } = await fetchChunk(download);
+      await appendRows(download, columns);
     };
 
     try {
@@ -31,7 +31,8 @@ export const createDownloader = ({ syncApi, database: { downloads } }) => {
       downloadRows({
         getDownload: () => downloads.getItemDownload(list),
         fetchChunk: download => syncApi.fetchItems(list.snapshotId, download),
-        appendRows: (download, rows) => downloads.appendItems(list.snapshotId, download, rows),
+        appendRows: (download, columns) =>
+          downloads.appendItems(list.snapshotId, download, columns),
         onProgress,
       }),
 
@@ -39,7 +40,7 @@ export const createDownloader = ({ syncApi, database: { downloads } }) => {
       downloadRows({
         getDownload: () => downloads.getResultDownload(sessionId),
         fetchChunk: download => syncApi.fetchResults(sessionId, download, signal),
-        appendRows: (download, rows) => downloads.appendResults(sessionId, download, rows),
+        appendRows: (download, columns) => downloads.appendResults(sessionId, download, columns),
         onProgress,
       }),
   };

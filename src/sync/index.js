@@ -1,2 +1,2 @@
-export { createSyncEngine } from './syncEngine';
-export { OFFLINE_CODE } from './syncStatus';
+export { SyncEngine } from './SyncEngine';
+export { OFFLINE_CODE, PROTOCOL_UNSUPPORTED_CODE } from './syncStatus';

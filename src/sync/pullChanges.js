@@ -1,6 +1,9 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
-const createDownloadTask = ({ onTransfer }, listName) => ({
+import { RECORD_TYPE } from '../domain/records';
+import { listFinishedSessions } from '../domain/sessions';
+
+const createDownloadOptions = ({ onTransfer }, listName) => ({
   onProgress: fraction => onTransfer({ direction: 'download', listName, fraction }),
 });
 
@@ -18,13 +21,16 @@ const applyNoteChanges = async (remoteChanges, tagNotes) => {
 
 /** Every step is idempotent and the cursor is stored last, so an interrupted page is repeated. */
 const pullPage = async context => {
-  const { syncApi, downloader, database } = context;
+  const { syncApi, downloader, database, clock } = context;
   const { remoteChanges } = database;
-  const page = await syncApi.fetchChanges(remoteChanges.getSyncState().cursor);
+  const page = await syncApi.fetchChanges(remoteChanges.getSyncState().cursor, clock.getTime());
   let { hasMore } = page;
 
   for (const list of page.stockLists) {
-    const isCurrent = await downloader.downloadItems(list, createDownloadTask(context, list.name));
+    const isCurrent = await downloader.downloadItems(
+      list,
+      createDownloadOptions(context, list.name)
+    );
     if (isCurrent) await remoteChanges.applyList(list);
     else hasMore = true;
   }
@@ -37,7 +43,7 @@ const pullPage = async context => {
  * Stores every change after the saved cursor, downloads the results of the last 24 hours, and
  * drops older results if there are too many.
  *
- * @param {import('./syncEngine').SyncContext} context
+ * @param {import('./SyncEngine').SyncContext} context
  * @param {(sessionId: string) => boolean} isSessionInUse
  */
 export const pullChanges = async (context, isSessionInUse) => {
@@ -48,9 +54,11 @@ export const pullChanges = async (context, isSessionInUse) => {
   } while (page.hasMore);
 
   const isRecent = session => session.finishedAt >= page.serverTime - millisecondsInDay;
-  for (const { id, listName } of database.downloads.listFinishedSessions().filter(isRecent)) {
-    await downloader.downloadResults(id, createDownloadTask(context, listName));
+  const sessions = listFinishedSessions(database.getRecords(RECORD_TYPE.SCAN_SESSION));
+  for (const { id, listName } of sessions.filter(isRecent)) {
+    await downloader.downloadResults(id, createDownloadOptions(context, listName));
   }
+  await database.remoteChanges.expireNotes();
   await database.downloads.reclaimStorage(
     session => isRecent(session) || isSessionInUse(session.id)
   );

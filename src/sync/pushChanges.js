@@ -2,13 +2,14 @@ import { HttpStatusCode } from 'axios';
 
 import { OPERATION, READ_FAILED_CODE } from '../database';
 import { sendEntry, UPLOAD_INCOMPLETE_CODE } from './sendEntry';
+import { PROTOCOL_UNSUPPORTED_CODE } from './syncStatus';
 
 const { InternalServerError, RequestTimeout, TooManyRequests, Unauthorized } = HttpStatusCode;
 
 /** The API itself has rejected the change, so sending it again would not help. */
 const isRefusal = ({ code, details: { status } = {} }) =>
   status < InternalServerError &&
-  code !== 'server_error' &&
+  !['server_error', PROTOCOL_UNSUPPORTED_CODE].includes(code) &&
   ![Unauthorized, RequestTimeout, TooManyRequests].includes(status);
 
 /** The failure may concern only this entry, so the others are still worth sending. */
@@ -28,9 +29,9 @@ const dependsOnEntry = (entry, earlierEntry) => {
 };
 
 /**
- * Sends the outbox in order. An entry that fails holds back only the entries that depend on it.
+ * Sends the outbox in order. An entry that fails blocks only the entries that depend on it.
  *
- * @param {import('./syncEngine').SyncContext} context
+ * @param {import('./SyncEngine').SyncContext} context
  * @param {Set<object>} refusedEntries Are skipped. New refusals are added.
  * @returns {Promise<?Error>} The failure of an entry that needs a retry.
  */
@@ -40,8 +41,8 @@ export const pushChanges = async (context, refusedEntries) => {
   let entryError = null;
 
   for (const entry of outbox.listEntries()) {
-    const isHeldBack = unsentEntries.some(earlierEntry => dependsOnEntry(entry, earlierEntry));
-    if (isHeldBack || refusedEntries.has(entry) || !outbox.isEntryCurrent(entry)) {
+    const isBlocked = unsentEntries.some(earlierEntry => dependsOnEntry(entry, earlierEntry));
+    if (isBlocked || refusedEntries.has(entry) || !outbox.isEntryCurrent(entry)) {
       unsentEntries.push(entry);
       continue;
     }

@@ -12,12 +12,12 @@ const rethrowChunkError = error => {
 /**
  * Sends one outbox entry. It returns early if the user replaces or deletes the change meanwhile.
  *
- * @param {import('./syncEngine').SyncContext} context
+ * @param {import('./SyncEngine').SyncContext} context
  * @param {import('../database/outbox').OutboxEntry} entry
  */
 export const sendEntry = async ({ syncApi, database: { outbox }, clock, onTransfer }, entry) => {
   const { id, version, operation, recordType, recordId, payload, chunkIds } = entry;
-  const readChunk = async chunkIndex => ({ rows: await outbox.readRows(entry, chunkIndex) });
+  const readChunk = async chunkIndex => ({ columns: await outbox.readChunk(entry, chunkIndex) });
   const buildBody = chunk => ({
     ...payload,
     ...chunk,

@@ -1,7 +1,8 @@
 export const OFFLINE_CODE = 'network_unavailable';
+export const PROTOCOL_UNSUPPORTED_CODE = 'protocol_unsupported';
 
 /**
- * @typedef {object} PendingChange The waiting outbox entries of one operation on one record.
+ * @typedef {object} PendingChange The pending outbox entries of one operation on one record.
  * @property {string} key
  * @property {string} operation
  * @property {string} recordType
@@ -31,7 +32,7 @@ export const listPendingChanges = (outbox, refusedEntries) => {
   for (const entry of outbox.listEntries()) {
     const { operation, recordType, recordId } = entry;
     const key = `${operation}/${recordId}`;
-    // Later entries of the same key are held back by the first, so only that one can be refused.
+    // Later entries of the same key are blocked by the first, so only that one can be refused.
     if (changesByKey.has(key)) continue;
     const listName = outbox.getListName(entry);
     const isRefused = refusedEntries.has(entry);

@@ -28,7 +28,7 @@ export const waitForTimeout = delayMs =>
  *
  * @param {TaskOptions} [options]
  */
-export const createCheckpoint = ({ signal, onProgress } = {}) => {
+export const createYieldFunction = ({ signal, onProgress } = {}) => {
   let sliceStartedAt = performance.now();
   return async fraction => {
     if (performance.now() - sliceStartedAt >= TIME_SLICE_MS) {
@@ -46,16 +46,10 @@ export const createCheckpoint = ({ signal, onProgress } = {}) => {
  * @param {TaskOptions} [options]
  */
 export const forEachInBatches = async (elements, callback, options) => {
-  const passCheckpoint = createCheckpoint(options);
+  const yieldIfDue = createYieldFunction(options);
   for (let startIndex = 0; startIndex < elements.length; startIndex += BATCH_SIZE) {
-    await passCheckpoint(startIndex / elements.length);
+    await yieldIfDue(startIndex / elements.length);
     const endIndex = Math.min(startIndex + BATCH_SIZE, elements.length);
     for (let index = startIndex; index < endIndex; index += 1) callback(elements[index], index);
   }
 };
-
-/** Returns the options of a step that covers the range `start` to `end` of a task's progress. */
-export const scaleProgress = (options, start, end) => ({
-  signal: options?.signal,
-  onProgress: fraction => options?.onProgress?.(start + fraction * (end - start)),
-});

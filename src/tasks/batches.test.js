@@ -1,4 +1,4 @@
-import { forEachInBatches, scaleProgress } from './batches';
+import { forEachInBatches } from './batches';
 
 const ELEMENTS = Array.from({ length: 1201 }, (_, index) => index);
 
@@ -15,9 +15,11 @@ it('visits every element once, in order', async () => {
 it('rejects with the code "cancelled" after the signal is aborted', async () => {
   const controller = new AbortController();
 
-  const task = forEachInBatches(ELEMENTS, () => controller.abort(), { signal: controller.signal });
+  const options = forEachInBatches(ELEMENTS, () => controller.abort(), {
+    signal: controller.signal,
+  });
 
-  await expect(task).rejects.toMatchObject({ code: 'cancelled' });
+  await expect(options).rejects.toMatchObject({ code: 'cancelled' });
 });
 
 it('lets a timer run before work that exceeds a time slice is complete', async () => {
@@ -31,12 +33,4 @@ it('lets a timer run before work that exceeds a time slice is complete', async (
   });
 
   expect(onTimeout).toHaveBeenCalled();
-});
-
-it('maps the progress of a step onto its range', () => {
-  const onProgress = jest.fn();
-
-  scaleProgress({ onProgress }, 0.5, 1).onProgress(0.5);
-
-  expect(onProgress).toHaveBeenCalledWith(0.75);
 });

@@ -1,9 +1,9 @@
 export {
   CANCELLED_CODE,
-  createCheckpoint,
+  createYieldFunction,
   forEachInBatches,
-  scaleProgress,
   throwIfCancelled,
   waitForTimeout,
 } from './batches';
 export { createEvent } from './events';
+export { StepRunner } from './StepRunner';

@@ -1,5 +1,5 @@
 import { createReaderSimulation } from '../../reader';
-import { loadOpenCheck } from '../../standIns/loadOpenCheck';
+import { loadOpenSession } from '../../standIns/loadOpenSession';
 
 export const createReaderStandIn = ({ storage, keychain }) =>
-  createReaderSimulation({ loadOpenCheck: () => loadOpenCheck({ storage, keychain }) });
+  createReaderSimulation({ loadOpenSession: () => loadOpenSession({ storage, keychain }) });

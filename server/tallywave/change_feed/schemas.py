@@ -24,7 +24,10 @@ class Deletion(ApiModel):
 
 
 class ChangePage(ApiModel):
-    """Pass `cursor` to the next request once the whole page is stored."""
+    """Pass `cursor` to the next request once the whole page is stored.
+
+    `clockOffsetMs` converts the `deviceTime` of the request to server time.
+    """
 
     stock_lists: list[StockListRecord]
     scan_sessions: list[ScanSessionRecord]
@@ -34,3 +37,4 @@ class ChangePage(ApiModel):
     cursor: int
     has_more: bool
     server_time: int
+    clock_offset_ms: int

@@ -9,7 +9,7 @@ from tallywave.row_sets.service import truncate_to_chunk_size
 from tallywave.scan_sessions.models import ScanSession
 from tallywave.scan_sessions.schemas import ScanSessionRecord
 from tallywave.schemas import ApiModel
-from tallywave.sync.device_clock import convert_to_milliseconds
+from tallywave.sync.device_clock import convert_to_milliseconds, measure_device_clock
 from tallywave.sync.models import SyncedRow, Tombstone
 from tallywave.sync.scope import AccountScope
 from tallywave.tag_notes.models import TagNote
@@ -44,7 +44,8 @@ def read_changes(scope: AccountScope, cursor: int) -> list[Change]:
     return sorted(changes, key=lambda change: change.number)[:limit]
 
 
-def read_change_page(scope: AccountScope, cursor: int) -> ChangePage:
+def read_change_page(scope: AccountScope, cursor: int, device_time: int | None) -> ChangePage:
+    server_time = convert_to_milliseconds(scope.now)
     changes = read_changes(scope, cursor)
     page_changes = truncate_to_chunk_size(changes[:MAX_PAGE_CHANGE_COUNT])
     records_by_page_field = {
@@ -55,5 +56,6 @@ def read_change_page(scope: AccountScope, cursor: int) -> ChangePage:
         **records_by_page_field,
         cursor=page_changes[-1].number if page_changes else cursor,
         has_more=len(page_changes) < len(changes),
-        server_time=convert_to_milliseconds(scope.now),
+        server_time=server_time,
+        clock_offset_ms=measure_device_clock(device_time or server_time, scope.now).offset_ms,
     )

@@ -40,7 +40,5 @@ class StockItem(TagRow):
     __tablename__ = "stock_items"
     __table_args__ = (UniqueConstraint("row_set_id", "epc"), CheckConstraint("qty >= 0", "qty"))
 
-    TRANSFER_COLUMNS = ("epc", "stock_code", "name", "group", "location", "qty")
-
     stock_code: Mapped[str]
     qty: Mapped[int]

@@ -4,9 +4,15 @@ from fastapi import APIRouter
 
 from tallywave.lists import service
 from tallywave.lists.models import StockItem, StockList
-from tallywave.lists.schemas import ItemChunk, ListRenameBody, ListSaveBody, StockListRecord
+from tallywave.lists.schemas import (
+    ItemChunk,
+    ItemColumns,
+    ListRenameBody,
+    ListSaveBody,
+    StockListRecord,
+)
 from tallywave.row_sets.schemas import RowOffset, UploadState
-from tallywave.row_sets.service import append_chunk, read_rows
+from tallywave.row_sets.service import append_chunk, read_columns
 from tallywave.sync.dependencies import ScopeDep, WriteScopeDep
 from tallywave.sync.errors import RECORD_ERRORS, UPLOAD_ERRORS
 from tallywave.sync.schemas import Count
@@ -40,9 +46,11 @@ def delete_list(list_id: UUID, scope: WriteScopeDep) -> None:
     "/snapshots/{snapshot_id}/chunks/{chunk_index}", status_code=204, responses=UPLOAD_ERRORS
 )
 def upload_items(snapshot_id: UUID, chunk_index: Count, body: ItemChunk, scope: ScopeDep) -> None:
-    append_chunk(scope, StockItem, snapshot_id, chunk_index, body.rows)
+    append_chunk(scope, StockItem, snapshot_id, chunk_index, body.columns)
 
 
-@router.get("/snapshots/{snapshot_id}/items")
+@router.get("/snapshots/{snapshot_id}/items", response_model_exclude_unset=True)
 def get_items(snapshot_id: UUID, scope: ScopeDep, offset: RowOffset = 0) -> ItemChunk:
-    return ItemChunk.model_construct(rows=read_rows(scope, StockItem, snapshot_id, offset))
+    return ItemChunk.model_construct(
+        columns=read_columns(scope, StockItem, ItemColumns, snapshot_id, offset)
+    )

@@ -1,14 +1,14 @@
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import Field, StringConstraints
+from pydantic import AfterValidator, Field, StringConstraints
+from pydantic.alias_generators import to_camel
 
 from tallywave import limits
-from tallywave.row_sets.schemas import ChunkRows
+from tallywave.row_sets.schemas import Column, Columns
 from tallywave.schemas import ApiModel, StoredText
 from tallywave.sync.schemas import CellText, ChangeBody, Count, EpochMilliseconds, ListName
 
-ItemField = Literal["epc", "stockCode", "name", "group", "location", "qty"]
 Qty = Annotated[int, Field(ge=0, le=limits.MAX_QTY)]
 ItemEpc = Annotated[
     str,
@@ -18,13 +18,33 @@ ItemEpc = Annotated[
         max_length=limits.MAX_EPC_LENGTH,
     ),
 ]
-ItemRow = tuple[ItemEpc, CellText, CellText | None, CellText | None, CellText | None, Qty]
+
+
+class OptionalItemColumns(Columns):
+    """The item fields that can be empty. A result copies them."""
+
+    name: Column[CellText | None] | None = None
+    group: Column[CellText | None] | None = None
+    location: Column[CellText | None] | None = None
+
+
+class ItemColumns(OptionalItemColumns):
+    epc: Column[ItemEpc]
+    stock_code: Column[CellText]
+    qty: Column[Qty]
 
 
 class ItemChunk(ApiModel):
-    """A row is [epc, stockCode, name, group, location, qty]."""
+    columns: ItemColumns
 
-    rows: ChunkRows[ItemRow]
+
+def validate_item_field(name: str) -> str:
+    if name not in map(to_camel, ItemColumns.model_fields):
+        raise ValueError("must be a field of ItemColumns")
+    return name
+
+
+ItemField = Annotated[str, AfterValidator(validate_item_field)]
 
 
 class ImportOptions(ApiModel):

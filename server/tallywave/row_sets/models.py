@@ -1,5 +1,4 @@
 from datetime import datetime
-from typing import ClassVar
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, ForeignKey
@@ -29,9 +28,6 @@ class RowSet(Base):
 
 class TagRow(Base):
     __abstract__ = True
-
-    # The columns of a row as it travels, in order.
-    TRANSFER_COLUMNS: ClassVar[tuple[str, ...]]
 
     row_set_id: Mapped[UUID] = mapped_column(
         ForeignKey("row_sets.id", ondelete="CASCADE"), primary_key=True

@@ -1,12 +1,12 @@
 """Resumable uploads and paged downloads of items and results."""
 
-from collections.abc import Sequence
 from datetime import datetime, timedelta
-from typing import Any, TypeVar, cast
+from typing import TypeVar, cast
 from uuid import UUID
 
 import psycopg
 from psycopg.sql import SQL, Identifier
+from psycopg.types.json import JsonDumper
 from pydantic_core import to_json
 from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
@@ -14,11 +14,11 @@ from sqlalchemy.dialects.postgresql import insert
 from tallywave.database import SessionFactory
 from tallywave.errors import DatabaseUnavailableError, RequestInvalidError
 from tallywave.jobs.service import Job
+from tallywave.limits import MAX_CHUNK_BYTES, MAX_CHUNK_ROW_COUNT
 from tallywave.row_sets.models import RowSet, TagRow
 from tallywave.row_sets.schemas import (
-    MAX_CHUNK_BYTES,
-    MAX_CHUNK_ROW_COUNT,
     UPLOAD_DONE,
+    Columns,
     UploadState,
 )
 from tallywave.sync.errors import RecordNotFoundError, UploadConflictError
@@ -26,6 +26,7 @@ from tallywave.sync.scope import AccountScope
 
 UPLOAD_TTL = timedelta(days=3)
 
+ColumnsT = TypeVar("ColumnsT", bound=Columns)
 ElementT = TypeVar("ElementT")
 
 
@@ -70,7 +71,7 @@ def append_chunk(
     model: type[TagRow],
     row_set_id: UUID,
     chunk_index: int,
-    rows: Sequence[tuple[Any, ...]],
+    columns: Columns,
 ) -> None:
     """Store the next chunk of an upload. A chunk that is already stored is ignored."""
     row_set = lock_row_set(scope, model, row_set_id)
@@ -80,28 +81,29 @@ def append_chunk(
         raise UploadConflictError(
             f"chunk_index must be {row_set.received_chunk_count}, received {chunk_index}."
         )
-    if row_set.received_row_count + len(rows) > row_set.row_count:
+    if row_set.received_row_count + columns.row_count > row_set.row_count:
         raise UploadConflictError(f"The chunks exceed the declared {row_set.row_count} rows.")
 
-    copy_rows(scope, model, row_set, rows)
+    copy_rows(scope, model, row_set, columns)
     row_set.received_chunk_count += 1
-    row_set.received_row_count += len(rows)
+    row_set.received_row_count += columns.row_count
 
 
-def copy_rows(
-    scope: AccountScope, model: type[TagRow], row_set: RowSet, rows: Sequence[tuple[Any, ...]]
-) -> None:
-    columns = SQL(", ").join(map(Identifier, ("row_set_id", "row_index", *model.TRANSFER_COLUMNS)))
-    statement = SQL("COPY {} ({}) FROM STDIN").format(Identifier(model.__tablename__), columns)
+def copy_rows(scope: AccountScope, model: type[TagRow], row_set: RowSet, columns: Columns) -> None:
+    names = SQL(", ").join(map(Identifier, ("row_set_id", "row_index", *columns.values_by_name)))
+    rows = zip(*columns.values_by_name.values(), strict=True)
+    statement = SQL("COPY {} ({}) FROM STDIN").format(Identifier(model.__tablename__), names)
     connection = cast(psycopg.Connection, scope.database.connection().connection.driver_connection)
     row_set_id = str(row_set.id)
     # COPY bypasses SQLAlchemy, so the driver's own exceptions arrive here.
     try:
-        with connection.cursor() as cursor, cursor.copy(statement) as copy:
-            for row_index, row in enumerate(rows, row_set.received_row_count):
-                copy.write_row((row_set_id, row_index, *row))
+        with connection.cursor() as cursor:
+            cursor.adapters.register_dumper(dict, JsonDumper)
+            with cursor.copy(statement) as copy:
+                for row_index, row in enumerate(rows, row_set.received_row_count):
+                    copy.write_row((row_set_id, row_index, *row))
     except psycopg.IntegrityError as error:
-        raise RequestInvalidError(f"rows: violates {error.diag.constraint_name}") from error
+        raise RequestInvalidError(f"columns: violates {error.diag.constraint_name}") from error
     except psycopg.OperationalError as error:
         raise DatabaseUnavailableError from error
 
@@ -113,10 +115,12 @@ def truncate_to_chunk_size(elements: list[ElementT]) -> list[ElementT]:
     return elements
 
 
-def read_rows(scope: AccountScope, model: type[TagRow], row_set_id: UUID, offset: int) -> list[Any]:
+def read_columns(
+    scope: AccountScope, model: type[TagRow], schema: type[ColumnsT], row_set_id: UUID, offset: int
+) -> ColumnsT:
     """Return one chunk of a complete row set, starting at row index `offset`."""
     rows = scope.database.execute(
-        select(*(model.__table__.columns[name] for name in model.TRANSFER_COLUMNS))
+        select(*(model.__table__.columns[name] for name in schema.model_fields))
         .join(RowSet)
         .where(
             RowSet.id == row_set_id,
@@ -128,7 +132,7 @@ def read_rows(scope: AccountScope, model: type[TagRow], row_set_id: UUID, offset
     ).all()
     if not rows:
         raise RecordNotFoundError(f"Row set {row_set_id} has no row at offset {offset}.")
-    return truncate_to_chunk_size([tuple(row) for row in rows])
+    return schema.from_rows(truncate_to_chunk_size([tuple(row) for row in rows]))
 
 
 def delete_row_set(scope: AccountScope, row_set_id: UUID) -> None:

@@ -4,8 +4,8 @@ from uuid import UUID
 from sqlalchemy import JSON, CheckConstraint, ForeignKey, SmallInteger, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
-from tallywave.lists.models import StockItem
 from tallywave.row_sets.models import TagRow
+from tallywave.sync.device_clock import DeviceClock
 from tallywave.sync.models import (
     FilterColumns,
     MillisecondsColumn,
@@ -34,9 +34,12 @@ class ScanSession(FilterColumns, SyncedRow):
     counts: Mapped[dict[str, int]] = mapped_column(JSON)
     source_sessions: Mapped[list[dict[str, Any]]] = mapped_column(JSON)
     revision: Mapped[int]
-    # The `DeviceClock` that converts the read times of the results to server time.
     clock_offset_ms: Mapped[MillisecondsColumn]
     clock_latest_time: Mapped[MillisecondsColumn]
+
+    @property
+    def device_clock(self) -> DeviceClock:
+        return DeviceClock(self.clock_offset_ms, self.clock_latest_time)
 
 
 class SessionResult(TagRow):
@@ -44,28 +47,13 @@ class SessionResult(TagRow):
     __table_args__ = (
         UniqueConstraint("row_set_id", "epc"),
         CheckConstraint("category IN ('matched', 'missing', 'extra', 'unknown')", "category"),
-        CheckConstraint("(note_reason IS NULL) = (noted_at IS NULL)", "note"),
-    )
-
-    TRANSFER_COLUMNS = (
-        *StockItem.TRANSFER_COLUMNS,
-        "category",
-        "read_count",
-        "last_rssi",
-        "last_read_at",
-        "found_manually",
-        "note_reason",
-        "note_text",
-        "noted_at",
     )
 
     stock_code: Mapped[str | None]
     qty: Mapped[int | None]
     category: Mapped[str]
-    read_count: Mapped[int]
+    read_count: Mapped[int] = mapped_column(server_default="0")
     last_rssi: Mapped[int | None] = mapped_column(SmallInteger)
     last_read_at: Mapped[MillisecondsColumn | None]
-    found_manually: Mapped[bool]
-    note_reason: Mapped[str | None]
-    note_text: Mapped[str | None]
-    noted_at: Mapped[MillisecondsColumn | None]
+    found_manually: Mapped[bool] = mapped_column(server_default="false")
+    note: Mapped[dict[str, Any] | None] = mapped_column(JSON(none_as_null=True))

@@ -39,7 +39,7 @@ def delete_session(session_id: UUID, scope: WriteScopeDep) -> None:
 def upload_results(
     session_id: UUID, chunk_index: Count, body: ResultChunk, scope: ScopeDep
 ) -> None:
-    append_chunk(scope, SessionResult, session_id, chunk_index, body.rows)
+    append_chunk(scope, SessionResult, session_id, chunk_index, body.columns)
 
 
 @router.patch("/{session_id}/results", status_code=204, responses=UPLOAD_ERRORS)
@@ -47,7 +47,7 @@ def update_results(session_id: UUID, body: ResultUpdateBody, scope: WriteScopeDe
     service.update_results(scope, session_id, body)
 
 
-@router.get("/{session_id}/results")
+@router.get("/{session_id}/results", response_model_exclude_unset=True)
 def get_results(
     session_id: UUID, revision: Count, scope: ReadScopeDep, offset: RowOffset = 0
 ) -> ResultChunk:

@@ -4,40 +4,32 @@ from uuid import UUID
 from pydantic import Field, model_validator
 
 from tallywave import limits
-from tallywave.lists.schemas import Qty
-from tallywave.row_sets.schemas import ChunkRows
+from tallywave.lists.schemas import OptionalItemColumns, Qty
+from tallywave.row_sets.schemas import Column
 from tallywave.schemas import ApiModel
 from tallywave.sync.schemas import CellText, Count, EpochMilliseconds, Filter, ListName, ReadEpc
-from tallywave.tag_notes.schemas import NoteReason, NoteText
+from tallywave.tag_notes.schemas import Note
 
 MAX_SOURCE_SESSION_COUNT = 1000
 
 Category = Literal["matched", "missing", "extra", "unknown"]
 Rssi = Annotated[int, Field(ge=-32768, le=32767)]
-ResultRow = tuple[
-    ReadEpc,
-    CellText | None,
-    CellText | None,
-    CellText | None,
-    CellText | None,
-    Qty | None,
-    Category,
-    Count,
-    Rssi | None,
-    EpochMilliseconds | None,
-    bool,
-    NoteReason | None,
-    NoteText | None,
-    EpochMilliseconds | None,
-]
+
+
+class ResultColumns(OptionalItemColumns):
+    epc: Column[ReadEpc]
+    stock_code: Column[CellText | None] | None = None
+    qty: Column[Qty | None] | None = None
+    category: Column[Category]
+    read_count: Column[Count] | None = None
+    last_rssi: Column[Rssi | None] | None = None
+    last_read_at: Column[EpochMilliseconds | None] | None = None
+    found_manually: Column[bool] | None = None
+    note: Column[Note | None] | None = None
 
 
 class ResultChunk(ApiModel):
-    """A row is [epc, stockCode, name, group, location, qty, category, readCount, lastRssi,
-    lastReadAt, foundManually, noteReason, noteText, notedAt].
-    """
-
-    rows: ChunkRows[ResultRow]
+    columns: ResultColumns
 
 
 class ResultUpdateBody(ResultChunk):
@@ -84,8 +76,16 @@ class ScanSessionFields(ApiModel):
     revision: Count
 
 
+class SessionClock(ApiModel):
+    """Converts the session's times to server time, which is never after `latestTime`."""
+
+    offset_ms: int
+    latest_time: int
+
+
 class ScanSessionRecord(ScanSessionFields):
     id: UUID
+    device_clock: SessionClock
 
 
 class SessionSaveBody(ApiModel):

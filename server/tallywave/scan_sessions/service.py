@@ -4,19 +4,28 @@ from uuid import UUID
 from pydantic_core import to_jsonable_python
 from sqlalchemy import func, select, update
 
-from tallywave.errors import RequestInvalidError
 from tallywave.row_sets.schemas import UPLOAD_DONE, UploadState
-from tallywave.row_sets.service import advance_upload, delete_row_set, read_rows
+from tallywave.row_sets.service import advance_upload, delete_row_set, read_columns
 from tallywave.scan_sessions.models import ScanSession, SessionResult
-from tallywave.scan_sessions.schemas import Category, ResultChunk, ResultUpdateBody, SessionSaveBody
+from tallywave.scan_sessions.schemas import (
+    Category,
+    ResultChunk,
+    ResultColumns,
+    ResultUpdateBody,
+    SessionSaveBody,
+)
 from tallywave.sync.device_clock import measure_device_clock
 from tallywave.sync.errors import RecordNotFoundError, UploadConflictError
 from tallywave.sync.scope import AccountScope
-from tallywave.tag_notes.service import expire_notes_read_in_session
+
+EMPTY_RESULT: dict[str, Any] = dict.fromkeys(ResultColumns.model_fields) | {
+    "read_count": 0,
+    "found_manually": False,
+}
 
 
 def publish_results(scope: AccountScope, scan_session: ScanSession) -> None:
-    """Publish a session whose results are new or changed, and end the notes that they outdate."""
+    """Publish a session whose results are new or changed."""
     stored_counts = scope.database.execute(
         select(SessionResult.category, func.count())
         .where(SessionResult.row_set_id == scan_session.id)
@@ -24,7 +33,6 @@ def publish_results(scope: AccountScope, scan_session: ScanSession) -> None:
     )
     scan_session.counts = dict.fromkeys(get_args(Category), 0) | dict(stored_counts.all())
     scope.publish_row(scan_session)
-    expire_notes_read_in_session(scope, scan_session)
 
 
 def save_session(scope: AccountScope, session_id: UUID, body: SessionSaveBody) -> UploadState:
@@ -63,15 +71,11 @@ def update_results(scope: AccountScope, session_id: UUID, body: ResultUpdateBody
 
 
 def replace_result_rows(scope: AccountScope, session_id: UUID, body: ResultUpdateBody) -> None:
-    rows: list[dict[str, Any]] = [
-        dict(zip(SessionResult.TRANSFER_COLUMNS, row, strict=True)) for row in body.rows
-    ]
-    if any((row["note_reason"] is None) != (row["noted_at"] is None) for row in rows):
-        raise RequestInvalidError("rows: noteReason and notedAt must be given together")
+    rows = [EMPTY_RESULT | row for row in body.columns.list_rows()]
     stored_rows = scope.database.execute(
         select(SessionResult.epc, SessionResult.row_index).where(
             SessionResult.row_set_id == session_id,
-            SessionResult.epc.in_([row["epc"] for row in rows]),
+            SessionResult.epc.in_(body.columns.epc),
         )
     )
     indexes_by_epc = dict(stored_rows.all())
@@ -86,7 +90,8 @@ def replace_result_rows(scope: AccountScope, session_id: UUID, body: ResultUpdat
 def read_results(scope: AccountScope, session_id: UUID, revision: int, offset: int) -> ResultChunk:
     if scope.get_record(ScanSession, session_id).revision != revision:
         raise RecordNotFoundError(f"Revision {revision} of session {session_id} is not current.")
-    return ResultChunk.model_construct(rows=read_rows(scope, SessionResult, session_id, offset))
+    columns = read_columns(scope, SessionResult, ResultColumns, session_id, offset)
+    return ResultChunk.model_construct(columns=columns)
 
 
 def delete_session(scope: AccountScope, session_id: UUID) -> None:

@@ -1,21 +1,31 @@
 from typing import Annotated
 
-from fastapi import Depends
+from fastapi import Depends, Header
 from sqlalchemy import func, select
 
 from tallywave.accounts.dependencies import CurrentAccount
 from tallywave.accounts.errors import AccountDeletedError
 from tallywave.accounts.models import Account
 from tallywave.dependencies import CurrentTime, DatabaseDep
+from tallywave.sync.errors import ProtocolUnsupportedError
 from tallywave.sync.scope import AccountScope
+
+PROTOCOL_VERSION = "2"
 
 # The payload of a notification is the ID of the account whose records changed.
 RECORD_CHANGE_CHANNEL = "record_changes"
 
 
 async def create_scope(
-    account: CurrentAccount, database: DatabaseDep, now: CurrentTime
+    account: CurrentAccount,
+    database: DatabaseDep,
+    now: CurrentTime,
+    x_protocol_version: Annotated[str, Header()] = "1",
 ) -> AccountScope:
+    if x_protocol_version != PROTOCOL_VERSION:
+        raise ProtocolUnsupportedError(
+            f"X-Protocol-Version must be {PROTOCOL_VERSION}, received {x_protocol_version}."
+        )
     return AccountScope(database, account.id, now)
 
 

@@ -16,5 +16,13 @@ class UploadConflictError(ApiError):
     code = "upload_conflict"
 
 
-RECORD_ERRORS = describe_errors(TokenInvalidError, RecordNotFoundError)
+class ProtocolUnsupportedError(ApiError):
+    """X-Protocol-Version is not the version of this server."""
+
+    status_code = 400
+    code = "protocol_unsupported"
+
+
+SYNC_ERRORS = describe_errors(TokenInvalidError, ProtocolUnsupportedError)
+RECORD_ERRORS = SYNC_ERRORS | describe_errors(RecordNotFoundError)
 UPLOAD_ERRORS = describe_errors(UploadConflictError)

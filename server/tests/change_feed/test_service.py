@@ -5,7 +5,7 @@ import pytest
 from tallywave.change_feed import service
 from tallywave.sync.dependencies import begin_write
 from tallywave.sync.scope import AccountScope
-from tests.sync.builders import build_change, build_epc, build_refresh, build_reminder
+from tests.sync.builders import build_change, build_epc, build_note, build_refresh, build_reminder
 
 
 def test_cursor_skips_delivered_changes(phone):
@@ -29,7 +29,9 @@ def test_deletion_travels_as_tombstone(phone):
 def test_pages_deliver_every_change_once(phone, monkeypatch):
     monkeypatch.setattr(service, "MAX_PAGE_CHANGE_COUNT", 2)
     epcs = [build_epc(index) for index in range(5)]
-    phone.save_notes(phone.upload_list(), [[epc, "sold", None, 1000] for epc in epcs], 1000)
+    phone.save_notes(
+        phone.upload_list(), [{"epc": epc, "note": build_note()} for epc in epcs], 1000
+    )
 
     pages = [phone.get_changes()]
     while pages[-1]["hasMore"]:

@@ -7,7 +7,7 @@ from uuid import uuid4
 from dev.accounts import DEV_PASSWORD
 from tests.accounts.requests import EMAIL, PASSWORD
 from tests.routes import records
-from tests.sync.builders import build_change
+from tests.sync.builders import build_change, encode_rows
 
 
 @dataclass(frozen=True)
@@ -52,7 +52,7 @@ PUBLIC_CASES = [
 # These name no record, and act on whichever account sends them.
 ACCOUNT_CASES = [
     RouteCase("DELETE /account", body={"password": DEV_PASSWORD}),
-    RouteCase("GET /changes", query={"cursor": 0}),
+    RouteCase("GET /changes", query={"cursor": 0, **DEVICE_TIME}),
     RouteCase("GET /lists"),
     RouteCase("GET /sessions"),
     RouteCase("GET /reminders"),
@@ -80,7 +80,7 @@ RECORD_CASES = [
         {
             **build_change(),
             **DEVICE_TIME,
-            "rows": records.NOTE_ROWS,
+            "columns": encode_rows(records.NOTE_ROWS),
             "changedAt": 1_800_000_000_000,
         },
     ),
@@ -88,7 +88,7 @@ RECORD_CASES = [
     RouteCase(
         "PUT /snapshots/{snapshot_id}/chunks/{chunk_index}",
         {"snapshot_id": records.STARTED_LIST["snapshotId"], "chunk_index": 0},
-        {"rows": records.ITEM_ROWS},
+        {"columns": encode_rows(records.ITEM_ROWS)},
     ),
     RouteCase(
         "GET /snapshots/{snapshot_id}/items",
@@ -108,12 +108,12 @@ RECORD_CASES = [
     RouteCase(
         "PUT /sessions/{session_id}/chunks/{chunk_index}",
         {"session_id": records.STARTED_SESSION["id"], "chunk_index": 0},
-        {"rows": records.RESULT_ROWS},
+        {"columns": encode_rows(records.RESULT_ROWS)},
     ),
     RouteCase(
         "PATCH /sessions/{session_id}/results",
         SESSION_ID,
-        {**DEVICE_TIME, "revision": 2, "rows": records.RESULT_ROWS},
+        {**DEVICE_TIME, "revision": 2, "columns": encode_rows(records.RESULT_ROWS)},
     ),
     RouteCase("GET /sessions/{session_id}/results", SESSION_ID, query={"revision": 1, "offset": 0}),
     RouteCase("DELETE /sessions/{session_id}", SESSION_ID),

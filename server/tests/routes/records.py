@@ -7,15 +7,17 @@ from tests.sync.builders import (
     build_epc,
     build_item_rows,
     build_list,
+    build_note,
     build_refresh,
     build_reminder,
     build_result_row,
     build_session,
+    encode_rows,
 )
 
 ITEM_ROWS = build_item_rows(1)
 RESULT_ROWS = [build_result_row(read_at=1500)]
-NOTE_ROWS = [[build_epc(0), "sold", None, 1000]]
+NOTE_ROWS = [{"epc": build_epc(0), "note": build_note()}]
 
 STOCK_LIST = build_list()
 SCAN_SESSION = build_session(RESULT_ROWS)
@@ -44,7 +46,9 @@ def upload_records(phone):
         phone.put_items(UPLOADED_REFRESH, 0, ITEM_ROWS),
         phone.put_session(UPLOADED_SESSION),
         phone.send_request(
-            "PUT", f"/sessions/{UPLOADED_SESSION['id']}/chunks/0", {"rows": RESULT_ROWS}
+            "PUT",
+            f"/sessions/{UPLOADED_SESSION['id']}/chunks/0",
+            {"columns": encode_rows(RESULT_ROWS)},
         ),
     ]
     for response in responses:

@@ -6,9 +6,15 @@ from sqlalchemy import func, select
 from tallywave import limits
 from tallywave.lists.models import StockItem
 from tallywave.row_sets import service
-from tallywave.row_sets.schemas import MAX_CHUNK_BYTES
 from tallywave.row_sets.service import UPLOAD_TTL, copy_rows, delete_abandoned_uploads
-from tests.sync.builders import build_item_row, build_item_rows, build_list, build_result_row
+from tests.sync.builders import (
+    build_item_row,
+    build_item_rows,
+    build_list,
+    build_result_row,
+    decode_rows,
+    encode_rows,
+)
 from tests.sync.connections import terminate_connections
 from tests.sync.sync_client import SyncClient
 
@@ -49,7 +55,7 @@ def test_repeated_chunk_is_stored_once(phone, partial_list):
     phone.put_items(partial_list, 0, ROWS[:2]).raise_for_status()
     complete_upload(phone, partial_list)
 
-    assert phone.get_items(partial_list).json()["rows"] == ROWS
+    assert decode_rows(phone.get_items(partial_list)) == ROWS
 
 
 @pytest.mark.parametrize(
@@ -85,7 +91,7 @@ def test_refuses_snapshot_of_another_account(phone, client, other_account, clock
 def test_refuses_results_for_item_upload(phone, partial_list):
     path = f"/sessions/{partial_list['snapshotId']}/chunks/1"
 
-    response = phone.send_request("PUT", path, {"rows": [build_result_row()]})
+    response = phone.send_request("PUT", path, {"columns": encode_rows([build_result_row()])})
 
     assert response.json()["code"] == "record_not_found"
 
@@ -95,7 +101,7 @@ def test_upload_resumes_on_new_server_instance(partial_list, other_worker_client
 
     complete_upload(phone, partial_list)
 
-    assert phone.get_items(partial_list).json()["rows"] == ROWS
+    assert decode_rows(phone.get_items(partial_list)) == ROWS
 
 
 def test_upload_resumes_after_database_disconnects_in_copy(
@@ -111,7 +117,7 @@ def test_upload_resumes_after_database_disconnects_in_copy(
     complete_upload(phone, partial_list)
 
     assert failed_response.json()["code"] == "database_unavailable"
-    assert phone.get_items(partial_list).json()["rows"] == ROWS
+    assert decode_rows(phone.get_items(partial_list)) == ROWS
 
 
 def test_download_is_split_by_bytes(phone):
@@ -119,10 +125,10 @@ def test_download_is_split_by_bytes(phone):
     stock_list = phone.upload_list(build_list(rowCount=len(rows)), rows=rows)
 
     first_response = phone.get_items(stock_list)
-    first_rows = first_response.json()["rows"]
-    second_rows = phone.get_items(stock_list, len(first_rows)).json()["rows"]
+    first_rows = decode_rows(first_response)
+    second_rows = decode_rows(phone.get_items(stock_list, len(first_rows)))
 
-    assert len(first_response.content) <= MAX_CHUNK_BYTES + len('{"rows":}')
+    assert len(first_response.content) <= limits.MAX_CHUNK_BYTES
     assert first_rows + second_rows == rows
 
 
@@ -142,4 +148,4 @@ def test_cleanup_keeps_completed_upload(phone, partial_list, session_factory, cl
 
     delete_abandoned_uploads(session_factory, clock.get_time() + UPLOAD_TTL)
 
-    assert phone.get_items(partial_list).json()["rows"] == ROWS
+    assert decode_rows(phone.get_items(partial_list)) == ROWS

@@ -1,23 +1,53 @@
 from uuid import uuid4
 
 DAY_MS = 24 * 60 * 60 * 1000
+EMPTY_VALUES = {"readCount": 0, "foundManually": False}
 
 
 def build_epc(index):
     return f"3034257BF400B780{index:08X}"
 
 
-def build_item_row(index=0, name="Ruby ring", qty=1):
-    return [build_epc(index), f"RG-{index}", name, "Rings", None, qty]
+def build_item_row(index=0, **overrides):
+    return {
+        "epc": build_epc(index),
+        "stockCode": f"RG-{index}",
+        "name": "Ruby ring",
+        "group": "Rings",
+        "qty": 1,
+    } | overrides
 
 
 def build_item_rows(row_count):
     return [build_item_row(index) for index in range(row_count)]
 
 
-def build_result_row(index=0, read_at=None):
-    read_columns = ["missing", 0, None, None] if read_at is None else ["matched", 3, -50, read_at]
-    return [*build_item_row(index), *read_columns, False, None, None, None]
+def build_result_row(index=0, read_at=None, **overrides):
+    read_fields = {"category": "matched", "readCount": 3, "lastRssi": -50, "lastReadAt": read_at}
+    fields = {"category": "missing"} if read_at is None else read_fields
+    return build_item_row(index, **fields) | overrides
+
+
+def build_note(reason="sold", noted_at=1000, text=None):
+    return {"reason": reason, "text": text, "notedAt": noted_at}
+
+
+def encode_rows(rows):
+    names = dict.fromkeys(name for row in rows for name in row)
+    return {name: [row.get(name, EMPTY_VALUES.get(name)) for row in rows] for name in names}
+
+
+def decode_rows(response):
+    """Return the rows of a chunk, without their empty fields."""
+    columns = response.json()["columns"]
+    return [
+        {
+            name: value
+            for name, value in zip(columns, values, strict=True)
+            if value != EMPTY_VALUES.get(name)
+        }
+        for values in zip(*columns.values(), strict=True)
+    ]
 
 
 def build_change():
@@ -53,7 +83,7 @@ def build_refresh(stock_list, **overrides):
 
 
 def build_session(rows, **overrides):
-    categories = [row[6] for row in rows]
+    categories = [row["category"] for row in rows]
     return {
         "id": str(uuid4()),
         "listId": str(uuid4()),

@@ -1,5 +1,11 @@
 from tallywave.sync.device_clock import convert_to_milliseconds
-from tests.sync.builders import build_change, build_item_rows, build_list, build_session
+from tests.sync.builders import (
+    build_change,
+    build_item_rows,
+    build_list,
+    build_session,
+    encode_rows,
+)
 
 
 class SyncClient:
@@ -34,7 +40,7 @@ class SyncClient:
 
     def put_items(self, stock_list, chunk_index, rows):
         path = f"/snapshots/{stock_list['snapshotId']}/chunks/{chunk_index}"
-        return self.send_request("PUT", path, {"rows": rows})
+        return self.send_request("PUT", path, {"columns": encode_rows(rows)})
 
     def get_items(self, stock_list, offset=0):
         path = f"/snapshots/{stock_list['snapshotId']}/items?offset={offset}"
@@ -64,12 +70,12 @@ class SyncClient:
         scan_session = build_session(rows, **overrides)
         self.put_session(scan_session).raise_for_status()
         path = f"/sessions/{scan_session['id']}/chunks/0"
-        self.send_request("PUT", path, {"rows": rows}).raise_for_status()
+        self.send_request("PUT", path, {"columns": encode_rows(rows)}).raise_for_status()
         self.put_session(scan_session).raise_for_status()
         return scan_session
 
     def update_results(self, scan_session, revision, rows):
-        body = {"revision": revision, "rows": rows, "deviceTime": self.get_time()}
+        body = {"revision": revision, "columns": encode_rows(rows), "deviceTime": self.get_time()}
         return self.send_request("PATCH", f"/sessions/{scan_session['id']}/results", body)
 
     def get_results(self, scan_session, revision):
@@ -81,6 +87,10 @@ class SyncClient:
         return self.send_request("PUT", f"/reminders/{reminder['id']}", body)
 
     def save_notes(self, stock_list, rows, changed_at, change=None):
-        body = {"rows": rows, "changedAt": changed_at, "deviceTime": self.get_time()}
+        body = {
+            "columns": encode_rows(rows),
+            "changedAt": changed_at,
+            "deviceTime": self.get_time(),
+        }
         path = f"/lists/{stock_list['id']}/notes"
         return self.send_request("PATCH", path, (change or build_change()) | body)

@@ -1,5 +1,6 @@
+import { Buffer } from 'buffer';
+
 import { AppError } from '../../domain/AppError';
-import { readUint32LE, toLittleEndianBytes } from '../bytes';
 import { STOP_ATTEMPT_COUNT } from '../commandQueue';
 import { createFaultError, READER_ERROR } from '../errors';
 import { getSelectMask, SELECT } from '../gen2';
@@ -67,7 +68,7 @@ const INVENTORY_SETTINGS = [
 
 const getSearchSettings = epc => {
   const mask = getSelectMask(epc);
-  const paddedMask = [...mask, 0, 0, 0];
+  const paddedMask = Buffer.from([...mask, 0, 0, 0]);
   return [
     ...CONTINUOUS_SETTINGS,
     [REGISTER.QUERY, QUERY_SELECTED_TAGS],
@@ -82,7 +83,7 @@ const getSearchSettings = epc => {
     [REGISTER.MASK_BIT_COUNT, mask.length * 8],
     ...Array.from({ length: Math.ceil(mask.length / 4) }, (_, index) => [
       REGISTER.MASK + index,
-      readUint32LE(paddedMask, index * 4),
+      paddedMask.readUInt32LE(index * 4),
     ]),
     [
       REGISTER.INVENTORY_CONFIGURATION,
@@ -91,12 +92,12 @@ const getSearchSettings = epc => {
   ];
 };
 
-const encodeAccess = (access, address, value = 0) => [
-  0x70,
-  access,
-  ...toLittleEndianBytes(address, 2),
-  ...toLittleEndianBytes(value, 4),
-];
+const encodeAccess = (access, address, value = 0) => {
+  const command = Buffer.from([0x70, access, 0, 0, 0, 0, 0, 0]);
+  command.writeUInt16LE(address, 2);
+  command.writeUInt32LE(value, 4);
+  return command;
+};
 
 const matchType = type => message => message.type === type;
 

@@ -1,16 +1,17 @@
+import { Buffer } from 'buffer';
 import calculateCcittCrc from 'crc/calculators/crc16ccitt';
 
-import { readUint16BE, readUint16LE, readUint32LE } from '../bytes';
 import { decodeTagRecords, getTagIdLength, readEpc } from '../gen2';
 import { countSkippedNumbers, MESSAGE } from '../messages';
 
 const HEADER_LENGTH = 8;
+const STATUS_PACKET_LENGTH = 16;
 const MAX_PACKET_LENGTH = 256;
 const NORMAL_REPORT_RSSI_OFFSET = 13;
 const NORMAL_REPORT_PC_OFFSET = 20;
 const TAG_CRC_ERROR_FLAG = 0x01;
 const DBUV_AT_0_DBM = 106.98;
-const NO_BYTES = new Uint8Array(0);
+const NO_BYTES = Buffer.alloc(0);
 
 // A factory setting chooses between two encodings, which differ in the first byte and type bit 15.
 const FIRST_BYTE = { ABORT_REPLY: 0x40, COMPACT_REPORT: 0x04 };
@@ -32,7 +33,7 @@ const COMPACT_FORMAT = { recordOffset: HEADER_LENGTH, rssiLength: 1, readRssi };
 /** Returns `Infinity` for an unknown first byte. */
 const getPacketLength = (bytes, offset) => {
   const firstByte = bytes[offset];
-  const lengthField = readUint16LE(bytes, offset + 4);
+  const lengthField = bytes.readUInt16LE(offset + 4);
   if (firstByte === FIRST_BYTE.COMPACT_REPORT) return HEADER_LENGTH + lengthField;
   if (TYPED_FIRST_BYTES.includes(firstByte)) return HEADER_LENGTH + 4 * lengthField;
   if (firstByte === FIRST_BYTE.ABORT_REPLY) return HEADER_LENGTH;
@@ -42,29 +43,35 @@ const getPacketLength = (bytes, offset) => {
 const decodeNormalReport = (packet, onTag) => {
   const crcOffset = NORMAL_REPORT_PC_OFFSET + getTagIdLength(packet, NORMAL_REPORT_PC_OFFSET);
   const tagCrc = calculateCcittCrc(packet.subarray(NORMAL_REPORT_PC_OFFSET, crcOffset)) ^ 0xffff;
-  if (crcOffset + 2 > packet.length || tagCrc !== readUint16BE(packet, crcOffset)) return;
+  if (crcOffset + 2 > packet.length || tagCrc !== packet.readUInt16BE(crcOffset)) return;
 
   const epc = readEpc(packet, NORMAL_REPORT_PC_OFFSET);
   if (epc) onTag({ epc, rssi: readRssi(packet, NORMAL_REPORT_RSSI_OFFSET) });
 };
 
+const decodeStatusPacket = (type, packet, onMessage) => {
+  if (type === TYPE.COMMAND_BEGIN) {
+    onMessage({ type: MESSAGE.OPERATION_BEGIN, operation: packet.readUInt32LE(8) });
+  } else if (type === TYPE.COMMAND_END) {
+    onMessage({ type: MESSAGE.OPERATION_END, status: packet.readUInt16LE(12) });
+  } else if (type === TYPE.OEM_WORD) {
+    const address = packet.readUInt32LE(8);
+    onMessage({ type: MESSAGE.OEM_WORD, address, value: packet.readUInt32LE(12) });
+  }
+};
+
 const decodePacket = (packet, onTag, onMessage) => {
-  const type = readUint16LE(packet, 2) & TYPE_MASK;
+  const type = packet.readUInt16LE(2) & TYPE_MASK;
   if (packet[0] === FIRST_BYTE.ABORT_REPLY) {
     onMessage({ type: MESSAGE.ABORT_REPLY });
   } else if (REGISTER_FIRST_BYTES.includes(packet[0])) {
-    const address = readUint16LE(packet, 2);
-    onMessage({ type: MESSAGE.REGISTER_VALUE, address, value: readUint32LE(packet, 4) });
+    const address = packet.readUInt16LE(2);
+    onMessage({ type: MESSAGE.REGISTER_VALUE, address, value: packet.readUInt32LE(4) });
   } else if (type === TYPE.TAG_REPORT && !(packet[1] & TAG_CRC_ERROR_FLAG)) {
     if (packet[0] === FIRST_BYTE.COMPACT_REPORT) decodeTagRecords(packet, COMPACT_FORMAT, onTag);
     else decodeNormalReport(packet, onTag);
-  } else if (type === TYPE.COMMAND_BEGIN) {
-    onMessage({ type: MESSAGE.OPERATION_BEGIN, operation: readUint32LE(packet, 8) });
-  } else if (type === TYPE.COMMAND_END) {
-    onMessage({ type: MESSAGE.OPERATION_END, status: readUint16LE(packet, 12) });
-  } else if (type === TYPE.OEM_WORD) {
-    const address = readUint32LE(packet, 8);
-    onMessage({ type: MESSAGE.OEM_WORD, address, value: readUint32LE(packet, 12) });
+  } else if (packet.length >= STATUS_PACKET_LENGTH) {
+    decodeStatusPacket(type, packet, onMessage);
   }
 };
 
@@ -83,7 +90,7 @@ export const createCs108PacketDecoder = ({ onTag, onMessage, onFramesLost }) => 
     if (lostFrameCount > 0) onFramesLost(lostFrameCount);
 
     const isContinuation = partialPacket.length > 0 && lostFrameCount === 0;
-    const bytes = isContinuation ? Uint8Array.of(...partialPacket, ...data) : data;
+    const bytes = isContinuation ? Buffer.concat([partialPacket, data]) : data;
     discardPartialPacket();
 
     let offset = 0;
@@ -91,10 +98,10 @@ export const createCs108PacketDecoder = ({ onTag, onMessage, onFramesLost }) => 
       const packetLength = getPacketLength(bytes, offset);
       if (packetLength > MAX_PACKET_LENGTH) return;
       if (offset + packetLength > bytes.length) break;
-      decodePacket(bytes.subarray(offset, offset + packetLength), onTag, onMessage);
+      decodePacket(bytes.slice(offset, offset + packetLength), onTag, onMessage);
       offset += packetLength;
     }
-    if (offset < bytes.length) partialPacket = bytes.slice(offset);
+    if (offset < bytes.length) partialPacket = Buffer.from(bytes.slice(offset));
   };
 
   return { decodeData, discardPartialPacket };

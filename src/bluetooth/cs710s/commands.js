@@ -1,6 +1,6 @@
-import { readUint16BE, toBigEndianBytes } from '../bytes';
 import { STOP_ATTEMPT_COUNT } from '../commandQueue';
 import { createFaultError } from '../errors';
+import { encodeBigEndian } from '../frames';
 import { getSelectMask, SELECT } from '../gen2';
 import { MESSAGE } from '../messages';
 
@@ -54,14 +54,14 @@ const TOGGLE_TARGET = 1;
 // Addresses count bytes, so one write also sets the two registers after ROUND_CONTROL.
 const getRoundSetting = control => [
   REGISTER.ROUND_CONTROL,
-  [...toBigEndianBytes(control, 4), ...toBigEndianBytes(EMPTY_QUERIES_PER_ROUND, 4), TOGGLE_TARGET],
+  [...encodeBigEndian(control, 4), ...encodeBigEndian(EMPTY_QUERIES_PER_ROUND, 4), TOGGLE_TARGET],
 ];
 
 const INITIAL_SETTINGS = [
   [REGISTER.ANTENNA_ENABLED, [1]],
-  [REGISTER.DWELL_TIME, toBigEndianBytes(DWELL_TIME_MS, 2)],
+  [REGISTER.DWELL_TIME, encodeBigEndian(DWELL_TIME_MS, 2)],
   [REGISTER.DUPLICATE_SUPPRESSION, [0]],
-  [REGISTER.ENABLED_EVENTS, toBigEndianBytes(KEEP_ALIVE_AND_TAG_RATE_EVENTS, 2)],
+  [REGISTER.ENABLED_EVENTS, encodeBigEndian(KEEP_ALIVE_AND_TAG_RATE_EVENTS, 2)],
   [REGISTER.PACKET_DELAY, [PACKET_DELAY_MS]],
   ...UNUSED_SELECT_INDEXES.map(index => [
     REGISTER.SELECT_ENABLED + index * SELECT_BLOCK_LENGTH,
@@ -80,7 +80,7 @@ const getSearchSettings = epc => {
   return [
     getRoundSetting(DYNAMIC_Q_CONTROL | QUERY_SELECTED_TAGS),
     [REGISTER.MASK_BANK, [SELECT.EPC_BANK]],
-    [REGISTER.MASK_BIT_OFFSET, toBigEndianBytes(SELECT.EPC_BIT_OFFSET, 4)],
+    [REGISTER.MASK_BIT_OFFSET, encodeBigEndian(SELECT.EPC_BIT_OFFSET, 4)],
     [REGISTER.MASK_BIT_COUNT, [mask.length * 8]],
     [REGISTER.MASK, Array.from({ length: MASK_LENGTH }, (_, index) => mask[index] ?? 0)],
     [REGISTER.SELECT_TARGET, [SELECT.TARGET_SL_FLAG]],
@@ -100,16 +100,16 @@ export const createCs710sCommands = ({ sendCommand, waitForMessage }) => {
   const buildCommand = (code, payload = []) => {
     const sequenceNumber = (lastSequenceNumber + 1) & 0xff;
     lastSequenceNumber = sequenceNumber;
-    const header = [...COMMAND_PREFIX, ...toBigEndianBytes(code, 2), sequenceNumber];
+    const header = [...COMMAND_PREFIX, ...encodeBigEndian(code, 2), sequenceNumber];
     return {
-      data: [...header, ...toBigEndianBytes(payload.length, 2), ...payload],
+      data: [...header, ...encodeBigEndian(payload.length, 2), ...payload],
       isReply: message => message.code === code && message.sequenceNumber === sequenceNumber,
     };
   };
 
   const accessRegister = async (code, address, byteCount, bytes = []) => {
     const registerCount = 1;
-    const payload = [registerCount, ...toBigEndianBytes(address, 2), byteCount, ...bytes];
+    const payload = [registerCount, ...encodeBigEndian(address, 2), byteCount, ...bytes];
     const { reply } = await sendCommand(buildCommand(code, payload));
     return reply.payload;
   };
@@ -130,12 +130,12 @@ export const createCs710sCommands = ({ sendCommand, waitForMessage }) => {
       const countryBytes = await readRegister(REGISTER.COUNTRY_INDEX, 2);
       await writeRegisters(INITIAL_SETTINGS);
       return {
-        firmwareVersion: String.fromCharCode(...versionBytes).split('\0')[0],
-        regionCode: readUint16BE(countryBytes, 0),
+        firmwareVersion: versionBytes.toString('latin1').split('\0')[0],
+        regionCode: countryBytes.readUInt16BE(0),
       };
     },
     setPower: powerDbm =>
-      writeRegisters([[REGISTER.POWER, toBigEndianBytes(Math.round(powerDbm * 100), 2)]]),
+      writeRegisters([[REGISTER.POWER, encodeBigEndian(Math.round(powerDbm * 100), 2)]]),
     configureInventory: () => {
       startCode = COMMAND.START_INVENTORY;
       return writeRegisters(INVENTORY_SETTINGS);

@@ -1,4 +1,5 @@
-import { readInt16BE, readUint16BE } from '../bytes';
+import { Buffer } from 'buffer';
+
 import { decodeTagRecords } from '../gen2';
 import { countSkippedNumbers, MESSAGE } from '../messages';
 
@@ -11,7 +12,7 @@ const REPORT = { TAGS: 0x3006, OPERATION_COMPLETE: 0x3008 };
 const COMPACT_FORMAT = {
   recordOffset: HEADER_LENGTH + 6,
   rssiLength: 2,
-  readRssi: (bytes, offset) => readInt16BE(bytes, offset) / 100,
+  readRssi: (bytes, offset) => bytes.readInt16BE(offset) / 100,
 };
 
 /**
@@ -22,11 +23,11 @@ export const createCs710sPacketDecoder = ({ onTag, onMessage, onFramesLost }) =>
   let previousSequenceNumber = null;
 
   const decodePacket = packet => {
-    const prefix = readUint16BE(packet, 0);
-    const code = readUint16BE(packet, 2);
+    const prefix = packet.readUInt16BE(0);
+    const code = packet.readUInt16BE(2);
     const sequenceNumber = packet[4];
     if (prefix === PREFIX.REPLY) {
-      const payload = packet.slice(HEADER_LENGTH);
+      const payload = Buffer.from(packet.slice(HEADER_LENGTH));
       onMessage({ type: MESSAGE.COMMAND_REPLY, code, sequenceNumber, payload });
     }
     if (prefix !== PREFIX.REPORT) return;
@@ -37,17 +38,17 @@ export const createCs710sPacketDecoder = ({ onTag, onMessage, onFramesLost }) =>
 
     if (code === REPORT.TAGS) {
       decodeTagRecords(packet, COMPACT_FORMAT, onTag);
-    } else if (code === REPORT.OPERATION_COMPLETE) {
-      onMessage({ type: MESSAGE.OPERATION_END, status: readUint16BE(packet, STATUS_OFFSET) });
+    } else if (code === REPORT.OPERATION_COMPLETE && packet.length >= STATUS_OFFSET + 2) {
+      onMessage({ type: MESSAGE.OPERATION_END, status: packet.readUInt16BE(STATUS_OFFSET) });
     }
   };
 
   const decodeData = data => {
     let offset = 0;
     while (data.length - offset >= HEADER_LENGTH) {
-      const packetEnd = offset + HEADER_LENGTH + readUint16BE(data, offset + 5);
+      const packetEnd = offset + HEADER_LENGTH + data.readUInt16BE(offset + 5);
       if (packetEnd > data.length) return;
-      decodePacket(data.subarray(offset, packetEnd));
+      decodePacket(data.slice(offset, packetEnd));
       offset = packetEnd;
     }
   };

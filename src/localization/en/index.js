@@ -1,33 +1,15 @@
-import authStrings from './auth.json';
-import commonStrings from './common.json';
-import findStrings from './find.json';
-import guideStrings from './guide.json';
-import homeStrings from './home.json';
-import importStrings from './import.json';
-import listsStrings from './lists.json';
-import readerStrings from './reader.json';
-import remindersStrings from './reminders.json';
-import resultsStrings from './results.json';
-import scanningStrings from './scanning.json';
-import sessionsStrings from './sessions.json';
-import settingsStrings from './settings.json';
-import subscriptionStrings from './subscription.json';
-import syncStrings from './sync.json';
-
-export const strings = {
-  auth: authStrings,
-  common: commonStrings,
-  find: findStrings,
-  guide: guideStrings,
-  home: homeStrings,
-  import: importStrings,
-  lists: listsStrings,
-  reader: readerStrings,
-  reminders: remindersStrings,
-  results: resultsStrings,
-  scanning: scanningStrings,
-  sessions: sessionsStrings,
-  settings: settingsStrings,
-  subscription: subscriptionStrings,
-  sync: syncStrings,
-};
+export { default as auth } from './auth.json';
+export { default as common } from './common.json';
+export { default as find } from './find.json';
+export { default as guide } from './guide.json';
+export { default as home } from './home.json';
+export { default as import } from './import.json';
+export { default as lists } from './lists.json';
+export { default as reader } from './reader.json';
+export { default as reminders } from './reminders.json';
+export { default as results } from './results.json';
+export { default as scanning } from './scanning.json';
+export { default as sessions } from './sessions.json';
+export { default as settings } from './settings.json';
+export { default as subscription } from './subscription.json';
+export { default as sync } from './sync.json';

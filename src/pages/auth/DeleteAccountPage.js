@@ -1,9 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSelector } from 'react-redux';
 
-import { useDisclosure } from '../../hooks';
-import { selectAccount } from '../../selectors/accountSelectors';
+import { useDisclosure, useServices } from '../../hooks';
 import { Button, Card, IconTile, Page, PageHeader, Typography } from '../../widgets';
 import { ManageSubscriptionButton } from '../../widgets/subscription';
 import { DeleteAccountSheet } from './DeleteAccountSheet';
@@ -27,7 +25,7 @@ const ConsequenceCard = ({ name, icon, tone, children }) => {
 
 export const DeleteAccountPage = () => {
   const { t } = useTranslation('auth');
-  const { email } = useSelector(selectAccount);
+  const { email } = useServices().account;
   const sheet = useDisclosure();
 
   return (

@@ -1,10 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 
-import { createStockList, planListUpdate } from '../../actions/listActions';
 import limits from '../../domain/limits.json';
-import { useAsyncAction, useDiscardGuard, useInitialImportDraft, useToast } from '../../hooks';
+import {
+  useAsyncAction,
+  useDiscardGuard,
+  useInitialImportDraft,
+  useServices,
+  useToast,
+} from '../../hooks';
 import { cleanListName, getDefaultListName, listUnmappedFields } from '../../importer';
 import { ROUTE } from '../../navigation/routes';
 import { selectStockList, selectStockLists } from '../../selectors/recordSelectors';
@@ -46,7 +51,7 @@ const ValidationStatus = ({ form }) => {
 /** Saves the import draft as a new list, or as the next version of `route.params.listId`. */
 export const ColumnMappingPage = ({ navigation, route }) => {
   const { t } = useTranslation('import');
-  const dispatch = useDispatch();
+  const { listRepository } = useServices();
   const showToast = useToast();
   const { source, table } = useInitialImportDraft();
   const list = useSelector(state => selectStockList(state, route.params?.listId));
@@ -60,17 +65,17 @@ export const ColumnMappingPage = ({ navigation, route }) => {
   const [update, setUpdate] = useState(null);
   const discardGuard = useDiscardGuard(form.hasChanges || name !== defaultName);
 
-  const saveList = async task => {
+  const saveList = async options => {
     const listName = cleanListName(name) || defaultName;
-    const savedList = await dispatch(createStockList(listName, form.version, task));
+    const savedList = await listRepository.createList(listName, form.version, options);
     showToast(t('mapping.saved'));
     discardGuard.allowClose();
     navigation.popToTop();
     navigation.navigate(ROUTE.LIST_DETAIL, { listId: savedList.id });
   };
 
-  const reviewChanges = async task =>
-    setUpdate(await dispatch(planListUpdate(list, form.version, task)));
+  const reviewChanges = async options =>
+    setUpdate(await listRepository.planUpdate(list, form.version, options));
 
   const submitForm = () => saving.run(list ? reviewChanges : saveList);
 

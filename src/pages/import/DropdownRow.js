@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { ROW_LAYOUT } from '../../theme';
 import { Dropdown, Typography } from '../../widgets';
 
 /** A card row with a label and `hint` at the start, and a `Dropdown` at the end. */
@@ -18,13 +19,7 @@ export const DropdownRow = ({ label, hint, isInvalid = false, ...dropdownProps }
 );
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 8,
-    paddingHorizontal: 14,
-    paddingVertical: 6,
-  },
+  row: { ...ROW_LAYOUT, paddingVertical: 6 },
   text: { flex: 6 },
   control: { flex: 7 },
 });

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
 
-import { shareRowIssues } from '../../actions/importActions';
-import { useAsyncAction, useFormatters, useInitialImportDraft } from '../../hooks';
+import { buildRowIssuesFile } from '../../exporter';
+import { useAsyncAction, useFormatters, useInitialImportDraft, useServices } from '../../hooks';
+import { removeExtension } from '../../importer';
 import {
   Button,
   ErrorBanner,
@@ -24,10 +24,15 @@ const getIssueKey = (issue, index) => String(index);
 export const ImportIssuesPage = ({ route }) => {
   const { t } = useTranslation('import');
   const { formatNumber } = useFormatters();
-  const dispatch = useDispatch();
+  const { share } = useServices();
   const sharing = useAsyncAction();
   const { source, issueGroups } = useInitialImportDraft();
   const [selectedKind, setSelectedKind] = useState(route.params.kind);
+
+  const shareIssues = async options => {
+    const sourceName = removeExtension(source.fileName);
+    await share.shareFile(await buildRowIssuesFile({ sourceName, issueGroups, t }, options));
+  };
 
   const tabs = issueGroups.map(({ kind, issues }) => ({
     value: kind,
@@ -45,7 +50,7 @@ export const ImportIssuesPage = ({ route }) => {
           icon="share-variant"
           label={t('issues.share')}
           isLoading={sharing.isRunning}
-          onPress={() => sharing.run(task => dispatch(shareRowIssues(source, issueGroups, task)))}
+          onPress={() => sharing.run(shareIssues)}
         />
       }
     >

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { FIELDS, REQUIRED_FIELDS } from '../../importer';
+import { ITEM_FIELDS } from '../../domain/fields';
 import { Card } from '../../widgets';
 import { DropdownRow } from './DropdownRow';
 
@@ -13,8 +13,7 @@ export const MappingFields = ({ table, mapping, onChange }) => {
   }));
   const optionalOptions = [{ value: null, label: t('mapping.notUsed') }, ...columnOptions];
 
-  const renderField = field => {
-    const isRequired = REQUIRED_FIELDS.includes(field);
+  const renderField = ({ name: field, isRequired }) => {
     const selectedOption = columnOptions.find(option => option.value === mapping[field]);
     const unmappedHint = t(isRequired ? 'mapping.required' : 'mapping.optional', {
       context: field,
@@ -33,5 +32,5 @@ export const MappingFields = ({ table, mapping, onChange }) => {
     );
   };
 
-  return <Card hasRows>{FIELDS.map(renderField)}</Card>;
+  return <Card hasRows>{ITEM_FIELDS.map(renderField)}</Card>;
 };

@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
 
-import { readLinkSource } from '../../actions/importActions';
 import { SOURCE_TYPE } from '../../domain/records';
+import { useServices } from '../../hooks';
 import {
   Button,
   ErrorBanner,
@@ -18,7 +17,7 @@ import { LinkForm } from './LinkForm';
 /** `reading` is a `useSourceReader` result. */
 export const SourceStep = ({ listId, reading, link, onChangeLink, onRead }) => {
   const { t } = useTranslation('import');
-  const dispatch = useDispatch();
+  const { sourceReader } = useServices();
   const [sourceType, setSourceType] = useState(link ? SOURCE_TYPE.SHEET : SOURCE_TYPE.FILE);
   const isFile = sourceType === SOURCE_TYPE.FILE;
 
@@ -33,7 +32,7 @@ export const SourceStep = ({ listId, reading, link, onChangeLink, onRead }) => {
   };
 
   const readLink = () =>
-    reading.run(async task => onRead(await dispatch(readLinkSource(link, task))));
+    reading.run(async options => onRead(await sourceReader.readLink(link, options)));
 
   const primaryAction = isFile ? (
     <Button

@@ -25,9 +25,9 @@ export const useMappingForm = ({ source, table }, list) => {
 
   const validation = useAsyncData(
     useCallback(
-      async task =>
+      async taskOptions =>
         listUnmappedFields(options.mapping).length === 0
-          ? { options, result: await validateTable(table, options, task) }
+          ? { options, result: await validateTable(table, options, taskOptions) }
           : null,
       [table, options]
     )

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useIsNarrowScreen } from '../../hooks';
+import { ROW_LAYOUT } from '../../theme';
 import { ItemSummary, Typography } from '../../widgets';
 
 export const ItemRow = ({ item }) => {
@@ -37,12 +38,6 @@ export const ItemRow = ({ item }) => {
 };
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 8,
-    paddingHorizontal: 14,
-    paddingVertical: 9,
-  },
+  row: { ...ROW_LAYOUT, paddingVertical: 9 },
   placement: { maxWidth: '28%' },
 });

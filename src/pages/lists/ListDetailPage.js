@@ -37,14 +37,17 @@ const DeletedList = () => {
 const ListDetail = ({ list }) => {
   const { t } = useTranslation('lists');
   const summary = useListSummary(list);
-  const { database } = useServices();
+  const { listRepository } = useServices();
   const navigation = useNavigation();
   const menu = useDisclosure();
   const refresh = useListRefresh(list);
   const [filter, setFilter] = useState(WHOLE_FILE_FILTER);
 
   const { data: items, ...loading } = useAsyncData(
-    useCallback(task => database.readItems(list.snapshotId, task), [database, list.snapshotId])
+    useCallback(
+      options => listRepository.loadItems(list.snapshotId, options),
+      [listRepository, list.snapshotId]
+    )
   );
   const filteredItems = useMemo(
     () => items?.filter(createFilterPredicate(filter)),

@@ -1,9 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
 
-import { deleteStockList } from '../../actions/listActions';
-import { useDisclosure, useToast } from '../../hooks';
+import { useDisclosure, useServices, useToast } from '../../hooks';
 import { ROUTE } from '../../navigation/routes';
 import { ConfirmSheet, MenuSheet } from '../../widgets';
 import { RenameSheet } from './RenameSheet';
@@ -11,13 +9,13 @@ import { RenameSheet } from './RenameSheet';
 export const ListMenu = ({ list, isOpen, onClose, onRemap }) => {
   const { t } = useTranslation('lists');
   const navigation = useNavigation();
-  const dispatch = useDispatch();
+  const { listRepository } = useServices();
   const showToast = useToast();
   const renameSheet = useDisclosure();
   const deleteSheet = useDisclosure();
 
   const deleteList = async () => {
-    await dispatch(deleteStockList(list.id));
+    await listRepository.deleteList(list.id);
     showToast(t('delete.done'));
     navigation.goBack();
   };

@@ -1,10 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 
-import { renameStockList } from '../../actions/listActions';
 import limits from '../../domain/limits.json';
-import { useAsyncAction, useDisclosure, useToast } from '../../hooks';
+import { useAsyncAction, useDisclosure, useServices, useToast } from '../../hooks';
 import { cleanListName, isListNameTaken } from '../../importer';
 import { selectStockLists } from '../../selectors/recordSelectors';
 import { BottomSheet, Button, DiscardChangesSheet, ErrorBanner, TextField } from '../../widgets';
@@ -16,7 +15,7 @@ const findNameError = (name, takenNames) => {
 
 const RenameForm = ({ list, initialName, onChange, onRenamed }) => {
   const { t } = useTranslation('lists');
-  const dispatch = useDispatch();
+  const { listRepository } = useServices();
   const showToast = useToast();
   const saving = useAsyncAction();
   const [name, setName] = useState(initialName);
@@ -33,7 +32,7 @@ const RenameForm = ({ list, initialName, onChange, onRenamed }) => {
   const saveName = () => {
     if (errorKey) return;
     saving.run(async () => {
-      await dispatch(renameStockList(list.id, name));
+      await listRepository.renameList(list.id, name);
       showToast(t('rename.done'));
       onRenamed();
     });

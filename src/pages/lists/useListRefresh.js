@@ -1,10 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
-import { useDispatch } from 'react-redux';
 
-import { readListSource } from '../../actions/importActions';
-import { planRefresh } from '../../actions/listActions';
-import { useImportDraft, useSourceReader } from '../../hooks';
+import { useImportDraft, useServices, useSourceReader } from '../../hooks';
 import { findSavedTable } from '../../importer';
 import { ROUTE } from '../../navigation/routes';
 
@@ -14,7 +11,7 @@ import { ROUTE } from '../../navigation/routes';
  */
 export const useListRefresh = list => {
   const navigation = useNavigation();
-  const dispatch = useDispatch();
+  const { listRepository, sourceReader } = useServices();
   const { setDraft } = useImportDraft();
   const action = useSourceReader();
   const [outcome, setOutcome] = useState({});
@@ -25,8 +22,8 @@ export const useListRefresh = list => {
     action.clearError();
   };
 
-  const compareSource = async (source, task) =>
-    setOutcome({ source, ...(await dispatch(planRefresh(list, source, task))) });
+  const compareSource = async (source, options) =>
+    setOutcome({ source, ...(await listRepository.planRefresh(list, source, options)) });
 
   const openMapping = source => {
     const { table, layoutChange } = findSavedTable(source.sheets, list);
@@ -38,13 +35,13 @@ export const useListRefresh = list => {
       navigation.navigate(ROUTE.COLUMN_MAPPING, { listId: list.id });
   };
 
-  const handleSource = (source, task) =>
-    isRemappingRef.current ? openMapping(source) : compareSource(source, task);
+  const handleSource = (source, options) =>
+    isRemappingRef.current ? openMapping(source) : compareSource(source, options);
 
   const readSavedSource = () =>
-    action.run(async task => {
-      const source = await dispatch(readListSource(list, task));
-      if (source) await handleSource(source, task);
+    action.run(async options => {
+      const source = await sourceReader.readListSource(list, options);
+      if (source) await handleSource(source, options);
       else setOutcome({ isFileNeeded: true });
     });
 

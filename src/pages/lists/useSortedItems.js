@@ -1,13 +1,14 @@
 import { useCallback } from 'react';
 
-import { sortItems } from '../../domain/itemOrder';
+import { sortItems } from '../../queries/itemOrder';
 import { useAsyncData } from '../../hooks';
 
 /** Returns `items` in `order`. They keep their source order without one, and while sorting. */
 export const useSortedItems = (items, order) => {
   const { data } = useAsyncData(
     useCallback(
-      async task => order && { items, order, sortedItems: await sortItems(items, order, task) },
+      async options =>
+        order && { items, order, sortedItems: await sortItems(items, order, options) },
       [items, order]
     )
   );

@@ -2,9 +2,8 @@ import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
-import { loadMissingItems, markItemFound, undoItemFound } from '../../actions/manualFindActions';
 import { connectLastReader, preserveReaderPower } from '../../actions/readerActions';
-import { useAsyncData } from '../../hooks';
+import { useAsyncData, useScanSnapshot, useServices } from '../../hooks';
 import { Button, EmptyState, ErrorState, LoadingState, Page, PageHeader } from '../../widgets';
 import { ReaderChip } from '../../widgets/reader';
 import { ItemFinder } from './find/ItemFinder';
@@ -22,8 +21,11 @@ export const FindItemPage = ({ route, navigation }) => {
   const { sessionId, epc } = route.params;
   const { t } = useTranslation('find');
   const dispatch = useDispatch();
+  const { resultRepository, scanner } = useServices();
+  const isOpen = useScanSnapshot(({ session }) => session?.id === sessionId);
+  const owner = isOpen ? scanner : resultRepository;
   // The items load once, so that each keeps its position while others are marked as found.
-  const loadItems = useCallback(() => dispatch(loadMissingItems(sessionId)), [dispatch, sessionId]);
+  const loadItems = useCallback(() => owner.listMissingItems(sessionId), [owner, sessionId]);
   const { data: items, error, reload } = useAsyncData(loadItems);
   const [foundEpcs, setFoundEpcs] = useState([]);
   const index = items?.findIndex(item => item.epc === epc) ?? -1;
@@ -55,12 +57,12 @@ export const FindItemPage = ({ route, navigation }) => {
   }
 
   const markFound = async readSummary => {
-    await dispatch(markItemFound({ sessionId, epc, ...readSummary }));
+    await owner.markFound(sessionId, { epc, ...readSummary });
     setFoundEpcs(current => [...current, epc]);
   };
 
   const undoFound = async () => {
-    await dispatch(undoItemFound({ sessionId, epc }));
+    await owner.undoFound(sessionId, epc);
     setFoundEpcs(current => current.filter(foundEpc => foundEpc !== epc));
   };
 

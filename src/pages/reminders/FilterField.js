@@ -9,9 +9,12 @@ import { FilterChips, FormField } from '../../widgets';
 export const FilterField = ({ list, filter, onChange }) => {
   const { t } = useTranslation('reminders');
   const { formatError } = useFormatters();
-  const { database } = useServices();
+  const { listRepository } = useServices();
   const { data: items, error } = useAsyncData(
-    useCallback(task => database.readItems(list.snapshotId, task), [database, list.snapshotId])
+    useCallback(
+      options => listRepository.loadItems(list.snapshotId, options),
+      [listRepository, list.snapshotId]
+    )
   );
   const itemCount = useMemo(
     () => items?.filter(createFilterPredicate(filter)).length,

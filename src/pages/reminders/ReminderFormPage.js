@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { deleteReminder, saveReminder } from '../../actions/reminderActions';
+import { saveReminder } from '../../actions/reminderActions';
 import { WHOLE_FILE_FILTER } from '../../domain/filter';
 import { getNextOccurrence } from '../../domain/reminderSchedule';
 import {
@@ -35,7 +35,7 @@ import { ScheduleFields } from './ScheduleFields';
 
 export const ReminderFormPage = ({ navigation, route }) => {
   const { t } = useTranslation('reminders');
-  const { clock } = useServices();
+  const { clock, database } = useServices();
   const { formatDateTime } = useFormatters();
   const dispatch = useDispatch();
   const showToast = useToast();
@@ -75,7 +75,7 @@ export const ReminderFormPage = ({ navigation, route }) => {
   }, [isFinished, navigation]);
 
   const deleteAndClose = async () => {
-    await dispatch(deleteReminder(reminderId));
+    await database.deleteReminder(reminderId);
     closeWithToast(t('delete.done'));
   };
 

@@ -11,7 +11,7 @@ import { useResultExport } from './useResultExport';
 import { useRowSelection } from './useRowSelection';
 
 /** The page once its rows are in memory: the list, the exports and the editing of notes. */
-export const LoadedResults = ({ session, results, totals, isEditable, header }) => {
+export const LoadedResults = ({ session, results, totals, header }) => {
   const { t } = useTranslation('results');
   const { shareFile, writing } = useResultExport(session, results);
   const isNarrowScreen = useIsNarrowScreen();
@@ -63,8 +63,8 @@ export const LoadedResults = ({ session, results, totals, isEditable, header }) 
       <ResultList
         session={session}
         results={results}
-        isEditable={isEditable}
-        summary={<ResultSummary session={session} totals={totals} isEditable={isEditable} />}
+
+        summary={<ResultSummary session={session} totals={totals} />}
         selection={selection}
         onEditNotes={setRowsToNote}
       />

@@ -1,10 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
 
-import { applyNoteChange, setTagNotes } from '../../actions/tagNoteActions';
 import { NOTE_REASON } from '../../domain/records';
-import { useAsyncAction, useDisclosure, useErrorToast, useToast } from '../../hooks';
+import { useAsyncAction, useDisclosure, useErrorToast, useServices, useToast } from '../../hooks';
 import { BottomSheet, DiscardChangesSheet, ErrorBanner } from '../../widgets';
 import { NoteReasons } from './NoteReasons';
 import { NoteTextForm } from './NoteTextForm';
@@ -14,19 +12,19 @@ const STEP = { REASONS: 'reasons', TEXT: 'text', EDITED_TEXT: 'editedText' };
 /** Gives `rows`, which share a category, one note or none. It is open while there are `rows`. */
 export const NoteSheet = ({ session, rows, onClose, onSaved }) => {
   const { t } = useTranslation('results');
-  const dispatch = useDispatch();
+  const { resultRepository } = useServices();
   const showToast = useToast();
   const showError = useErrorToast();
   const action = useAsyncAction();
   const discardSheet = useDisclosure();
   const [step, setStep] = useState(STEP.REASONS);
 
-  const undoChange = change => dispatch(applyNoteChange(change)).catch(showError);
+  const undoChange = change => resultRepository.applyNoteChange(change).catch(showError);
 
   const saveNote = (reason, text) =>
     action.run(async () => {
       const epcs = rows.map(row => row.epc);
-      const reverseChange = await dispatch(setTagNotes({ session, epcs, reason, text }));
+      const reverseChange = await resultRepository.setNotes(session, { epcs, reason, text });
       setStep(STEP.REASONS);
       onSaved();
       showToast(t(reason ? 'notes.saved' : 'notes.removed', { count: epcs.length }), {

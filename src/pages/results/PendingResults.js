@@ -4,13 +4,13 @@ import { ErrorState, LoadingState, Page } from '../../widgets';
 import { ResultSummary } from './ResultSummary';
 
 /** The page while its rows load, download or fail to. The summary needs only the session. */
-export const PendingResults = ({ session, isEditable, header, loader }) => {
+export const PendingResults = ({ session, header, loader }) => {
   const { t } = useTranslation('results');
   const offlineProps = loader.isOffline && { icon: 'cloud-off-outline', title: t('offlineTitle') };
 
   return (
     <Page header={header}>
-      <ResultSummary session={session} isEditable={isEditable} />
+      <ResultSummary session={session} />
       {loader.error ? (
         <ErrorState error={loader.error} onRetry={loader.reload} {...offlineProps} />
       ) : (

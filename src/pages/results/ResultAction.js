@@ -1,10 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
 
-import { undoItemFound } from '../../actions/manualFindActions';
 import { CATEGORY } from '../../domain/classification';
-import { useErrorToast, useToast } from '../../hooks';
+import { useErrorToast, useServices, useToast } from '../../hooks';
 import { ROUTE } from '../../navigation/routes';
 import { Button, FindItemButton } from '../../widgets';
 
@@ -12,15 +10,14 @@ import { Button, FindItemButton } from '../../widgets';
 export const ResultAction = ({ result: { category, epc, foundManually }, sessionId }) => {
   const { t } = useTranslation('results');
   const navigation = useNavigation();
-  const dispatch = useDispatch();
+  const { resultRepository } = useServices();
   const showToast = useToast();
   const showError = useErrorToast();
 
   const undoFind = () =>
-    dispatch(undoItemFound({ sessionId, epc })).then(
-      () => showToast(t('manualFindUndone')),
-      showError
-    );
+    resultRepository
+      .undoFound(sessionId, epc)
+      .then(() => showToast(t('manualFindUndone')), showError);
 
   if (category === CATEGORY.MISSING) {
     return (

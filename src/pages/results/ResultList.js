@@ -1,13 +1,14 @@
 import { useCallback, useState } from 'react';
 
-import { loadOtherListNames, loadPreviousOutcomes } from '../../actions/resultHintActions';
 import { CATEGORY } from '../../domain/classification';
 import { useSearch } from '../../hooks';
+import { loadOtherListNames, loadPreviousOutcomes } from '../../results';
 import { CategoryTabs, ItemTable, LoadingState } from '../../widgets';
 import { EmptyResults } from './EmptyResults';
 import { ListCaption } from './ListCaption';
 import { ResultRow } from './ResultRow';
 import { RollUpRow } from './RollUpRow';
+import { useCanEditResults } from './useCanEditResults';
 import { useResultHints } from './useResultHints';
 import { useResultRows } from './useResultRows';
 import { ViewControls } from './ViewControls';
@@ -21,7 +22,8 @@ const createTagView = (missingCount, scope = null) => ({
 });
 
 /** The tabs, search and rows of a session, which scroll together with `summary`. */
-export const ResultList = ({ session, results, isEditable, summary, selection, onEditNotes }) => {
+export const ResultList = ({ session, results, summary, selection, onEditNotes }) => {
+  const isEditable = useCanEditResults(session);
   const [view, setView] = useState(() => createTagView(session.counts.missing));
   const [query, setQuery] = useState('');
   const list = useResultRows(results, view);
@@ -43,9 +45,9 @@ export const ResultList = ({ session, results, isEditable, summary, selection, o
     setView({ ...view, ...patch });
   };
   const openCategory = category => changeView({ category, rollUpField: null });
-  const openRollUp = useCallback(({ field, rollUp: { key, value, shortTags } }) => {
+  const openRollUp = useCallback(({ field, rollUp: { key, value, missingTagCount } }) => {
     setQuery('');
-    setView(createTagView(shortTags, { field, key, value }));
+    setView(createTagView(missingTagCount, { field, key, value }));
   }, []);
 
   const { isActive: isSelecting, epcs: selectedEpcs, toggleEpc } = selection;

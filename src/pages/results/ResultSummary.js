@@ -11,6 +11,7 @@ import { selectStockList } from '../../selectors/recordSelectors';
 import { Banner, Card, ProgressRing, Touchable, Typography } from '../../widgets';
 import { SyncRefusalBanner } from '../../widgets/sync';
 import { SourceSessions } from './SourceSessions';
+import { useCanEditResults } from './useCanEditResults';
 
 const RING_SIZE = 72;
 const NARROW_RING_SIZE = 54;
@@ -49,10 +50,11 @@ const UnexplainedCount = ({ totals: { counts, unexplainedCount } }) => {
 };
 
 /** The headline of a session and the notices that qualify it. `totals` needs its loaded rows. */
-export const ResultSummary = ({ session, totals, isEditable }) => {
+export const ResultSummary = ({ session, totals }) => {
   const { t } = useTranslation('results');
   const { formatDateTime, formatDuration } = useFormatters();
   const isNarrowScreen = useIsNarrowScreen();
+  const isEditable = useCanEditResults(session);
   const { counts, skippedRowCount } = session;
   const percent = getFoundPercent(counts);
   const ringSize = isNarrowScreen ? NARROW_RING_SIZE : RING_SIZE;

@@ -19,9 +19,9 @@ const formatSubtitle = (listName, auditLabel) =>
     ? `${auditLabel} · ${listName}`
     : `${listName} · ${auditLabel}`;
 
-const SessionResults = ({ session, isEditable, header }) => {
+const SessionResults = ({ session, header }) => {
   const loader = useSessionResults(session);
-  const pageProps = { session, isEditable, header };
+  const pageProps = { session, header };
 
   return loader.data ? (
     <LoadedResults {...pageProps} results={loader.data.results} totals={loader.data.totals} />
@@ -30,9 +30,9 @@ const SessionResults = ({ session, isEditable, header }) => {
   );
 };
 
-/** Route parameters: `sessionId`, and `isEditable` when Finish opens the page. */
+/** Route parameters: `sessionId`, and `isReadOnly` when the history opens the page. */
 export const ResultsPage = ({ route }) => {
-  const { sessionId, isEditable = false } = route.params;
+  const { sessionId } = route.params;
   const { t } = useTranslation('results');
   const { formatAuditLabel } = useFormatters();
   const navigation = useNavigation();
@@ -64,7 +64,7 @@ export const ResultsPage = ({ route }) => {
   return (
     <>
       {storedSession ? (
-        <SessionResults key={sessionId} session={session} isEditable={isEditable} header={header} />
+        <SessionResults key={sessionId} session={session} header={header} />
       ) : (
         <Page header={header}>
           <EmptyState

@@ -26,7 +26,7 @@ const advanceDays = dayCount =>
   runAndSettle(() => fixture.clock.setTime(fixture.clock.time + dayCount * millisecondsInDay));
 
 const openPastResults = async (epcs, request) => {
-  await fixture.runCheck(epcs, request);
+  await fixture.runScanSession(epcs, request);
   await openHome(fixture);
   await openTab('Sessions');
   await pressButton(/Gold showroom/);

@@ -24,9 +24,9 @@ const MeasureLine = ({ measure, found, short }) => {
 /** One stock code, group or location: expected, found and short. Pressing it shows its tags. */
 export const RollUpRow = memo(({ row, onPress }) => {
   const { formatFilterValue } = useFormatters();
-  const { value, foundTags, shortTags, foundUnits, shortUnits } = row.rollUp;
+  const { value, foundTagCount, missingTagCount, foundUnitCount, missingUnitCount } = row.rollUp;
   const title = formatFilterValue(value);
-  const hasDistinctUnits = foundUnits !== foundTags || shortUnits !== shortTags;
+  const hasDistinctUnits = foundUnitCount !== foundTagCount || missingUnitCount !== missingTagCount;
 
   return (
     <Touchable testID="roll-up-row" onPress={() => onPress(row)} style={styles.row}>
@@ -36,14 +36,14 @@ export const RollUpRow = memo(({ row, onPress }) => {
         </Typography>
         <View aria-hidden>
           <ProgressBar
-            fraction={foundTags / (foundTags + shortTags)}
+            fraction={foundTagCount / (foundTagCount + missingTagCount)}
             label={title}
             color="matched"
           />
         </View>
-        <MeasureLine measure="tags" found={foundTags} short={shortTags} />
+        <MeasureLine measure="tags" found={foundTagCount} short={missingTagCount} />
         {hasDistinctUnits ? (
-          <MeasureLine measure="units" found={foundUnits} short={shortUnits} />
+          <MeasureLine measure="units" found={foundUnitCount} short={missingUnitCount} />
         ) : null}
       </View>
       <Icon name="chevron-right" color="textMuted" />

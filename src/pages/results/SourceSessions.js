@@ -21,7 +21,7 @@ const SourceChip = ({ source }) => {
   return (
     <Chip
       label={`${time} · ${t('percent', { value: getFoundPercent(session.counts) })}`}
-      onPress={() => navigation.push(ROUTE.RESULTS, { sessionId: source.id })}
+      onPress={() => navigation.push(ROUTE.RESULTS, { sessionId: source.id, isReadOnly: true })}
     />
   );
 };

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ROLL_UP_FIELDS } from '../../domain/rollUps';
+import { ROLL_UP_FIELDS } from '../../queries/rollUps';
 import { useFormatters } from '../../hooks';
 import { Chip, Dropdown, SearchField } from '../../widgets';
 

@@ -24,10 +24,10 @@ export const useResultExport = (session, results) => {
   }, [error, clearError, showError]);
 
   const shareFile = buildFile =>
-    action.run(async task => {
+    action.run(async options => {
       const source = { session, results, label: formatAuditLabel(session.filter), t };
       setIsWriting(true);
-      const file = await buildFile(source, task).finally(() => setIsWriting(false));
+      const file = await buildFile(source, options).finally(() => setIsWriting(false));
       if (await share.shareFile(file)) showToast(t('export.done'));
     });
 

@@ -1,8 +1,8 @@
 import { useCallback } from 'react';
 
 import { countCategories } from '../../domain/classification';
-import { listCategoryResults, orderForReview } from '../../domain/resultOrder';
-import { createRollUpKeyGetter, rollUpResults } from '../../domain/rollUps';
+import { listCategoryResults, orderForReview } from '../../queries/resultOrder';
+import { createRollUpKeyGetter, rollUpResults } from '../../queries/rollUps';
 import { useAsyncData } from '../../hooks';
 import { forEachInBatches } from '../../tasks';
 
@@ -15,16 +15,16 @@ import { forEachInBatches } from '../../tasks';
 
 const NO_ROWS = [];
 
-const loadTagView = async (results, { category, scope }, task) => {
+const loadTagView = async (results, { category, scope }, options) => {
   const getKey = scope && createRollUpKeyGetter(scope.field);
   const scopedResults = scope ? results.filter(result => getKey(result) === scope.key) : results;
   return {
-    rows: orderForReview(await listCategoryResults(scopedResults, category, task)),
+    rows: orderForReview(await listCategoryResults(scopedResults, category, options)),
     scopeCounts: scope && countCategories(scopedResults),
   };
 };
 
-const loadRollUpView = async (results, field, task) => {
+const loadRollUpView = async (results, field, options) => {
   const rows = [];
   // `useSearch` reads `stockCode` and `name`.
   const addRow = rollUp =>
@@ -34,7 +34,7 @@ const loadRollUpView = async (results, field, task) => {
       stockCode: rollUp.value,
       name: field === 'stockCode' ? rollUp.name : null,
     });
-  await forEachInBatches(await rollUpResults(results, field, task), addRow, task);
+  await forEachInBatches(await rollUpResults(results, field, options), addRow, options);
   return { rows };
 };
 
@@ -47,11 +47,11 @@ const loadRollUpView = async (results, field, task) => {
  */
 export const useResultRows = (results, view) => {
   const loadRows = useCallback(
-    async task => ({
+    async options => ({
       view,
       ...(await (view.rollUpField
-        ? loadRollUpView(results, view.rollUpField, task)
-        : loadTagView(results, view, task))),
+        ? loadRollUpView(results, view.rollUpField, options)
+        : loadTagView(results, view, options))),
     }),
     [results, view]
   );

@@ -1,21 +1,18 @@
-import { useCallback, useEffect, useState } from 'react';
-import { useDispatch } from 'react-redux';
+import { useCallback, useEffect } from 'react';
 
-import { loadSessionResults } from '../../actions/resultActions';
 import { useAsyncData, useServices } from '../../hooks';
+import { calculateResultTotals } from '../../queries/resultTotals';
 
 /** Loads the results of `session`, and again when it changes or a lost connection returns. */
 export const useSessionResults = session => {
-  const dispatch = useDispatch();
-  const { network } = useServices();
-  const [isDownloading, setIsDownloading] = useState(false);
+  const { network, resultRepository } = useServices();
 
   const loadData = useCallback(
-    task => {
-      const onDownloadStart = () => setIsDownloading(true);
-      return dispatch(loadSessionResults(session.id, { ...task, onDownloadStart }));
+    async options => {
+      const results = await resultRepository.loadResults(session.id, options);
+      return { results, totals: await calculateResultTotals(results, { signal: options.signal }) };
     },
-    [dispatch, session]
+    [resultRepository, session]
   );
   const loader = useAsyncData(loadData);
   const { reload } = loader;
@@ -31,5 +28,5 @@ export const useSessionResults = session => {
     });
   }, [isOffline, network, reload]);
 
-  return { ...loader, isDownloading, isOffline };
+  return { ...loader, isDownloading: !resultRepository.hasResults(session.id), isOffline };
 };

@@ -1,16 +1,19 @@
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
 
-import { pauseScan } from '../../actions/scanActions';
-import { finishScanSession } from '../../actions/sessionActions';
-import { useAsyncAction, useDisclosure, useFormatters, useIsNarrowScreen } from '../../hooks';
+import {
+  useAsyncAction,
+  useDisclosure,
+  useFormatters,
+  useIsNarrowScreen,
+  useServices,
+} from '../../hooks';
 import { Button, ConfirmSheet, ProgressSheet } from '../../widgets';
 import { FinishSheet } from './FinishSheet';
 
 /** Finishes at once when every item is found, and otherwise after a confirmation. */
-export const FinishButton = ({ session }) => {
+export const FinishButton = ({ session, locations }) => {
   const { t } = useTranslation('scanning');
-  const dispatch = useDispatch();
+  const { scanner } = useServices();
   const { formatError } = useFormatters();
   const isNarrowScreen = useIsNarrowScreen();
   const confirmSheet = useDisclosure();
@@ -18,12 +21,12 @@ export const FinishButton = ({ session }) => {
 
   // Returns no promise, so that a confirmation closes before the progress sheet opens.
   const finishSession = () => {
-    finishing.run(task => dispatch(finishScanSession(session.id, task)));
+    finishing.run(options => scanner.finishSession(session.id, options));
   };
 
   const requestFinish = () => {
-    dispatch(pauseScan());
-    if (session.counter.getCounts().missing > 0) confirmSheet.open();
+    scanner.pause();
+    if (scanner.getSnapshot().session.counts.missing > 0) confirmSheet.open();
     else finishSession();
   };
 
@@ -37,7 +40,8 @@ export const FinishButton = ({ session }) => {
         onPress={requestFinish}
       />
       <FinishSheet
-        counter={session.counter}
+        counts={session.counts}
+        locations={locations}
         isOpen={confirmSheet.isOpen}
         onClose={confirmSheet.close}
         onConfirm={finishSession}

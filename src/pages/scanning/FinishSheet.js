@@ -1,13 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
+import { listSkippedLocations } from '../../domain/locationProgress';
 import { Card, ConfirmSheet, Icon, ListRow, Typography } from '../../widgets';
 
 const MAX_LISTED_LOCATION_COUNT = 4;
 
 /** Confirms finishing with items missing, and names the locations in which nothing was read. */
-export const FinishSheet = ({ counter, ...sheetProps }) => {
+export const FinishSheet = ({ counts: { missing }, locations, ...sheetProps }) => {
   const { t } = useTranslation('scanning');
-  const skippedLocations = sheetProps.isOpen ? counter.listSkippedLocations() : [];
+  const skippedLocations = sheetProps.isOpen ? listSkippedLocations(locations) : [];
   const unlistedCount = skippedLocations.length - MAX_LISTED_LOCATION_COUNT;
 
   if (skippedLocations.length === 0) {
@@ -15,7 +16,7 @@ export const FinishSheet = ({ counter, ...sheetProps }) => {
       <ConfirmSheet
         icon="flag-checkered"
         title={t('finish.title')}
-        message={t('finish.message', { count: counter.getCounts().missing })}
+        message={t('finish.message', { count: missing })}
         confirmLabel={t('finish.confirm')}
         cancelLabel={t('finish.cancel')}
         {...sheetProps}

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { ROW_LAYOUT } from '../../theme';
 import { FindItemButton, ItemSummary } from '../../widgets';
 
 export const LiveTagRow = ({ item, onFind }) => (
@@ -10,11 +11,5 @@ export const LiveTagRow = ({ item, onFind }) => (
 );
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 8,
-    paddingHorizontal: 14,
-    paddingVertical: 10,
-  },
+  row: { ...ROW_LAYOUT, paddingVertical: 10 },
 });

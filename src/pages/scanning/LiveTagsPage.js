@@ -1,11 +1,9 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
 
-import { pauseScan } from '../../actions/scanActions';
-import { CATEGORY } from '../../domain/classification';
-import { countReadTags } from '../../domain/openSession';
+import { CATEGORY, countReadTags } from '../../domain/classification';
+import { useServices } from '../../hooks';
 import { ROUTE } from '../../navigation/routes';
 import {
   CATEGORY_ICONS,
@@ -49,26 +47,27 @@ const NoRowsState = ({ category, count, query, isLoading }) => {
   );
 };
 
-const LiveTagsView = ({ session, progress, initialCategory }) => {
+const LiveTagsView = ({ snapshot, initialCategory }) => {
   const { t } = useTranslation('scanning');
-  const dispatch = useDispatch();
+  const { scanner } = useServices();
   const navigation = useNavigation();
   const [category, setCategory] = useState(initialCategory);
   const [query, setQuery] = useState('');
-  const { counts, error, readRate, status } = progress;
+  const { error, readRate } = snapshot;
+  const { id: sessionId, counts, listName, status } = snapshot.session;
   const count = counts[category];
-  const rows = useLiveRows(session, { category, count, query });
+  const rows = useLiveRows(sessionId, { category, count, query });
 
   const renderRow = useCallback(
     item => {
       const findItem = () => {
         // The inventory must stop before the search starts, because a stop also ends a search.
-        dispatch(pauseScan());
-        navigation.navigate(ROUTE.FIND_ITEM, { sessionId: session.id, epc: item.epc });
+        scanner.pause();
+        navigation.navigate(ROUTE.FIND_ITEM, { sessionId, epc: item.epc });
       };
       return <LiveTagRow item={item} onFind={category === CATEGORY.MISSING ? findItem : null} />;
     },
-    [category, dispatch, navigation, session]
+    [category, navigation, scanner, sessionId]
   );
 
   return (
@@ -76,7 +75,7 @@ const LiveTagsView = ({ session, progress, initialCategory }) => {
       isScrollable={false}
       header={
         <PageHeader
-          title={session.getRecord().listName}
+          title={listName}
           subtitle={t(`panel.status.${status}`, { readRate })}
           status={<ReaderChip />}
         />
@@ -108,14 +107,14 @@ const LiveTagsView = ({ session, progress, initialCategory }) => {
 export const LiveTagsPage = ({ route: { params } }) => {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
-  const { session, progress } = useOpenSession(params.sessionId);
+  const snapshot = useOpenSession(params.sessionId);
 
   useEffect(() => {
-    if (isFocused && !session) navigation.goBack();
-  }, [isFocused, navigation, session]);
+    if (isFocused && !snapshot) navigation.goBack();
+  }, [isFocused, navigation, snapshot]);
 
-  return session ? (
-    <LiveTagsView session={session} progress={progress} initialCategory={params.category} />
+  return snapshot ? (
+    <LiveTagsView snapshot={snapshot} initialCategory={params.category} />
   ) : (
     <Page />
   );

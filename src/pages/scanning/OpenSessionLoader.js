@@ -1,15 +1,13 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 
-import { releaseScanSession, resumeScanSession } from '../../actions/sessionActions';
-import { SESSION_STATUS } from '../../domain/records';
-import { useAsyncData } from '../../hooks';
+import { useAsyncData, useServices } from '../../hooks';
 import { ROUTE } from '../../navigation/routes';
 import { selectScanSession } from '../../selectors/recordSelectors';
 import { LoadingState } from '../../widgets';
-import { GatePage } from './GatePage';
+import { ScanStatusPage } from './ScanStatusPage';
 import { ScanView } from './ScanView';
 import { SessionError } from './SessionError';
 import { useOpenSession } from './useOpenSession';
@@ -21,48 +19,45 @@ const openResults = (navigation, sessionId) => {
     .routes.filter(({ name }) => name !== ROUTE.SCAN_SESSION && name !== ROUTE.RESULTS);
   navigation.reset({
     index: earlierRoutes.length,
-    routes: [...earlierRoutes, { name: ROUTE.RESULTS, params: { sessionId, isEditable: true } }],
+    routes: [...earlierRoutes, { name: ROUTE.RESULTS, params: { sessionId } }],
   });
 };
 
 /** Shows the session `sessionId` while it is open, and leaves once it is finished or discarded. */
 export const OpenSessionLoader = ({ sessionId }) => {
   const { t } = useTranslation('scanning');
-  const dispatch = useDispatch();
+  const { scanner } = useServices();
   const navigation = useNavigation();
   const isFocused = useIsFocused();
-  const { session, progress } = useOpenSession(sessionId);
-  const storedStatus = useSelector(state => selectScanSession(state, sessionId)?.status);
+  const snapshot = useOpenSession(sessionId);
+  const hasResults = useSelector(state => Boolean(selectScanSession(state, sessionId)));
 
   const loading = useAsyncData(
-    useCallback(task => dispatch(resumeScanSession(sessionId, task)), [dispatch, sessionId])
+    useCallback(options => scanner.resumeSession(sessionId, options), [scanner, sessionId])
   );
-  const shouldLeave = isFocused && !session && !loading.isLoading && !loading.error;
+  const shouldLeave = isFocused && !snapshot && !loading.isLoading && !loading.error;
 
   useEffect(() => {
     if (!shouldLeave) return;
-    if (storedStatus === SESSION_STATUS.FINISHED) {
-      openResults(navigation, sessionId);
-    } else {
-      navigation.goBack();
-    }
-  }, [navigation, sessionId, shouldLeave, storedStatus]);
+    if (hasResults) openResults(navigation, sessionId);
+    else navigation.goBack();
+  }, [hasResults, navigation, sessionId, shouldLeave]);
 
   useEffect(
     () => () => {
-      dispatch(releaseScanSession(sessionId));
+      scanner.releaseSession(sessionId);
     },
-    [dispatch, sessionId]
+    [scanner, sessionId]
   );
 
-  if (session) return <ScanView session={session} progress={progress} isFocused={isFocused} />;
+  if (snapshot) return <ScanView snapshot={snapshot} isFocused={isFocused} />;
 
   return (
-    <GatePage>
+    <ScanStatusPage>
       {loading.error ? <SessionError error={loading.error} onRetry={loading.reload} /> : null}
       {loading.isLoading ? (
         <LoadingState message={t('preparing')} progress={loading.progress} />
       ) : null}
-    </GatePage>
+    </ScanStatusPage>
   );
 };

@@ -21,7 +21,7 @@ const STATUS_ICONS = {
 };
 
 /** The share of the expected items that is found, large enough to read at arm's length. */
-export const ProgressPanel = memo(({ progress: { counts, readRate, status } }) => {
+export const ProgressPanel = memo(({ session: { counts, status }, readRate }) => {
   const { t } = useTranslation('scanning');
   const styles = useStyles();
   const { formatNumber } = useFormatters();

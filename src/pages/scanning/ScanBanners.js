@@ -1,7 +1,6 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { countReadTags } from '../../domain/openSession';
+import { countReadTags } from '../../domain/classification';
 import { SESSION_STATUS } from '../../domain/records';
 import { Banner } from '../../widgets';
 import { LowBatteryBanner } from '../../widgets/reader';
@@ -10,11 +9,11 @@ import { PendingPaymentBanner } from '../../widgets/subscription';
 import { useHasScanAccess } from './useHasScanAccess';
 
 /** The notices that apply to the open session, most urgent first. */
-export const ScanBanners = memo(({ session, status }) => {
+export const ScanBanners = ({ session }) => {
   const { t } = useTranslation('scanning');
   const hasAccess = useHasScanAccess();
-  const record = session.getRecord();
-  const isCarriedDraft = status === SESSION_STATUS.DRAFT && record.sourceSessions.length > 0;
+  const isCarriedDraft =
+    session.status === SESSION_STATUS.DRAFT && session.sourceSessions.length > 0;
 
   return (
     <>
@@ -23,15 +22,15 @@ export const ScanBanners = memo(({ session, status }) => {
       )}
       <LowBatteryBanner />
       <PendingPaymentBanner />
-      <SessionAgeBanner session={record} />
+      <SessionAgeBanner session={session} />
       {isCarriedDraft ? (
         <Banner
           tone="extra"
           icon="call-merge"
-          title={t('carried.title', { count: countReadTags(record.counts) })}
+          title={t('carried.title', { count: countReadTags(session.counts) })}
           message={t('carried.message')}
         />
       ) : null}
     </>
   );
-});
+};

@@ -3,10 +3,10 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { pauseScan, startScan } from '../../actions/scanActions';
+import { startScan } from '../../actions/scanActions';
+import { useIsScanning, useServices } from '../../hooks';
 import { ROUTE } from '../../navigation/routes';
 import { selectIsReaderConnected, selectIsReaderConnecting } from '../../selectors/readerSelectors';
-import { selectIsScanning } from '../../selectors/scanSelectors';
 import { Button } from '../../widgets';
 import { useHasScanAccess } from './useHasScanAccess';
 
@@ -14,14 +14,15 @@ import { useHasScanAccess } from './useHasScanAccess';
 export const ScanButton = memo(() => {
   const { t } = useTranslation('scanning');
   const dispatch = useDispatch();
+  const { scanner } = useServices();
   const navigation = useNavigation();
   const hasAccess = useHasScanAccess();
-  const isScanning = useSelector(selectIsScanning);
+  const isScanning = useIsScanning();
   const isConnected = useSelector(selectIsReaderConnected);
   const isConnecting = useSelector(selectIsReaderConnecting);
 
   if (isScanning) {
-    return <Button icon="pause" label={t('actions.pause')} onPress={() => dispatch(pauseScan())} />;
+    return <Button icon="pause" label={t('actions.pause')} onPress={() => scanner.pause()} />;
   }
   if (!hasAccess) {
     return (

@@ -1,13 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
 
-import { flushScanReads } from '../../actions/scanActions';
+import { useServices } from '../../hooks';
 import { ErrorBanner } from '../../widgets';
 
 /** Says which failure paused the scan. It renders nothing without `error`. */
 export const ScanErrorBanner = ({ error }) => {
   const { t } = useTranslation('scanning');
-  const dispatch = useDispatch();
+  const { scanner } = useServices();
   if (!error) return null;
 
   return error.code === 'storage_write_failed' ? (
@@ -15,7 +14,7 @@ export const ScanErrorBanner = ({ error }) => {
       error={error}
       title={t('writeFailure.title')}
       message={t('writeFailure.message')}
-      action={{ label: t('common:actions.retry'), onPress: () => dispatch(flushScanReads()) }}
+      action={{ label: t('common:actions.retry'), onPress: () => scanner.flush() }}
     />
   ) : (
     <ErrorBanner error={error} title={t('pausedByError')} />

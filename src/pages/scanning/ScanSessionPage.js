@@ -1,4 +1,4 @@
-import { NewSessionGate } from './NewSessionGate';
+import { NewSessionLoader } from './NewSessionLoader';
 import { OpenSessionLoader } from './OpenSessionLoader';
 
 /**
@@ -9,5 +9,5 @@ export const ScanSessionPage = ({ route: { params } }) =>
   params.sessionId ? (
     <OpenSessionLoader key={params.sessionId} sessionId={params.sessionId} />
   ) : (
-    <NewSessionGate request={params} />
+    <NewSessionLoader request={params} />
   );

@@ -113,7 +113,7 @@ describe('while scanning', () => {
   it('pauses when the screen closes', async () => {
     await pressButton('Back');
 
-    expect(fixture.scanner.getProgress().status).toBe('paused');
+    expect(fixture.scanner.getSnapshot().session.status).toBe('paused');
   });
 
   it("shows the code of a reader's fault", async () => {

@@ -1,30 +1,27 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useDispatch } from 'react-redux';
 
-import { pauseScan } from '../../actions/scanActions';
-import { deleteScanSession } from '../../actions/sessionActions';
-import { useDisclosure, useIsNarrowScreen, useToast } from '../../hooks';
+import { useDisclosure, useIsNarrowScreen, useServices, useToast } from '../../hooks';
 import { IconButton } from '../../widgets';
 import { FeedbackSwitch, ReaderPowerChip } from '../../widgets/reader';
 import { DiscardSessionSheet } from '../../widgets/scanning';
 
 /** The beep, the reader's power and Discard. */
-export const ScanToolbar = memo(({ session }) => {
+export const ScanToolbar = memo(({ sessionId }) => {
   const { t } = useTranslation('scanning');
-  const dispatch = useDispatch();
+  const { scanner } = useServices();
   const showToast = useToast();
   const isNarrowScreen = useIsNarrowScreen();
   const discardSheet = useDisclosure();
 
   const requestDiscard = () => {
-    dispatch(pauseScan());
+    scanner.pause();
     discardSheet.open();
   };
 
   const discardSession = async () => {
-    await dispatch(deleteScanSession(session.id));
+    await scanner.discardSession(sessionId);
     showToast(t('discard.done'));
   };
 
@@ -47,7 +44,6 @@ export const ScanToolbar = memo(({ session }) => {
         onPress={requestDiscard}
       />
       <DiscardSessionSheet
-        session={session.getRecord()}
         isOpen={discardSheet.isOpen}
         onClose={discardSheet.close}
         onConfirm={discardSession}

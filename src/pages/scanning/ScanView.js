@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, useCallback, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { countReadTags } from '../../domain/openSession';
+import { countReadTags } from '../../domain/classification';
+import { hasSeveralLocations, listExpectedLocations } from '../../domain/locationProgress';
 import { useFormatters } from '../../hooks';
 import { ROUTE } from '../../navigation/routes';
 import { Button, ItemTable, Page, PageHeader, SectionHeader } from '../../widgets';
@@ -32,66 +33,73 @@ const getIndexKey = (row, index) => String(index);
 const shouldSkipRender = (previousProps, { isFocused }) => !isFocused;
 
 /** The open session. It skips progress updates while a live list covers it. */
-export const ScanView = memo(({ session, progress }) => {
-  const { t } = useTranslation('scanning');
-  const navigation = useNavigation();
-  const { formatAuditLabel } = useFormatters();
-  const [isByLocation, setIsByLocation] = useState(false);
-  const { listName, filter } = session.getRecord();
-  useReaderControl();
+export const ScanView = memo(
+  ({ snapshot: { session, recentResults, locations, readRate, error } }) => {
+    const { t } = useTranslation('scanning');
+    const navigation = useNavigation();
+    const { formatAuditLabel } = useFormatters();
+    const [isByLocation, setIsByLocation] = useState(false);
+    const { id: sessionId, counts, filter, listName } = session;
+    useReaderControl();
 
-  const openLiveTags = useCallback(
-    category => navigation.navigate(ROUTE.LIVE_TAGS, { sessionId: session.id, category }),
-    [navigation, session]
-  );
+    const openLiveTags = useCallback(
+      category => navigation.navigate(ROUTE.LIVE_TAGS, { sessionId, category }),
+      [navigation, sessionId]
+    );
 
-  // React renders deferred rows after the counters, in slices that a press can interrupt.
-  const { rows, renderRow } = useDeferredValue(
-    isByLocation
-      ? { rows: session.counter.listLocations(), renderRow: renderLocation }
-      : { rows: session.listRecentResults(), renderRow: renderTag }
-  );
+    // React renders deferred rows after the counters, in slices that a press can interrupt.
+    const { rows, renderRow } = useDeferredValue(
+      isByLocation
+        ? { rows: listExpectedLocations(locations), renderRow: renderLocation }
+        : { rows: recentResults, renderRow: renderTag }
+    );
 
-  const tableHeader = (
-    <>
-      <ScanBanners session={session} status={progress.status} />
-      <ProgressPanel progress={progress} />
-      <CategoryCounters counts={progress.counts} onSelect={openLiveTags} />
-      <ScanToolbar session={session} />
-      <SectionHeader title={t(isByLocation ? 'locations.title' : 'recentTags.title')}>
-        {session.counter.hasSeveralLocations() ? (
-          <Button
-            isCompact
-            variant="text"
-            label={t(isByLocation ? 'recentTags.show' : 'locations.show')}
-            onPress={() => setIsByLocation(!isByLocation)}
+    const tableHeader = (
+      <>
+        <ScanBanners session={session} />
+        <ProgressPanel session={session} readRate={readRate} />
+        <CategoryCounters counts={counts} onSelect={openLiveTags} />
+        <ScanToolbar sessionId={sessionId} />
+        <SectionHeader title={t(isByLocation ? 'locations.title' : 'recentTags.title')}>
+          {hasSeveralLocations(locations) ? (
+            <Button
+              isCompact
+              variant="text"
+              label={t(isByLocation ? 'recentTags.show' : 'locations.show')}
+              onPress={() => setIsByLocation(!isByLocation)}
+            />
+          ) : null}
+        </SectionHeader>
+      </>
+    );
+
+    return (
+      <Page
+        isScrollable={false}
+        header={
+          <PageHeader
+            title={listName}
+            subtitle={formatAuditLabel(filter)}
+            status={<ReaderChip />}
           />
-        ) : null}
-      </SectionHeader>
-    </>
-  );
-
-  return (
-    <Page
-      isScrollable={false}
-      header={
-        <PageHeader title={listName} subtitle={formatAuditLabel(filter)} status={<ReaderChip />} />
-      }
-      primaryAction={<ScanButton />}
-      secondaryAction={<FinishButton session={session} />}
-    >
-      <ScanErrorBanner error={progress.error} />
-      <ItemTable
-        rows={rows}
-        renderRow={renderRow}
-        getRowKey={getIndexKey}
-        header={tableHeader}
-        emptyState={<NoTagsCard />}
-        windowSize={TABLE_WINDOW_SIZE}
-        initialNumToRender={TABLE_BATCH_SIZE}
-        maxToRenderPerBatch={TABLE_BATCH_SIZE}
-      />
-      <ReconnectSheet tagCount={countReadTags(progress.counts)} />
-    </Page>
-  );
-}, shouldSkipRender);
+        }
+        primaryAction={<ScanButton />}
+        secondaryAction={<FinishButton session={session} locations={locations} />}
+      >
+        <ScanErrorBanner error={error} />
+        <ItemTable
+          rows={rows}
+          renderRow={renderRow}
+          getRowKey={getIndexKey}
+          header={tableHeader}
+          emptyState={<NoTagsCard />}
+          windowSize={TABLE_WINDOW_SIZE}
+          initialNumToRender={TABLE_BATCH_SIZE}
+          maxToRenderPerBatch={TABLE_BATCH_SIZE}
+        />
+        <ReconnectSheet tagCount={countReadTags(counts)} />
+      </Page>
+    );
+  },
+  shouldSkipRender
+);

@@ -1,20 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSelector } from 'react-redux';
 
-import { useDisclosure } from '../../hooks';
-import { selectScanSession } from '../../selectors/recordSelectors';
+import { useDisclosure, useScanSnapshot } from '../../hooks';
 import { Button, Card, EmptyState } from '../../widgets';
 import { DiscardSessionSheet, OpenSessionRow, SessionAgeBanner } from '../../widgets/scanning';
-import { GatePage } from './GatePage';
+import { ScanStatusPage } from './ScanStatusPage';
 
-/** Asks what to do with the open session `sessionId` before another can start. */
-export const SessionConflict = ({ sessionId, onResume, onReplace }) => {
+/** Asks what to do with the open session before another can start. */
+export const SessionConflict = ({ onResume, onReplace }) => {
   const { t } = useTranslation('scanning');
-  const session = useSelector(state => selectScanSession(state, sessionId));
+  const session = useScanSnapshot(snapshot => snapshot.session);
   const discardSheet = useDisclosure();
 
-  if (!session) return <GatePage />;
+  if (!session) return <ScanStatusPage />;
 
   const actions = (
     <View style={styles.actions}>
@@ -24,7 +22,7 @@ export const SessionConflict = ({ sessionId, onResume, onReplace }) => {
   );
 
   return (
-    <GatePage primaryAction={actions}>
+    <ScanStatusPage primaryAction={actions}>
       <EmptyState icon="pause" title={t('conflict.title')} message={t('conflict.message')}>
         <Card hasRows>
           <OpenSessionRow session={session} />
@@ -32,12 +30,11 @@ export const SessionConflict = ({ sessionId, onResume, onReplace }) => {
         <SessionAgeBanner session={session} />
       </EmptyState>
       <DiscardSessionSheet
-        session={session}
         isOpen={discardSheet.isOpen}
         onClose={discardSheet.close}
         onConfirm={onReplace}
       />
-    </GatePage>
+    </ScanStatusPage>
   );
 };
 

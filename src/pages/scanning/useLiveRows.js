@@ -1,6 +1,6 @@
 import { useCallback, useEffect } from 'react';
 
-import { useAsyncData } from '../../hooks';
+import { useAsyncData, useServices } from '../../hooks';
 
 // Counted from the end of the previous pass, so that a slow phone keeps time for the reads.
 const RELOAD_DELAY_MS = 400;
@@ -9,14 +9,15 @@ const RELOAD_DELAY_MS = 400;
  * Returns the rows of `category` that match `query`, or `null` until they are first known. They
  * are listed again whenever the category's live `count` has moved on.
  */
-export const useLiveRows = (session, { category, count, query }) => {
+export const useLiveRows = (sessionId, { category, count, query }) => {
+  const { scanner } = useServices();
   const loadRows = useCallback(
-    async task => ({
+    async options => ({
       category,
-      count: session.counter.getCounts()[category],
-      rows: await session.listRows({ category, query }, task),
+      count: scanner.getSnapshot().session.counts[category],
+      rows: await scanner.listRows(sessionId, { category, query }, options),
     }),
-    [session, category, query]
+    [scanner, sessionId, category, query]
   );
   const { data, isLoading, reload } = useAsyncData(loadRows);
   const isOutdated = !isLoading && data?.count !== count;

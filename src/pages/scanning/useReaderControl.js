@@ -3,7 +3,8 @@ import { useEffect } from 'react';
 import { useDispatch } from 'react-redux';
 
 import { connectLastReader } from '../../actions/readerActions';
-import { pauseScan, watchScanTrigger } from '../../actions/scanActions';
+import { watchScanTrigger } from '../../actions/scanActions';
+import { useServices } from '../../hooks';
 import { ROUTE } from '../../navigation/routes';
 import { useHasScanAccess } from './useHasScanAccess';
 
@@ -13,6 +14,7 @@ import { useHasScanAccess } from './useHasScanAccess';
  */
 export const useReaderControl = () => {
   const dispatch = useDispatch();
+  const { scanner } = useServices();
   const { key } = useRoute();
   const hasAccess = useHasScanAccess();
   const isOnTop = useNavigationState(
@@ -28,7 +30,7 @@ export const useReaderControl = () => {
     const stopWatchingTrigger = dispatch(watchScanTrigger());
     return () => {
       stopWatchingTrigger();
-      dispatch(pauseScan());
+      scanner.pause();
     };
-  }, [dispatch, hasAccess, isOnTop]);
+  }, [dispatch, hasAccess, isOnTop, scanner]);
 };

@@ -2,11 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSelector } from 'react-redux';
 
-import { useIsNarrowScreen } from '../../hooks';
+import { useIsNarrowScreen, usePausedSession } from '../../hooks';
 import { ROUTE } from '../../navigation/routes';
-import { selectResumableSession } from '../../selectors/scanSelectors';
 import { Button, Chip, EmptyState, IconButton, ItemTable, Page, PageHeader } from '../../widgets';
 import { DeleteSessionSheet, OpenSessionCard } from '../../widgets/scanning';
 import { SyncIndicator } from '../../widgets/sync';
@@ -17,7 +15,7 @@ export const SessionHistory = ({ sessions, onCombine }) => {
   const { t } = useTranslation('sessions');
   const navigation = useNavigation();
   const combineIcon = useIsNarrowScreen() ? null : 'call-merge';
-  const hasOpenSession = useSelector(state => selectResumableSession(state) !== undefined);
+  const hasOpenSession = usePausedSession() !== null;
   const [sessionToDelete, setSessionToDelete] = useState(null);
 
   const renderRow = useCallback(
@@ -26,7 +24,9 @@ export const SessionHistory = ({ sessions, onCombine }) => {
         <SessionCountsRow
           session={session}
           trailing={null}
-          onPress={() => navigation.navigate(ROUTE.RESULTS, { sessionId: session.id })}
+          onPress={() =>
+            navigation.navigate(ROUTE.RESULTS, { sessionId: session.id, isReadOnly: true })
+          }
           style={styles.session}
         />
         <IconButton

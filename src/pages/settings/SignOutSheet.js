@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 
-import { signOut } from '../../actions/accountActions';
+import { useServices } from '../../hooks';
 import { selectPendingChangeCount } from '../../selectors/syncSelectors';
 import { Banner, ConfirmSheet } from '../../widgets';
 
 export const SignOutSheet = ({ isOpen, onClose }) => {
   const { t } = useTranslation('settings');
-  const dispatch = useDispatch();
+  const { account } = useServices();
   const pendingChangeCount = useSelector(selectPendingChangeCount);
   const hasUnsyncedWork = pendingChangeCount > 0;
 
@@ -15,7 +15,7 @@ export const SignOutSheet = ({ isOpen, onClose }) => {
     <ConfirmSheet
       isOpen={isOpen}
       onClose={onClose}
-      onConfirm={() => dispatch(signOut())}
+      onConfirm={() => account.changeCredentials(null)}
       icon="logout"
       title={t('signOut.title')}
       message={t('signOut.message')}

@@ -26,7 +26,7 @@ const { CANCELLED, GRACE_PERIOD, NONE, PENDING, RENEWAL_DUE, RENEWING, SUSPENDED
 const PAID_PHASES = [RENEWING, RENEWAL_DUE, CANCELLED, GRACE_PERIOD];
 const PHASES_WITH_STORE_ACTION = [CANCELLED, GRACE_PERIOD, SUSPENDED];
 
-/** With `route.params.isScanWaiting`, it leads back to the check once the account has access. */
+/** With `route.params.shouldReturnToScan`, it leads back to the check once the account has access. */
 export const SubscriptionPage = ({ navigation, route }) => {
   const { t } = useTranslation('subscription');
   const { entitlement, phase, billingStore } = useSubscription();
@@ -70,7 +70,7 @@ export const SubscriptionPage = ({ navigation, route }) => {
         />
       );
     }
-    if (route.params?.isScanWaiting && (paidEntitlement || phase === PENDING)) {
+    if (route.params?.shouldReturnToScan && (paidEntitlement || phase === PENDING)) {
       return (
         <Button icon="play" label={t('continueToCheck')} onPress={() => navigation.goBack()} />
       );

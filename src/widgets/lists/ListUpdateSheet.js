@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
 
-import { updateStockList } from '../../actions/listActions';
-import { useAsyncAction, useToast } from '../../hooks';
+import { useAsyncAction, useServices, useToast } from '../../hooks';
 import { Button } from '../controls/Button';
 import { ProgressBar } from '../display/ProgressBar';
 import { Typography } from '../display/Typography';
@@ -40,7 +38,7 @@ const UpdateSummary = ({ list, update: { diff, version } }) => {
  */
 export const ListUpdateSheet = ({ list, update, onClose, onUpdated }) => {
   const { t } = useTranslation('lists');
-  const dispatch = useDispatch();
+  const { listRepository } = useServices();
   const showToast = useToast();
   const saving = useAsyncAction();
   const isLargeRemoval = update?.diff.isLargeRemoval;
@@ -52,8 +50,8 @@ export const ListUpdateSheet = ({ list, update, onClose, onUpdated }) => {
   };
 
   const applyUpdate = () =>
-    saving.run(async task => {
-      await dispatch(updateStockList(list.id, update.version, task));
+    saving.run(async options => {
+      await listRepository.updateList(list.id, update.version, options);
       showToast(t('update.done'));
       onClose();
       onUpdated?.();

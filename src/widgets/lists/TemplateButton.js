@@ -1,13 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
 
-import { shareTemplateFile } from '../../actions/importActions';
-import { useAsyncAction, useErrorToast } from '../../hooks';
+import { buildTemplateFile } from '../../exporter';
+import { useAsyncAction, useErrorToast, useServices } from '../../hooks';
 import { Button } from '../controls/Button';
 
 export const TemplateButton = () => {
   const { t } = useTranslation('import');
-  const dispatch = useDispatch();
+  const { share } = useServices();
   const showError = useErrorToast();
   const sharing = useAsyncAction();
 
@@ -17,7 +16,7 @@ export const TemplateButton = () => {
       variant="text"
       label={t('template.get')}
       isLoading={sharing.isRunning}
-      onPress={() => sharing.run(() => dispatch(shareTemplateFile()).catch(showError))}
+      onPress={() => sharing.run(() => buildTemplateFile(t).then(share.shareFile).catch(showError))}
     />
   );
 };

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { listTrendChecks } from '../../domain/checkHistory';
+import { listTrendSessions } from '../../domain/sessionHistory';
 import { getFoundPercent } from '../../domain/classification';
 import { useFormatters } from '../../hooks';
 import { selectFinishedSessions } from '../../selectors/recordSelectors';
@@ -18,7 +18,7 @@ export const FoundShareChart = ({ listId }) => {
   const { t } = useTranslation('results');
   const { formatDateTime } = useFormatters();
   const sessions = useSelector(selectFinishedSessions);
-  const checks = useMemo(() => listTrendChecks(sessions, listId), [sessions, listId]);
+  const checks = useMemo(() => listTrendSessions(sessions, listId), [sessions, listId]);
   if (checks.length < MIN_CHECK_COUNT) return null;
 
   const percents = checks.map(check => getFoundPercent(check.counts));

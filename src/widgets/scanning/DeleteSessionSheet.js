@@ -1,19 +1,17 @@
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
 
-import { deleteScanSession } from '../../actions/sessionActions';
-import { useFormatters, useToast } from '../../hooks';
+import { useFormatters, useServices, useToast } from '../../hooks';
 import { ConfirmSheet } from '../sheets/ConfirmSheet';
 
 /** Confirms and deletes a finished session. `session` may be absent while the sheet is closed. */
 export const DeleteSessionSheet = ({ session, isOpen, onClose, onDeleted }) => {
   const { t } = useTranslation('sessions');
-  const dispatch = useDispatch();
+  const { resultRepository } = useServices();
   const showToast = useToast();
   const { formatDateTime } = useFormatters();
 
   const deleteSession = async () => {
-    await dispatch(deleteScanSession(session.id));
+    await resultRepository.deleteSession(session.id);
     showToast(t('delete.done'));
     onDeleted?.();
   };

@@ -1,12 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSelector } from 'react-redux';
 
 import { isReadExpired } from '../../domain/carryOver';
-import { useCurrentTime, useDisclosure } from '../../hooks';
+import { useCurrentTime, useDisclosure, usePausedSession } from '../../hooks';
 import { ROUTE } from '../../navigation/routes';
-import { selectResumableSession } from '../../selectors/scanSelectors';
 import { Button } from '../controls/Button';
 import { Card } from '../layout/Card';
 import { DiscardSessionSheet } from './DiscardSessionSheet';
@@ -19,7 +17,7 @@ export const OpenSessionCard = () => {
   const navigation = useNavigation();
   const now = useCurrentTime();
   const discardSheet = useDisclosure();
-  const session = useSelector(selectResumableSession);
+  const session = usePausedSession();
   if (!session) return null;
 
   const { id, listId, filter, startedAt } = session;
@@ -50,7 +48,6 @@ export const OpenSessionCard = () => {
         ) : null}
       </View>
       <DiscardSessionSheet
-        session={session}
         isOpen={discardSheet.isOpen}
         onClose={discardSheet.close}
         onConfirm={() => openScanSession({ listId, filter, replacedSessionId: id })}

@@ -51,7 +51,7 @@ export const SubscriptionRequired = () => {
     >
       <Button
         label={t(phase === SUBSCRIPTION_PHASE.SUSPENDED ? 'required.open' : 'required.seePlans')}
-        onPress={() => navigation.navigate(ROUTE.SUBSCRIPTION, { isScanWaiting: true })}
+        onPress={() => navigation.navigate(ROUTE.SUBSCRIPTION, { shouldReturnToScan: true })}
       />
     </EmptyState>
   );

@@ -1,11 +1,8 @@
-import { useDispatch } from 'react-redux';
-
-import { syncNow } from '../../actions/syncActions';
-import { useAsyncAction } from '../../hooks';
+import { useAsyncAction, useServices } from '../../hooks';
 
 /** Returns the props of a button that syncs at once. */
 export const useSyncNow = () => {
-  const dispatch = useDispatch();
+  const { syncEngine } = useServices();
   const { isRunning, run } = useAsyncAction();
-  return { isLoading: isRunning, onPress: () => run(() => dispatch(syncNow())) };
+  return { isLoading: isRunning, onPress: () => run(() => syncEngine.syncNow()) };
 };

@@ -10,6 +10,7 @@ const APPEARANCES = {
   [SYNC_STATE.OFFLINE]: { icon: 'cloud-off-outline' },
   [SYNC_STATE.FAILED]: { icon: 'cloud-alert-outline', tone: 'warning' },
   [SYNC_STATE.REFUSED]: { icon: 'cloud-alert-outline', tone: 'missing' },
+  [SYNC_STATE.OUTDATED]: { icon: 'cellphone-arrow-down', tone: 'warning' },
 };
 
 /** Returns the sync state with its icon, tone and texts. */

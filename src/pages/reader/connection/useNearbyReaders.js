@@ -1,8 +1,7 @@
 import { useCallback, useEffect, useState } from 'react';
-import { useDispatch } from 'react-redux';
 
-import { scanForReaders } from '../../../actions/readerActions';
 import { READER_ERROR } from '../../../bluetooth';
+import { AppError } from '../../../domain/AppError';
 import { useAsyncData, useServices } from '../../../hooks';
 
 // A reader advertises many times a second, with a signal that varies by a few dB.
@@ -20,19 +19,23 @@ const mergeReader = (readers, nearbyReader) => {
 
 /** Scans on mount, and again whenever the cause of a failure may have been removed. */
 export const useNearbyReaders = () => {
-  const dispatch = useDispatch();
-  const { appState, reader } = useServices();
+  const { appState, permissions, reader } = useServices();
   const [readers, setReaders] = useState([]);
   // Each new object starts a scan.
   const [request, setRequest] = useState({ shouldPrompt: true });
 
   const runScan = useCallback(
-    ({ signal }) => {
+    async ({ signal }) => {
       setReaders([]);
+      const { checkBluetooth, requestBluetooth } = permissions;
+      const status = await (request.shouldPrompt ? requestBluetooth() : checkBluetooth());
+      if (status !== 'granted') {
+        throw new AppError(READER_ERROR.PERMISSION_DENIED, `The Bluetooth permission is ${status}`);
+      }
       const onReader = nearbyReader => setReaders(current => mergeReader(current, nearbyReader));
-      return dispatch(scanForReaders({ ...request, onReader, signal }));
+      await reader.scan({ onReader, signal });
     },
-    [dispatch, request]
+    [permissions, reader, request]
   );
   const { isLoading, error } = useAsyncData(runScan);
 

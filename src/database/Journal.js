@@ -1,0 +1,98 @@
+import { forEachChunk, splitArray } from './chunks';
+import { COLLECTION } from './format';
+import { TAG_READ_CODEC } from './rowCodecs';
+import { putLocalSession } from './scanSessions';
+import { requireDocument } from './Transaction';
+
+const SEGMENT_ROW_COUNT = 1000;
+const MAX_SPARSE_SEGMENT_COUNT = 8;
+
+const selectSegmentsToCompact = (segments, changedRowCount) => {
+  const sparseSegments = segments
+    .filter(({ liveReads }) => liveReads.size < SEGMENT_ROW_COUNT / 2)
+    .sort((first, second) => first.liveReads.size - second.liveReads.size);
+  if (sparseSegments.length < MAX_SPARSE_SEGMENT_COUNT) return [];
+
+  let remainingRowCount = changedRowCount + SEGMENT_ROW_COUNT;
+  return sparseSegments.filter(({ liveReads }) => {
+    remainingRowCount -= liveReads.size;
+    return remainingRowCount >= 0;
+  });
+};
+
+/**
+ * The reads of an open session: a list of chunks, called segments, in which the last row of an EPC
+ * is its live row. A flush also moves the live rows out of a few sparse segments and drops those.
+ * Its cost therefore follows the size of the change, and the journal holds about two rows per tag
+ * at most.
+ */
+export class Journal {
+  #store;
+  #segments = [];
+  #segmentsByEpc = new Map();
+  #pendingReadsByEpc = new Map();
+
+  constructor(store) {
+    this.#store = store;
+  }
+
+  static async open(store, sessionId, options) {
+    const journal = new Journal(store);
+    const chunkIds = store.get(COLLECTION.JOURNAL, sessionId)?.chunkIds ?? [];
+    await store.retainChunks(chunkIds, () =>
+      forEachChunk(chunkIds, options, async chunkId => {
+        journal.#addSegment(chunkId, TAG_READ_CODEC.decode(await store.readChunk(chunkId)));
+      })
+    );
+    return journal;
+  }
+
+  /** Returns the last stored read of each EPC, in no particular order. */
+  listStoredReads() {
+    return this.#segments.flatMap(({ liveReads }) => [...liveReads.values()]);
+  }
+
+  /** Buffers a read until the next flush that succeeds. */
+  addRead(tagRead) {
+    this.#pendingReadsByEpc.set(tagRead.epc, tagRead);
+  }
+
+  /** Stores the buffered reads and `session` in one write, unless neither has changed. */
+  flush(session) {
+    return this.#store.runTransaction(transaction => {
+      const { status } = requireDocument(transaction, COLLECTION.SCAN_SESSION, session.id);
+      const pendingCount = this.#pendingReadsByEpc.size;
+      if (pendingCount === 0 && status === session.status) return;
+
+      const compacted = selectSegmentsToCompact(this.#segments, pendingCount);
+      const kept = this.#segments.filter(segment => !compacted.includes(segment));
+      const readsByEpc = new Map(compacted.flatMap(({ liveReads }) => [...liveReads]));
+      this.#pendingReadsByEpc.forEach((tagRead, epc) => readsByEpc.set(epc, tagRead));
+      const batches = splitArray([...readsByEpc.values()], SEGMENT_ROW_COUNT);
+      const newChunkIds = batches.map(batch =>
+        transaction.addChunk(JSON.stringify(TAG_READ_CODEC.encode(batch)))
+      );
+
+      putLocalSession(transaction, session);
+      const chunkIds = [...kept.map(({ chunkId }) => chunkId), ...newChunkIds];
+      transaction.put(COLLECTION.JOURNAL, { id: session.id, chunkIds });
+      transaction.afterCommit(() => {
+        this.#segments = kept;
+        batches.forEach((batch, index) => this.#addSegment(newChunkIds[index], batch));
+      });
+    });
+  }
+
+  #addSegment(chunkId, tagReads) {
+    const segment = { chunkId, liveReads: new Map() };
+    for (const tagRead of tagReads) {
+      const { epc } = tagRead;
+      this.#segmentsByEpc.get(epc)?.liveReads.delete(epc);
+      this.#segmentsByEpc.set(epc, segment);
+      segment.liveReads.set(epc, tagRead);
+      // A tag that was read again during the write stays pending.
+      if (this.#pendingReadsByEpc.get(epc) === tagRead) this.#pendingReadsByEpc.delete(epc);
+    }
+    this.#segments.push(segment);
+  }
+}

@@ -1,0 +1,59 @@
+/**
+ * @typedef {object} Field One property of a row. Storage and sync address it by name.
+ * @property {string} name
+ * @property {any} [emptyValue] What a row without the field has. The default is `null`.
+ * @property {string} [type] Of an item field: a `FIELD_TYPE` value, which selects its cell parser.
+ * @property {boolean} [isRequired] Of an item field: an import needs a column for it.
+ * @property {number} [columnWidth] Of an item field: characters in the report and the template.
+ */
+
+export const FIELD_TYPE = {
+  EPC: 'epc',
+  TEXT: 'text',
+  /** Text that many items share. */
+  LABEL: 'label',
+  QUANTITY: 'quantity',
+};
+
+/** @type {Field[]} In the order of Match columns. */
+export const ITEM_FIELDS = [
+  // Upper-case hexadecimal.
+  { name: 'epc', type: FIELD_TYPE.EPC, isRequired: true, columnWidth: 32 },
+  { name: 'stockCode', type: FIELD_TYPE.TEXT, isRequired: true, columnWidth: 18 },
+  { name: 'name', type: FIELD_TYPE.TEXT, columnWidth: 34 },
+  { name: 'group', type: FIELD_TYPE.LABEL, columnWidth: 18 },
+  { name: 'location', type: FIELD_TYPE.LABEL, columnWidth: 20 },
+  // The units that the tag stands for.
+  { name: 'qty', type: FIELD_TYPE.QUANTITY, columnWidth: 16 },
+];
+
+/** @type {Field[]} What a result copies from the read of its tag. */
+export const READ_FIELDS = [
+  { name: 'readCount', emptyValue: 0 },
+  { name: 'lastRssi' },
+  { name: 'lastReadAt' },
+  { name: 'foundManually', emptyValue: false },
+];
+
+export const RESULT_FIELDS = [
+  ...ITEM_FIELDS,
+  { name: 'category' },
+  ...READ_FIELDS,
+  { name: 'note' },
+];
+
+export const TAG_READ_FIELDS = [{ name: 'epc' }, { name: 'firstSeen' }, ...READ_FIELDS];
+
+export const TAG_NOTE_FIELDS = [{ name: 'epc' }, { name: 'note' }];
+
+export const listFieldNames = fields => fields.map(({ name }) => name);
+
+export const buildEmptyRow = fields =>
+  Object.fromEntries(fields.map(({ name, emptyValue = null }) => [name, emptyValue]));
+
+/** Copies `fields` from `source` to `row`, and returns `row`. */
+export const copyFields = (row, source, fields) => {
+  // eslint-disable-next-line no-param-reassign
+  for (const { name } of fields) row[name] = source[name];
+  return row;
+};

@@ -1,0 +1,25 @@
+/** Returns the `TagRead` of a tag after one more inventory read. */
+export const addInventoryRead = (previousRead, { epc, rssi }, readAt) => ({
+  epc,
+  firstSeen: previousRead?.firstSeen ?? readAt,
+  readCount: (previousRead?.readCount ?? 0) + 1,
+  lastRssi: Math.round(rssi),
+  lastReadAt: readAt,
+  // The read supersedes a manual find, whose undo would otherwise make a read tag missing.
+  foundManually: false,
+});
+
+/** Returns the `TagRead` of a manual find. `rssi` is `null` if the search never read the tag. */
+export const createManualRead = ({ epc, rssi, readCount }, markedAt) => ({
+  epc,
+  firstSeen: markedAt,
+  readCount,
+  lastRssi: rssi === null ? null : Math.round(rssi),
+  lastReadAt: markedAt,
+  foundManually: true,
+});
+
+/** The journal only appends, so it records the removal of a read as this row. */
+export const createReadTombstone = tagRead => ({ ...tagRead, readCount: 0, foundManually: false });
+
+export const isReadTombstone = tagRead => tagRead.readCount === 0 && !tagRead.foundManually;

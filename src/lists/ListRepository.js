@@ -1,0 +1,119 @@
+import { RECORD_TYPE } from '../domain/records';
+import {
+  checkHasItems,
+  cleanListName,
+  diffItems,
+  findSavedTable,
+  getImportOptions,
+  makeListNameUnique,
+  validateTable,
+} from '../importer';
+import { StepRunner } from '../tasks';
+
+/**
+ * @typedef {object} ListVersion Validated items that are not saved yet, and where they came from.
+ * @property {import('./SourceReader').Source} source
+ * @property {import('../importer/table').Table} table
+ * @property {Object<string, string>} mapping
+ * @property {boolean} skipZeroQty
+ * @property {import('../importer/validateTable').ValidationResult} result
+ */
+
+/**
+ * @typedef {object} ListUpdate What replacing a list with `version` would change.
+ * @property {ListVersion} version
+ * @property {import('../importer/diffItems').ItemDiff} diff
+ * @property {boolean} hasChanges
+ */
+
+const getListFields = ({ source, table, mapping, skipZeroQty, result }) => ({
+  sourceType: source.sourceType,
+  sourceRef: source.sourceRef,
+  mapping,
+  importOptions: getImportOptions(table, skipZeroQty),
+  skippedRowCount: result.skippedRowCount,
+  lastRefreshedAt: source.readAt,
+});
+
+/** Reads and changes stock lists. */
+export class ListRepository {
+  #clock;
+  #database;
+
+  constructor({ clock, database }) {
+    this.#clock = clock;
+    this.#database = database;
+  }
+
+  loadItems(snapshotId, options) {
+    return this.#database.readItems(snapshotId, options);
+  }
+
+  /** Saves a `ListVersion` as a new list, and resolves to it. A taken `name` gains " (2)". */
+  async createList(name, version, options) {
+    checkHasItems(version.result);
+    const takenNames = this.#database.getRecords(RECORD_TYPE.STOCK_LIST).map(list => list.name);
+    const fields = {
+      ...getListFields(version),
+      name: makeListNameUnique(name, takenNames),
+      createdAt: this.#clock.getTime(),
+    };
+    const list = await this.#database.createStockList(fields, version.result.items, options);
+    await this.#saveFileReference(list.id, version.source);
+    return list;
+  }
+
+  /** Resolves to a `ListUpdate`, and writes nothing. */
+  async planUpdate(list, version, options) {
+    const { result } = version;
+    checkHasItems(result);
+    const steps = new StepRunner(2, options);
+    const currentItems = await steps.runNext(step => this.loadItems(list.snapshotId, step));
+    const diff = await steps.runNext(step => diffItems(currentItems, result.items, step));
+    const hasChanges =
+      diff.added.length + diff.removed.length + diff.changed.length > 0 ||
+      result.skippedRowCount !== list.skippedRowCount ||
+      version.source.sourceRef !== list.sourceRef;
+    return { version, diff, hasChanges };
+  }
+
+  /**
+   * Applies the saved mapping of `list` to `source`, and leaves the items as they are. Resolves to
+   * `{ update }`, or to `{ layoutChange }` when the mapping no longer applies. An update without
+   * changes needs no confirmation, so it is recorded here as the list's latest refresh.
+   */
+  async planRefresh(list, source, options) {
+    const { table, layoutChange } = findSavedTable(source.sheets, list);
+    if (layoutChange) return { layoutChange };
+
+    const settings = { mapping: list.mapping, skipZeroQty: list.importOptions.skipZeroQty };
+    const steps = new StepRunner(2, options);
+    const result = await steps.runNext(step => validateTable(table, settings, step));
+    const version = { source, table, ...settings, result };
+    const update = await steps.runNext(step => this.planUpdate(list, version, step));
+    if (!update.hasChanges) {
+      await this.#database.confirmStockListItems(list.id, list.snapshotId, getListFields(version));
+      await this.#saveFileReference(list.id, source);
+    }
+    return { update };
+  }
+
+  async updateList(listId, version, options) {
+    const { items } = version.result;
+    await this.#database.replaceStockListItems(listId, getListFields(version), items, options);
+    await this.#saveFileReference(listId, version.source);
+  }
+
+  renameList(listId, name) {
+    return this.#database.renameStockList(listId, cleanListName(name));
+  }
+
+  deleteList(listId) {
+    return this.#database.deleteStockList(listId);
+  }
+
+  // The list is already saved, so a failure only means that Refresh asks for the file.
+  #saveFileReference(listId, { fileReference }) {
+    return this.#database.saveFileReference(listId, fileReference).catch(() => {});
+  }
+}

@@ -1,0 +1,2 @@
+export { ListRepository } from './ListRepository';
+export { SourceReader } from './SourceReader';

@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAsyncData, useServices } from '../../hooks';
+import { LoadingState } from '../../widgets';
+import { SubscriptionRequired } from '../../widgets/subscription';
+import { ScanStatusPage } from './ScanStatusPage';
+import { SessionConflict } from './SessionConflict';
+import { SessionError } from './SessionError';
+import { useHasScanAccess } from './useHasScanAccess';
+
+const SessionCreator = ({ request }) => {
+  const { t } = useTranslation('scanning');
+  const { scanner } = useServices();
+  const navigation = useNavigation();
+
+  const createSession = useCallback(
+    async options => {
+      const sessionId = await scanner.createSession(request, options);
+      if (!options.signal.aborted) navigation.replaceParams({ sessionId });
+    },
+    [navigation, request, scanner]
+  );
+  const { error, progress, reload } = useAsyncData(createSession);
+
+  if (error?.code === 'scan_session_conflict') {
+    const { sessionId } = error.details;
+    return (
+      <SessionConflict
+        onResume={() => navigation.replaceParams({ sessionId })}
+        onReplace={() => navigation.setParams({ replacedSessionId: sessionId })}
+      />
+    );
+  }
+
+  return (
+    <ScanStatusPage>
+      {error ? (
+        <SessionError error={error} onRetry={reload} />
+      ) : (
+        <LoadingState message={t('preparing')} progress={progress} />
+      )}
+    </ScanStatusPage>
+  );
+};
+
+/** Creates the session that `request` describes, or shows what prevents it. */
+export const NewSessionLoader = ({ request }) =>
+  useHasScanAccess() ? (
+    <SessionCreator request={request} />
+  ) : (
+    <ScanStatusPage>
+      <SubscriptionRequired />
+    </ScanStatusPage>
+  );

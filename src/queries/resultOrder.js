@@ -1,0 +1,19 @@
+import { sortItems } from './itemOrder';
+
+const RESULT_ORDER = { field: 'stockCode', isDescending: false };
+
+/** Returns the results of `category`, sorted by stock code and then EPC. */
+export const listCategoryResults = (results, category, options) =>
+  sortItems(
+    results.filter(result => result.category === category),
+    RESULT_ORDER,
+    options
+  );
+
+/** Moves manual finds to the front and noted results to the end, and keeps the order otherwise. */
+export const orderForReview = results =>
+  [].concat(
+    results.filter(result => result.foundManually),
+    results.filter(result => !result.foundManually && !result.note),
+    results.filter(result => !result.foundManually && result.note)
+  );

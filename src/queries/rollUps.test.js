@@ -1,0 +1,64 @@
+import { buildResult } from '../../dev/testing/builders';
+import { CATEGORY } from '../domain/classification';
+import { rollUpResults } from './rollUps';
+
+const buildMissing = overrides => buildResult({ category: CATEGORY.MISSING, ...overrides });
+
+const listValues = async (results, field) =>
+  (await rollUpResults(results, field)).map(rollUp => rollUp.value);
+
+describe('rollUpResults', () => {
+  it('totals found and short in tags and in units', async () => {
+    const results = [buildResult({ qty: 10 }), buildResult({ qty: 2 }), buildMissing({ qty: 5 })];
+
+    expect(await rollUpResults(results, 'stockCode')).toMatchObject([
+      {
+        value: 'RG-1000',
+        foundTagCount: 2,
+        missingTagCount: 1,
+        foundUnitCount: 12,
+        missingUnitCount: 5,
+      },
+    ]);
+  });
+
+  it.each([CATEGORY.EXTRA, CATEGORY.UNKNOWN])('does not expect an %s tag', async category => {
+    expect(await rollUpResults([buildResult({ category })], 'group')).toEqual([]);
+  });
+
+  it('puts the largest shortage in units first', async () => {
+    const results = [
+      buildResult({ group: 'Complete' }),
+      buildMissing({ group: 'Two tags' }),
+      buildMissing({ group: 'Two tags' }),
+      buildMissing({ group: 'Whole box', qty: 50 }),
+    ];
+
+    expect(await listValues(results, 'group')).toEqual(['Whole box', 'Two tags', 'Complete']);
+  });
+
+  it('puts a missing tag of zero units before a complete row', async () => {
+    const results = [buildResult({ group: 'A' }), buildMissing({ group: 'B', qty: 0 })];
+
+    expect(await listValues(results, 'group')).toEqual(['B', 'A']);
+  });
+
+  it('joins locations that differ only in letter case and spaces', async () => {
+    const results = [
+      buildResult({ location: 'back  room' }),
+      buildResult({ location: 'Back room' }),
+    ];
+
+    expect(await listValues(results, 'location')).toEqual(['Back room']);
+  });
+
+  it('keeps stock codes that differ in letter case apart', async () => {
+    const results = [buildResult({ stockCode: 'ab1' }), buildResult({ stockCode: 'AB1' })];
+
+    expect(await listValues(results, 'stockCode')).toEqual(['AB1', 'ab1']);
+  });
+
+  it('totals items with no value under the empty string', async () => {
+    expect(await listValues([buildResult({ location: null })], 'location')).toEqual(['']);
+  });
+});

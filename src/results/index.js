@@ -1,0 +1,2 @@
+export { loadOtherListNames, loadPreviousOutcomes } from './resultHints';
+export { ResultRepository } from './ResultRepository';

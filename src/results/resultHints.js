@@ -1,0 +1,83 @@
+import { listEarlierSessions } from '../domain/sessionHistory';
+import { CATEGORY } from '../domain/classification';
+import { createFilterPredicate } from '../domain/filter';
+import { RECORD_TYPE } from '../domain/records';
+import { forEachInBatches } from '../tasks';
+
+/**
+ * @typedef {object} PreviousOutcome What the previous session that covered an item found.
+ * @property {boolean} wasMissing
+ * @property {number} finishedAt
+ */
+
+/** Resolves to no rows for results that are neither on this device nor reachable. */
+const loadAvailableResults = async (resultRepository, sessionId, options) => {
+  try {
+    return await resultRepository.loadResults(sessionId, options);
+  } catch (error) {
+    if (error.code === 'results_unavailable_offline') return [];
+    throw error;
+  }
+};
+
+/**
+ * Looks each missing item up in the latest earlier session whose filter covers it. Manual finds are
+ * included, because an undo makes them missing again.
+ *
+ * @returns {Promise<Map<string, PreviousOutcome>>} By EPC, where the outcome is known.
+ */
+export const loadPreviousOutcomes = async (
+  { database, resultRepository },
+  { session, results },
+  options
+) => {
+  const outcomesByEpc = new Map();
+  let uncoveredRows = results.filter(row => row.category === CATEGORY.MISSING || row.foundManually);
+
+  for (const earlierSession of listEarlierSessions(
+    session,
+    database.getRecords(RECORD_TYPE.SCAN_SESSION)
+  )) {
+    const isCovered = createFilterPredicate(earlierSession.filter);
+    const coveredEpcs = new Set();
+    const remainingRows = [];
+    const assignRow = row => (isCovered(row) ? coveredEpcs.add(row.epc) : remainingRows.push(row));
+    await forEachInBatches(uncoveredRows, assignRow, options);
+    uncoveredRows = remainingRows;
+    if (coveredEpcs.size === 0) continue;
+
+    const recordOutcome = ({ epc, category }) => {
+      if (!coveredEpcs.has(epc)) return;
+      const wasMissing = category === CATEGORY.MISSING;
+      outcomesByEpc.set(epc, { wasMissing, finishedAt: earlierSession.finishedAt });
+    };
+    const earlierResults = await loadAvailableResults(resultRepository, earlierSession.id, options);
+    await forEachInBatches(earlierResults, recordOutcome, options);
+  }
+  return outcomesByEpc;
+};
+
+/**
+ * Looks each unknown tag up in the user's other lists, most recently refreshed first.
+ *
+ * @returns {Promise<Map<string, string>>} The name of the list that holds a tag, by EPC.
+ */
+export const loadOtherListNames = async ({ database }, { session, results }, options) => {
+  const listNamesByEpc = new Map();
+  const unresolvedEpcs = new Set(
+    results.filter(row => row.category === CATEGORY.UNKNOWN).map(row => row.epc)
+  );
+  const otherLists = database
+    .getRecords(RECORD_TYPE.STOCK_LIST)
+    .filter(({ id }) => id !== session.listId)
+    .sort((first, second) => second.lastRefreshedAt - first.lastRefreshedAt);
+
+  for (const { name, snapshotId } of otherLists) {
+    if (unresolvedEpcs.size === 0) break;
+    const resolveEpc = ({ epc }) => {
+      if (unresolvedEpcs.delete(epc)) listNamesByEpc.set(epc, name);
+    };
+    await forEachInBatches(await database.readItems(snapshotId, options), resolveEpc, options);
+  }
+  return listNamesByEpc;
+};

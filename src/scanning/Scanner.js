@@ -1,0 +1,281 @@
+import { Mutex } from 'async-mutex';
+import throttle from 'lodash.throttle';
+
+import { AppError } from '../domain/AppError';
+import { CATEGORY } from '../domain/classification';
+import { RECORD_TYPE, SESSION_STATUS } from '../domain/records';
+import { isFinished } from '../domain/sessions';
+import { addInventoryRead, createManualRead, createReadTombstone } from '../domain/tagReads';
+import { createEvent, StepRunner } from '../tasks';
+import { buildResult, buildResults, listCategoryRows } from './buildResults';
+import { Inventory } from './Inventory';
+import { buildDraft, loadSessionTags, saveDraft } from './sessionLoading';
+
+const { DRAFT, PAUSED, SCANNING } = SESSION_STATUS;
+export const PUBLISH_INTERVAL_MS = 250;
+
+/**
+ * @typedef {object} ScanSnapshot It never changes: each change publishes a new one.
+ * @property {?import('../domain/records').ScanSession} session With its live status and counts.
+ * @property {boolean} isLoaded Its tags are in memory. The properties below exist only then.
+ * @property {import('../domain/records').SessionResult[]} recentResults Newest first.
+ * @property {import('../domain/locationProgress').LocationProgress[]} locations
+ * @property {number} readRate
+ * @property {?AppError} error The failure that paused the session.
+ */
+
+const createClosedError = sessionId =>
+  new AppError('scan_session_closed', `Session ${sessionId} is not open`);
+
+/** Owns this device's open session, of which there is at most one, and each change of its status. */
+export class Scanner {
+  #services;
+  #inventory;
+  #session = null;
+  /** `{ tagIndex, journal }`, once the session is loaded. */
+  #tags = null;
+  #readerError = null;
+  #writeError = null;
+  #snapshot;
+  #lifecycleMutex = new Mutex();
+  #changeEvent = createEvent();
+  #newTagEvent = createEvent();
+  #publishThrottled = throttle(() => this.#publish(), PUBLISH_INTERVAL_MS);
+
+  /** `listener()` is throttled for reads, and immediate for any other change. */
+  onChange = this.#changeEvent.subscribe;
+  onNewTag = this.#newTagEvent.subscribe;
+
+  constructor({ clock, database, reader, resultRepository }) {
+    this.#services = { clock, database, resultRepository };
+    this.#inventory = new Inventory(reader, {
+      onTag: tag => this.#addInventoryRead(tag),
+      onInterval: () => this.flush(),
+      onDisconnect: () => this.pause(),
+      onFault: error => {
+        this.#readerError = error;
+        return this.pause();
+      },
+    });
+    const session = this.#listStoredSessions().find(({ status }) => status !== DRAFT);
+    this.#setSession(session ? { ...session, status: PAUSED } : null);
+    this.#deleteUnusedDrafts();
+  }
+
+  /** @returns {ScanSnapshot} */
+  getSnapshot() {
+    return this.#snapshot;
+  }
+
+  /**
+   * Opens a draft for the `request` of `buildDraft`, and resolves to its ID. It is refused while a
+   * started session is open, unless `request.replacedSessionId` names that session.
+   */
+  createSession(request, options) {
+    return this.#lifecycleMutex.runExclusive(async () => {
+      const sessionId = this.#session?.id;
+      if (this.#session?.status !== DRAFT && sessionId && sessionId !== request.replacedSessionId) {
+        const details = { sessionId };
+        throw new AppError('scan_session_conflict', `Session ${sessionId} is open`, { details });
+      }
+
+      const steps = new StepRunner(2, options);
+      const draft = await steps.runNext(step => buildDraft(this.#services, request, step));
+      // The replaced session is deleted only now that its successor is known to be valid.
+      await this.#deleteSession();
+      try {
+        const tags = await steps.runNext(step => saveDraft(this.#services.database, draft, step));
+        this.#setSession(draft.session, tags);
+        return draft.session.id;
+      } finally {
+        await this.#deleteUnusedDrafts();
+      }
+    });
+  }
+
+  resumeSession(sessionId, options) {
+    return this.#lifecycleMutex.runExclusive(async () => {
+      if (this.#session?.id !== sessionId) throw createClosedError(sessionId);
+      if (this.#tags) return;
+      const tags = await loadSessionTags(this.#services.database, this.#session, options);
+      this.#setSession(this.#session, tags);
+    });
+  }
+
+  finishSession(sessionId, options) {
+    return this.#lifecycleMutex.runExclusive(async () => {
+      const { clock, database, resultRepository } = this.#services;
+      const { tagIndex } = this.#getTags(sessionId);
+      await this.pause();
+
+      const session = { ...this.#session, finishedAt: clock.getTime() };
+      const notesByEpc = await resultRepository.loadNotes(session.listId);
+      const steps = new StepRunner(2, options);
+      const results = await steps.runNext(step => buildResults(tagIndex, notesByEpc, step));
+      await steps.runNext(step => database.finishScanSession(session, results, step));
+      this.#setSession(null);
+    });
+  }
+
+  discardSession(sessionId) {
+    return this.#lifecycleMutex.runExclusive(async () => {
+      if (this.#session?.id === sessionId) await this.#deleteSession();
+    });
+  }
+
+  /** Pauses a session whose screen has closed, or deletes it if it is an untouched draft. */
+  releaseSession(sessionId) {
+    return this.#lifecycleMutex.runExclusive(async () => {
+      if (this.#session?.id !== sessionId) return;
+      if (this.#session.status === DRAFT) this.#setSession(null);
+      await this.pause();
+      await this.#deleteUnusedDrafts();
+    });
+  }
+
+  /** Has no effect while a session is being opened, finished or deleted. It never rejects. */
+  async start() {
+    if (this.#lifecycleMutex.isLocked() || !this.#tags || this.#session.status === SCANNING) return;
+    this.#readerError = null;
+    this.#setStatus(SCANNING);
+    await Promise.all([this.flush(), this.#inventory.start()]);
+  }
+
+  /** Resolves when the reader has stopped and the last write has ended. It never rejects. */
+  async pause() {
+    // The first write does not wait for the reader, whose timeouts Android suspends in the
+    // background. The second stores the reads that the reader still had in its buffer.
+    await Promise.all([this.#stopInventory(), this.flush()]);
+    await this.flush();
+  }
+
+  /** Resolves to the write's error or `null`. Unsaved changes stay in memory for the next call. */
+  async flush() {
+    const tags = this.#tags;
+    const error = await tags?.journal.flush(this.#getLiveSession()).catch(failure => failure);
+    if (tags !== this.#tags) return null;
+
+    this.#writeError = error ?? null;
+    if (error) this.#stopInventory();
+    if (this.#session?.status === SCANNING) this.#publishThrottled();
+    else this.#publish();
+    return this.#writeError;
+  }
+
+  /** Takes `{ category, query }`. */
+  async listRows(sessionId, search, options) {
+    return listCategoryRows(this.#getTags(sessionId).tagIndex, search, options);
+  }
+
+  listMissingItems(sessionId) {
+    return this.listRows(sessionId, { category: CATEGORY.MISSING });
+  }
+
+  /** Moves a missing item to matched. `find` is `{ epc, rssi, readCount }`. */
+  async markFound(sessionId, find) {
+    const { tagIndex } = this.#getTags(sessionId);
+    if (tagIndex.getCategory(find.epc) === CATEGORY.MISSING) {
+      if (this.#session.status === DRAFT) this.#setStatus(PAUSED);
+      this.#setRead(createManualRead(find, this.#services.clock.getTime()));
+    }
+    await this.#flushOrThrow();
+  }
+
+  async undoFound(sessionId, epc) {
+    const { tagIndex, journal } = this.#getTags(sessionId);
+    if (tagIndex.getRead(epc)?.foundManually) {
+      journal.addRead(createReadTombstone(tagIndex.getRead(epc)));
+      tagIndex.deleteItemRead(epc);
+    }
+    await this.#flushOrThrow();
+  }
+
+  async close() {
+    await this.pause();
+    this.#setSession(null);
+    this.#publishThrottled.cancel();
+  }
+
+  #listStoredSessions() {
+    const sessions = this.#services.database.getRecords(RECORD_TYPE.SCAN_SESSION);
+    return sessions.filter(session => !isFinished(session));
+  }
+
+  #getTags(sessionId) {
+    if (this.#session?.id !== sessionId || !this.#tags) throw createClosedError(sessionId);
+    return this.#tags;
+  }
+
+  #getLiveSession() {
+    return { ...this.#session, counts: this.#tags.tagIndex.counter.getCounts() };
+  }
+
+  #setSession(session, tags = null) {
+    this.#session = session;
+    this.#tags = tags;
+    this.#readerError = null;
+    this.#writeError = null;
+    this.#publish();
+  }
+
+  #setStatus(status) {
+    this.#session = { ...this.#session, status };
+    this.#publish();
+  }
+
+  #stopInventory() {
+    const readerStopped = this.#inventory.stop();
+    if (this.#session?.status === SCANNING) this.#setStatus(PAUSED);
+    return readerStopped;
+  }
+
+  #setRead(tagRead) {
+    this.#tags.tagIndex.setRead(tagRead);
+    this.#tags.journal.addRead(tagRead);
+  }
+
+  #addInventoryRead(tag) {
+    const previousRead = this.#tags.tagIndex.getRead(tag.epc);
+    this.#setRead(addInventoryRead(previousRead, tag, this.#services.clock.getTime()));
+    if (previousRead) return;
+    this.#publishThrottled();
+    this.#newTagEvent.emit();
+  }
+
+  async #flushOrThrow() {
+    const error = await this.flush();
+    if (error) throw error;
+  }
+
+  async #deleteSession() {
+    if (!this.#session) return;
+    await this.pause();
+    await this.#services.database.deleteScanSession(this.#session.id);
+    this.#setSession(null);
+  }
+
+  /** A draft that cannot be deleted is shown nowhere, and the next call tries again. */
+  #deleteUnusedDrafts() {
+    const drafts = this.#listStoredSessions().filter(
+      ({ id, status }) => status === DRAFT && id !== this.#session?.id
+    );
+    return Promise.allSettled(
+      drafts.map(({ id }) => this.#services.database.deleteScanSession(id))
+    );
+  }
+
+  #publish() {
+    const tagIndex = this.#tags?.tagIndex;
+    this.#snapshot = tagIndex
+      ? {
+          session: this.#getLiveSession(),
+          isLoaded: true,
+          recentResults: tagIndex.listRecentEpcs().map(epc => buildResult(tagIndex, epc)),
+          locations: tagIndex.counter.listLocations(),
+          readRate: this.#inventory.readRate,
+          error: this.#writeError ?? this.#readerError,
+        }
+      : { session: this.#session, isLoaded: false };
+    this.#changeEvent.emit();
+  }
+}

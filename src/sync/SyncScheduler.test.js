@@ -1,0 +1,68 @@
+import { SyncScheduler, POLL_INTERVAL_MS } from './SyncScheduler';
+
+let runSync;
+let scheduler;
+
+/** Runs the next `runCount` scheduled syncs, and returns the delay before each. */
+const measureDelays = async runCount => {
+  const delays = [];
+  while (delays.length < runCount) {
+    const startTime = Date.now();
+    await jest.advanceTimersToNextTimerAsync();
+    delays.push(Date.now() - startTime);
+  }
+  return delays;
+};
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  jest.spyOn(Math, 'random').mockReturnValue(1);
+  runSync = jest.fn(async () => null);
+  scheduler = new SyncScheduler(runSync);
+  scheduler.start();
+});
+
+afterEach(async () => {
+  await scheduler.stop();
+  jest.restoreAllMocks();
+  jest.useRealTimers();
+});
+
+it('doubles the retry delay up to the poll interval', async () => {
+  runSync.mockResolvedValue(new Error('offline'));
+
+  await scheduler.requestSync();
+
+  expect(await measureDelays(7)).toEqual([1000, 2000, 4000, 8000, 16000, 32000, POLL_INTERVAL_MS]);
+});
+
+it('returns to polling after a success', async () => {
+  runSync.mockResolvedValueOnce(new Error('offline'));
+
+  await scheduler.requestSync();
+
+  expect(await measureDelays(2)).toEqual([1000, POLL_INTERVAL_MS]);
+});
+
+it('answers all requests made during a run with one more run', async () => {
+  runSync.mockImplementationOnce(async () => {
+    scheduler.requestSync();
+    scheduler.requestSync();
+    return null;
+  });
+
+  scheduler.requestSync();
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(runSync).toHaveBeenCalledTimes(2);
+});
+
+it('runs nothing after it has stopped', async () => {
+  await scheduler.requestSync();
+
+  await scheduler.stop();
+  await scheduler.requestSync();
+  await jest.advanceTimersByTimeAsync(POLL_INTERVAL_MS);
+
+  expect(runSync).toHaveBeenCalledTimes(1);
+});
