@@ -1,3 +1,16 @@
+/**
+ * Playwright clicks faster than a person, so the app would take two clicks at one point for a
+ * double tap. This dates each `click()` a second after the last, and leaves `dblclick()` as it is.
+ */
+const spaceClickTimestamps = () => {
+  let offsetMs = 0;
+  const shiftTimestamp = event => {
+    if (event.detail < 2) offsetMs += 1000;
+    Object.defineProperty(event, 'timeStamp', { value: event.timeStamp + offsetMs });
+  };
+  window.addEventListener('click', shiftTimestamp, { capture: true });
+};
+
 /** Opens the preview in a new context, with `credentials` in the stand-in keychain. */
 export const openApp = async ({ browser, previewUrl, credentials, onError, contextOptions }) => {
   const { accountId, email, token } = credentials ?? {};
@@ -8,6 +21,7 @@ export const openApp = async ({ browser, previewUrl, credentials, onError, conte
     ...contextOptions,
     storageState: { cookies: [], origins: [{ origin: previewUrl, localStorage }] },
   });
+  await context.addInitScript(spaceClickTimestamps);
 
   const page = await context.newPage();
   page.on('pageerror', error => onError(error.stack));

@@ -12,6 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAndroidBack, useReducedMotion } from '../../hooks';
 import { PAGE_MARGIN, RADIUS, createStylesHook } from '../../theme';
+import { ignoreDoubleTap } from '../controls/ignoreDoubleTap';
 import { SheetHostContext } from './SheetHost';
 
 const SLIDE_DURATION_MS = 220;
@@ -81,7 +82,7 @@ export const SheetOverlay = ({ isVisible, onClose, label, children }) => {
           <Pressable
             aria-hidden
             tabIndex={-1}
-            onPress={handleBackdropPress}
+            onPress={ignoreDoubleTap(handleBackdropPress)}
             style={[styles.fill, { minHeight: insets.top + 40 }]}
           />
           <Animated.View
