@@ -1,6 +1,9 @@
-import { openTab, pressButton } from '../support/app';
+import { buildItems, buildReminder } from '../../dev/testing/builders';
+import { REPEAT } from '../../src/domain/records';
+import { getButton, openTab, pressButton } from '../support/app';
 import { test } from '../support/fixtures';
 import { blockNotifications } from '../support/reminders';
+import { seedPhone } from '../support/seedPhone';
 import { captureScreen, captureWithText } from './captureScreen';
 import { seedShop } from './seedShop';
 
@@ -18,6 +21,31 @@ test('Reminders', async ({ page, account }) => {
   await captureScreen(page, 'reminders-inexact');
   await blockNotifications(page);
   await captureScreen(page, 'reminders-blocked');
+});
+
+test('Reminders that need attention', async ({ page, account }) => {
+  const getDate = dayOffset =>
+    page.evaluate(
+      offset => new Date(Date.now() + offset * 864e5).toLocaleDateString('sv'),
+      dayOffset
+    );
+  const reminders = [
+    { date: await getDate(-3), filter: { group: null, location: 'Window' } },
+    { date: await getDate(1) },
+  ];
+  await seedPhone({ page, account }, async ({ addList, database }) => {
+    const list = await addList(buildItems(3));
+    for (const fields of reminders) {
+      await database.saveReminder(
+        buildReminder({ listId: list.id, repeat: REPEAT.ONCE, scheduledAt: 0, ...fields })
+      );
+    }
+  });
+  await captureWithText(page, 'matches this filter', 'home-reminder-overdue');
+
+  await getButton(page, 'Dismiss').last().click();
+  await openTab(page, 'Reminders');
+  await captureWithText(page, 'Dismissed', 'reminders-dismissed');
 });
 
 test('Reminder form', async ({ page, account }) => {

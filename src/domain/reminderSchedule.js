@@ -39,16 +39,22 @@ const coversReminder = ({ listId, filter }, reminder) =>
         normalizeText(filter[field]) === normalizeText(reminder.filter[field]))
   );
 
+const hasReads = ({ counts }) => counts.matched + counts.extra + counts.unknown > 0;
+
+/** An edit of `reminder` cancels its `dismissal`. */
+export const isDismissed = (reminder, dismissal) => dismissal?.scheduledAt === reminder.scheduledAt;
+
 /**
  * Returns the time up to which the occurrences of `reminder` are dismissed or done.
  * An edit of the reminder cancels both. `finishedSessions` is sorted with the latest first.
  */
 export const getHandledUntil = (reminder, { dismissal, finishedSessions }) => {
-  const session = finishedSessions.find(candidate => coversReminder(candidate, reminder));
+  const session = finishedSessions.find(
+    candidate => hasReads(candidate) && coversReminder(candidate, reminder)
+  );
   const isChecked = session?.finishedAt > reminder.scheduledAt;
-  const isDismissed = dismissal?.scheduledAt === reminder.scheduledAt;
   return Math.max(
-    isDismissed ? dismissal.time : 0,
+    isDismissed(reminder, dismissal) ? dismissal.time : 0,
     isChecked ? session.finishedAt + EARLY_CHECK_WINDOW_MS : 0
   );
 };

@@ -94,9 +94,20 @@ describe('getHandledUntil', () => {
   it.each([
     ['of another list', { listId: 'other-list' }],
     ['of only some of the items', { filter: { group: 'Rings', location: 'Safe' } }],
+    ['with no reads', { counts: { matched: 0, missing: 3, extra: 0, unknown: 0 } }],
     ['from before the reminder was saved', { finishedAt: getTime(10, 8, 55) }],
   ])('ignores a check %s', (_, fields) => {
     expect(getHandledUntil(reminder, { finishedSessions: buildSessions(fields) })).toBe(0);
+  });
+
+  it('keeps a check with reads that a check without reads follows', () => {
+    const counts = { matched: 0, missing: 3, extra: 0, unknown: 0 };
+    const finishedSessions = [
+      ...buildSessions({ counts, finishedAt: getTime(10, 12) }),
+      ...buildSessions(),
+    ];
+
+    expect(getHandledUntil(reminder, { finishedSessions })).toBe(getTime(10, 11));
   });
 
   it('returns the time of the dismissed occurrence', () => {

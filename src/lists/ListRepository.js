@@ -1,3 +1,6 @@
+import { Mutex } from 'async-mutex';
+
+import { createFilterPredicate } from '../domain/filter';
 import { RECORD_TYPE } from '../domain/records';
 import {
   checkHasItems,
@@ -8,7 +11,7 @@ import {
   makeListNameUnique,
   validateTable,
 } from '../importer';
-import { StepRunner } from '../tasks';
+import { StepRunner, forEachInBatches } from '../tasks';
 
 /**
  * @typedef {object} ListVersion Validated items that are not saved yet, and where they came from.
@@ -39,6 +42,8 @@ const getListFields = ({ source, table, mapping, skipZeroQty, result }) => ({
 export class ListRepository {
   #clock;
   #database;
+  #filterChecks = new Map();
+  #filterCheckMutex = new Mutex();
 
   constructor({ clock, database }) {
     this.#clock = clock;
@@ -47,6 +52,23 @@ export class ListRepository {
 
   loadItems(snapshotId, options) {
     return this.#database.readItems(snapshotId, options);
+  }
+
+  /** Tells whether `filter` selects an item. A snapshot never changes, so the answer is cached. */
+  hasItems(snapshotId, filter) {
+    const key = JSON.stringify([snapshotId, filter]);
+    // Concurrent calls would each decode their own copy of the items.
+    return this.#filterCheckMutex.runExclusive(async () => {
+      if (!this.#filterChecks.has(key)) {
+        const isInFilter = createFilterPredicate(filter);
+        let hasMatch = false;
+        await forEachInBatches(await this.loadItems(snapshotId), item => {
+          hasMatch ||= isInFilter(item);
+        });
+        this.#filterChecks.set(key, hasMatch);
+      }
+      return this.#filterChecks.get(key);
+    });
   }
 
   /** Saves a `ListVersion` as a new list, and resolves to it. A taken `name` gains " (2)". */

@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { getHandledUntil } from '../domain/reminderSchedule';
+import { getHandledUntil, isDismissed } from '../domain/reminderSchedule';
 import { selectFinishedSessions } from './recordSelectors';
 
 export const selectReminder = (state, reminderId) => state.reminders[reminderId];
@@ -8,8 +8,8 @@ export const selectReminder = (state, reminderId) => state.reminders[reminderId]
 export const selectNotificationState = state => state.notifications;
 
 /**
- * `{ reminder, list, handledUntil }` by time of day. A reminder whose list has not synced yet is
- * left out.
+ * `{ reminder, list, isDismissed, handledUntil }` by time of day. A reminder whose list has not
+ * synced yet is left out.
  */
 export const selectReminderEntries = createSelector(
   [
@@ -24,6 +24,7 @@ export const selectReminderEntries = createSelector(
       .map(reminder => ({
         reminder,
         list: listsById[reminder.listId],
+        isDismissed: isDismissed(reminder, dismissals[reminder.id]),
         handledUntil: getHandledUntil(reminder, {
           dismissal: dismissals[reminder.id],
           finishedSessions,

@@ -9,7 +9,7 @@ import { getNextOccurrence } from '../../domain/reminderSchedule';
 import { useCurrentTime, useErrorToast, useFormatters, useIsNarrowScreen } from '../../hooks';
 import { ROUTE } from '../../navigation/routes';
 import { IconTile, ListRow, Toggle, Typography } from '../../widgets';
-import { useScheduleText } from '../../widgets/reminders';
+import { StaleFilterWarning, useHasStaleFilter, useScheduleText } from '../../widgets/reminders';
 
 const REPEAT_ICONS = {
   [REPEAT.ONCE]: 'calendar-outline',
@@ -17,7 +17,7 @@ const REPEAT_ICONS = {
   [REPEAT.WEEKLY]: 'calendar-week-outline',
 };
 
-export const ReminderRow = ({ reminder, list, handledUntil }) => {
+export const ReminderRow = ({ reminder, list, isDismissed, handledUntil }) => {
   const { t } = useTranslation('reminders');
   const { formatDateTime } = useFormatters();
   const navigation = useNavigation();
@@ -25,12 +25,16 @@ export const ReminderRow = ({ reminder, list, handledUntil }) => {
   const showError = useErrorToast();
   const isNarrowScreen = useIsNarrowScreen();
   const scheduleText = useScheduleText(reminder);
-  const nextTime = getNextOccurrence(reminder, Math.max(useCurrentTime(), handledUntil));
-  const isOn = reminder.enabled && nextTime !== null;
+  const hasStaleFilter = useHasStaleFilter(list, reminder.filter);
+  const now = useCurrentTime();
+  const hasPassed = getNextOccurrence(reminder, now) === null;
+  const nextTime = getNextOccurrence(reminder, Math.max(now, handledUntil));
+  const isOn = reminder.enabled && !hasPassed;
 
   const getStatusText = () => {
-    if (nextTime === null) return t('passed');
+    if (hasPassed) return t('passed');
     if (!isOn) return t('switchedOff');
+    if (nextTime === null) return t(isDismissed ? 'dismissed' : 'done');
     if (reminder.repeat === REPEAT.ONCE) return t('repeat.once');
     return t('next', { time: formatDateTime(nextTime, { isInline: true }) });
   };
@@ -56,12 +60,13 @@ export const ReminderRow = ({ reminder, list, handledUntil }) => {
         <Typography variant="captionStrong" color={isOn ? 'accent' : 'textMuted'}>
           {getStatusText()}
         </Typography>
+        {hasStaleFilter ? <StaleFilterWarning /> : null}
       </ListRow>
       {/* A reminder that has passed needs a new date before it can be on. */}
       <Toggle
         label={`${list.name}, ${scheduleText}`}
         isOn={isOn}
-        onChange={nextTime ? setEnabled : openForm}
+        onChange={hasPassed ? openForm : setEnabled}
       />
     </View>
   );

@@ -21,5 +21,5 @@ export const ReminderCards = () => {
     .filter(({ occurrence }) => occurrence)
     .sort((first, second) => first.occurrence.time - second.occurrence.time)
     .filter(({ occurrence }, index) => occurrence.isDue || index < MAX_CARD_COUNT)
-    .map(card => <ReminderCard key={card.reminder.id} {...card} />);
+    .map(card => <ReminderCard key={card.reminder.id} {...card} now={now} />);
 };
