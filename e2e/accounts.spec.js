@@ -3,6 +3,7 @@ import {
   openDeleteAccountPage,
   readMailedCode,
   resetPasswordByApi,
+  saveNewPasswordWithLostResponse,
   submitAccountDeletion,
   submitResetCode,
   submitSignIn,
@@ -13,7 +14,8 @@ import { expect, test } from './support/fixtures';
 import { importList, startCheck } from './support/lists';
 import { expectCounts, expectReading, reportTags, startScanning } from './support/scanning';
 
-const SIXTY_DAYS_MS = 60 * 24 * 3600000;
+const HOUR_MS = 3600000;
+const SIXTY_DAYS_MS = 60 * 24 * HOUR_MS;
 const NEW_PASSWORD = 'a new password';
 const LIST = {
   name: 'Gold showroom',
@@ -114,6 +116,51 @@ test.describe('signed out', () => {
     await expectEmptyHome(page);
   });
 
+  test('starts a new reset when another address is typed', async ({ page, account }) => {
+    await requestResetCode(page, `other-${account.email}`);
+    await pressButton(page, 'Back');
+
+    await requestResetCode(page, account.email);
+
+    await expect(getText(page, `If ${account.email} has an account`)).toBeVisible();
+  });
+
+  test.describe('when the response to a reset is lost', () => {
+    test.beforeEach(async ({ page, server, account }) => {
+      await requestResetCode(page, account.email);
+      await submitResetCode(page, await readMailedCode(server));
+      await saveNewPasswordWithLostResponse(page, server, NEW_PASSWORD);
+    });
+
+    test('a second Save signs in', async ({ page }) => {
+      await pressButton(page, 'Save and sign in');
+
+      await expectEmptyHome(page);
+    });
+
+    test('saving another password says that the first may be set', async ({ page }) => {
+      await getField(page, 'New password').fill('another password');
+      await pressButton(page, 'Save and sign in');
+
+      await expect(page.getByRole('alert')).toContainText('may have changed your password');
+    });
+  });
+
+  test('refuses an expired code although the password is the current one', async ({
+    page,
+    server,
+    account,
+  }) => {
+    await requestResetCode(page, account.email);
+    await submitResetCode(page, await readMailedCode(server));
+    await getField(page, 'New password').fill(account.password);
+    await advanceTime(page, HOUR_MS);
+
+    await pressButton(page, 'Save and sign in');
+
+    await expect(page.getByRole('alert')).toContainText('Your code has expired');
+  });
+
   test('accepts the mailed code after a restart', async ({ page, server, account }) => {
     await requestResetCode(page, account.email);
     const readStoredReset = () =>
@@ -180,6 +227,25 @@ test('deleting the account erases it on both phones', async ({ page, openPhone, 
     await expect(getText(phone, 'Your account was deleted')).toBeVisible();
     expect(await readStorageKeys(phone, account)).toEqual([]);
   }
+});
+
+test('a phone that a reset signed out erases the account once it is deleted', async ({
+  page,
+  server,
+  account,
+}) => {
+  await importList(page, LIST);
+  const { token } = await resetPasswordByApi(server, { ...account, password: NEW_PASSWORD });
+  await getText(page, 'You were signed out').waitFor();
+  await server.devApi.delete(`${server.apiUrl}/account`, {
+    headers: { Authorization: `Bearer ${token}` },
+    data: { password: NEW_PASSWORD },
+  });
+
+  await page.reload();
+
+  await expect(getText(page, 'Your account was deleted')).toBeVisible();
+  expect(await readStorageKeys(page, account)).toEqual([]);
 });
 
 test('the web form deletes the account', async ({ page, server, account }) => {

@@ -1,5 +1,6 @@
-import { watchNotifications } from './actions/notificationActions';
 import { getSignOutOptions } from './actions/accountActions';
+import { watchDeletedAccounts } from './actions/deletedAccountActions';
+import { watchNotifications } from './actions/notificationActions';
 import { watchReader } from './actions/readerActions';
 import { watchRecords } from './actions/recordActions';
 import { watchScanSession } from './actions/scanActions';
@@ -11,6 +12,7 @@ import { openDatabase } from './database';
 import { ListRepository, SourceReader } from './lists';
 import { createI18n } from './localization';
 import { settingsChanged } from './reducers/settingsReducer';
+import { signOutReasonChanged } from './reducers/signOutReducer';
 import { ResultRepository } from './results';
 import { Scanner } from './scanning';
 import { selectLanguage } from './selectors/settingsSelectors';
@@ -25,9 +27,10 @@ const SIGNED_IN_WATCHERS = [
   watchReader,
   watchScanSession,
   watchNotifications,
+  watchDeletedAccounts,
 ];
 // Without an account there are no reminders, so this cancels the last account's notifications.
-const SIGNED_OUT_WATCHERS = [watchNotifications];
+const SIGNED_OUT_WATCHERS = [watchNotifications, watchDeletedAccounts];
 
 const createAccountServices = async baseServices => {
   const { account, configuration, storage } = baseServices;
@@ -81,7 +84,6 @@ export const startRuntime = async ({
   const account = {
     id,
     email,
-    signOutReason,
     previousEmail,
     getToken: () => token,
     changeCredentials,
@@ -105,6 +107,7 @@ export const startRuntime = async ({
   const baseServices = { ...deviceServices, account, api, i18n };
   const services = credentials ? await createAccountServices(baseServices) : baseServices;
   const { store, persistor } = await createStore(services);
+  store.dispatch(signOutReasonChanged(signOutReason));
 
   const watchers = credentials ? SIGNED_IN_WATCHERS : SIGNED_OUT_WATCHERS;
   const stopFunctions = [

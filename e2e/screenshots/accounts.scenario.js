@@ -5,6 +5,7 @@ import {
   openDeleteAccountPage,
   readMailedCode,
   resetPasswordByApi,
+  saveNewPasswordWithLostResponse,
   submitAccountDeletion,
   submitResetCode,
   submitSignIn,
@@ -81,6 +82,18 @@ test.describe('signed out', () => {
     await getField(page, 'New password').fill('a new password');
     await pressButton(page, 'Save and sign in');
     await captureWithText(page, 'Your code has expired', 'reset-password-expired');
+  });
+
+  test('Reset password after a lost response', async ({ page, server, account }) => {
+    await getField(page, 'E-mail').fill(account.email);
+    await pressButton(page, 'Forgot password?');
+    await pressButton(page, 'Send code');
+    await submitResetCode(page, await readMailedCode(server));
+    await saveNewPasswordWithLostResponse(page, server, 'a new password');
+
+    await getField(page, 'New password').fill('another password');
+    await pressButton(page, 'Save and sign in');
+    await captureWithText(page, 'An earlier try', 'reset-password-unconfirmed');
   });
 });
 

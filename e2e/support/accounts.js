@@ -30,14 +30,24 @@ export const submitResetCode = async (page, code) => {
   await pressButton(page, 'Continue');
 };
 
-/** Resets the password as another phone would, which revokes the account's tokens. */
+export const saveNewPasswordWithLostResponse = async (page, server, password) => {
+  await server.devApi.put('/faults', [
+    { pathPrefix: '/auth/reset/confirm', isResponseLost: true, remainingCount: 1 },
+  ]);
+  await getField(page, 'New password').fill(password);
+  await pressButton(page, 'Save and sign in');
+  await page.getByRole('alert').waitFor();
+};
+
+/** Resets the password as another phone would, and returns that phone's credentials. */
 export const resetPasswordByApi = async (server, { email, password }) => {
   const { data } = await server.devApi.post(`${server.apiUrl}/auth/reset`, { email });
-  await server.devApi.post(`${server.apiUrl}/auth/reset/confirm`, {
+  const response = await server.devApi.post(`${server.apiUrl}/auth/reset/confirm`, {
     requestId: data.requestId,
     code: await readMailedCode(server),
     password,
   });
+  return response.data;
 };
 
 export const openDeleteAccountPage = async page => {

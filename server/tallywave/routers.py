@@ -1,3 +1,4 @@
+from tallywave.accounts.router import deletion_status_router
 from tallywave.accounts.router import router as accounts_router
 from tallywave.change_feed.router import router as change_feed_router
 from tallywave.deletion_page.router import router as deletion_page_router
@@ -13,6 +14,7 @@ from tallywave.tag_notes.router import router as tag_notes_router
 ROUTERS = [
     health_router,
     accounts_router,
+    deletion_status_router,
     password_reset_router,
     deletion_page_router,
     subscriptions_router,

@@ -6,6 +6,7 @@ import {
   sendSignIn,
   sendSignUp,
 } from '../api/accountApi';
+import { AppError } from '../domain/AppError';
 import { pendingResetChanged } from '../reducers/passwordResetReducer';
 import { selectPendingReset } from '../selectors/accountSelectors';
 import { selectLanguage } from '../selectors/settingsSelectors';
@@ -52,10 +53,25 @@ export const verifyResetCode =
     await sendResetCode(api, { requestId, code });
   };
 
+// The server may have accepted an earlier confirmation, whose response was lost.
+const signInAfterReset = credentials => dispatch =>
+  dispatch(signIn(credentials)).catch(error => {
+    if (error.code !== 'credentials_invalid') throw error;
+    throw new AppError('reset_unconfirmed', 'Neither the reset code nor the password is valid');
+  });
+
 /** Signs this phone in, and every other phone of the account out. */
 export const confirmPasswordReset =
   ({ code, password }) =>
-  (dispatch, getState) => {
-    const { requestId } = selectPendingReset(getState());
-    return dispatch(authenticateWith(sendResetConfirmation, { requestId, code, password }));
+  async (dispatch, getState, { clock }) => {
+    const pendingReset = selectPendingReset(getState());
+    const { email, requestId, expiresAt } = pendingReset;
+    const mayBeUsed = pendingReset.mayBeUsed || clock.getTime() < expiresAt;
+    dispatch(pendingResetChanged({ ...pendingReset, mayBeUsed }));
+    try {
+      await dispatch(authenticateWith(sendResetConfirmation, { requestId, code, password }));
+    } catch (error) {
+      if (error.code !== 'reset_code_invalid' || !mayBeUsed) throw error;
+      await dispatch(signInAfterReset({ email, password }));
+    }
   };

@@ -30,3 +30,7 @@ export const sendResetConfirmation = async (api, body) =>
 
 /** @param {import('./schema').AccountDeletionBody} body */
 export const sendAccountDeletion = (api, body) => api.delete('/account', { data: body });
+
+/** @returns {Promise<import('./schema').DeletionStatus>} */
+export const fetchDeletionStatus = async (api, accountId) =>
+  (await api.get(`/accounts/${accountId}/deletion`)).data;

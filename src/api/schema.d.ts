@@ -75,6 +75,26 @@ export interface paths {
     patch?: never;
     trace?: never;
   };
+  '/accounts/{account_id}/deletion': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /**
+     * Get Deletion Status
+     * @description For a phone that is signed out. An unknown ID gets the same answer as a live account.
+     */
+    get: operations['get_deletion_status'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
   '/auth/reset': {
     parameters: {
       query?: never;
@@ -525,6 +545,11 @@ export interface components {
        * Format: uuid
        */
       recordId: string;
+    };
+    /** DeletionStatus */
+    DeletionStatus: {
+      /** Isdeleted */
+      isDeleted: boolean;
     };
     /**
      * Entitlement
@@ -1084,6 +1109,7 @@ export type CategoryCounts = components['schemas']['CategoryCounts'];
 export type ChangePage = components['schemas']['ChangePage'];
 export type Credentials = components['schemas']['Credentials'];
 export type Deletion = components['schemas']['Deletion'];
+export type DeletionStatus = components['schemas']['DeletionStatus'];
 export type Entitlement = components['schemas']['Entitlement'];
 export type ErrorBody = components['schemas']['ErrorBody'];
 export type Filter = components['schemas']['Filter'];
@@ -1386,6 +1412,55 @@ export interface operations {
       };
       /** @description `rate_limited`: Too many attempts. The Retry-After header gives the delay in seconds. */
       429: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `database_unavailable`: The database did not complete the request. It is safe to retry. */
+      503: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  get_deletion_status: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        account_id: string;
+      };
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['DeletionStatus'];
+        };
+      };
+      /** @description `body_too_large`: The request body exceeds 2 MiB. */
+      413: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `request_invalid`: A parameter or the body does not match its schema. */
+      422: {
         headers: {
           [name: string]: unknown;
         };

@@ -7,6 +7,8 @@ const MAX_KEYS_PER_CALL = 500;
 export const READ_FAILED_CODE = 'storage_read_failed';
 export const WRITE_FAILED_CODE = 'storage_write_failed';
 
+const ACCOUNT_KEY_PATTERN = /^account\/([^/]+)\//;
+
 export const getAccountKeyPrefix = accountId => `account/${accountId}/`;
 
 const translateFailure = async (code, operation) => {
@@ -67,6 +69,12 @@ export const createAccountStorage = ({ storage, accountId }) => {
         for (const batch of splitKeys(keys)) await storage.removeMany(batch);
       }),
   };
+};
+
+/** Returns the ID of each account that has data on this phone. */
+export const listStoredAccountIds = async storage => {
+  const ids = (await storage.getAllKeys()).map(key => ACCOUNT_KEY_PATTERN.exec(key)?.[1]);
+  return [...new Set(ids.filter(Boolean))];
 };
 
 export const eraseAccountData = async ({ storage, accountId }) => {

@@ -1,4 +1,9 @@
-export { eraseAccountData, getAccountKeyPrefix, READ_FAILED_CODE } from './accountStorage';
+export {
+  eraseAccountData,
+  getAccountKeyPrefix,
+  listStoredAccountIds,
+  READ_FAILED_CODE,
+} from './accountStorage';
 export { openDatabase } from './openDatabase';
 export { OPERATION } from './outbox';
 export { NOT_FOUND_CODE } from './Transaction';

@@ -3,6 +3,7 @@ import { passwordResetReducer } from './passwordResetReducer';
 import { readerReducer } from './readerReducer';
 import { remindersReducer, scanSessionsReducer, stockListsReducer } from './recordReducers';
 import { settingsReducer } from './settingsReducer';
+import { signOutReducer } from './signOutReducer';
 import { subscriptionReducer } from './subscriptionReducer';
 import { syncReducer } from './syncReducer';
 
@@ -13,6 +14,7 @@ export const reducers = {
   reminders: remindersReducer,
   scanSessions: scanSessionsReducer,
   settings: settingsReducer,
+  signOut: signOutReducer,
   stockLists: stockListsReducer,
   subscription: subscriptionReducer,
   sync: syncReducer,

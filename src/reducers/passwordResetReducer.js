@@ -4,7 +4,10 @@ import { createSlice } from '@reduxjs/toolkit';
 const passwordResetSlice = createSlice({
   name: 'passwordReset',
   initialState: {
-    /** @type {{ email: string, requestId: string, expiresAt: number } | null} */
+    /**
+     * `mayBeUsed` is set once a confirmation has been sent before `expiresAt`.
+     * @type {?{ email: string, requestId: string, expiresAt: number, mayBeUsed?: boolean }}
+     */
     pendingReset: null,
   },
   reducers: {

@@ -1,6 +1,9 @@
-from fastapi import APIRouter
+from uuid import UUID
+
+from fastapi import APIRouter, Response
 
 from tallywave.accounts import service
+from tallywave.accounts.deletions import is_account_deleted
 from tallywave.accounts.dependencies import CurrentAccount, TokenServiceDep
 from tallywave.accounts.errors import (
     CredentialsInvalidError,
@@ -9,7 +12,13 @@ from tallywave.accounts.errors import (
     TokenInvalidError,
 )
 from tallywave.accounts.passwords import HASH_SLOT, hash_password
-from tallywave.accounts.schemas import AccountDeletionBody, Credentials, SignInBody, SignUpBody
+from tallywave.accounts.schemas import (
+    AccountDeletionBody,
+    Credentials,
+    DeletionStatus,
+    SignInBody,
+    SignUpBody,
+)
 from tallywave.dependencies import CurrentTime, DatabaseDep
 from tallywave.errors import describe_errors
 from tallywave.rate_limits.dependencies import RateLimiterDep
@@ -18,6 +27,7 @@ from tallywave.rate_limits.service import RateLimitedError
 router = APIRouter(
     tags=["accounts"], dependencies=[HASH_SLOT], responses=describe_errors(RateLimitedError)
 )
+deletion_status_router = APIRouter(tags=["accounts"])
 
 
 @router.post(
@@ -57,3 +67,12 @@ def delete_account(
     """Removes the account and all of its data. It does not cancel a store subscription."""
     service.authenticate_account(database, rate_limiter, account.email, body.password)
     service.delete_account(database, account.id)
+
+
+@deletion_status_router.get("/accounts/{account_id}/deletion")
+def get_deletion_status(
+    account_id: UUID, database: DatabaseDep, response: Response
+) -> DeletionStatus:
+    """For a phone that is signed out. An unknown ID gets the same answer as a live account."""
+    response.headers["Cache-Control"] = "no-store"
+    return DeletionStatus(is_deleted=is_account_deleted(database, account_id))

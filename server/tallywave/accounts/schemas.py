@@ -36,6 +36,10 @@ class AccountDeletionBody(ApiModel):
     password: Password
 
 
+class DeletionStatus(ApiModel):
+    is_deleted: bool
+
+
 class Credentials(ApiModel):
     account_id: UUID
     email: str

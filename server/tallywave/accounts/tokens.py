@@ -6,8 +6,9 @@ import jwt
 from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
-from tallywave.accounts.errors import AccountDeletedError, TokenInvalidError
-from tallywave.accounts.models import Account, DeletedAccount
+from tallywave.accounts.deletions import build_missing_account_error
+from tallywave.accounts.errors import TokenInvalidError
+from tallywave.accounts.models import Account
 from tallywave.accounts.schemas import Credentials
 from tallywave.clock import Clock
 from tallywave.database import SessionFactory
@@ -70,9 +71,7 @@ class TokenService:
         with self.session_factory() as database:
             if account := database.get(Account, account_id):
                 return account
-            if database.get(DeletedAccount, account_id):
-                raise AccountDeletedError
-        raise TokenInvalidError
+            raise build_missing_account_error(database, account_id)
 
     def _load_key(self) -> jwt.Key:
         return jwt.Key.load(self.settings.token_secret.get_secret_value(), TOKEN_ALGORITHM)

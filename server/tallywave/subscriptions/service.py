@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from tallywave.accounts.errors import AccountDeletedError
+from tallywave.accounts.deletions import build_missing_account_error
 from tallywave.clock import Clock
 from tallywave.database import SessionFactory
 from tallywave.jobs.service import Job
@@ -64,14 +64,15 @@ class SubscriptionService:
             verified = self.store_clients[store].verify_token(token)
         owner_id = self._record_purchase(verified, account_id, requested_at)
         if owner_id is None:
-            raise AccountDeletedError
+            with self.session_factory() as database:
+                raise build_missing_account_error(database, account_id)
         if owner_id != account_id:
             raise PurchaseBoundError
 
     def report_pending_purchase(self, account_id: UUID, plan_id: Plan) -> None:
         with self.session_factory.begin() as database:
             if purchases.lock_first_account(database, account_id) is None:
-                raise AccountDeletedError
+                raise build_missing_account_error(database, account_id)
             grants.start_grant(database, account_id, Store.APPLE, plan_id, self.clock.get_time())
 
     def verify_open_purchases(self, account_id: UUID) -> None:

@@ -44,6 +44,7 @@ PUBLIC_CASES = [
     RouteCase("POST /delete-account", query={"language": "my"}),
     RouteCase("POST /auth/signup", body={"email": EMAIL, "password": PASSWORD}),
     RouteCase("POST /auth/signin", body={"email": EMAIL, "password": PASSWORD}),
+    RouteCase("GET /accounts/{account_id}/deletion", {"account_id": str(uuid4())}),
     RouteCase("POST /auth/reset", body={"email": EMAIL, "language": "my"}),
     RouteCase("POST /auth/reset/verify", body=RESET),
     RouteCase("POST /auth/reset/confirm", body={**RESET, "password": PASSWORD}),

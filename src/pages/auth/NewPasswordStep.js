@@ -19,7 +19,8 @@ export const NewPasswordStep = ({ header, code, onRestart }) => {
     initialValues: { code, password: '' },
     onSubmit: values => dispatch(confirmPasswordReset(values)),
   });
-  const hasCodeExpired = Boolean(form.getFieldProps('code').error);
+  const codeError = form.getFieldProps('code').error;
+  const hasCodeExpired = form.errorCode === 'reset_code_invalid';
 
   return (
     <FormPage
@@ -30,11 +31,11 @@ export const NewPasswordStep = ({ header, code, onRestart }) => {
       message={t('reset.password.message')}
       submitLabel={t('reset.password.submit')}
     >
-      {hasCodeExpired ? (
+      {codeError ? (
         <Banner
           role="alert"
           tone="missing"
-          message={t('reset.password.codeExpired')}
+          message={hasCodeExpired ? t('reset.password.codeExpired') : codeError}
           action={{ label: t('reset.password.restart'), onPress: onRestart }}
         />
       ) : null}

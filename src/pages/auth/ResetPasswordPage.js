@@ -11,17 +11,26 @@ import { ResetRequestStep } from './ResetRequestStep';
 
 const STEP_COUNT = 3;
 
-/** Opens at the second step while a code that was mailed earlier is still valid. */
+const canResumeReset = (pendingReset, { typedEmail, now }) =>
+  pendingReset?.expiresAt > now &&
+  ['', pendingReset.email.toLowerCase()].includes(typedEmail.trim().toLowerCase());
+
+/** Opens at the second step while a code is still valid, unless another address was typed. */
 export const ResetPasswordPage = ({ route }) => {
   const { t } = useTranslation('auth');
   const { clock } = useServices();
   const pendingReset = useSelector(selectPendingReset);
-  const isResumable = pendingReset !== null && pendingReset.expiresAt > clock.getTime();
-  const [stepNumber, setStepNumber] = useState(isResumable ? 2 : 1);
+  const typedEmail = route.params.email;
+  const [stepNumber, setStepNumber] = useState(() =>
+    canResumeReset(pendingReset, { typedEmail, now: clock.getTime() }) ? 2 : 1
+  );
+  const [draftEmail, setDraftEmail] = useState(typedEmail);
   const [verifiedCode, setVerifiedCode] = useState(null);
-  const email = pendingReset?.email ?? route.params.email;
 
-  const restartReset = () => setStepNumber(1);
+  const restartReset = () => {
+    setDraftEmail(pendingReset.email);
+    setStepNumber(1);
+  };
   const acceptCode = code => {
     setVerifiedCode(code);
     setStepNumber(3);
@@ -35,13 +44,13 @@ export const ResetPasswordPage = ({ route }) => {
   );
 
   if (stepNumber === 1) {
-    return <ResetRequestStep header={header} email={email} onSent={() => setStepNumber(2)} />;
+    return <ResetRequestStep header={header} email={draftEmail} onSent={() => setStepNumber(2)} />;
   }
   if (stepNumber === 2) {
     return (
       <ResetCodeStep
         header={header}
-        email={email}
+        email={pendingReset.email}
         onVerified={acceptCode}
         onRestart={restartReset}
       />

@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import { object } from 'yup';
 
 import { signIn } from '../../actions/accountActions';
 import { useServices } from '../../hooks';
 import { ROUTE } from '../../navigation/routes';
+import { selectSignOutReason } from '../../selectors/accountSelectors';
 import { Banner, Button, ErrorBanner, Logo, Page, Typography } from '../../widgets';
 import { CredentialFields } from './CredentialFields';
 import { EMAIL_SCHEMA, PASSWORD_SCHEMA } from './fieldSchemas';
@@ -18,7 +19,8 @@ const TONES_BY_SIGN_OUT_REASON = { expired: 'warning', deleted: 'extra' };
 export const SignInPage = ({ navigation, route }) => {
   const { t } = useTranslation('auth');
   const dispatch = useDispatch();
-  const { signOutReason, previousEmail } = useServices().account;
+  const { previousEmail } = useServices().account;
+  const signOutReason = useSelector(selectSignOutReason);
   const form = useAuthForm({
     schema: SCHEMA,
     initialValues: { email: route.params?.email ?? previousEmail ?? '', password: '' },

@@ -10,6 +10,7 @@ const FIELD_NAMES_BY_ERROR_CODE = {
   email_invalid: 'email',
   email_taken: 'email',
   reset_code_invalid: 'code',
+  reset_unconfirmed: 'code',
 };
 
 /**

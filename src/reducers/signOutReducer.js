@@ -1,0 +1,17 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+const signOutSlice = createSlice({
+  name: 'signOut',
+  initialState: {
+    /** @type {'expired' | 'deleted' | null} What Sign in explains. */
+    reason: null,
+  },
+  reducers: {
+    signOutReasonChanged: (state, { payload }) => {
+      state.reason = payload;
+    },
+  },
+});
+
+export const { signOutReasonChanged } = signOutSlice.actions;
+export const signOutReducer = signOutSlice.reducer;
