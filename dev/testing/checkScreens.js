@@ -1,11 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import { connectionOpened } from '../../src/reducers/readerReducer';
+import { SIMULATED_DEVICES } from '../reader';
 import { pressButton, renderApp } from './renderApp';
 
 /** Renders Home over the result of `createScanStore`, with a connected reader. */
 export const openHome = async ({ store, ...services }) => {
-  store.dispatch(connectionOpened({ id: 'reader-1', name: 'CS108Reader4F21C8' }));
+  const { id, name } = SIMULATED_DEVICES.cs710s;
+  store.dispatch(connectionOpened({ id, name }));
   await renderApp({ store, services });
 };
 

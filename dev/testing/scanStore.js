@@ -1,3 +1,4 @@
+import { watchReader } from '../../src/actions/readerActions';
 import { watchScanSession } from '../../src/actions/scanActions';
 import { WHOLE_FILE_FILTER } from '../../src/domain/filter';
 import { entitlementReceived } from '../../src/reducers/subscriptionReducer';
@@ -7,13 +8,14 @@ import { createList, createReaderStub, createSettableClock } from './scannerFixt
 import { createTestStore } from './testStore';
 
 /** Returns a subscribed store with one list and a running `watchScanSession`, and its services. */
-export const createScanStore = async ({ items, listFields } = {}) => {
+export const createScanStore = async ({ items, listFields, ...overrides } = {}) => {
   const { store, services } = await createTestStore({
     clock: createSettableClock(),
     keepAwake: { activate: jest.fn(), deactivate: jest.fn() },
     permissions: { checkBluetooth: async () => 'granted' },
     reader: createReaderStub(),
     sound: { playBeep: jest.fn() },
+    ...overrides,
   });
   const { database, reader, scanner } = services;
 
@@ -38,6 +40,7 @@ export const createScanStore = async ({ items, listFields } = {}) => {
     return sessionId;
   };
 
+  store.dispatch(watchReader());
   const stopWatcher = store.dispatch(watchScanSession());
   return { ...services, store, list, stopWatcher, createSession, scanTags, runScanSession };
 };

@@ -14,18 +14,21 @@ export const createReaderStub = () => {
     disconnect: createEvent(),
     fault: createEvent(),
     triggerChange: createEvent(),
+    batteryChange: createEvent(),
   };
   return {
     startInventory: jest.fn(async () => {}),
     stopInventory: jest.fn(async () => {}),
     startTagSearch: jest.fn(async () => {}),
     setPower: jest.fn(async () => {}),
+    isTriggerPressed: () => false,
     waitForConnection: async () => true,
     onSearchRead: events.searchRead.subscribe,
     onTag: events.tag.subscribe,
     onDisconnect: events.disconnect.subscribe,
     onFault: events.fault.subscribe,
     onTriggerChange: events.triggerChange.subscribe,
+    onBatteryChange: events.batteryChange.subscribe,
     emit: (eventName, payload) => events[eventName].emit(payload),
     emitTags: (epcs, rssi = -50) => epcs.forEach(epc => events.tag.emit({ epc, rssi })),
   };

@@ -1,14 +1,13 @@
 import { CLOTHING_SHOP, generateItems, SAMPLES } from '../../dev/samples';
 import { BATTERY_MILLIVOLTS, FAULT } from '../../dev/reader';
-import { buildReminder } from '../../dev/testing/builders';
-import { getButton, getHeading, getText, pressButton } from '../support/app';
+import { getButton, getHeading, getSheet, getText, openTab, pressButton } from '../support/app';
 import { test } from '../support/fixtures';
 import { chooseFilter, startCheck } from '../support/lists';
 import { callSimulation, setTagsInRange, switchReaderOff } from '../support/reader';
 import { getCounter, prepareReader, reportTags, startScanning } from '../support/scanning';
 import { seedPhone } from '../support/seedPhone';
 import { setStorageFaults, stallStorage } from '../support/storage';
-import { captureScreen } from './captureScreen';
+import { captureScreen, captureWithText } from './captureScreen';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const ITEMS = SAMPLES.goldShowroom.getItems();
@@ -84,7 +83,7 @@ test('Scan session with faults', async ({ page, account }) => {
   await prepareReader(page);
   await callSimulation(page, 'injectFault', FAULT.ANTENNA_ERROR);
   await pressButton(page, 'Start');
-  await getText(page, 'Scanning paused').waitFor();
+  await getText(page, 'Reader problem').waitFor();
   await captureScreen(page, 'scan-reader-fault');
 
   await setStorageFaults(page, { write: true });
@@ -96,6 +95,48 @@ test('Scan session with faults', async ({ page, account }) => {
   await pressButton(page, 'Finish check');
   await getHeading(page, 'The check is still open').waitFor();
   await captureScreen(page, 'scan-finish-failure');
+});
+
+test('Scan session with reads that are not saved', async ({ page, account }) => {
+  await seedPausedCheck({ page, account });
+  await pressButton(page, 'Resume');
+  await startScanning(page);
+  await setStorageFaults(page, { write: true });
+  await reportTags(page, listEpcs(RINGS.slice(0, 40)));
+  await callSimulation(page, 'setBluetoothState', 'PoweredOff');
+  await captureWithText(page, /phone's Bluetooth/, 'scan-disconnected-unsaved');
+
+  await pressButton(getSheet(page), 'Close');
+  await pressButton(page, 'Back');
+  await captureWithText(page, '40 tags not saved', 'home-unsaved-reads');
+
+  await openTab(page, 'Settings');
+  await pressButton(page, 'Sign out');
+  await captureScreen(page, 'sign-out-unsaved-reads');
+});
+
+test('Scan session after a kill, with a long label and notes', async ({ page, account }) => {
+  const filter = {
+    group: 'Engagement rings and wedding bands',
+    location: 'Second-floor showroom, wall cabinet 14',
+  };
+  const items = RINGS.slice(0, 12).map(item => ({ ...item, ...filter }));
+  await seedPhone({ page, account }, async ({ addList, addPausedCheck, database }) => {
+    const list = await addList(items);
+    const note = { reason: 'sold', text: null, notedAt: Date.now() };
+    await database.saveTagNotes(list.id, [[items[0].epc, note]], note.notedAt);
+    await addPausedCheck(list, listEpcs(items.slice(3)), { filter });
+  });
+  await pressButton(page, 'Resume');
+  await startScanning(page);
+  await page.reload();
+  await pressButton(page, 'Resume');
+  await captureWithText(page, 'Sweep the last shelf again', 'scan-interrupted');
+
+  await getCounter(page, 'missing').click();
+  await captureWithText(page, /^Sold/, 'live-tags-noted');
+  await getButton(page, 'Find item').last().click();
+  await captureWithText(page, 'No signal', 'find-noted');
 });
 
 test('Scan session as a Recount', async ({ page, account }) => {
@@ -147,14 +188,12 @@ test('Scan session for a deleted list', async ({ page, account }) => {
 });
 
 test('Scan session for a filter that no longer matches', async ({ page, account }) => {
-  await seedPhone({ page, account }, async ({ addList, database }) => {
-    const { id: listId } = await addList(RINGS);
+  await seedPhone({ page, account }, async ({ addList, addPausedCheck }) => {
     const filter = { group: null, location: 'Old annex' };
-    await database.saveReminder(
-      buildReminder({ listId, filter, scheduledAt: Date.now() - DAY_MS })
-    );
+    await addPausedCheck(await addList(RINGS), [], { filter, ageMs: 2 * DAY_MS });
   });
-  await pressButton(page, 'Start check');
+  await pressButton(page, 'New check');
+  await pressButton(page, 'Discard check');
   await getButton(page, 'Open the list').waitFor();
   await captureScreen(page, 'scan-filter-empty');
 });
@@ -175,5 +214,8 @@ test.describe('without a subscription', () => {
     await getCounter(page, 'missing').click();
     await getButton(page, 'Find item').first().waitFor();
     await captureScreen(page, 'live-tags-large');
+
+    await getButton(page, 'Find item').first().click();
+    await captureWithText(page, 'Subscription needed', 'find-no-subscription');
   });
 });

@@ -48,7 +48,8 @@ export const connectLastReader =
       return !isConnected && !pendingConnection;
     };
     if (!selectReaderState(getState()).lastReader) return false;
-    // A link that was lost earlier did not interrupt the work that starts now.
+    // An earlier fault or lost link did not interrupt the work that starts now.
+    dispatch(faultChanged(null));
     if (isIdle()) dispatch(linkLossDismissed());
 
     if ((await permissions.checkBluetooth()) !== 'granted') return false;
@@ -70,14 +71,6 @@ export const changeReaderPower =
     // A failure arrives as a fault or a disconnection, and the next start applies the power.
     return reader.setPower(powerDbm).catch(() => {});
   };
-
-/** Returns a function that restores the current power. */
-export const preserveReaderPower = () => (dispatch, getState) => {
-  const powerDbm = selectPowerDbm(getState());
-  return () => {
-    dispatch(changeReaderPower(powerDbm));
-  };
-};
 
 export const watchReader =
   () =>

@@ -1,6 +1,7 @@
 import throttle from 'lodash.throttle';
 
 import { isScanning } from '../domain/sessions';
+import { faultChanged } from '../reducers/readerReducer';
 import { selectHasScanAccess } from '../selectors/subscriptionSelectors';
 
 const BEEP_INTERVAL_MS = 200;
@@ -9,37 +10,41 @@ const MIN_TRIGGER_HOLD_MS = 600;
 export const startScan =
   () =>
   async (dispatch, getState, { clock, scanner }) => {
-    if (selectHasScanAccess(getState(), clock.getTime())) await scanner.start();
+    if (!selectHasScanAccess(getState(), clock.getTime())) return;
+    dispatch(faultChanged(null));
+    await scanner.start();
   };
 
 /**
- * Lets the reader's trigger control the scan, and returns a stop function. Each pull starts or
- * pauses, and a pull that is held reads only until its release.
+ * Lets the reader's trigger control the scan, and returns a stop function. The reader reads while
+ * the trigger is pressed. Its release pauses, unless it ends a short pull that started the scan.
  */
 export const watchScanTrigger =
   () =>
-  (dispatch, getState, { appState, reader, scanner }) => {
-    let isAppActive = true;
-    let pressedAt = Infinity;
+  (dispatch, getState, { reader, scanner }) => {
+    let pull = null;
 
-    const unsubscribeAppState = appState.onChange(isActive => {
-      isAppActive = isActive;
+    const startPull = pressedAt => {
+      pull = { pressedAt, wasScanning: isScanning(scanner.getSnapshot().session) };
+      dispatch(startScan());
+    };
+
+    const endPull = () => {
+      const isHeld = performance.now() - pull.pressedAt >= MIN_TRIGGER_HOLD_MS;
+      if (isHeld || pull.wasScanning) scanner.pause();
+      pull = null;
+    };
+
+    const unsubscribe = reader.onTriggerChange(isPressed => {
+      if (isPressed) startPull(performance.now());
+      else if (pull) endPull();
     });
-    const unsubscribeTrigger = reader.onTriggerChange(isPressed => {
-      // Android delivers the trigger in the background, where the reads would not be journaled.
-      if (!isAppActive) return;
-      if (isPressed) {
-        pressedAt = performance.now();
-        if (isScanning(scanner.getSnapshot().session)) scanner.pause();
-        else dispatch(startScan());
-      } else if (performance.now() - pressedAt >= MIN_TRIGGER_HOLD_MS) {
-        scanner.pause();
-      }
-    });
+    if (reader.isTriggerPressed()) startPull(-Infinity);
 
     return () => {
-      unsubscribeAppState();
-      unsubscribeTrigger();
+      unsubscribe();
+      // Nothing would see the release.
+      if (pull) scanner.pause();
     };
   };
 
@@ -65,6 +70,8 @@ export const watchScanSession =
       // Android suspends the journal's timer in the background.
       appState.onChange(isActive => {
         if (!isActive) scanner.pause();
+        // The user may have freed space for reads that could not be saved.
+        else scanner.flush();
       }),
     ];
 

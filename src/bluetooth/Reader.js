@@ -80,6 +80,11 @@ export class Reader {
     return this.#connection?.getDetails() ?? null;
   }
 
+  /** A trigger that is already held when the reader connects causes no `onTriggerChange`. */
+  isTriggerPressed() {
+    return this.#connection?.isTriggerPressed() ?? false;
+  }
+
   /** Applies to the connected reader, also during an operation, and to each later connection. */
   async setPower(powerDbm) {
     if (!(powerDbm >= MIN_POWER_DBM && powerDbm <= MAX_POWER_DBM)) {
@@ -94,8 +99,9 @@ export class Reader {
     return this.#requestState({ operation: { targetEpc: null } });
   }
 
-  startTagSearch(epc) {
-    return this.#requestState({ operation: { targetEpc: epc } });
+  /** `powerDbm` applies to this search only. */
+  startTagSearch(epc, powerDbm = this.#powerDbm) {
+    return this.#requestState({ operation: { targetEpc: epc }, powerDbm });
   }
 
   /** Also ends a search. It never rejects, because a reader that cannot stop is disconnected. */
@@ -103,10 +109,10 @@ export class Reader {
     return this.#requestState({ operation: null }).catch(ignoreError);
   }
 
-  onBluetoothOn(listener) {
-    const subscription = this.#getManager().onStateChange(state => {
-      if (state === POWERED_ON) listener();
-    });
+  /** `listener(isOn)` first receives the current state. */
+  onBluetoothChange(listener) {
+    const handleState = state => listener(state === POWERED_ON);
+    const subscription = this.#getManager().onStateChange(handleState, true);
     return () => subscription.remove();
   }
 

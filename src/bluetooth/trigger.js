@@ -18,6 +18,7 @@ export const createTriggerFilter = ({ queryIsPressed, onChange }) => {
     readInitialState: async () => {
       isPressed = await queryIsPressed();
     },
+    isPressed: () => isPressed,
     handlePress: () => setIsPressed(true),
     handleRelease: async () => {
       const mayBeRepeat = isPressed && performance.now() - releasedAt <= REPEATED_RELEASE_WINDOW_MS;

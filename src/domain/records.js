@@ -43,6 +43,7 @@
  * @property {?number} finishedAt
  * @property {{ matched: number, missing: number, extra: number, unknown: number }} counts
  * @property {{ id: string, finishedAt: number }[]} sourceSessions Origins of carried reads.
+ * @property {boolean} [wasInterrupted] Of an open session: the app was killed while it scanned.
  * @property {number} revision Raised by each change to the results after Finish.
  * @property {?DeviceClock} deviceClock Set by the server when it receives the current revision.
  * @property {boolean} isStartedOnDevice Set by the database. Only that device edits the results.

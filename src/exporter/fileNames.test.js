@@ -19,8 +19,8 @@ describe('sanitizeFileName', () => {
     expect(sanitizeFileName('???')).toBe('Tallywave');
   });
 
-  it('never splits a surrogate pair when it truncates', () => {
-    expect(sanitizeFileName(`a${'💍'.repeat(60)}`)).toBe(`a${'💍'.repeat(27)}`);
+  it('never splits a surrogate pair when it shortens', () => {
+    expect(sanitizeFileName('💍'.repeat(60), 18)).toBe('💍…💍💍');
   });
 });
 
@@ -29,6 +29,26 @@ describe('buildExportFileName', () => {
     const fileName = buildExportFileName(buildScanSession(), 'Whole file', 'csv');
 
     expect(fileName).toBe('Gold showroom_Whole file_20270110-0900.csv');
+  });
+
+  const buildMyanmarLabel = (group, location) => `စစ်ထုတ်ထား- အုပ်စု ${group} / တည်နေရာ ${location}`;
+
+  it('keeps a whole Myanmar label when the list name is short', () => {
+    const label = buildMyanmarLabel('စိန်လက်စွပ်', 'ရှေ့ကောင်တာ မှန်ဗီရို ဗန်း ၁၂');
+
+    const fileName = buildExportFileName(buildScanSession(), label, 'csv');
+
+    expect(fileName).toBe(`Gold showroom_${label.replace(' /', '')}_20270110-0900.csv`);
+  });
+
+  it('keeps the location when the list name and the group are too long', () => {
+    const longText = 'ရွှေ'.repeat(30);
+    const location = 'ရှေ့ကောင်တာ မှန်ဗီရို ဗန်း ၁၂';
+    const session = buildScanSession({ listName: longText });
+
+    const fileName = buildExportFileName(session, buildMyanmarLabel(longText, location), 'xlsx');
+
+    expect(fileName).toContain(`${location}_20270110`);
   });
 
   it('fits 255 bytes when the list name and the label are long Myanmar text', () => {

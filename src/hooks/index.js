@@ -8,6 +8,8 @@ export { useDisclosure } from './useDisclosure';
 export { useEasedValue } from './useEasedValue';
 export { useErrorToast } from './useErrorToast';
 export { useFormatters } from './useFormatters';
+export { useHasScanAccess } from './useHasScanAccess';
+export { useIsAppActive } from './useIsAppActive';
 export { useIsNarrowScreen } from './useIsNarrowScreen';
 export { ImportDraftProvider, useImportDraft, useInitialImportDraft } from './useImportDraft';
 export { ReducedMotionContext, useReducedMotion } from './useReducedMotion';

@@ -33,6 +33,13 @@ export const createRollUpKeyGetter = field => {
   return result => getKey(result[field]);
 };
 
+/** Returns the results of the roll-up `{ field, key }`, or all of them without a `scope`. */
+export const filterByScope = (results, scope) => {
+  if (!scope) return results;
+  const getKey = createRollUpKeyGetter(scope.field);
+  return results.filter(result => getKey(result) === scope.key);
+};
+
 // Choosing the lowest spelling makes a roll-up independent of the order of the results.
 const getMinimumText = (current, candidate) =>
   candidate && (!current || candidate < current) ? candidate : current;

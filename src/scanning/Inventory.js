@@ -11,15 +11,18 @@ export class Inventory {
   #unsubscribeFunctions = [];
   #readerStopped = Promise.resolve();
 
-  /** `onInterval` is called each time that the reads so far should be stored. */
+  /**
+   * `onInterval` is called each time that the reads so far should be stored, and `onInterruption`
+   * when a fault or a disconnection has stopped the reader.
+   */
   constructor(reader, listeners) {
     this.#reader = reader;
     this.#listeners = listeners;
   }
 
-  /** It never rejects: a failure goes to `onFault`. */
+  /** It never rejects: a failure goes to `onInterruption`. */
   start() {
-    const { onTag, onInterval, onDisconnect, onFault } = this.#listeners;
+    const { onTag, onInterval, onInterruption } = this.#listeners;
     let readCount = 0;
     let intervalStartedAt = performance.now();
 
@@ -29,8 +32,8 @@ export class Inventory {
         readCount += 1;
         onTag(tag);
       }),
-      this.#reader.onDisconnect(onDisconnect),
-      this.#reader.onFault(onFault),
+      this.#reader.onDisconnect(onInterruption),
+      this.#reader.onFault(onInterruption),
     ];
     this.#timer = setInterval(() => {
       const now = performance.now();
@@ -39,7 +42,7 @@ export class Inventory {
       intervalStartedAt = now;
       onInterval();
     }, INTERVAL_MS);
-    return this.#reader.startInventory().catch(onFault);
+    return this.#reader.startInventory().catch(onInterruption);
   }
 
   /** Resolves when the reader has stopped. The reads in its buffer arrive until then. */

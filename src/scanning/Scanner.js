@@ -2,14 +2,14 @@ import { Mutex } from 'async-mutex';
 import throttle from 'lodash.throttle';
 
 import { AppError } from '../domain/AppError';
-import { CATEGORY } from '../domain/classification';
+import { CATEGORY, countReadTags } from '../domain/classification';
 import { RECORD_TYPE, SESSION_STATUS } from '../domain/records';
 import { isFinished } from '../domain/sessions';
 import { addInventoryRead, createManualRead, createReadTombstone } from '../domain/tagReads';
 import { createEvent, StepRunner } from '../tasks';
 import { buildResult, buildResults, listCategoryRows } from './buildResults';
 import { Inventory } from './Inventory';
-import { buildDraft, loadSessionTags, saveDraft } from './sessionLoading';
+import { buildDraft, loadSessionTags, restoreSession, saveDraft } from './sessionLoading';
 
 const { DRAFT, PAUSED, SCANNING } = SESSION_STATUS;
 export const PUBLISH_INTERVAL_MS = 250;
@@ -21,7 +21,8 @@ export const PUBLISH_INTERVAL_MS = 250;
  * @property {import('../domain/records').SessionResult[]} recentResults Newest first.
  * @property {import('../domain/locationProgress').LocationProgress[]} locations
  * @property {number} readRate
- * @property {?AppError} error The failure that paused the session.
+ * @property {number} unsavedTagCount Tags that were found since the last successful write.
+ * @property {?AppError} writeError Set while the last write has failed.
  */
 
 const createClosedError = sessionId =>
@@ -34,7 +35,7 @@ export class Scanner {
   #session = null;
   /** `{ tagIndex, journal }`, once the session is loaded. */
   #tags = null;
-  #readerError = null;
+  #savedTagCount = 0;
   #writeError = null;
   #snapshot;
   #lifecycleMutex = new Mutex();
@@ -51,14 +52,10 @@ export class Scanner {
     this.#inventory = new Inventory(reader, {
       onTag: tag => this.#addInventoryRead(tag),
       onInterval: () => this.flush(),
-      onDisconnect: () => this.pause(),
-      onFault: error => {
-        this.#readerError = error;
-        return this.pause();
-      },
+      onInterruption: () => this.pause(),
     });
     const session = this.#listStoredSessions().find(({ status }) => status !== DRAFT);
-    this.#setSession(session ? { ...session, status: PAUSED } : null);
+    this.#setSession(session ? restoreSession(session) : null);
     this.#deleteUnusedDrafts();
   }
 
@@ -108,7 +105,8 @@ export class Scanner {
       const { tagIndex } = this.#getTags(sessionId);
       await this.pause();
 
-      const session = { ...this.#session, finishedAt: clock.getTime() };
+      const { wasInterrupted, ...fields } = this.#session;
+      const session = { ...fields, finishedAt: clock.getTime() };
       const notesByEpc = await resultRepository.loadNotes(session.listId);
       const steps = new StepRunner(2, options);
       const results = await steps.runNext(step => buildResults(tagIndex, notesByEpc, step));
@@ -136,8 +134,7 @@ export class Scanner {
   /** Has no effect while a session is being opened, finished or deleted. It never rejects. */
   async start() {
     if (this.#lifecycleMutex.isLocked() || !this.#tags || this.#session.status === SCANNING) return;
-    this.#readerError = null;
-    this.#setStatus(SCANNING);
+    this.#updateSession({ status: SCANNING, wasInterrupted: false });
     await Promise.all([this.flush(), this.#inventory.start()]);
   }
 
@@ -152,19 +149,24 @@ export class Scanner {
   /** Resolves to the write's error or `null`. Unsaved changes stay in memory for the next call. */
   async flush() {
     const tags = this.#tags;
-    const error = await tags?.journal.flush(this.#getLiveSession()).catch(failure => failure);
+    if (!tags) return null;
+    const session = this.#getLiveSession();
+    const error = await tags.journal.flush(session).catch(failure => failure);
     if (tags !== this.#tags) return null;
 
     this.#writeError = error ?? null;
     if (error) this.#stopInventory();
-    if (this.#session?.status === SCANNING) this.#publishThrottled();
+    else this.#savedTagCount = countReadTags(session.counts);
+    if (this.#session.status === SCANNING) this.#publishThrottled();
     else this.#publish();
     return this.#writeError;
   }
 
   /** Takes `{ category, query }`. */
   async listRows(sessionId, search, options) {
-    return listCategoryRows(this.#getTags(sessionId).tagIndex, search, options);
+    const { tagIndex } = this.#getTags(sessionId);
+    const notesByEpc = await this.#services.resultRepository.loadNotes(this.#session.listId);
+    return listCategoryRows(tagIndex, notesByEpc, search, options);
   }
 
   listMissingItems(sessionId) {
@@ -175,7 +177,7 @@ export class Scanner {
   async markFound(sessionId, find) {
     const { tagIndex } = this.#getTags(sessionId);
     if (tagIndex.getCategory(find.epc) === CATEGORY.MISSING) {
-      if (this.#session.status === DRAFT) this.#setStatus(PAUSED);
+      if (this.#session.status === DRAFT) this.#updateSession({ status: PAUSED });
       this.#setRead(createManualRead(find, this.#services.clock.getTime()));
     }
     await this.#flushOrThrow();
@@ -213,19 +215,19 @@ export class Scanner {
   #setSession(session, tags = null) {
     this.#session = session;
     this.#tags = tags;
-    this.#readerError = null;
+    this.#savedTagCount = tags ? countReadTags(tags.tagIndex.counter.getCounts()) : 0;
     this.#writeError = null;
     this.#publish();
   }
 
-  #setStatus(status) {
-    this.#session = { ...this.#session, status };
+  #updateSession(fields) {
+    this.#session = { ...this.#session, ...fields };
     this.#publish();
   }
 
   #stopInventory() {
     const readerStopped = this.#inventory.stop();
-    if (this.#session?.status === SCANNING) this.#setStatus(PAUSED);
+    if (this.#session?.status === SCANNING) this.#updateSession({ status: PAUSED });
     return readerStopped;
   }
 
@@ -266,16 +268,18 @@ export class Scanner {
 
   #publish() {
     const tagIndex = this.#tags?.tagIndex;
+    const session = tagIndex ? this.#getLiveSession() : this.#session;
     this.#snapshot = tagIndex
       ? {
-          session: this.#getLiveSession(),
+          session,
           isLoaded: true,
           recentResults: tagIndex.listRecentEpcs().map(epc => buildResult(tagIndex, epc)),
           locations: tagIndex.counter.listLocations(),
           readRate: this.#inventory.readRate,
-          error: this.#writeError ?? this.#readerError,
+          unsavedTagCount: Math.max(0, countReadTags(session.counts) - this.#savedTagCount),
+          writeError: this.#writeError,
         }
-      : { session: this.#session, isLoaded: false };
+      : { session, isLoaded: false };
     this.#changeEvent.emit();
   }
 }

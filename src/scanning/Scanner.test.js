@@ -139,6 +139,47 @@ describe('resumeSession', () => {
   });
 });
 
+describe('wasInterrupted', () => {
+  const isInterrupted = ({ scanner }) => scanner.getSnapshot().session.wasInterrupted;
+
+  const resumeAfterKill = async () => {
+    const { relaunch, sessionId } = await createScanningFixture();
+    const fixture = await relaunch();
+    await fixture.scanner.resumeSession(sessionId);
+    return { ...fixture, sessionId };
+  };
+
+  it('is not set by a kill while the session is paused', async () => {
+    const { relaunch, scanner } = await createScanningFixture();
+    await scanner.pause();
+
+    expect(isInterrupted(await relaunch())).toBe(false);
+  });
+
+  it('is set by a kill after the pause could not be stored', async () => {
+    const { relaunch, scanner, storage } = await createScanningFixture();
+    storage.failWrites();
+    await scanner.pause();
+
+    expect(isInterrupted(await relaunch())).toBe(true);
+  });
+
+  it('stays set through further launches', async () => {
+    const { relaunch, scanner, sessionId } = await resumeAfterKill();
+    await scanner.releaseSession(sessionId);
+
+    expect(isInterrupted(await relaunch())).toBe(true);
+  });
+
+  it('is cleared by the next start', async () => {
+    const fixture = await resumeAfterKill();
+
+    await fixture.scanner.start();
+
+    expect(isInterrupted(fixture)).toBe(false);
+  });
+});
+
 describe('finishSession', () => {
   it('stores a result for each expected item and each read tag', async () => {
     const { database, reader, scanner, sessionId } = await createScanningFixture({

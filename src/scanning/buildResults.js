@@ -2,6 +2,7 @@ import { CATEGORY } from '../domain/classification';
 import { buildEmptyRow, copyFields, READ_FIELDS, RESULT_FIELDS } from '../domain/fields';
 import { createSearchPredicate } from '../domain/search';
 import { listNoteReasons } from '../domain/tagNotes';
+import { orderForReview } from '../queries/resultOrder';
 import { forEachInBatches } from '../tasks';
 
 const EMPTY_RESULT = buildEmptyRow(RESULT_FIELDS);
@@ -12,6 +13,12 @@ export const buildResult = (tagIndex, epc) => {
   result.category = tagIndex.getCategory(epc);
   const tagRead = tagIndex.getRead(epc);
   return tagRead ? copyFields(result, tagRead, READ_FIELDS) : result;
+};
+
+/** Returns the list's note on `epc`, or `null` unless its reason applies to `category`. */
+const findNote = (notesByEpc, epc, category) => {
+  const note = notesByEpc.get(epc);
+  return note && listNoteReasons(category).includes(note.reason) ? note : null;
 };
 
 /** The row of an unknown tag has only `epc`. */
@@ -27,8 +34,7 @@ export const buildResults = async (tagIndex, notesByEpc, options) => {
     const result = buildResult(tagIndex, epc);
     if (result.category === null) return;
 
-    const note = notesByEpc.get(epc);
-    if (note && listNoteReasons(result.category).includes(note.reason)) result.note = { ...note };
+    result.note = findNote(notesByEpc, epc, result.category);
     results.push(result);
   };
   await forEachInBatches(
@@ -39,15 +45,19 @@ export const buildResults = async (tagIndex, notesByEpc, options) => {
   return results;
 };
 
-/** Resolves to the items that are now in `category` and match the search `query`, in source order. */
-export const listCategoryRows = async (tagIndex, { category, query = '' }, options) => {
+/** Resolves to the rows that are now in `category` and match the search `query`, for review. */
+export const listCategoryRows = async (tagIndex, notesByEpc, search, options) => {
+  const { category, query = '' } = search;
   const candidates =
     category === CATEGORY.UNKNOWN ? listUnknownRows(tagIndex) : tagIndex.listItems();
   const isMatch = createSearchPredicate(query);
   const rows = [];
   const collectRow = row => {
-    if (tagIndex.getCategory(row.epc) === category && isMatch(row)) rows.push(row);
+    if (tagIndex.getCategory(row.epc) !== category || !isMatch(row)) return;
+    const note = findNote(notesByEpc, row.epc, category);
+    const foundManually = tagIndex.getRead(row.epc)?.foundManually;
+    rows.push(note || foundManually ? { ...row, note, foundManually } : row);
   };
   await forEachInBatches(candidates, collectRow, options);
-  return rows;
+  return orderForReview(rows);
 };

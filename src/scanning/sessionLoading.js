@@ -4,6 +4,7 @@ import { AppError } from '../domain/AppError';
 import { canCarryOver, getSharedFilter } from '../domain/carryOver';
 import { getExpectedCount } from '../domain/classification';
 import { RECORD_TYPE, SESSION_STATUS } from '../domain/records';
+import { isScanning } from '../domain/sessions';
 import { isReadTombstone } from '../domain/tagReads';
 import { createYieldFunction, forEachInBatches, StepRunner } from '../tasks';
 import { collectCarriedReads } from './collectCarriedReads';
@@ -98,6 +99,13 @@ export const saveDraft = async (database, { session, tagIndex, carriedReads }, o
   await yieldIfDue(1);
   return { tagIndex, journal };
 };
+
+/** Returns a stored session as it is at launch. A kill leaves the status that it interrupted. */
+export const restoreSession = session => ({
+  ...session,
+  status: SESSION_STATUS.PAUSED,
+  wasInterrupted: session.wasInterrupted || isScanning(session),
+});
 
 /** Rebuilds the tags of the stored `session` from its item snapshot and journal. */
 export const loadSessionTags = async (database, session, options) => {

@@ -9,4 +9,6 @@ export const selectIsReaderConnecting = state => state.reader.pendingConnection 
 export const selectIsBatteryLow = ({ reader }) =>
   reader.batteryPercent !== null && reader.batteryPercent <= LOW_BATTERY_PERCENT;
 
+export const selectReaderFault = state => state.reader.fault;
+
 export const selectPowerDbm = state => state.reader.powerDbm;

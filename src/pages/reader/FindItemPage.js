@@ -2,40 +2,57 @@ import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
-import { connectLastReader, preserveReaderPower } from '../../actions/readerActions';
-import { useAsyncData, useScanSnapshot, useServices } from '../../hooks';
+import { connectLastReader } from '../../actions/readerActions';
+import {
+  useAsyncData,
+  useFormatters,
+  useHasScanAccess,
+  useScanSnapshot,
+  useServices,
+} from '../../hooks';
+import { filterByScope } from '../../queries/rollUps';
+import { orderForSearch } from '../../queries/searchOrder';
 import { Button, EmptyState, ErrorState, LoadingState, Page, PageHeader } from '../../widgets';
 import { ReaderChip } from '../../widgets/reader';
 import { ItemFinder } from './find/ItemFinder';
+import { useSearchPower } from './find/useSearchPower';
 
-/** Returns the first item after `index` that is not in `foundEpcs`, wrapping round at the end. */
+/** Returns the first item after `index` that is neither noted nor in `foundEpcs`. It wraps round. */
 const findNextItem = (items, index, foundEpcs) => {
   for (let offset = 1; offset < items.length; offset += 1) {
     const item = items[(index + offset) % items.length];
-    if (!foundEpcs.includes(item.epc)) return item;
+    if (!item.note && !foundEpcs.includes(item.epc)) return item;
   }
   return null;
 };
 
+/** Route parameters: `sessionId`, the first `epc`, and the `scope` of Results that Next keeps to. */
 export const FindItemPage = ({ route, navigation }) => {
-  const { sessionId, epc } = route.params;
+  const { sessionId, epc: firstEpc, scope } = route.params;
   const { t } = useTranslation('find');
   const dispatch = useDispatch();
+  const { formatFilterValue } = useFormatters();
+  const hasAccess = useHasScanAccess();
+  const power = useSearchPower();
   const { resultRepository, scanner } = useServices();
   const isOpen = useScanSnapshot(({ session }) => session?.id === sessionId);
   const owner = isOpen ? scanner : resultRepository;
   // The items load once, so that each keeps its position while others are marked as found.
-  const loadItems = useCallback(() => owner.listMissingItems(sessionId), [owner, sessionId]);
+  const loadItems = useCallback(
+    async options => {
+      const missingItems = await owner.listMissingItems(sessionId);
+      return orderForSearch(filterByScope(missingItems, scope), firstEpc, options);
+    },
+    [firstEpc, owner, scope, sessionId]
+  );
   const { data: items, error, reload } = useAsyncData(loadItems);
+  const [epc, setEpc] = useState(firstEpc);
   const [foundEpcs, setFoundEpcs] = useState([]);
   const index = items?.findIndex(item => item.epc === epc) ?? -1;
 
   useEffect(() => {
-    dispatch(connectLastReader());
-  }, [dispatch]);
-
-  // A search ends at low power, at which the next sweep would miss most tags.
-  useEffect(() => dispatch(preserveReaderPower()), [dispatch]);
+    if (hasAccess) dispatch(connectLastReader());
+  }, [dispatch, hasAccess]);
 
   if (index === -1) {
     return (
@@ -66,13 +83,14 @@ export const FindItemPage = ({ route, navigation }) => {
     setFoundEpcs(current => current.filter(foundEpc => foundEpc !== epc));
   };
 
-  const subtitle =
+  const progress =
     foundEpcs.length > 0
       ? t('progress', {
           foundCount: foundEpcs.length,
           missingCount: items.length - foundEpcs.length,
         })
       : t('position', { itemNumber: index + 1, itemCount: items.length });
+  const subtitle = scope ? `${progress} · ${formatFilterValue(scope.value)}` : progress;
   const nextItem = findNextItem(items, index, foundEpcs);
 
   return (
@@ -80,10 +98,11 @@ export const FindItemPage = ({ route, navigation }) => {
       key={epc}
       header={<PageHeader title={t('title')} subtitle={subtitle} status={<ReaderChip />} />}
       item={items[index]}
+      power={power}
       isFound={foundEpcs.includes(epc)}
       onMarkFound={markFound}
       onUndo={undoFound}
-      onNext={nextItem ? () => navigation.setParams({ epc: nextItem.epc }) : null}
+      onNext={nextItem ? () => setEpc(nextItem.epc) : null}
     />
   );
 };

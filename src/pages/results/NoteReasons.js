@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { NOTE_REASON } from '../../domain/records';
 import { listNoteReasons } from '../../domain/tagNotes';
 import { Button, Card, Icon, IconTile, ItemSummary, ListRow, Typography } from '../../widgets';
-import { NOTE_ICONS } from './noteIcons';
+import { NOTE_ICONS } from '../../widgets/results';
 
 /** The reasons that `rows` can be given. `onChoose` receives a reason, or `null` for none. */
 export const NoteReasons = ({ rows, isSaving, onChoose }) => {

@@ -7,7 +7,7 @@ import { ROUTE } from '../../navigation/routes';
 import { Button, FindItemButton } from '../../widgets';
 
 /** Find item on a missing row, Undo on a manual find, and nothing on any other row. */
-export const ResultAction = ({ result: { category, epc, foundManually }, sessionId }) => {
+export const ResultAction = ({ result: { category, epc, foundManually }, sessionId, scope }) => {
   const { t } = useTranslation('results');
   const navigation = useNavigation();
   const { resultRepository } = useServices();
@@ -21,7 +21,9 @@ export const ResultAction = ({ result: { category, epc, foundManually }, session
 
   if (category === CATEGORY.MISSING) {
     return (
-      <FindItemButton onPress={() => navigation.navigate(ROUTE.FIND_ITEM, { sessionId, epc })} />
+      <FindItemButton
+        onPress={() => navigation.navigate(ROUTE.FIND_ITEM, { sessionId, epc, scope })}
+      />
     );
   }
   return foundManually ? (

@@ -59,6 +59,7 @@ export const ResultList = ({ session, results, summary, selection, onEditNotes }
         <ResultRow
           result={row}
           session={session}
+          scope={view.scope}
           previousOutcome={previousOutcomes?.get(row.epc)}
           otherListName={otherListNames?.get(row.epc)}
           isEditable={isEditable}
@@ -78,6 +79,7 @@ export const ResultList = ({ session, results, summary, selection, onEditNotes }
       selectedEpcs,
       session,
       toggleEpc,
+      view.scope,
     ]
   );
 

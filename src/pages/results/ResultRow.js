@@ -10,7 +10,17 @@ import { ResultHints } from './ResultHints';
 
 /** One tag. Where it can hold a note, pressing it edits the note or toggles its selection. */
 export const ResultRow = memo(
-  ({ result, session, isEditable, isSelecting, isSelected, onToggle, onEditNotes, ...hints }) => {
+  ({
+    result,
+    session,
+    scope,
+    isEditable,
+    isSelecting,
+    isSelected,
+    onToggle,
+    onEditNotes,
+    ...hints
+  }) => {
     const { t } = useTranslation('results');
     const styles = useStyles();
 
@@ -56,7 +66,7 @@ export const ResultRow = memo(
         ) : (
           <View style={[styles.content, styles.fill]}>{summary}</View>
         )}
-        {isEditable ? <ResultAction result={result} sessionId={session.id} /> : null}
+        {isEditable ? <ResultAction result={result} sessionId={session.id} scope={scope} /> : null}
       </View>
     );
   }

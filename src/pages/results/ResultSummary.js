@@ -8,7 +8,7 @@ import { getExpectedCount, getFoundPercent } from '../../domain/classification';
 import { useCurrentTime, useFormatters, useIsNarrowScreen } from '../../hooks';
 import { ROUTE } from '../../navigation/routes';
 import { selectStockList } from '../../selectors/recordSelectors';
-import { Banner, Card, ProgressRing, Touchable, Typography } from '../../widgets';
+import { AuditLabel, Banner, Card, ProgressRing, Touchable, Typography } from '../../widgets';
 import { SyncRefusalBanner } from '../../widgets/sync';
 import { SourceSessions } from './SourceSessions';
 import { useCanEditResults } from './useCanEditResults';
@@ -67,6 +67,7 @@ export const ResultSummary = ({ session, totals }) => {
 
   return (
     <>
+      <AuditLabel filter={session.filter} />
       <Card hasRows>
         <View style={[styles.headline, isNarrowScreen && styles.narrowHeadline]}>
           <ProgressRing percent={percent} size={ringSize} strokeWidth={ringSize / 10}>

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
+import { isWholeFile } from '../../domain/filter';
 import { useDisclosure, useFormatters } from '../../hooks';
 import { selectScanSession } from '../../selectors/recordSelectors';
 import { Button, EmptyState, IconButton, MenuSheet, Page, PageHeader } from '../../widgets';
@@ -43,6 +44,7 @@ export const ResultsPage = ({ route }) => {
   const storedSession = useSelector(state => selectScanSession(state, sessionId));
   const [initialSession] = useState(storedSession);
   const session = storedSession ?? initialSession;
+  const { filter, listName } = session;
 
   const menuButton = (
     <IconButton icon="dots-vertical" label={t('common:actions.more')} onPress={menu.open} />
@@ -50,7 +52,7 @@ export const ResultsPage = ({ route }) => {
   const header = (
     <PageHeader
       title={t('title')}
-      subtitle={formatSubtitle(session.listName, formatAuditLabel(session.filter))}
+      subtitle={isWholeFile(filter) ? formatSubtitle(listName, formatAuditLabel(filter)) : listName}
       actions={storedSession ? menuButton : null}
     />
   );

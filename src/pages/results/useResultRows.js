@@ -2,7 +2,7 @@ import { useCallback } from 'react';
 
 import { countCategories } from '../../domain/classification';
 import { listCategoryResults, orderForReview } from '../../queries/resultOrder';
-import { createRollUpKeyGetter, rollUpResults } from '../../queries/rollUps';
+import { filterByScope, rollUpResults } from '../../queries/rollUps';
 import { useAsyncData } from '../../hooks';
 import { forEachInBatches } from '../../tasks';
 
@@ -16,8 +16,7 @@ import { forEachInBatches } from '../../tasks';
 const NO_ROWS = [];
 
 const loadTagView = async (results, { category, scope }, options) => {
-  const getKey = scope && createRollUpKeyGetter(scope.field);
-  const scopedResults = scope ? results.filter(result => getKey(result) === scope.key) : results;
+  const scopedResults = filterByScope(results, scope);
   return {
     rows: orderForReview(await listCategoryResults(scopedResults, category, options)),
     scopeCounts: scope && countCategories(scopedResults),

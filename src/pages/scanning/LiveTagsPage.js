@@ -2,7 +2,7 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CATEGORY, countReadTags } from '../../domain/classification';
+import { CATEGORY } from '../../domain/classification';
 import { useServices } from '../../hooks';
 import { ROUTE } from '../../navigation/routes';
 import {
@@ -15,10 +15,10 @@ import {
   PageHeader,
   SearchField,
 } from '../../widgets';
-import { ReaderChip, ReconnectSheet } from '../../widgets/reader';
+import { ReaderChip } from '../../widgets/reader';
 import { LiveTagRow } from './LiveTagRow';
 import { ScanButton } from './ScanButton';
-import { ScanErrorBanner } from './ScanErrorBanner';
+import { ScanFaults } from './ScanFaults';
 import { useLiveRows } from './useLiveRows';
 import { useOpenSession } from './useOpenSession';
 
@@ -53,7 +53,7 @@ const LiveTagsView = ({ snapshot, initialCategory }) => {
   const navigation = useNavigation();
   const [category, setCategory] = useState(initialCategory);
   const [query, setQuery] = useState('');
-  const { error, readRate } = snapshot;
+  const { readRate } = snapshot;
   const { id: sessionId, counts, listName, status } = snapshot.session;
   const count = counts[category];
   const rows = useLiveRows(sessionId, { category, count, query });
@@ -82,7 +82,7 @@ const LiveTagsView = ({ snapshot, initialCategory }) => {
       }
       primaryAction={<ScanButton />}
     >
-      <ScanErrorBanner error={error} />
+      <ScanFaults />
       <CategoryTabs counts={counts} category={category} onChange={setCategory} />
       <SearchField value={query} onChangeText={setQuery} placeholder={t('live.search')} />
       <ItemTable
@@ -98,7 +98,6 @@ const LiveTagsView = ({ snapshot, initialCategory }) => {
           />
         }
       />
-      <ReconnectSheet tagCount={countReadTags(counts)} />
     </Page>
   );
 };

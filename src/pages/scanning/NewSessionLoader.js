@@ -2,13 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAsyncData, useServices } from '../../hooks';
+import { useAsyncData, useHasScanAccess, useServices } from '../../hooks';
 import { LoadingState } from '../../widgets';
 import { SubscriptionRequired } from '../../widgets/subscription';
 import { ScanStatusPage } from './ScanStatusPage';
 import { SessionConflict } from './SessionConflict';
 import { SessionError } from './SessionError';
-import { useHasScanAccess } from './useHasScanAccess';
 
 const SessionCreator = ({ request }) => {
   const { t } = useTranslation('scanning');

@@ -10,7 +10,7 @@ export const RecentTagRow = memo(result => {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const formatRssi = useIsNarrowScreen() ? formatNumber : value => t('dbm', { value });
-  const { category, lastRssi } = result;
+  const { category, foundManually, lastRssi } = result;
 
   return (
     <View accessible style={styles.row}>
@@ -19,7 +19,7 @@ export const RecentTagRow = memo(result => {
       </View>
       <ItemSummary item={result} />
       <Typography variant="caption" color="textMuted">
-        {lastRssi === null ? t('scanning:recentTags.manual') : formatRssi(lastRssi)}
+        {foundManually ? t('scanning:recentTags.manual') : formatRssi(lastRssi)}
       </Typography>
     </View>
   );

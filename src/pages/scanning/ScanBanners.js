@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 
 import { countReadTags } from '../../domain/classification';
 import { SESSION_STATUS } from '../../domain/records';
+import { useHasScanAccess } from '../../hooks';
 import { Banner } from '../../widgets';
 import { LowBatteryBanner } from '../../widgets/reader';
 import { SessionAgeBanner } from '../../widgets/scanning';
 import { PendingPaymentBanner } from '../../widgets/subscription';
-import { useHasScanAccess } from './useHasScanAccess';
 
 /** The notices that apply to the open session, most urgent first. */
 export const ScanBanners = ({ session }) => {
@@ -20,6 +20,9 @@ export const ScanBanners = ({ session }) => {
       {hasAccess ? null : (
         <Banner icon="lock" title={t('noAccess.title')} message={t('noAccess.message')} />
       )}
+      {session.wasInterrupted ? (
+        <Banner icon="restart" title={t('interrupted.title')} message={t('interrupted.message')} />
+      ) : null}
       <LowBatteryBanner />
       <PendingPaymentBanner />
       <SessionAgeBanner session={session} />

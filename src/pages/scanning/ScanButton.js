@@ -4,11 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { startScan } from '../../actions/scanActions';
-import { useIsScanning, useServices } from '../../hooks';
+import { useHasScanAccess, useIsScanning, useServices } from '../../hooks';
 import { ROUTE } from '../../navigation/routes';
 import { selectIsReaderConnected, selectIsReaderConnecting } from '../../selectors/readerSelectors';
 import { Button } from '../../widgets';
-import { useHasScanAccess } from './useHasScanAccess';
 
 /** Start or Pause. While something prevents a start, it leads to the screen that resolves it. */
 export const ScanButton = memo(() => {

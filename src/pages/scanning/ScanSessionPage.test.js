@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { millisecondsInDay } from 'date-fns/constants';
 
+import { createMemoryStorage } from '../../../dev/standIns/memoryStorage';
 import { EPC_A } from '../../../dev/testing/auditItems';
 import {
   expectCounts,
@@ -9,7 +10,7 @@ import {
   openHome,
   openHomeWithPausedCheck,
 } from '../../../dev/testing/checkScreens';
-import { pressButton, runAndSettle } from '../../../dev/testing/renderApp';
+import { openTab, pressButton, runAndSettle } from '../../../dev/testing/renderApp';
 import { createScanStore } from '../../../dev/testing/scanStore';
 import { createFaultError } from '../../bluetooth/errors';
 import { selectEntitlement } from '../../selectors/subscriptionSelectors';
@@ -44,6 +45,37 @@ it('does not return to the outdated results after a recount', async () => {
   await pressButton('Back');
 
   expect(screen.getByText('Stock lists')).toBeOnTheScreen();
+});
+
+it('asks for the last shelf again after a kill', async () => {
+  await fixture.scanTags([EPC_A]);
+  const storage = createMemoryStorage(fixture.storage.getEntries());
+  await openHome(await createScanStore({ storage }));
+
+  await pressButton('Resume');
+
+  expect(screen.getByText('Sweep the last shelf again')).toBeOnTheScreen();
+});
+
+describe('with a read that could not be saved', () => {
+  beforeEach(async () => {
+    await fixture.scanTags([EPC_A]);
+    fixture.storage.failWrites();
+    await fixture.scanner.pause();
+    await openHome(fixture);
+  });
+
+  it('warns on Home', () => {
+    expect(screen.getByText('1 tag not saved')).toBeOnTheScreen();
+  });
+
+  it('does not say at sign-out that nothing is deleted', async () => {
+    await openTab('Settings');
+
+    await pressButton('Sign out');
+
+    expect(screen.getByText(/reads that are not saved are lost/)).toBeOnTheScreen();
+  });
 });
 
 describe('with a paused check', () => {

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useDisclosure, useIsNarrowScreen, useServices, useToast } from '../../hooks';
 import { IconButton } from '../../widgets';
-import { FeedbackSwitch, ReaderPowerChip } from '../../widgets/reader';
+import { FeedbackSwitch, ReaderPowerChip, useStoredPower } from '../../widgets/reader';
 import { DiscardSessionSheet } from '../../widgets/scanning';
 
 /** The beep, the reader's power and Discard. */
@@ -13,6 +13,7 @@ export const ScanToolbar = memo(({ sessionId }) => {
   const { scanner } = useServices();
   const showToast = useToast();
   const isNarrowScreen = useIsNarrowScreen();
+  const power = useStoredPower();
   const discardSheet = useDisclosure();
 
   const requestDiscard = () => {
@@ -35,7 +36,7 @@ export const ScanToolbar = memo(({ sessionId }) => {
           offIcon="volume-off"
           isIconOnly={isNarrowScreen}
         />
-        <ReaderPowerChip />
+        <ReaderPowerChip power={power} />
       </View>
       <IconButton
         icon="trash-can-outline"

@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, useCallback, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { countReadTags } from '../../domain/classification';
+import { isWholeFile } from '../../domain/filter';
 import { hasSeveralLocations, listExpectedLocations } from '../../domain/locationProgress';
 import { useFormatters } from '../../hooks';
 import { ROUTE } from '../../navigation/routes';
-import { Button, ItemTable, Page, PageHeader, SectionHeader } from '../../widgets';
-import { ReaderChip, ReconnectSheet } from '../../widgets/reader';
+import { AuditLabel, Button, ItemTable, Page, PageHeader, SectionHeader } from '../../widgets';
+import { ReaderChip } from '../../widgets/reader';
 import { CategoryCounters } from './CategoryCounters';
 import { FinishButton } from './FinishButton';
 import { LocationRow } from './LocationRow';
@@ -16,7 +16,7 @@ import { ProgressPanel } from './ProgressPanel';
 import { RecentTagRow } from './RecentTagRow';
 import { ScanBanners } from './ScanBanners';
 import { ScanButton } from './ScanButton';
-import { ScanErrorBanner } from './ScanErrorBanner';
+import { ScanFaults } from './ScanFaults';
 import { ScanToolbar } from './ScanToolbar';
 import { useReaderControl } from './useReaderControl';
 
@@ -33,73 +33,70 @@ const getIndexKey = (row, index) => String(index);
 const shouldSkipRender = (previousProps, { isFocused }) => !isFocused;
 
 /** The open session. It skips progress updates while a live list covers it. */
-export const ScanView = memo(
-  ({ snapshot: { session, recentResults, locations, readRate, error } }) => {
-    const { t } = useTranslation('scanning');
-    const navigation = useNavigation();
-    const { formatAuditLabel } = useFormatters();
-    const [isByLocation, setIsByLocation] = useState(false);
-    const { id: sessionId, counts, filter, listName } = session;
-    useReaderControl();
+export const ScanView = memo(({ snapshot: { session, recentResults, locations, readRate } }) => {
+  const { t } = useTranslation('scanning');
+  const navigation = useNavigation();
+  const { formatAuditLabel } = useFormatters();
+  const [isByLocation, setIsByLocation] = useState(false);
+  const { id: sessionId, counts, filter, listName } = session;
+  useReaderControl();
 
-    const openLiveTags = useCallback(
-      category => navigation.navigate(ROUTE.LIVE_TAGS, { sessionId, category }),
-      [navigation, sessionId]
-    );
+  const openLiveTags = useCallback(
+    category => navigation.navigate(ROUTE.LIVE_TAGS, { sessionId, category }),
+    [navigation, sessionId]
+  );
 
-    // React renders deferred rows after the counters, in slices that a press can interrupt.
-    const { rows, renderRow } = useDeferredValue(
-      isByLocation
-        ? { rows: listExpectedLocations(locations), renderRow: renderLocation }
-        : { rows: recentResults, renderRow: renderTag }
-    );
+  // React renders deferred rows after the counters, in slices that a press can interrupt.
+  const { rows, renderRow } = useDeferredValue(
+    isByLocation
+      ? { rows: listExpectedLocations(locations), renderRow: renderLocation }
+      : { rows: recentResults, renderRow: renderTag }
+  );
 
-    const tableHeader = (
-      <>
-        <ScanBanners session={session} />
-        <ProgressPanel session={session} readRate={readRate} />
-        <CategoryCounters counts={counts} onSelect={openLiveTags} />
-        <ScanToolbar sessionId={sessionId} />
-        <SectionHeader title={t(isByLocation ? 'locations.title' : 'recentTags.title')}>
-          {hasSeveralLocations(locations) ? (
-            <Button
-              isCompact
-              variant="text"
-              label={t(isByLocation ? 'recentTags.show' : 'locations.show')}
-              onPress={() => setIsByLocation(!isByLocation)}
-            />
-          ) : null}
-        </SectionHeader>
-      </>
-    );
-
-    return (
-      <Page
-        isScrollable={false}
-        header={
-          <PageHeader
-            title={listName}
-            subtitle={formatAuditLabel(filter)}
-            status={<ReaderChip />}
+  const tableHeader = (
+    <>
+      <ScanBanners session={session} />
+      <AuditLabel filter={filter} />
+      <ProgressPanel session={session} readRate={readRate} />
+      <CategoryCounters counts={counts} onSelect={openLiveTags} />
+      <ScanToolbar sessionId={sessionId} />
+      <SectionHeader title={t(isByLocation ? 'locations.title' : 'recentTags.title')}>
+        {hasSeveralLocations(locations) ? (
+          <Button
+            isCompact
+            variant="text"
+            label={t(isByLocation ? 'recentTags.show' : 'locations.show')}
+            onPress={() => setIsByLocation(!isByLocation)}
           />
-        }
-        primaryAction={<ScanButton />}
-        secondaryAction={<FinishButton session={session} locations={locations} />}
-      >
-        <ScanErrorBanner error={error} />
-        <ItemTable
-          rows={rows}
-          renderRow={renderRow}
-          getRowKey={getIndexKey}
-          header={tableHeader}
-          emptyState={<NoTagsCard />}
-          windowSize={TABLE_WINDOW_SIZE}
-          initialNumToRender={TABLE_BATCH_SIZE}
-          maxToRenderPerBatch={TABLE_BATCH_SIZE}
+        ) : null}
+      </SectionHeader>
+    </>
+  );
+
+  return (
+    <Page
+      isScrollable={false}
+      header={
+        <PageHeader
+          title={listName}
+          subtitle={isWholeFile(filter) ? formatAuditLabel(filter) : null}
+          status={<ReaderChip />}
         />
-        <ReconnectSheet tagCount={countReadTags(counts)} />
-      </Page>
-    );
-  },
-  shouldSkipRender
-);
+      }
+      primaryAction={<ScanButton />}
+      secondaryAction={<FinishButton session={session} locations={locations} />}
+    >
+      <ScanFaults />
+      <ItemTable
+        rows={rows}
+        renderRow={renderRow}
+        getRowKey={getIndexKey}
+        header={tableHeader}
+        emptyState={<NoTagsCard />}
+        windowSize={TABLE_WINDOW_SIZE}
+        initialNumToRender={TABLE_BATCH_SIZE}
+        maxToRenderPerBatch={TABLE_BATCH_SIZE}
+      />
+    </Page>
+  );
+}, shouldSkipRender);

@@ -2,9 +2,7 @@ import Slider from '@react-native-community/slider';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
 
-import { changeReaderPower } from '../../actions/readerActions';
 import {
   getPowerRange,
   MAX_POWER_DBM,
@@ -12,29 +10,26 @@ import {
   POWER_RANGES,
 } from '../../domain/readerPower';
 import { useFormatters } from '../../hooks';
-import { selectPowerDbm } from '../../selectors/readerSelectors';
 import { MIN_TOUCH_SIZE, useTheme } from '../../theme';
 import { SegmentedControl } from '../controls/SegmentedControl';
 import { Typography } from '../display/Typography';
 
 /** The power slider, with a shortcut and a hint for each range. */
-export const PowerControl = () => {
+export const PowerControl = ({ power: { valueDbm, onChange } }) => {
   const { t } = useTranslation('reader');
   const { colors } = useTheme();
   const { formatNumber } = useFormatters();
-  const dispatch = useDispatch();
-  const savedDbm = useSelector(selectPowerDbm);
   // Each change interrupts reading, so a drag is applied only when it ends.
   const [draggedDbm, setDraggedDbm] = useState(null);
   const isDraggingRef = useRef(false);
-  const powerDbm = draggedDbm ?? savedDbm;
+  const powerDbm = draggedDbm ?? valueDbm;
   const range = getPowerRange(powerDbm);
   const powerText = t('common:dbm', { value: powerDbm });
 
   const applyPower = newDbm => {
     isDraggingRef.current = false;
     setDraggedDbm(null);
-    dispatch(changeReaderPower(newDbm));
+    onChange(newDbm);
   };
 
   const startDrag = () => {
@@ -63,7 +58,7 @@ export const PowerControl = () => {
           maximumValue={MAX_POWER_DBM}
           step={1}
           tapToSeek
-          value={savedDbm}
+          value={valueDbm}
           onSlidingStart={startDrag}
           // A screen reader changes the value without a drag.
           onValueChange={newDbm =>

@@ -1,37 +1,39 @@
 import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { disconnectReader, reconnectReader } from '../../actions/readerActions';
-import { useFormatters } from '../../hooks';
+import { READER_ERROR } from '../../bluetooth';
+import { useFormatters, useServices } from '../../hooks';
 import { ROUTE } from '../../navigation/routes';
 import { linkLossDismissed } from '../../reducers/readerReducer';
 import { selectReaderState } from '../../selectors/readerSelectors';
 import { Button } from '../controls/Button';
-import { Span } from '../display/Span';
 import { Typography } from '../display/Typography';
 import { Banner } from '../feedback/Banner';
 import { BottomSheet } from '../sheets/BottomSheet';
 
-const SavedTagsMessage = ({ tagCount }) => {
+/** Says what to switch on: the phone's Bluetooth while that is off, and otherwise the reader. */
+const ReconnectInstruction = () => {
   const { t } = useTranslation('reader');
-  // `Trans` would hide the text from `Typography`, which sets the line height by script.
-  const [before, emphasized, after] = t('reconnect.saved', { count: tagCount }).split(/<\/?b>/);
+  const { reader } = useServices();
+  const [isBluetoothOn, setIsBluetoothOn] = useState(null);
+  useEffect(() => reader.onBluetoothChange(setIsBluetoothOn), [reader]);
+  if (isBluetoothOn === null) return null;
+
   return (
-    <Typography color="textMuted">
-      {before}
-      <Span>{emphasized}</Span>
-      {after} {t('reconnect.instruction')}
+    <Typography aria-live="polite" color="textMuted">
+      {t(isBluetoothOn ? 'reconnect.instruction' : 'errors.bluetooth_off')}
     </Typography>
   );
 };
 
 /**
  * Opens when the link is lost, and stays until the reader is back or the user closes it.
- *
- * @param {{ tagCount?: number }} props The number of tags that the paused check has read.
+ * `children` say what became of the work that was interrupted.
  */
-export const ReconnectSheet = ({ tagCount = 0 }) => {
+export const ReconnectSheet = ({ children }) => {
   const { t } = useTranslation('reader');
   const { formatError } = useFormatters();
   const navigation = useNavigation();
@@ -65,11 +67,8 @@ export const ReconnectSheet = ({ tagCount = 0 }) => {
         </>
       }
     >
-      {tagCount > 0 ? (
-        <SavedTagsMessage tagCount={tagCount} />
-      ) : (
-        <Typography color="textMuted">{t('reconnect.instruction')}</Typography>
-      )}
+      {children}
+      <ReconnectInstruction />
       {pendingConnection ? (
         <Banner
           aria-live="polite"
@@ -77,7 +76,7 @@ export const ReconnectSheet = ({ tagCount = 0 }) => {
           message={t('reconnect.attempt', { replace: pendingConnection })}
         />
       ) : null}
-      {connectionError ? (
+      {connectionError && connectionError.code !== READER_ERROR.BLUETOOTH_OFF ? (
         <Banner aria-live="polite" message={formatError(connectionError)} />
       ) : null}
     </BottomSheet>

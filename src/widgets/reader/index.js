@@ -2,6 +2,8 @@ export { FeedbackSwitch } from './FeedbackSwitch';
 export { LowBatteryBanner } from './LowBatteryBanner';
 export { PowerControl } from './PowerControl';
 export { ReaderChip } from './ReaderChip';
+export { ReaderFaultBanner } from './ReaderFaultBanner';
 export { ReaderPowerChip } from './ReaderPowerChip';
 export { ReaderSettingsRow } from './ReaderSettingsRow';
 export { ReconnectSheet } from './ReconnectSheet';
+export { useStoredPower } from './useStoredPower';

@@ -1,1 +1,3 @@
 export { FoundShareChart } from './FoundShareChart';
+export { NOTE_ICONS } from './noteIcons';
+export { UserMarks } from './UserMarks';

@@ -10,6 +10,7 @@ import { Card } from '../layout/Card';
 import { DiscardSessionSheet } from './DiscardSessionSheet';
 import { OpenSessionRow } from './OpenSessionRow';
 import { SessionAgeBanner } from './SessionAgeBanner';
+import { UnsavedReadsBanner } from './UnsavedReadsBanner';
 
 /** Offers to resume the open session. It renders nothing without one. */
 export const OpenSessionCard = () => {
@@ -27,6 +28,7 @@ export const OpenSessionCard = () => {
   return (
     <Card style={styles.card}>
       <OpenSessionRow session={session} />
+      <UnsavedReadsBanner style={styles.banner} />
       <SessionAgeBanner session={session} style={styles.banner} />
       <View style={styles.actions}>
         <Button

@@ -3,3 +3,4 @@ export { DiscardSessionSheet } from './DiscardSessionSheet';
 export { OpenSessionCard } from './OpenSessionCard';
 export { OpenSessionRow } from './OpenSessionRow';
 export { SessionAgeBanner } from './SessionAgeBanner';
+export { UnsavedReadsBanner } from './UnsavedReadsBanner';

@@ -1,9 +1,13 @@
 import { PortalProvider } from '@gorhom/portal';
-import { createContext, useCallback, useState } from 'react';
+import { createContext, useCallback, useContext, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 /** Holds a function that marks a sheet as open until the function that it returns is called. */
 export const SheetHostContext = createContext(null);
+
+const IsSheetOpenContext = createContext(false);
+
+export const useIsSheetOpen = () => useContext(IsSheetOpenContext);
 
 /**
  * Draws bottom sheets above `children`, and hides `children` from screen readers meanwhile.
@@ -22,7 +26,7 @@ export const SheetHost = ({ children }) => {
     <SheetHostContext value={registerOpenSheet}>
       <PortalProvider>
         <View aria-hidden={openSheetCount > 0} collapsable={false} style={styles.content}>
-          {children}
+          <IsSheetOpenContext value={openSheetCount > 0}>{children}</IsSheetOpenContext>
         </View>
       </PortalProvider>
     </SheetHostContext>

@@ -5,10 +5,9 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { disconnectReader } from '../../../actions/readerActions';
 import { useServices } from '../../../hooks';
-import { faultChanged } from '../../../reducers/readerReducer';
 import { selectIsBatteryLow, selectReaderState } from '../../../selectors/readerSelectors';
-import { Button, Card, ErrorBanner, IconTile, ListRow, Page, Typography } from '../../../widgets';
-import { LowBatteryBanner } from '../../../widgets/reader';
+import { Button, Card, IconTile, ListRow, Page, Typography } from '../../../widgets';
+import { LowBatteryBanner, ReaderFaultBanner } from '../../../widgets/reader';
 import { PowerSection } from './PowerSection';
 import { ReaderDetailsSheet } from './ReaderDetailsSheet';
 
@@ -24,7 +23,7 @@ export const ConnectedReader = ({ header }) => {
   const navigation = useNavigation();
   const dispatch = useDispatch();
   const { reader } = useServices();
-  const { lastReader, batteryPercent, fault } = useSelector(selectReaderState);
+  const { lastReader, batteryPercent } = useSelector(selectReaderState);
   const isBatteryLow = useSelector(selectIsBatteryLow);
   const [details, setDetails] = useState(null);
 
@@ -42,11 +41,7 @@ export const ConnectedReader = ({ header }) => {
         />
       }
     >
-      <ErrorBanner
-        error={fault}
-        title={t('faultTitle')}
-        action={{ label: t('common:actions.dismiss'), onPress: () => dispatch(faultChanged(null)) }}
-      />
+      <ReaderFaultBanner />
       <LowBatteryBanner />
       <Card hasRows>
         <ListRow

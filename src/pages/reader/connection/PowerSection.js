@@ -1,15 +1,16 @@
 import { useTranslation } from 'react-i18next';
 
 import { Card, SectionHeader } from '../../../widgets';
-import { PowerControl } from '../../../widgets/reader';
+import { PowerControl, useStoredPower } from '../../../widgets/reader';
 
 export const PowerSection = () => {
   const { t } = useTranslation('reader');
+  const power = useStoredPower();
   return (
     <>
       <SectionHeader title={t('power.title')} />
       <Card>
-        <PowerControl />
+        <PowerControl power={power} />
       </Card>
     </>
   );

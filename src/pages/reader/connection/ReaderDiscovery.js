@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, EmptyState, ErrorBanner, Page } from '../../../widgets';
@@ -12,6 +13,11 @@ import { useNearbyReaders } from './useNearbyReaders';
 export const ReaderDiscovery = ({ header, connectionError, onConnect, onSearchAgain }) => {
   const { t } = useTranslation('reader');
   const { readers, error, isSearching, searchAgain } = useNearbyReaders();
+
+  // The page for `error` names the cause, and `connectionError` would outlast its remedy.
+  useEffect(() => {
+    if (error) onSearchAgain();
+  }, [error, onSearchAgain]);
 
   const restartSearch = () => {
     onSearchAgain();

@@ -42,11 +42,10 @@ export const useNearbyReaders = () => {
   useEffect(() => {
     if (!error) return undefined;
     // Android's permission dialog backgrounds the app, so a prompt on return would never end.
-    const scanWithoutPrompt = () => setRequest({ shouldPrompt: false });
-    if (error.code === READER_ERROR.BLUETOOTH_OFF) return reader.onBluetoothOn(scanWithoutPrompt);
-    return appState.onChange(isActive => {
-      if (isActive) scanWithoutPrompt();
-    });
+    const scanWithoutPrompt = isReady => isReady && setRequest({ shouldPrompt: false });
+    return error.code === READER_ERROR.BLUETOOTH_OFF
+      ? reader.onBluetoothChange(scanWithoutPrompt)
+      : appState.onChange(scanWithoutPrompt);
   }, [appState, error, reader]);
 
   return {

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useIsNarrowScreen } from '../../../hooks';
 import { FeedbackSwitch, ReaderPowerChip } from '../../../widgets/reader';
 
-export const FindControls = () => {
+export const FindControls = ({ power }) => {
   const { t } = useTranslation('find');
   const isNarrowScreen = useIsNarrowScreen();
 
@@ -24,7 +24,7 @@ export const FindControls = () => {
         offIcon="vibrate-off"
         isIconOnly={isNarrowScreen}
       />
-      <ReaderPowerChip />
+      <ReaderPowerChip power={power} />
     </View>
   );
 };

@@ -5,7 +5,7 @@ import { useSelector } from 'react-redux';
 
 import { CATEGORY } from '../../../domain/classification';
 import { getProximityLevel, getSignalPercent } from '../../../domain/signalStrength';
-import { useAsyncAction, useDisclosure, useIsNarrowScreen } from '../../../hooks';
+import { useAsyncAction, useDisclosure, useHasScanAccess, useIsNarrowScreen } from '../../../hooks';
 import { ROUTE } from '../../../navigation/routes';
 import {
   selectIsReaderConnected,
@@ -23,6 +23,7 @@ import {
   Page,
 } from '../../../widgets';
 import { LowBatteryBanner, ReconnectSheet } from '../../../widgets/reader';
+import { UserMarks } from '../../../widgets/results';
 import { FindControls } from './FindControls';
 import { SignalPanel } from './SignalPanel';
 import { useSignalFeedback } from './useSignalFeedback';
@@ -32,29 +33,34 @@ const TargetCard = ({ item, isFound }) => {
   const { t } = useTranslation('find');
   const isNarrowScreen = useIsNarrowScreen();
   const category = isFound ? CATEGORY.MATCHED : CATEGORY.MISSING;
-  const details = [item.group, item.location && t('expectedAt', { location: item.location })];
+  const details = [item.location && t('expectedAt', { location: item.location }), item.group];
   return (
     <Card style={styles.target}>
       {isNarrowScreen ? null : <IconTile name={CATEGORY_ICONS[category]} tone={category} />}
-      <ItemSummary item={item} detail={details.filter(Boolean).join(' · ')} />
+      <ItemSummary item={item} detail={details.filter(Boolean).join(' · ')}>
+        {isFound ? null : <UserMarks row={item} />}
+      </ItemSummary>
     </Card>
   );
 };
 
-/** The search for one item. `onNext` is `null` when no other item is missing. */
-export const ItemFinder = ({ header, item, isFound, onMarkFound, onUndo, onNext }) => {
+/** The search for one item. `onNext` is `null` when no other item is left to look for. */
+export const ItemFinder = ({ header, item, power, isFound, onMarkFound, onUndo, onNext }) => {
   const { t } = useTranslation('find');
   const navigation = useNavigation();
   const isNarrowScreen = useIsNarrowScreen();
   const isConnected = useSelector(selectIsReaderConnected);
   const isConnecting = useSelector(selectIsReaderConnecting);
-  const search = useTagSearch(item.epc, isConnected && !isFound);
+  const hasAccess = useHasScanAccess();
+  const isEnabled = hasAccess && isConnected && !isFound;
+  const search = useTagSearch({ epc: item.epc, powerDbm: power.valueDbm, isEnabled });
   const saving = useAsyncAction();
   const confirmation = useDisclosure();
   useSignalFeedback(search.rssi, useSelector(selectSettings));
 
   const getStatus = () => {
     if (isFound) return 'found';
+    if (!hasAccess) return 'noAccess';
     if (!isConnected) return isConnecting ? 'starting' : 'noReader';
     if (search.error) return 'stopped';
     if (!search.isSearching) return 'starting';
@@ -67,6 +73,10 @@ export const ItemFinder = ({ header, item, isFound, onMarkFound, onUndo, onNext 
     search.getReadSummary().readCount > 0 ? saving.run(markFound) : confirmation.open();
 
   const panelActions = {
+    noAccess: {
+      label: t('scanning:actions.subscribe'),
+      onPress: () => navigation.navigate(ROUTE.SUBSCRIPTION),
+    },
     noReader: { label: t('chooseReader'), onPress: () => navigation.navigate(ROUTE.READER) },
     stopped: { label: t('common:actions.retry'), onPress: search.restart },
   };
@@ -108,7 +118,7 @@ export const ItemFinder = ({ header, item, isFound, onMarkFound, onUndo, onNext 
         error={search.error}
         action={panelActions[status]}
       />
-      <FindControls />
+      {hasAccess ? <FindControls power={power} /> : null}
       <ConfirmSheet
         isOpen={confirmation.isOpen}
         onClose={confirmation.close}

@@ -9,6 +9,7 @@ import { SignalMeter } from './SignalMeter';
 
 const ICONS_BY_STATUS = {
   found: { name: 'check-circle', color: 'panelMatched' },
+  noAccess: { name: 'lock-outline', color: 'onPanelMuted' },
   noReader: { name: 'bluetooth-off', color: 'onPanelMuted' },
   stopped: { name: 'alert-circle-outline', color: 'panelAccent' },
   noSignal: { name: 'radar', color: 'onPanelMuted' },

@@ -1,32 +1,39 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
 
 import { createSignalFilter } from '../../../domain/signalStrength';
-import { useServices } from '../../../hooks';
+import { useIsAppActive, useServices } from '../../../hooks';
+import { faultChanged } from '../../../reducers/readerReducer';
+import { selectReaderFault } from '../../../selectors/readerSelectors';
 
 const SAMPLE_INTERVAL_MS = 100;
 
 /**
  * Searches for `epc` while `isEnabled`, the page is focused and the app is in the foreground.
- * `rssi` is the smoothed signal, or `null` without one. A fault ends the search until `restart()`.
+ * `rssi` is the smoothed signal, or `null` without one. A fault ends the search until `restart()`
+ * or a new connection.
  */
-export const useTagSearch = (epc, isEnabled) => {
-  const { appState, keepAwake, reader } = useServices();
+export const useTagSearch = ({ epc, powerDbm, isEnabled }) => {
+  const dispatch = useDispatch();
+  const { keepAwake, reader } = useServices();
   const isFocused = useIsFocused();
-  const [isAppActive, setIsAppActive] = useState(true);
+  const isAppActive = useIsAppActive();
   const [isSearching, setIsSearching] = useState(false);
   const [rssi, setRssi] = useState(null);
-  const [error, setError] = useState(null);
+  const error = useSelector(selectReaderFault);
   const readSummaryRef = useRef({ rssi: null, readCount: 0 });
   const shouldSearch = isEnabled && isFocused && isAppActive && !error;
 
-  useEffect(() => appState.onChange(setIsAppActive), [appState]);
+  // An earlier fault did not stop this search.
+  useEffect(() => {
+    dispatch(faultChanged(null));
+  }, [dispatch]);
 
   useEffect(() => {
     if (!shouldSearch) return undefined;
     let isCurrent = true;
-    const unsubscribe = reader.onFault(setError);
-    reader.startTagSearch(epc).then(
+    reader.startTagSearch(epc, powerDbm).then(
       () => isCurrent && setIsSearching(true),
       // A failure to start also arrives as a fault or a disconnection.
       () => {}
@@ -34,11 +41,10 @@ export const useTagSearch = (epc, isEnabled) => {
 
     return () => {
       isCurrent = false;
-      unsubscribe();
       reader.stopInventory();
       setIsSearching(false);
     };
-  }, [epc, reader, shouldSearch]);
+  }, [epc, powerDbm, reader, shouldSearch]);
 
   useEffect(() => {
     if (!isSearching) return undefined;
@@ -65,7 +71,7 @@ export const useTagSearch = (epc, isEnabled) => {
     isSearching,
     rssi,
     error,
-    restart: () => setError(null),
+    restart: () => dispatch(faultChanged(null)),
     getReadSummary: () => readSummaryRef.current,
   };
 };

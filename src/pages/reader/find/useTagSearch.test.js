@@ -1,11 +1,13 @@
 import { NavigationContext } from '@react-navigation/native';
 import { act, renderHook } from '@testing-library/react-native';
+import { Provider } from 'react-redux';
 
 import { FAULT } from '../../../../dev/reader';
 import { buildEpc } from '../../../../dev/testing/builders';
 import { connectSimulatedReader } from '../../../../dev/testing/simulatedReader';
-import { createTestServices } from '../../../../dev/testing/testServices';
+import { createTestStore } from '../../../../dev/testing/testStore';
 import { createKeepAwake } from '../../../../dev/browser/standIns/feedback';
+import { watchReader } from '../../../actions/readerActions';
 import { ServicesContext } from '../../../hooks';
 import { useTagSearch } from './useTagSearch';
 
@@ -27,12 +29,16 @@ beforeEach(async () => {
   const connected = await connectSimulatedReader('cs108');
   ({ simulation } = connected);
   simulation.setTargetRssi(-47);
-  services = createTestServices({ reader: connected.reader, keepAwake: createKeepAwake() });
-  hook = renderHook(() => useTagSearch(buildEpc(1), true), {
+  const app = await createTestStore({ reader: connected.reader, keepAwake: createKeepAwake() });
+  ({ services } = app);
+  app.store.dispatch(watchReader());
+  hook = renderHook(() => useTagSearch({ epc: buildEpc(1), powerDbm: 20, isEnabled: true }), {
     wrapper: ({ children }) => (
-      <ServicesContext value={services}>
-        <NavigationContext value={FOCUSED_NAVIGATION}>{children}</NavigationContext>
-      </ServicesContext>
+      <Provider store={app.store}>
+        <ServicesContext value={services}>
+          <NavigationContext value={FOCUSED_NAVIGATION}>{children}</NavigationContext>
+        </ServicesContext>
+      </Provider>
     ),
   });
   await advanceTime(2000);

@@ -1,7 +1,7 @@
 import { useSelector } from 'react-redux';
 
-import { useCurrentTime } from '../../hooks';
-import { selectHasScanAccess } from '../../selectors/subscriptionSelectors';
+import { selectHasScanAccess } from '../selectors/subscriptionSelectors';
+import { useCurrentTime } from './useCurrentTime';
 
 export const useHasScanAccess = () => {
   const now = useCurrentTime();
