@@ -91,6 +91,7 @@ export const startRuntime = async ({
 
   const api = createApiClient({
     baseUrl: deviceServices.configuration.apiBaseUrl,
+    adapter: deviceServices.httpAdapter,
     signal: stopController.signal,
     getToken: account.getToken,
     onTokenRenewed: renewedToken => {

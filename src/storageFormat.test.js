@@ -95,7 +95,7 @@ describe('storage of format 1', () => {
       'saveReminder',
       'saveNotes',
       'saveSession',
-      'updateResults',
+      'saveSession',
       'delete',
     ]);
   });

@@ -1,6 +1,7 @@
 import axios from 'axios';
 
 import { version } from '../../app.json';
+import { createGzipAdapter } from '../standIns/gzipAdapter';
 import { createClock } from './standIns/clock';
 import { DateTimePicker } from './standIns/DateTimePicker';
 import { createAppState, createLocale, createNetwork } from './standIns/deviceState';
@@ -37,6 +38,7 @@ export const createBrowserServices = async () => {
     DateTimePicker,
     files: createFiles(),
     haptics: createHaptics(),
+    httpAdapter: createGzipAdapter('xhr'),
     keepAwake: createKeepAwake(),
     keychain,
     links: createLinks(),

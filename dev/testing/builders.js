@@ -60,6 +60,7 @@ export const buildScanSession = overrides => ({
   startedAt: TEST_TIME - 360000,
   finishedAt: TEST_TIME,
   counts: { matched: 1, missing: 0, extra: 0, unknown: 0 },
+  rowCount: 1,
   sourceSessions: [],
   revision: 1,
   ...overrides,

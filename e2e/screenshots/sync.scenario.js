@@ -38,10 +38,10 @@ test('Sync that fails, then goes offline', async ({ page, account, server }) => 
 });
 
 test('Sync in the middle of an upload', async ({ page, account }) => {
-  await page.route('**/chunks/2', () => {});
+  await page.route('**/chunks/4000', () => {});
   await seedPhone({ page, account }, seeder => addShowroom(seeder, 9000));
   await pressButton(page, /^Sync: /);
-  await getText(page, '66%').waitFor();
+  await getText(page, '44%').waitFor();
   await captureScreen(page, 'sync-uploading');
 });
 

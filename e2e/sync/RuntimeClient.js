@@ -1,5 +1,6 @@
 import axios, { AxiosError } from 'axios';
 
+import { createGzipAdapter } from '../../dev/standIns/gzipAdapter';
 import { createMemoryStorage } from '../../dev/standIns/memoryStorage';
 import { createMemoryServices } from '../../dev/testing/testServices';
 import { RuntimeHost } from '../../src/RuntimeHost';
@@ -20,6 +21,8 @@ export class RuntimeClient {
   clockErrorMs = 0;
   /** `"METHOD path"` of each request that reached the server. */
   requestLog = [];
+  /** The size of those requests' bodies on the wire. */
+  sentByteCount = 0;
   /** @type {(config: object) => any} Resolves to a `NETWORK_FAULT` value for a request to fail. */
   chooseNetworkFault = null;
 
@@ -98,7 +101,7 @@ export class RuntimeClient {
   #connectRuntime() {
     const { error } = this.#host.getState();
     if (error) throw error;
-    this.services.api.defaults.adapter = config => this.#sendRequest(config);
+    this.services.api.defaults.adapter = createGzipAdapter(config => this.#sendRequest(config));
     this.setOnline(this.isOnline);
   }
 
@@ -111,6 +114,7 @@ export class RuntimeClient {
     }
     if (fault !== NETWORK_FAULT.LOST_REQUEST) {
       this.requestLog.push(`${config.method.toUpperCase()} ${config.url}`);
+      this.sentByteCount += Buffer.byteLength(config.data ?? '');
       const response = await sendHttpRequest({ ...config, proxy: false });
       if (fault !== NETWORK_FAULT.LOST_RESPONSE) return response;
     }

@@ -8,7 +8,9 @@ from tallywave.settings import DatabaseSettings
 database_url = context.config.attributes.get("database_url") or DatabaseSettings().database_url
 engine = create_database_engine(database_url)
 
-with engine.begin() as connection:
-    context.configure(connection=connection, target_metadata=metadata)
+with engine.connect() as connection:
+    context.configure(
+        connection=connection, target_metadata=metadata, transaction_per_migration=True
+    )
     context.run_migrations()
 engine.dispose()

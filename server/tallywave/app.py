@@ -7,22 +7,22 @@ from fastapi.middleware.gzip import GZipMiddleware
 from sqlalchemy.orm import sessionmaker
 
 from tallywave.accounts.passwords import MAX_CONCURRENT_HASHES
-from tallywave.body_limit import BodyLimitMiddleware
 from tallywave.clock import Clock
 from tallywave.database import POOL_SIZE, create_database_engine
 from tallywave.error_handlers import add_error_handlers
 from tallywave.errors import (
+    BodyTimeoutError,
     BodyTooLargeError,
     DatabaseUnavailableError,
     RequestInvalidError,
     describe_errors,
 )
 from tallywave.jobs.service import Job, run_scheduler
-from tallywave.limits import MAX_BODY_BYTES
 from tallywave.live_updates.listener import NotificationListener
 from tallywave.mail import Mailer
 from tallywave.password_reset.service import RESET_CLEANUP_JOB
 from tallywave.rate_limits.service import RATE_LIMIT_CLEANUP_JOB
+from tallywave.request_body import RequestBodyMiddleware
 from tallywave.routers import ROUTERS
 from tallywave.row_sets.service import UPLOAD_CLEANUP_JOB
 from tallywave.settings import Settings
@@ -62,7 +62,9 @@ def create_app(
         lifespan=manage_lifespan,
         openapi_url=None,
         generate_unique_id_function=lambda route: route.name,
-        responses=describe_errors(BodyTooLargeError, RequestInvalidError, DatabaseUnavailableError),
+        responses=describe_errors(
+            BodyTimeoutError, BodyTooLargeError, RequestInvalidError, DatabaseUnavailableError
+        ),
     )
     app.state.settings = settings
     app.state.clock = clock
@@ -75,7 +77,7 @@ def create_app(
     app.state.hash_semaphore = asyncio.Semaphore(MAX_CONCURRENT_HASHES)
 
     add_error_handlers(app)
-    app.add_middleware(BodyLimitMiddleware, max_body_size=MAX_BODY_BYTES)
+    app.add_middleware(RequestBodyMiddleware, timeout_seconds=settings.body_timeout_seconds)
     app.add_middleware(GZipMiddleware, compresslevel=5)
 
     for router in ROUTERS:

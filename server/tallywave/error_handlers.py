@@ -9,12 +9,7 @@ from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
-from tallywave.errors import (
-    ApiError,
-    BodyTooLargeError,
-    DatabaseUnavailableError,
-    RequestInvalidError,
-)
+from tallywave.errors import ApiError, DatabaseUnavailableError, RequestInvalidError
 
 logger = logging.getLogger(__name__)
 
@@ -45,8 +40,6 @@ def add_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(HTTPException)
     async def handle_http_error(_: Request, error: HTTPException) -> JSONResponse:
-        if error.status_code == BodyTooLargeError.status_code:
-            return render_api_error(BodyTooLargeError())
         if error.status_code == HTTPStatus.BAD_REQUEST:  # FastAPI could not decode the body.
             return render_api_error(RequestInvalidError(error.detail))
         code = HTTPStatus(error.status_code).name.lower()

@@ -30,10 +30,17 @@ class RequestInvalidError(ApiError):
 
 
 class BodyTooLargeError(ApiError):
-    """The request body exceeds 2 MiB."""
+    """The request body exceeds 2 MiB, before or after gzip decompression."""
 
     status_code = 413
     code = "body_too_large"
+
+
+class BodyTimeoutError(ApiError):
+    """The request body did not arrive within BODY_TIMEOUT_SECONDS."""
+
+    status_code = 408
+    code = "request_timeout"
 
 
 class DatabaseUnavailableError(ApiError):

@@ -1,4 +1,4 @@
-from pydantic import Field, SecretStr
+from pydantic import Field, PositiveFloat, PositiveInt, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
@@ -14,3 +14,7 @@ class DatabaseSettings(EnvironmentSettings):
 
 class Settings(DatabaseSettings):
     token_secret: SecretStr = Field(min_length=32)
+    unpaid_quota_mb: PositiveInt = 200
+    paid_quota_mb: PositiveInt = 10_000
+    # The app abandons a request after 15 seconds.
+    body_timeout_seconds: PositiveFloat = 20

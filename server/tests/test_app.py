@@ -1,7 +1,11 @@
+import asyncio
+import gzip
+import json
 import logging
 
 import pytest
 from fastapi.testclient import TestClient
+from httpx2 import ASGITransport, AsyncClient
 from sqlalchemy import func, select
 
 from dev.app import create_app_with_stand_ins
@@ -14,10 +18,9 @@ from tests.accounts.requests import EMAIL, PASSWORD, sign_in, sign_up
 from tests.password_reset.requests import NEW_PASSWORD, confirm_reset, start_reset
 
 
-def post_json_bytes(client, content):
-    return client.post(
-        "/auth/signin", content=content, headers={"Content-Type": "application/json"}
-    )
+def post_json_bytes(client, content, encoding="identity"):
+    headers = {"Content-Type": "application/json", "Content-Encoding": encoding}
+    return client.post("/auth/signin", content=content, headers=headers)
 
 
 def test_health_succeeds_with_a_database(client):
@@ -63,6 +66,39 @@ def test_body_size_is_limited(client, is_chunked, byte_count, expected_code):
     response = post_json_bytes(client, iter([body]) if is_chunked else body)
 
     assert response.json()["code"] == expected_code
+
+
+@pytest.mark.parametrize(
+    ("byte_count", "expected_code"),
+    [(MAX_BODY_BYTES, "credentials_invalid"), (MAX_BODY_BYTES + 1, "body_too_large")],
+)
+def test_gzipped_body_is_expanded_up_to_the_limit(client, byte_count, expected_code):
+    body = json.dumps({"email": EMAIL, "password": PASSWORD}).encode().ljust(byte_count)
+
+    assert post_json_bytes(client, gzip.compress(body), "gzip").json()["code"] == expected_code
+
+
+@pytest.mark.parametrize("body", [b"{}", gzip.compress(b"{}")[:-4]], ids=["plain", "truncated"])
+def test_malformed_gzip_gets_a_coded_error(client, body):
+    assert post_json_bytes(client, body, "gzip").json()["message"].startswith("body: ")
+
+
+def test_stalled_body_is_refused_and_its_connection_closed(settings, stand_ins):
+    async def send_part_of_body():
+        yield b"{"
+        await asyncio.Event().wait()
+
+    async def post_stalled_body():
+        short_timeout = {"body_timeout_seconds": 0.05}
+        app = create_app_with_stand_ins(settings.model_copy(update=short_timeout), stand_ins)
+        async with AsyncClient(
+            transport=ASGITransport(app), base_url="http://testserver"
+        ) as client:
+            return await client.post("/auth/signin", content=send_part_of_body())
+
+    response = asyncio.run(post_stalled_body())
+
+    assert (response.status_code, response.headers["Connection"]) == (408, "close")
 
 
 @pytest.mark.parametrize(

@@ -84,9 +84,11 @@ def test_keeps_its_items(phone):
 def test_keeps_its_results(phone):
     [scan_session] = phone.get_json("/sessions")
 
-    assert decode_rows(phone.get_results(scan_session, revision=1)) == [
-        build_result_row(0, read_at=1500),
-        build_result_row(1, note=build_note("other", text="On display")),
+    assert phone.download_results(scan_session) == [
+        build_result_row(0, read_at=1500, foundManually=False),
+        build_result_row(
+            1, readCount=0, foundManually=False, note=build_note("other", text="On display")
+        ),
     ]
 
 

@@ -6,6 +6,8 @@ from dev.database import build_alembic_config, create_temporary_database, migrat
 from tallywave.database import create_database_engine
 from tallywave.models import metadata
 
+IRREVERSIBLE_REVISION = "0006"
+
 # Alembic's own comparison ignores check constraints and primary keys, so this reads the catalog.
 SCHEMA_QUERY = text("""
     SELECT table_name::text, column_name::text,
@@ -38,8 +40,17 @@ def test_migrations_build_the_schema_that_the_models_describe(engine, empty_engi
     assert read_schema(engine) == read_schema(empty_engine)
 
 
-def test_downgrade_removes_every_table(empty_engine):
+def test_downgrade_and_upgrade_keep_the_schema(engine, empty_engine):
     migrate_database(empty_engine.url)
+
+    command.downgrade(build_alembic_config(empty_engine.url), IRREVERSIBLE_REVISION)
+    migrate_database(empty_engine.url)
+
+    assert read_schema(empty_engine) == read_schema(engine)
+
+
+def test_downgrade_before_the_irreversible_revision_removes_every_table(empty_engine):
+    command.upgrade(build_alembic_config(empty_engine.url), f"{IRREVERSIBLE_REVISION}-1")
 
     command.downgrade(build_alembic_config(empty_engine.url), "base")
 

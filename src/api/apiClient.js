@@ -3,7 +3,7 @@ import axios from 'axios';
 import { throwIfCancelled } from '../tasks';
 import { checkResponseBody, convertAxiosError } from './apiError';
 
-const REQUEST_TIMEOUT_MS = 15000;
+export const REQUEST_TIMEOUT_MS = 15000;
 // The server refuses a sync request with any other version.
 export const PROTOCOL_HEADERS = { 'X-Protocol-Version': '2' };
 const RENEWED_TOKEN_HEADER = 'x-renewed-token';
@@ -26,14 +26,23 @@ const linkSignals = signals => {
  *
  * @param {object} options
  * @param {string} options.baseUrl
+ * @param {import('axios').AxiosAdapter} [options.adapter] By default, the platform's networking.
  * @param {() => string | null} options.getToken
  * @param {(token: string) => void} options.onTokenRenewed
  * @param {(errorCode: string) => void} options.onUnauthorized Called on the first 401 only.
  * @param {AbortSignal} [options.signal] Cancels every request, and silences both callbacks.
  * @returns {import('axios').AxiosInstance}
  */
-export const createApiClient = ({ baseUrl, getToken, onTokenRenewed, onUnauthorized, signal }) => {
+export const createApiClient = ({
+  baseUrl,
+  adapter,
+  getToken,
+  onTokenRenewed,
+  onUnauthorized,
+  signal,
+}) => {
   const api = axios.create({
+    adapter,
     baseURL: baseUrl,
     headers: PROTOCOL_HEADERS,
     timeout: REQUEST_TIMEOUT_MS,

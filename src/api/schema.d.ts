@@ -293,7 +293,7 @@ export interface paths {
     patch?: never;
     trace?: never;
   };
-  '/snapshots/{snapshot_id}/chunks/{chunk_index}': {
+  '/snapshots/{snapshot_id}/chunks/{offset}': {
     parameters: {
       query?: never;
       header?: never;
@@ -354,7 +354,7 @@ export interface paths {
     get?: never;
     /**
      * Save Session
-     * @description Creates a finished session, once all of its results have been uploaded.
+     * @description Stores a finished session or a later revision of it, once all results have been uploaded.
      */
     put: operations['save_session'];
     post?: never;
@@ -365,7 +365,7 @@ export interface paths {
     patch?: never;
     trace?: never;
   };
-  '/sessions/{session_id}/chunks/{chunk_index}': {
+  '/sessions/{session_id}/chunks/{offset}': {
     parameters: {
       query?: never;
       header?: never;
@@ -856,26 +856,28 @@ export interface components {
       /** Category */
       category: ('matched' | 'missing' | 'extra' | 'unknown')[];
       /** Readcount */
-      readCount?: number[] | null;
+      readCount?: (number | null)[] | null;
       /** Lastrssi */
       lastRssi?: (number | null)[] | null;
       /** Lastreadat */
       lastReadAt?: (number | null)[] | null;
       /** Foundmanually */
-      foundManually?: boolean[] | null;
+      foundManually?: (boolean | null)[] | null;
       /** Note */
       note?: (components['schemas']['Note'] | null)[] | null;
     };
     /**
      * ResultUpdateBody
-     * @description Replaces the rows with the same EPCs. `revision` is the session's revision afterwards.
+     * @description Makes the next revision: stores each row at its index, and keeps `rowCount` rows.
      */
     ResultUpdateBody: {
       columns: components['schemas']['ResultColumns'];
-      /** Revision */
-      revision: number;
+      scanSession: components['schemas']['ScanSessionFields'];
+      deviceClock?: components['schemas']['SessionClock'] | null;
       /** Devicetime */
       deviceTime: number;
+      /** Rowindexes */
+      rowIndexes: number[];
     };
     /** ScanSessionFields */
     ScanSessionFields: {
@@ -906,6 +908,8 @@ export interface components {
       /** Finishedat */
       finishedAt: number;
       counts: components['schemas']['CategoryCounts'];
+      /** Rowcount */
+      rowCount: number;
       /** Sourcesessions */
       sourceSessions: components['schemas']['SourceSession'][];
       /** Revision */
@@ -940,6 +944,8 @@ export interface components {
       /** Finishedat */
       finishedAt: number;
       counts: components['schemas']['CategoryCounts'];
+      /** Rowcount */
+      rowCount: number;
       /** Sourcesessions */
       sourceSessions: components['schemas']['SourceSession'][];
       /** Revision */
@@ -961,9 +967,13 @@ export interface components {
       /** Latesttime */
       latestTime: number;
     };
-    /** SessionSaveBody */
+    /**
+     * SessionSaveBody
+     * @description `deviceClock` is the record's, when a phone uploads a revision again after a restore.
+     */
     SessionSaveBody: {
       scanSession: components['schemas']['ScanSessionFields'];
+      deviceClock?: components['schemas']['SessionClock'] | null;
       /** Devicetime */
       deviceTime: number;
     };
@@ -1091,11 +1101,11 @@ export interface components {
     };
     /**
      * UploadState
-     * @description Upload the chunks from `nextChunkIndex` on, then repeat the request. `null` means done.
+     * @description Upload the rows from `nextOffset` on. `null` means that the server needs no more.
      */
     UploadState: {
-      /** Nextchunkindex */
-      nextChunkIndex: number | null;
+      /** Nextoffset */
+      nextOffset: number | null;
     };
   };
   responses: never;
@@ -1169,7 +1179,16 @@ export interface operations {
           'application/json': components['schemas']['Health'];
         };
       };
-      /** @description `body_too_large`: The request body exceeds 2 MiB. */
+      /** @description `request_timeout`: The request body did not arrive within BODY_TIMEOUT_SECONDS. */
+      408: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `body_too_large`: The request body exceeds 2 MiB, before or after gzip decompression. */
       413: {
         headers: {
           [name: string]: unknown;
@@ -1229,6 +1248,15 @@ export interface operations {
           'application/json': components['schemas']['ErrorBody'];
         };
       };
+      /** @description `request_timeout`: The request body did not arrive within BODY_TIMEOUT_SECONDS. */
+      408: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
       /** @description `email_taken`: An account with this email already exists. */
       409: {
         headers: {
@@ -1238,7 +1266,7 @@ export interface operations {
           'application/json': components['schemas']['ErrorBody'];
         };
       };
-      /** @description `body_too_large`: The request body exceeds 2 MiB. */
+      /** @description `body_too_large`: The request body exceeds 2 MiB, before or after gzip decompression. */
       413: {
         headers: {
           [name: string]: unknown;
@@ -1316,7 +1344,16 @@ export interface operations {
           'application/json': components['schemas']['ErrorBody'];
         };
       };
-      /** @description `body_too_large`: The request body exceeds 2 MiB. */
+      /** @description `request_timeout`: The request body did not arrive within BODY_TIMEOUT_SECONDS. */
+      408: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `body_too_large`: The request body exceeds 2 MiB, before or after gzip decompression. */
       413: {
         headers: {
           [name: string]: unknown;
@@ -1392,7 +1429,16 @@ export interface operations {
           'application/json': components['schemas']['ErrorBody'];
         };
       };
-      /** @description `body_too_large`: The request body exceeds 2 MiB. */
+      /** @description `request_timeout`: The request body did not arrive within BODY_TIMEOUT_SECONDS. */
+      408: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `body_too_large`: The request body exceeds 2 MiB, before or after gzip decompression. */
       413: {
         headers: {
           [name: string]: unknown;
@@ -1450,7 +1496,16 @@ export interface operations {
           'application/json': components['schemas']['DeletionStatus'];
         };
       };
-      /** @description `body_too_large`: The request body exceeds 2 MiB. */
+      /** @description `request_timeout`: The request body did not arrive within BODY_TIMEOUT_SECONDS. */
+      408: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `body_too_large`: The request body exceeds 2 MiB, before or after gzip decompression. */
       413: {
         headers: {
           [name: string]: unknown;
@@ -1510,7 +1565,16 @@ export interface operations {
           'application/json': components['schemas']['ErrorBody'];
         };
       };
-      /** @description `body_too_large`: The request body exceeds 2 MiB. */
+      /** @description `request_timeout`: The request body did not arrive within BODY_TIMEOUT_SECONDS. */
+      408: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `body_too_large`: The request body exceeds 2 MiB, before or after gzip decompression. */
       413: {
         headers: {
           [name: string]: unknown;
@@ -1577,7 +1641,16 @@ export interface operations {
           'application/json': components['schemas']['ErrorBody'];
         };
       };
-      /** @description `body_too_large`: The request body exceeds 2 MiB. */
+      /** @description `request_timeout`: The request body did not arrive within BODY_TIMEOUT_SECONDS. */
+      408: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `body_too_large`: The request body exceeds 2 MiB, before or after gzip decompression. */
       413: {
         headers: {
           [name: string]: unknown;
@@ -1637,7 +1710,16 @@ export interface operations {
           'application/json': components['schemas']['ErrorBody'];
         };
       };
-      /** @description `body_too_large`: The request body exceeds 2 MiB. */
+      /** @description `request_timeout`: The request body did not arrive within BODY_TIMEOUT_SECONDS. */
+      408: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `body_too_large`: The request body exceeds 2 MiB, before or after gzip decompression. */
       413: {
         headers: {
           [name: string]: unknown;
@@ -1693,7 +1775,16 @@ export interface operations {
           'application/json': components['schemas']['ErrorBody'];
         };
       };
-      /** @description `body_too_large`: The request body exceeds 2 MiB. */
+      /** @description `request_timeout`: The request body did not arrive within BODY_TIMEOUT_SECONDS. */
+      408: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `body_too_large`: The request body exceeds 2 MiB, before or after gzip decompression. */
       413: {
         headers: {
           [name: string]: unknown;
@@ -1762,6 +1853,15 @@ export interface operations {
           'application/json': components['schemas']['ErrorBody'];
         };
       };
+      /** @description `request_timeout`: The request body did not arrive within BODY_TIMEOUT_SECONDS. */
+      408: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
       /** @description `purchase_bound_to_other_account`: The purchase is bound to another account. */
       409: {
         headers: {
@@ -1771,7 +1871,7 @@ export interface operations {
           'application/json': components['schemas']['ErrorBody'];
         };
       };
-      /** @description `body_too_large`: The request body exceeds 2 MiB. */
+      /** @description `body_too_large`: The request body exceeds 2 MiB, before or after gzip decompression. */
       413: {
         headers: {
           [name: string]: unknown;
@@ -1849,7 +1949,16 @@ export interface operations {
           'application/json': components['schemas']['ErrorBody'];
         };
       };
-      /** @description `body_too_large`: The request body exceeds 2 MiB. */
+      /** @description `request_timeout`: The request body did not arrive within BODY_TIMEOUT_SECONDS. */
+      408: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `body_too_large`: The request body exceeds 2 MiB, before or after gzip decompression. */
       413: {
         headers: {
           [name: string]: unknown;
@@ -1905,7 +2014,16 @@ export interface operations {
           'application/json': components['schemas']['ErrorBody'];
         };
       };
-      /** @description `body_too_large`: The request body exceeds 2 MiB. */
+      /** @description `request_timeout`: The request body did not arrive within BODY_TIMEOUT_SECONDS. */
+      408: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `body_too_large`: The request body exceeds 2 MiB, before or after gzip decompression. */
       413: {
         headers: {
           [name: string]: unknown;
@@ -1999,7 +2117,16 @@ export interface operations {
           'application/json': components['schemas']['ErrorBody'];
         };
       };
-      /** @description `body_too_large`: The request body exceeds 2 MiB. */
+      /** @description `request_timeout`: The request body did not arrive within BODY_TIMEOUT_SECONDS. */
+      408: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `body_too_large`: The request body exceeds 2 MiB, before or after gzip decompression. */
       413: {
         headers: {
           [name: string]: unknown;
@@ -2072,8 +2199,26 @@ export interface operations {
           'application/json': components['schemas']['ErrorBody'];
         };
       };
+      /** @description `quota_exceeded`: The account has reached its storage quota. Deleting records makes room. */
+      403: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
       /** @description `record_not_found`: The account has no record with this ID. */
       404: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `request_timeout`: The request body did not arrive within BODY_TIMEOUT_SECONDS. */
+      408: {
         headers: {
           [name: string]: unknown;
         };
@@ -2090,7 +2235,7 @@ export interface operations {
           'application/json': components['schemas']['ErrorBody'];
         };
       };
-      /** @description `body_too_large`: The request body exceeds 2 MiB. */
+      /** @description `body_too_large`: The request body exceeds 2 MiB, before or after gzip decompression. */
       413: {
         headers: {
           [name: string]: unknown;
@@ -2166,7 +2311,16 @@ export interface operations {
           'application/json': components['schemas']['ErrorBody'];
         };
       };
-      /** @description `body_too_large`: The request body exceeds 2 MiB. */
+      /** @description `request_timeout`: The request body did not arrive within BODY_TIMEOUT_SECONDS. */
+      408: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `body_too_large`: The request body exceeds 2 MiB, before or after gzip decompression. */
       413: {
         headers: {
           [name: string]: unknown;
@@ -2246,7 +2400,16 @@ export interface operations {
           'application/json': components['schemas']['ErrorBody'];
         };
       };
-      /** @description `body_too_large`: The request body exceeds 2 MiB. */
+      /** @description `request_timeout`: The request body did not arrive within BODY_TIMEOUT_SECONDS. */
+      408: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `body_too_large`: The request body exceeds 2 MiB, before or after gzip decompression. */
       413: {
         headers: {
           [name: string]: unknown;
@@ -2283,7 +2446,7 @@ export interface operations {
       };
       path: {
         snapshot_id: string;
-        chunk_index: number;
+        offset: number;
       };
       cookie?: never;
     };
@@ -2294,11 +2457,13 @@ export interface operations {
     };
     responses: {
       /** @description Successful Response */
-      204: {
+      200: {
         headers: {
           [name: string]: unknown;
         };
-        content?: never;
+        content: {
+          'application/json': components['schemas']['UploadState'];
+        };
       };
       /** @description `protocol_unsupported`: X-Protocol-Version is not the version of this server. */
       400: {
@@ -2318,8 +2483,26 @@ export interface operations {
           'application/json': components['schemas']['ErrorBody'];
         };
       };
+      /** @description `quota_exceeded`: The account has reached its storage quota. Deleting records makes room. */
+      403: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
       /** @description `record_not_found`: The account has no record with this ID. */
       404: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `request_timeout`: The request body did not arrive within BODY_TIMEOUT_SECONDS. */
+      408: {
         headers: {
           [name: string]: unknown;
         };
@@ -2336,7 +2519,7 @@ export interface operations {
           'application/json': components['schemas']['ErrorBody'];
         };
       };
-      /** @description `body_too_large`: The request body exceeds 2 MiB. */
+      /** @description `body_too_large`: The request body exceeds 2 MiB, before or after gzip decompression. */
       413: {
         headers: {
           [name: string]: unknown;
@@ -2369,6 +2552,7 @@ export interface operations {
     parameters: {
       query?: {
         offset?: number;
+        limit?: number;
       };
       header?: {
         'x-protocol-version'?: string;
@@ -2416,7 +2600,16 @@ export interface operations {
           'application/json': components['schemas']['ErrorBody'];
         };
       };
-      /** @description `body_too_large`: The request body exceeds 2 MiB. */
+      /** @description `request_timeout`: The request body did not arrive within BODY_TIMEOUT_SECONDS. */
+      408: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `body_too_large`: The request body exceeds 2 MiB, before or after gzip decompression. */
       413: {
         headers: {
           [name: string]: unknown;
@@ -2492,7 +2685,16 @@ export interface operations {
           'application/json': components['schemas']['ErrorBody'];
         };
       };
-      /** @description `body_too_large`: The request body exceeds 2 MiB. */
+      /** @description `request_timeout`: The request body did not arrive within BODY_TIMEOUT_SECONDS. */
+      408: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `body_too_large`: The request body exceeds 2 MiB, before or after gzip decompression. */
       413: {
         headers: {
           [name: string]: unknown;
@@ -2565,8 +2767,26 @@ export interface operations {
           'application/json': components['schemas']['ErrorBody'];
         };
       };
+      /** @description `quota_exceeded`: The account has reached its storage quota. Deleting records makes room. */
+      403: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
       /** @description `record_not_found`: The account has no record with this ID. */
       404: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `request_timeout`: The request body did not arrive within BODY_TIMEOUT_SECONDS. */
+      408: {
         headers: {
           [name: string]: unknown;
         };
@@ -2583,7 +2803,7 @@ export interface operations {
           'application/json': components['schemas']['ErrorBody'];
         };
       };
-      /** @description `body_too_large`: The request body exceeds 2 MiB. */
+      /** @description `body_too_large`: The request body exceeds 2 MiB, before or after gzip decompression. */
       413: {
         headers: {
           [name: string]: unknown;
@@ -2659,7 +2879,16 @@ export interface operations {
           'application/json': components['schemas']['ErrorBody'];
         };
       };
-      /** @description `body_too_large`: The request body exceeds 2 MiB. */
+      /** @description `request_timeout`: The request body did not arrive within BODY_TIMEOUT_SECONDS. */
+      408: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `body_too_large`: The request body exceeds 2 MiB, before or after gzip decompression. */
       413: {
         headers: {
           [name: string]: unknown;
@@ -2690,13 +2919,15 @@ export interface operations {
   };
   upload_results: {
     parameters: {
-      query?: never;
+      query: {
+        revision: number;
+      };
       header?: {
         'x-protocol-version'?: string;
       };
       path: {
         session_id: string;
-        chunk_index: number;
+        offset: number;
       };
       cookie?: never;
     };
@@ -2707,11 +2938,13 @@ export interface operations {
     };
     responses: {
       /** @description Successful Response */
-      204: {
+      200: {
         headers: {
           [name: string]: unknown;
         };
-        content?: never;
+        content: {
+          'application/json': components['schemas']['UploadState'];
+        };
       };
       /** @description `protocol_unsupported`: X-Protocol-Version is not the version of this server. */
       400: {
@@ -2731,8 +2964,26 @@ export interface operations {
           'application/json': components['schemas']['ErrorBody'];
         };
       };
+      /** @description `quota_exceeded`: The account has reached its storage quota. Deleting records makes room. */
+      403: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
       /** @description `record_not_found`: The account has no record with this ID. */
       404: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `request_timeout`: The request body did not arrive within BODY_TIMEOUT_SECONDS. */
+      408: {
         headers: {
           [name: string]: unknown;
         };
@@ -2749,7 +3000,7 @@ export interface operations {
           'application/json': components['schemas']['ErrorBody'];
         };
       };
-      /** @description `body_too_large`: The request body exceeds 2 MiB. */
+      /** @description `body_too_large`: The request body exceeds 2 MiB, before or after gzip decompression. */
       413: {
         headers: {
           [name: string]: unknown;
@@ -2783,6 +3034,7 @@ export interface operations {
       query: {
         revision: number;
         offset?: number;
+        limit?: number;
       };
       header?: {
         'x-protocol-version'?: string;
@@ -2830,7 +3082,16 @@ export interface operations {
           'application/json': components['schemas']['ErrorBody'];
         };
       };
-      /** @description `body_too_large`: The request body exceeds 2 MiB. */
+      /** @description `request_timeout`: The request body did not arrive within BODY_TIMEOUT_SECONDS. */
+      408: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `body_too_large`: The request body exceeds 2 MiB, before or after gzip decompression. */
       413: {
         headers: {
           [name: string]: unknown;
@@ -2901,8 +3162,26 @@ export interface operations {
           'application/json': components['schemas']['ErrorBody'];
         };
       };
+      /** @description `quota_exceeded`: The account has reached its storage quota. Deleting records makes room. */
+      403: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
       /** @description `record_not_found`: The account has no record with this ID. */
       404: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `request_timeout`: The request body did not arrive within BODY_TIMEOUT_SECONDS. */
+      408: {
         headers: {
           [name: string]: unknown;
         };
@@ -2919,7 +3198,7 @@ export interface operations {
           'application/json': components['schemas']['ErrorBody'];
         };
       };
-      /** @description `body_too_large`: The request body exceeds 2 MiB. */
+      /** @description `body_too_large`: The request body exceeds 2 MiB, before or after gzip decompression. */
       413: {
         headers: {
           [name: string]: unknown;
@@ -2995,7 +3274,16 @@ export interface operations {
           'application/json': components['schemas']['ErrorBody'];
         };
       };
-      /** @description `body_too_large`: The request body exceeds 2 MiB. */
+      /** @description `request_timeout`: The request body did not arrive within BODY_TIMEOUT_SECONDS. */
+      408: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `body_too_large`: The request body exceeds 2 MiB, before or after gzip decompression. */
       413: {
         headers: {
           [name: string]: unknown;
@@ -3066,6 +3354,15 @@ export interface operations {
           'application/json': components['schemas']['ErrorBody'];
         };
       };
+      /** @description `quota_exceeded`: The account has reached its storage quota. Deleting records makes room. */
+      403: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
       /** @description `record_not_found`: The account has no record with this ID. */
       404: {
         headers: {
@@ -3075,7 +3372,16 @@ export interface operations {
           'application/json': components['schemas']['ErrorBody'];
         };
       };
-      /** @description `body_too_large`: The request body exceeds 2 MiB. */
+      /** @description `request_timeout`: The request body did not arrive within BODY_TIMEOUT_SECONDS. */
+      408: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `body_too_large`: The request body exceeds 2 MiB, before or after gzip decompression. */
       413: {
         headers: {
           [name: string]: unknown;
@@ -3151,7 +3457,16 @@ export interface operations {
           'application/json': components['schemas']['ErrorBody'];
         };
       };
-      /** @description `body_too_large`: The request body exceeds 2 MiB. */
+      /** @description `request_timeout`: The request body did not arrive within BODY_TIMEOUT_SECONDS. */
+      408: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `body_too_large`: The request body exceeds 2 MiB, before or after gzip decompression. */
       413: {
         headers: {
           [name: string]: unknown;
@@ -3222,6 +3537,15 @@ export interface operations {
           'application/json': components['schemas']['ErrorBody'];
         };
       };
+      /** @description `quota_exceeded`: The account has reached its storage quota. Deleting records makes room. */
+      403: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
       /** @description `record_not_found`: The account has no record with this ID. */
       404: {
         headers: {
@@ -3231,7 +3555,16 @@ export interface operations {
           'application/json': components['schemas']['ErrorBody'];
         };
       };
-      /** @description `body_too_large`: The request body exceeds 2 MiB. */
+      /** @description `request_timeout`: The request body did not arrive within BODY_TIMEOUT_SECONDS. */
+      408: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `body_too_large`: The request body exceeds 2 MiB, before or after gzip decompression. */
       413: {
         headers: {
           [name: string]: unknown;
@@ -3301,7 +3634,16 @@ export interface operations {
           'application/json': components['schemas']['ErrorBody'];
         };
       };
-      /** @description `body_too_large`: The request body exceeds 2 MiB. */
+      /** @description `request_timeout`: The request body did not arrive within BODY_TIMEOUT_SECONDS. */
+      408: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `body_too_large`: The request body exceeds 2 MiB, before or after gzip decompression. */
       413: {
         headers: {
           [name: string]: unknown;

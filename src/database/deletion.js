@@ -1,7 +1,13 @@
 import { RECORD_TYPE } from '../domain/records';
 import { isFinished } from '../domain/sessions';
 import { COLLECTION } from './format';
-import { enqueueChange, getListName, hasOutboxEntry, listRecordEntries, OPERATION } from './outbox';
+import {
+  enqueueChange,
+  getListName,
+  hasOutboxEntry,
+  OPERATION,
+  removeRecordEntries,
+} from './outbox';
 
 /** The collections in which a document has the ID of the record that it belongs to. */
 const OWNED_COLLECTIONS = [
@@ -44,9 +50,7 @@ export const removeRecord = (transaction, recordType, id) => {
   }
 
   [recordType, ...OWNED_COLLECTIONS].forEach(collection => transaction.delete(collection, id));
-  listRecordEntries(transaction, id).forEach(entry =>
-    transaction.delete(COLLECTION.OUTBOX, entry.id)
-  );
+  removeRecordEntries(transaction, id);
   if (record?.snapshotId) releaseSnapshot(transaction, record.snapshotId);
 };
 

@@ -2,7 +2,6 @@ import { listFinishedSessions } from '../domain/sessions';
 import { listUsedSnapshotIds } from './deletion';
 import { COLLECTION } from './format';
 import { hasOutboxEntry, OPERATION } from './outbox';
-import { countResults } from './results';
 import { countRows } from './rowCodecs';
 import { requireDocument } from './Transaction';
 
@@ -57,7 +56,7 @@ export const createDownloadOperations = store => ({
   getResultDownload: sessionId => {
     const session = requireDocument(store, COLLECTION.SCAN_SESSION, sessionId);
     const offset = getStoredRowCount(store, COLLECTION.RESULTS, sessionId);
-    return { offset, rowCount: countResults(session), revision: session.revision };
+    return { offset, rowCount: session.rowCount, revision: session.revision };
   },
 
   appendItems: (snapshotId, { offset }, columns) =>

@@ -7,7 +7,7 @@ import { FORMAT_VERSION, migrateStore } from './migrations';
 import { createOutbox } from './outbox';
 import { createReminderOperations } from './reminders';
 import { createRemoteChangeOperations } from './remoteChanges';
-import { createResultOperations } from './results';
+import { createResultOperations, enqueueAllResults } from './results';
 import { createSessionOperations } from './scanSessions';
 import { createListOperations } from './stockLists';
 import { TagNoteTable } from './TagNoteTable';
@@ -51,7 +51,11 @@ export const openDatabase = async ({ storage, accountId }) => {
       ),
 
     // Only the sync engine uses these three.
-    outbox: createOutbox(store),
+    outbox: {
+      ...createOutbox(store),
+      enqueueAllResults: sessionId =>
+        store.runTransaction(transaction => enqueueAllResults(transaction, sessionId)),
+    },
     downloads: createDownloadOperations(store),
     remoteChanges: createRemoteChangeOperations(store, tagNotes, resultOperations.readResults),
 

@@ -56,6 +56,11 @@ export const replaceChange = (transaction, change) => {
   enqueueChange(transaction, entry ? { ...entry, ...change, version: entry.version + 1 } : change);
 };
 
+export const removeRecordEntries = (transaction, recordId, operation) =>
+  listRecordEntries(transaction, recordId, operation).forEach(entry =>
+    transaction.delete(COLLECTION.OUTBOX, entry.id)
+  );
+
 /** Returns the name by which users know a record: that of its list. */
 export const getListName = (source, record) =>
   source.get(COLLECTION.STOCK_LIST, record.listId)?.name ?? record.listName ?? record.name;
@@ -69,7 +74,7 @@ export const createOutbox = store => {
     listEntries: () => listOutboxEntries(store),
     getListName: ({ payload, recordType, recordId }) =>
       payload.listName ?? getListName(store, store.get(recordType, recordId)),
-    readChunk: (entry, chunkIndex) => store.readChunk(entry.chunkIds[chunkIndex]),
+    readChunk: chunkId => store.readChunk(chunkId),
     removeEntry: entry =>
       store.runTransaction(transaction => {
         if (isEntryCurrent(entry)) transaction.delete(COLLECTION.OUTBOX, entry.id);

@@ -84,8 +84,7 @@ describe('downloaded results', () => {
   const columns = RESULT_CODEC.encode([buildResult()]);
 
   const downloadSession = async (rowCount, finishedAt = TEST_TIME) => {
-    const counts = { matched: rowCount, missing: 0, extra: 0, unknown: 0 };
-    const session = buildScanSession({ counts, finishedAt });
+    const session = buildScanSession({ rowCount, finishedAt });
     await completePage({ scanSessions: [session] });
     await database.downloads.appendResults(
       session.id,

@@ -3,7 +3,7 @@ import { RECORD_TYPE } from '../domain/records';
 import { isFinished } from '../domain/sessions';
 import { writeChunks } from './chunks';
 import { COLLECTION } from './format';
-import { enqueueChange, OPERATION } from './outbox';
+import { enqueueChange, OPERATION, removeRecordEntries } from './outbox';
 import { RESULT_CODEC } from './rowCodecs';
 import { createRowReader } from './rowReader';
 import { NOT_FOUND_CODE, requireDocument } from './Transaction';
@@ -12,18 +12,46 @@ const recordType = RECORD_TYPE.SCAN_SESSION;
 
 export const READ_ONLY_CODE = 'session_read_only';
 
-export const countResults = ({ counts }) =>
-  counts.matched + counts.missing + counts.extra + counts.unknown;
+const getResultDocument = (source, sessionId) =>
+  source.get(COLLECTION.RESULTS, sessionId) ?? { chunkIds: [], rowCount: 0 };
 
-/** Writes the chunks in which `changesByEpc` replaces rows, and returns the new counts and IDs. */
+const hasAllResults = (source, sessionId) => {
+  const session = source.get(recordType, sessionId);
+  return isFinished(session) && getResultDocument(source, sessionId).rowCount === session.rowCount;
+};
+
+const enqueueRevision = (transaction, session, { operation, chunkIds, ...fields }) => {
+  const { deviceClock, isStartedOnDevice, ...scanSession } = session;
+  const payload = { scanSession, deviceClock, ...fields };
+  enqueueChange(transaction, { operation, recordType, recordId: session.id, payload, chunkIds });
+};
+
+/**
+ * Replaces the pending changes of a session with an upload of its current revision. Returns `false`
+ * and changes nothing unless every result row is on this device.
+ */
+export const enqueueAllResults = (transaction, sessionId) => {
+  if (!hasAllResults(transaction, sessionId)) return false;
+  removeRecordEntries(transaction, sessionId);
+  enqueueRevision(transaction, transaction.get(recordType, sessionId), {
+    operation: OPERATION.SAVE_SESSION,
+    chunkIds: getResultDocument(transaction, sessionId).chunkIds,
+  });
+  return true;
+};
+
+/** Writes the chunks in which `changesByEpc` replaces rows. */
 const replaceRows = async (writer, session, rowsByChunkId, changesByEpc) => {
   const counts = { ...session.counts };
   const unusedEpcs = new Set(changesByEpc.keys());
-  const replaceRow = row => {
+  const rowsByIndex = new Map();
+  let chunkOffset = 0;
+  const replaceRow = (row, index) => {
     if (!unusedEpcs.delete(row.epc)) return row;
     const changedRow = changesByEpc.get(row.epc);
     counts[row.category] -= 1;
     counts[changedRow.category] += 1;
+    rowsByIndex.set(chunkOffset + index, changedRow);
     return changedRow;
   };
 
@@ -34,26 +62,24 @@ const replaceRows = async (writer, session, rowsByChunkId, changesByEpc) => {
     } else {
       chunkIds.push(chunkId);
     }
+    chunkOffset += rows.length;
   }
   if (unusedEpcs.size > 0) {
     throw new RangeError(`Session ${session.id} has no result for EPC ${[...unusedEpcs][0]}`);
   }
-  return { counts, chunkIds };
+  return { counts, chunkIds, rowsByIndex };
 };
 
 export const createResultOperations = (store, tagNotes) => {
   const readRows = createRowReader(store, RESULT_CODEC);
 
-  const getDocument = id => store.get(COLLECTION.RESULTS, id) ?? { chunkIds: [], rowCount: 0 };
-
-  const hasResults = sessionId => {
-    const session = store.get(recordType, sessionId);
-    return isFinished(session) && getDocument(sessionId).rowCount === countResults(session);
-  };
+  const hasResults = sessionId => hasAllResults(store, sessionId);
 
   /** Resolves to `null` unless every result row is on this device. */
   const readResults = async (sessionId, options) =>
-    hasResults(sessionId) ? (await readRows(getDocument(sessionId), options)).rows : null;
+    hasResults(sessionId)
+      ? (await readRows(getResultDocument(store, sessionId), options)).rows
+      : null;
 
   /**
    * Replaces the rows with the EPCs of `changedResults`. The same write stores `noteChange` in the
@@ -70,32 +96,43 @@ export const createResultOperations = (store, tagNotes) => {
       if (!hasResults(sessionId)) {
         throw new AppError(NOT_FOUND_CODE, `Session ${sessionId} has no results`);
       }
-      const { document, rowsByChunkId } = await readRows(getDocument(sessionId));
+      const { document, rowsByChunkId } = await readRows(getResultDocument(store, sessionId));
       const changesByEpc = new Map(changedResults.map(row => [row.epc, row]));
-      const { counts, chunkIds } = await replaceRows(writer, session, rowsByChunkId, changesByEpc);
-      const changeChunkIds = await writeChunks(writer, [...changesByEpc.values()], RESULT_CODEC);
+      const { counts, chunkIds, rowsByIndex } = await replaceRows(
+        writer,
+        session,
+        rowsByChunkId,
+        changesByEpc
+      );
+      const changeChunkIds = await writeChunks(writer, [...rowsByIndex.values()], RESULT_CODEC);
       const putNotes = await (noteChange
         ? tagNotes.prepareSave(writer, session.listId, noteChange)
         : tagNotes.prepareExpiry(writer, session.listId, changedResults));
 
       return writer.runTransaction(transaction => {
         requireDocument(transaction, COLLECTION.RESULTS, sessionId);
-        let { revision } = session;
-        // Each chunk is one request, so each is one revision on the server.
-        for (const chunkId of changeChunkIds) {
-          revision += 1;
-          enqueueChange(transaction, {
+        putNotes(transaction);
+        if (rowsByIndex.size === 0) return session;
+
+        const revision = session.revision + 1;
+        const record = transaction.put(recordType, {
+          ...session,
+          counts,
+          revision,
+          deviceClock: null,
+        });
+        transaction.put(COLLECTION.RESULTS, { ...document, chunkIds });
+        // The server takes an edit in one request, which holds one chunk.
+        if (changeChunkIds.length > 1) {
+          enqueueAllResults(transaction, sessionId);
+        } else {
+          enqueueRevision(transaction, record, {
             operation: OPERATION.UPDATE_RESULTS,
-            recordType,
-            recordId: sessionId,
-            payload: { revision },
-            chunkIds: [chunkId],
+            chunkIds: changeChunkIds,
+            rowIndexes: [...rowsByIndex.keys()],
           });
         }
-        transaction.put(COLLECTION.RESULTS, { ...document, chunkIds });
-        putNotes(transaction);
-        const deviceClock = revision === session.revision ? session.deviceClock : null;
-        return transaction.put(recordType, { ...session, counts, revision, deviceClock });
+        return record;
       });
     });
 

@@ -8,11 +8,20 @@ import {
 
 /**
  * @typedef {Object<string, any[]>} Columns Rows as they are stored and sent: the values of each
- *   field under its name. A field that is empty in every row is left out.
+ *   field under its name. `null` is empty, and a field that is empty in every row is left out.
  */
 
 /** @param {Columns} columns */
 export const countRows = columns => Object.values(columns)[0].length;
+
+/** @param {Columns} columns */
+export const sliceColumns = (columns, startIndex, rowCount) =>
+  Object.fromEntries(
+    Object.entries(columns).map(([name, values]) => [
+      name,
+      values.slice(startIndex, startIndex + rowCount),
+    ])
+  );
 
 export const createRowCodec = fields => {
   const emptyRow = buildEmptyRow(fields);
@@ -30,7 +39,10 @@ export const createRowCodec = fields => {
     decode: columns => {
       const rows = Array.from({ length: countRows(columns) }, () => ({ ...emptyRow }));
       for (const [name, values] of Object.entries(columns)) {
-        for (let index = 0; index < rows.length; index += 1) rows[index][name] = values[index];
+        const emptyValue = emptyRow[name];
+        for (let index = 0; index < rows.length; index += 1) {
+          rows[index][name] = values[index] ?? emptyValue;
+        }
       }
       return rows;
     },

@@ -5,8 +5,7 @@ import { isFinished } from '../domain/sessions';
 import { writeChunks } from './chunks';
 import { deleteRecord, releaseSnapshot } from './deletion';
 import { COLLECTION } from './format';
-import { enqueueChange, OPERATION } from './outbox';
-import { READ_ONLY_CODE } from './results';
+import { enqueueAllResults, READ_ONLY_CODE } from './results';
 import { RESULT_CODEC } from './rowCodecs';
 import { requireDocument } from './Transaction';
 
@@ -33,20 +32,15 @@ export const createSessionOperations = (store, tagNotes) => ({
       const chunkIds = await writeChunks(writer, results, RESULT_CODEC, options);
       const putNotes = await tagNotes.prepareExpiry(writer, listId, results);
       const counts = countCategories(results);
-      const scanSession = { ...session, status: SESSION_STATUS.FINISHED, counts };
+      const rowCount = results.length;
+      const scanSession = { ...session, status: SESSION_STATUS.FINISHED, counts, rowCount };
       return writer.runTransaction(transaction => {
         const record = putLocalSession(transaction, scanSession);
-        transaction.put(COLLECTION.RESULTS, { id, chunkIds, rowCount: results.length });
+        transaction.put(COLLECTION.RESULTS, { id, chunkIds, rowCount });
         transaction.delete(COLLECTION.JOURNAL, id);
         releaseSnapshot(transaction, snapshotId);
         putNotes(transaction);
-        enqueueChange(transaction, {
-          operation: OPERATION.SAVE_SESSION,
-          recordType,
-          recordId: id,
-          payload: { scanSession },
-          chunkIds,
-        });
+        enqueueAllResults(transaction, id);
         return record;
       });
     }),

@@ -80,7 +80,7 @@ describe('updating results', () => {
 
     const { outbox } = database;
     const uploads = await Promise.all(
-      outbox.listEntries().map(entry => outbox.readChunk(entry, 0))
+      outbox.listEntries().map(entry => outbox.readChunk(entry.chunkIds[0]))
     );
     expect(uploads.map(RESULT_CODEC.decode)).toEqual([MISSING_ROWS, [FOUND_ROW]]);
   });

@@ -4,6 +4,7 @@ import { AppError } from '../domain/AppError';
 import { RECORD_TYPE } from '../domain/records';
 import { isFinished } from '../domain/sessions';
 import { createEvent } from '../tasks';
+import { ChunkSizer } from './ChunkSizer';
 import { createDownloader } from './downloader';
 import { LiveUpdates } from './LiveUpdates';
 import { pullChanges } from './pullChanges';
@@ -18,6 +19,7 @@ const SESSION_IN_USE_COUNT = 3;
  * @typedef {object} SyncContext
  * @property {ReturnType<typeof createSyncApi>} syncApi
  * @property {ReturnType<typeof createDownloader>} downloader
+ * @property {ChunkSizer} uploadSizer
  * @property {object} database
  * @property {{ getTime: () => number }} clock
  * @property {(transfer: import('./syncStatus').Transfer) => void} onTransfer
@@ -43,7 +45,14 @@ export class SyncEngine {
     const downloader = createDownloader({ syncApi, database });
     const onTransfer = transfer => this.#updateStatus({ transfer, errorCode: null });
     const onChange = () => this.#scheduler.requestSync();
-    this.#context = { syncApi, downloader, database, clock, onTransfer };
+    this.#context = {
+      syncApi,
+      downloader,
+      uploadSizer: new ChunkSizer(),
+      database,
+      clock,
+      onTransfer,
+    };
     this.#device = { network, appState };
     this.#liveUpdates = new LiveUpdates({ apiBaseUrl, getToken, onChange });
   }

@@ -43,7 +43,7 @@ beforeEach(async () => {
   global.WebSocket = jest.fn(() => ({ send: jest.fn(), close: jest.fn() }));
   api = {
     get: jest.fn(async () => ({ data: EMPTY_PAGE })),
-    put: jest.fn(async () => ({ data: { nextChunkIndex: null } })),
+    put: jest.fn(async () => ({ data: { nextOffset: null } })),
   };
   services = createMemoryServices();
   ({ database, list } = await createDatabaseWithList());
@@ -148,13 +148,13 @@ it('sends other changes while one fails with status 500', async () => {
 
 describe.each([
   ['has a chunk that times out', () => Promise.reject(buildApiError('request_timeout'))],
-  ['is still incomplete after its last chunk', async () => ({})],
+  ['is still incomplete after its last chunk', async () => ({ data: { nextOffset: 0 } })],
 ])('an upload that %s', (_, respondToChunk) => {
   beforeEach(async () => {
     await database.createStockList(buildStockList(), buildItems(1));
     await database.renameStockList(list.id, 'Safe');
     api.put.mockImplementation(async path =>
-      path.includes('/chunks/') ? respondToChunk() : { data: { nextChunkIndex: 0 } }
+      path.includes('/chunks/') ? respondToChunk() : { data: { nextOffset: 0 } }
     );
     await startEngine();
   });

@@ -1,11 +1,13 @@
 import { Mutex } from 'async-mutex';
 
 import { NOT_FOUND_CODE } from '../database';
+import { ChunkSizer } from './ChunkSizer';
 
 /** Each download resolves to `false` if the server has replaced or deleted the rows meanwhile. */
 export const createDownloader = ({ syncApi, database: { downloads } }) => {
   // Locked per chunk, so that a screen and the background sync share one download of the same rows.
   const mutex = new Mutex();
+  const sizer = new ChunkSizer();
 
   const downloadRows = async ({ getDownload, fetchChunk, appendRows, onProgress }) => {
     const isComplete = ({ offset, rowCount }) => offset >= rowCount;
@@ -13,7 +15,9 @@ export const createDownloader = ({ syncApi, database: { downloads } }) => {
       const download = getDownload();
       if (isComplete(download)) return;
       onProgress?.(download.offset / download.rowCount);
-      const { columns } = await fetchChunk(download);
+      const { columns } = await sizer.transferChunk(download.rowCount - download.offset, limit =>
+        fetchChunk({ ...download, limit })
+      );
       await appendRows(download, columns);
     };
 

@@ -2,7 +2,7 @@ import { HttpStatusCode } from 'axios';
 
 import { OPERATION, READ_FAILED_CODE } from '../database';
 import { sendEntry, UPLOAD_INCOMPLETE_CODE } from './sendEntry';
-import { PROTOCOL_UNSUPPORTED_CODE } from './syncStatus';
+import { PROTOCOL_UNSUPPORTED_CODE, SLOW_LINK_CODE } from './syncStatus';
 
 const { InternalServerError, RequestTimeout, TooManyRequests, Unauthorized } = HttpStatusCode;
 
@@ -15,7 +15,7 @@ const isRefusal = ({ code, details: { status } = {} }) =>
 /** The failure may concern only this entry, so the others are still worth sending. */
 const isEntryFailure = ({ code, details }) =>
   details?.status === InternalServerError ||
-  [READ_FAILED_CODE, UPLOAD_INCOMPLETE_CODE].includes(code);
+  [READ_FAILED_CODE, SLOW_LINK_CODE, UPLOAD_INCOMPLETE_CODE].includes(code);
 
 const isCreation = ({ operation, payload }) =>
   operation === OPERATION.SAVE_SESSION ||

@@ -1,63 +1,124 @@
-import { OPERATION } from '../database';
+import { countRows, NOT_FOUND_CODE, OPERATION, sliceColumns } from '../database';
 import { AppError } from '../domain/AppError';
 
 export const UPLOAD_INCOMPLETE_CODE = 'upload_incomplete';
 
-/** A link that is too slow for a chunk can still carry small changes, so it is not offline. */
-const rethrowChunkError = error => {
-  if (error.code !== 'request_timeout') throw error;
-  throw new AppError(UPLOAD_INCOMPLETE_CODE, 'A chunk upload timed out', { cause: error });
+/** @typedef {import('./SyncEngine').SyncContext} SyncContext */
+/** @typedef {import('../database/outbox').OutboxEntry} OutboxEntry */
+
+const buildBody = ({ clock }, { id, version, payload }, fields) => ({
+  ...payload,
+  changeId: id,
+  changeVersion: version,
+  deviceTime: clock.getTime(),
+  ...fields,
+});
+
+/**
+ * Sends the rows of `entry` from `startOffset` on, in requests of the size that the link carries.
+ * `sendRows(offset, columns)` resolves to the offset at which to continue.
+ */
+const sendInChunks = async (
+  { database: { outbox }, uploadSizer },
+  entry,
+  startOffset,
+  sendRows
+) => {
+  let offset = startOffset;
+  let chunkOffset = 0;
+
+  for (const chunkId of entry.chunkIds) {
+    if (!outbox.isEntryCurrent(entry)) return;
+    const columns = await outbox.readChunk(chunkId);
+    const endOffset = chunkOffset + countRows(columns);
+    while (offset < endOffset && outbox.isEntryCurrent(entry)) {
+      const [requestOffset, startIndex] = [offset, offset - chunkOffset];
+      offset = await uploadSizer.transferChunk(endOffset - offset, rowCount =>
+        sendRows(requestOffset, sliceColumns(columns, startIndex, rowCount))
+      );
+      if (offset <= requestOffset) return;
+    }
+    chunkOffset = endOffset;
+  }
+};
+
+/** The first request asks where to resume, and the same request then commits the upload. */
+const uploadRecord = async (context, entry, record, saveRecord, uploadRows) => {
+  const { database, onTransfer } = context;
+  const saveEntry = async () =>
+    (await saveRecord(entry.recordId, buildBody(context, entry))).nextOffset;
+  const sendRows = async (offset, columns) => {
+    const listName = database.outbox.getListName(entry);
+    onTransfer({ direction: 'upload', listName, fraction: offset / record.rowCount });
+    return (await uploadRows(record, offset, { columns })).nextOffset ?? record.rowCount;
+  };
+
+  const startOffset = await saveEntry();
+  if (startOffset === null) return;
+  await sendInChunks(context, entry, startOffset, sendRows).catch(error => {
+    // Another phone has deleted or replaced the record, as the next request reports.
+    if (error.code !== NOT_FOUND_CODE) throw error;
+  });
+  if (!database.outbox.isEntryCurrent(entry)) return;
+
+  const nextOffset = await saveEntry();
+  if (nextOffset !== null) {
+    const message = `The upload of ${entry.recordId} lacks the rows from offset ${nextOffset}`;
+    throw new AppError(UPLOAD_INCOMPLETE_CODE, message);
+  }
+};
+
+// Each request is a version of the change, so that a retry in other chunks is recognized.
+const uploadNotes = (context, entry) =>
+  sendInChunks(context, entry, 0, async (offset, columns) => {
+    const changeVersion = offset + countRows(columns);
+    const body = buildBody(context, entry, { columns, changeVersion });
+    await context.syncApi.saveNotes(entry.recordId, body);
+    return changeVersion;
+  });
+
+/** An edit is one request. If that is too large for the link, all results are uploaded instead. */
+const uploadResultEdit = async (context, entry) => {
+  const { syncApi, database, uploadSizer } = context;
+  const rowCount = entry.payload.rowIndexes.length;
+  const isTooLarge = rowCount > uploadSizer.maxRowCount;
+  if (isTooLarge && (await database.outbox.enqueueAllResults(entry.recordId))) return;
+
+  const columns = await database.outbox.readChunk(entry.chunkIds[0]);
+  await uploadSizer.transferChunk(rowCount, () =>
+    syncApi.updateResults(entry.recordId, buildBody(context, entry, { columns }))
+  );
 };
 
 /**
- * Sends one outbox entry. It returns early if the user replaces or deletes the change meanwhile.
+ * Sends one outbox entry. It returns early if the change is replaced or deleted meanwhile.
  *
- * @param {import('./SyncEngine').SyncContext} context
- * @param {import('../database/outbox').OutboxEntry} entry
+ * @param {SyncContext} context
+ * @param {OutboxEntry} entry
  */
-export const sendEntry = async ({ syncApi, database: { outbox }, clock, onTransfer }, entry) => {
-  const { id, version, operation, recordType, recordId, payload, chunkIds } = entry;
-  const readChunk = async chunkIndex => ({ columns: await outbox.readChunk(entry, chunkIndex) });
-  const buildBody = chunk => ({
-    ...payload,
-    ...chunk,
-    changeId: id,
-    changeVersion: version,
-    deviceTime: clock.getTime(),
-  });
-
-  // The first request asks where to resume, and the same request then commits the upload.
-  const uploadRecord = async (saveRecord, uploadChunk, rowSetId) => {
-    const { nextChunkIndex } = await saveRecord(recordId, buildBody());
-    if (nextChunkIndex === null) return;
-
-    for (let index = nextChunkIndex; index < chunkIds.length; index += 1) {
-      if (!outbox.isEntryCurrent(entry)) return;
-      const fraction = index / chunkIds.length;
-      onTransfer({ direction: 'upload', listName: outbox.getListName(entry), fraction });
-      await uploadChunk(rowSetId, index, await readChunk(index)).catch(rethrowChunkError);
-    }
-
-    const uploadState = await saveRecord(recordId, buildBody());
-    if (uploadState.nextChunkIndex !== null) {
-      const message = `Upload ${rowSetId} lacks chunk ${uploadState.nextChunkIndex}`;
-      throw new AppError(UPLOAD_INCOMPLETE_CODE, message);
-    }
-  };
+export const sendEntry = async (context, entry) => {
+  const { syncApi } = context;
+  const { operation, recordType, recordId, payload } = entry;
 
   switch (operation) {
     case OPERATION.SAVE_LIST:
-      return uploadRecord(syncApi.saveList, syncApi.uploadItems, payload.stockList.snapshotId);
+      return uploadRecord(context, entry, payload.stockList, syncApi.saveList, syncApi.uploadItems);
     case OPERATION.RENAME_LIST:
-      return syncApi.renameList(recordId, buildBody());
+      return syncApi.renameList(recordId, buildBody(context, entry));
     case OPERATION.SAVE_NOTES:
-      return syncApi.saveNotes(recordId, buildBody(await readChunk(0)));
+      return uploadNotes(context, entry);
     case OPERATION.SAVE_SESSION:
-      return uploadRecord(syncApi.saveSession, syncApi.uploadResults, recordId);
+      return uploadRecord(
+        context,
+        entry,
+        payload.scanSession,
+        syncApi.saveSession,
+        syncApi.uploadResults
+      );
     case OPERATION.UPDATE_RESULTS:
-      return syncApi.updateResults(recordId, buildBody(await readChunk(0)));
+      return uploadResultEdit(context, entry);
     case OPERATION.SAVE_REMINDER:
-      return syncApi.saveReminder(recordId, buildBody());
+      return syncApi.saveReminder(recordId, buildBody(context, entry));
     case OPERATION.DELETE:
       return syncApi.deleteRecord(recordType, recordId);
     default:

@@ -1,4 +1,5 @@
 export const OFFLINE_CODE = 'network_unavailable';
+export const SLOW_LINK_CODE = 'link_too_slow';
 export const PROTOCOL_UNSUPPORTED_CODE = 'protocol_unsupported';
 
 /**

@@ -1,11 +1,13 @@
 from typing import NamedTuple
 
+from pydantic_core import to_json
+
 from tallywave.change_feed.schemas import ChangePage, Deletion, TagNoteChange
+from tallywave.limits import MAX_CHUNK_BYTES
 from tallywave.lists.models import StockList
 from tallywave.lists.schemas import StockListRecord
 from tallywave.reminders.models import Reminder
 from tallywave.reminders.schemas import ReminderRecord
-from tallywave.row_sets.service import truncate_to_chunk_size
 from tallywave.scan_sessions.models import ScanSession
 from tallywave.scan_sessions.schemas import ScanSessionRecord
 from tallywave.schemas import ApiModel
@@ -42,6 +44,13 @@ def read_changes(scope: AccountScope, cursor: int) -> list[Change]:
         )
     ]
     return sorted(changes, key=lambda change: change.number)[:limit]
+
+
+def truncate_to_chunk_size(changes: list[Change]) -> list[Change]:
+    """Return the leading changes, one at least, whose JSON fits in `MAX_CHUNK_BYTES`."""
+    while len(changes) > 1 and (byte_count := len(to_json(changes))) > MAX_CHUNK_BYTES:
+        changes = changes[: max(1, len(changes) * MAX_CHUNK_BYTES // byte_count)]
+    return changes
 
 
 def read_change_page(scope: AccountScope, cursor: int, device_time: int | None) -> ChangePage:

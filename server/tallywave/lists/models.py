@@ -1,10 +1,9 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import JSON, CheckConstraint, ForeignKey, UniqueConstraint
+from sqlalchemy import JSON, CheckConstraint, ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
-from tallywave.row_sets.models import TagRow
 from tallywave.sync.models import MillisecondsColumn, SyncedRow, create_change_feed_index
 
 
@@ -34,11 +33,3 @@ class StockList(SyncedRow):
     source_read_at: Mapped[MillisecondsColumn]
     # The ID of the change that last imported or refreshed the list.
     refresh_change_id: Mapped[UUID | None]
-
-
-class StockItem(TagRow):
-    __tablename__ = "stock_items"
-    __table_args__ = (UniqueConstraint("row_set_id", "epc"), CheckConstraint("qty >= 0", "qty"))
-
-    stock_code: Mapped[str]
-    qty: Mapped[int]

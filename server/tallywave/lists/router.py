@@ -2,8 +2,9 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
+from tallywave.limits import MAX_CHUNK_ROW_COUNT
 from tallywave.lists import service
-from tallywave.lists.models import StockItem, StockList
+from tallywave.lists.models import StockList
 from tallywave.lists.schemas import (
     ItemChunk,
     ItemColumns,
@@ -11,11 +12,10 @@ from tallywave.lists.schemas import (
     ListSaveBody,
     StockListRecord,
 )
-from tallywave.row_sets.schemas import RowOffset, UploadState
-from tallywave.row_sets.service import append_chunk, read_columns
-from tallywave.sync.dependencies import ScopeDep, WriteScopeDep
+from tallywave.row_sets.schemas import RowLimit, RowOffset, UploadState
+from tallywave.row_sets.service import append_chunk, read_chunk
+from tallywave.sync.dependencies import ReadScopeDep, ScopeDep, WriteScopeDep
 from tallywave.sync.errors import RECORD_ERRORS, UPLOAD_ERRORS
-from tallywave.sync.schemas import Count
 
 router = APIRouter(tags=["lists"], responses=RECORD_ERRORS)
 
@@ -42,15 +42,19 @@ def delete_list(list_id: UUID, scope: WriteScopeDep) -> None:
     service.delete_list(scope, list_id)
 
 
-@router.put(
-    "/snapshots/{snapshot_id}/chunks/{chunk_index}", status_code=204, responses=UPLOAD_ERRORS
-)
-def upload_items(snapshot_id: UUID, chunk_index: Count, body: ItemChunk, scope: ScopeDep) -> None:
-    append_chunk(scope, StockItem, snapshot_id, chunk_index, body.columns)
+@router.put("/snapshots/{snapshot_id}/chunks/{offset}", responses=UPLOAD_ERRORS)
+def upload_items(
+    snapshot_id: UUID, offset: RowOffset, body: ItemChunk, scope: ScopeDep
+) -> UploadState:
+    return append_chunk(scope, "item", snapshot_id, offset, body.columns)
 
 
 @router.get("/snapshots/{snapshot_id}/items", response_model_exclude_unset=True)
-def get_items(snapshot_id: UUID, scope: ScopeDep, offset: RowOffset = 0) -> ItemChunk:
-    return ItemChunk.model_construct(
-        columns=read_columns(scope, StockItem, ItemColumns, snapshot_id, offset)
-    )
+def get_items(
+    snapshot_id: UUID,
+    scope: ReadScopeDep,
+    offset: RowOffset = 0,
+    limit: RowLimit = MAX_CHUNK_ROW_COUNT,
+) -> ItemChunk:
+    columns = read_chunk(scope, "item", snapshot_id, offset, limit)
+    return ItemChunk.model_construct(columns=ItemColumns.model_construct(None, **columns))

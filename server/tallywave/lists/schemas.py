@@ -5,7 +5,7 @@ from pydantic import AfterValidator, Field, StringConstraints
 from pydantic.alias_generators import to_camel
 
 from tallywave import limits
-from tallywave.row_sets.schemas import Column, Columns
+from tallywave.row_sets.schemas import Column, Columns, OptionalColumn
 from tallywave.schemas import ApiModel, StoredText
 from tallywave.sync.schemas import CellText, ChangeBody, Count, EpochMilliseconds, ListName
 
@@ -23,9 +23,9 @@ ItemEpc = Annotated[
 class OptionalItemColumns(Columns):
     """The item fields that can be empty. A result copies them."""
 
-    name: Column[CellText | None] | None = None
-    group: Column[CellText | None] | None = None
-    location: Column[CellText | None] | None = None
+    name: OptionalColumn[CellText] = None
+    group: OptionalColumn[CellText] = None
+    location: OptionalColumn[CellText] = None
 
 
 class ItemColumns(OptionalItemColumns):

@@ -1,10 +1,10 @@
 from uuid import UUID
 
-from tallywave.lists.models import StockItem, StockList
+from tallywave.lists.models import StockList
 from tallywave.lists.schemas import ListRenameBody, ListSaveBody
 from tallywave.reminders.service import delete_reminder, list_reminders_of_list
 from tallywave.row_sets.schemas import UPLOAD_DONE, UploadState
-from tallywave.row_sets.service import advance_upload, delete_row_set
+from tallywave.row_sets.service import advance_upload, delete_row_sets
 from tallywave.sync.device_clock import measure_device_clock
 from tallywave.sync.scope import AccountScope
 
@@ -41,7 +41,7 @@ def save_list(scope: AccountScope, list_id: UUID, body: ListSaveBody) -> UploadS
             publish_list(scope, stock_list)
             return UPLOAD_DONE
 
-    upload_state = advance_upload(scope, StockItem, fields.snapshot_id, list_id, fields.row_count)
+    upload_state = advance_upload(scope, "item", fields.snapshot_id, list_id, fields.row_count)
     if upload_state == UPLOAD_DONE:
         scope.claim_change(body)
         stock_list = stock_list or StockList(id=list_id, **fields.model_dump())
@@ -58,7 +58,7 @@ def replace_list_version(scope: AccountScope, stock_list: StockList, body: ListS
     stock_list.version = max(stock_list.version, body.stock_list.version)
     publish_list(scope, stock_list)
     if previous_snapshot_id != stock_list.snapshot_id:
-        delete_row_set(scope, previous_snapshot_id)
+        delete_row_sets(scope, id=previous_snapshot_id)
 
 
 def rename_list(scope: AccountScope, list_id: UUID, body: ListRenameBody) -> None:
@@ -76,5 +76,5 @@ def delete_list(scope: AccountScope, list_id: UUID) -> None:
         for reminder in list_reminders_of_list(scope, list_id):
             delete_reminder(scope, reminder.id)
         scope.database.delete(stock_list)
-        delete_row_set(scope, stock_list.snapshot_id)
+    delete_row_sets(scope, record_id=list_id)
     scope.publish_deletion("stockList", list_id)

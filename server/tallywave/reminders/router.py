@@ -6,7 +6,7 @@ from tallywave.reminders import service
 from tallywave.reminders.models import Reminder
 from tallywave.reminders.schemas import ReminderRecord, ReminderSaveBody
 from tallywave.sync.dependencies import ScopeDep, WriteScopeDep
-from tallywave.sync.errors import RECORD_ERRORS
+from tallywave.sync.errors import QUOTA_ERRORS, RECORD_ERRORS
 
 router = APIRouter(prefix="/reminders", tags=["reminders"], responses=RECORD_ERRORS)
 
@@ -16,7 +16,7 @@ def get_reminders(scope: ScopeDep) -> list[ReminderRecord]:
     return [ReminderRecord.model_validate(row) for row in scope.list_records(Reminder)]
 
 
-@router.put("/{reminder_id}", status_code=204)
+@router.put("/{reminder_id}", status_code=204, responses=QUOTA_ERRORS)
 def save_reminder(reminder_id: UUID, body: ReminderSaveBody, scope: WriteScopeDep) -> None:
     service.save_reminder(scope, reminder_id, body)
 

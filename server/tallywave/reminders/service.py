@@ -3,6 +3,7 @@ from uuid import UUID
 from tallywave.lists.models import StockList
 from tallywave.reminders.models import Reminder
 from tallywave.reminders.schemas import ReminderSaveBody
+from tallywave.sync.quota import require_free_space
 from tallywave.sync.scope import AccountScope
 
 
@@ -22,7 +23,9 @@ def save_reminder(scope: AccountScope, reminder_id: UUID, body: ReminderSaveBody
         delete_reminder(scope, reminder_id)
     else:
         scope.get_record(StockList, body.reminder.list_id)
-        reminder = reminder or Reminder(id=reminder_id)
+        if reminder is None:
+            require_free_space(scope)
+            reminder = Reminder(id=reminder_id)
         reminder.set_fields(body.reminder.model_dump())
         scope.publish_row(reminder)
 

@@ -1,5 +1,4 @@
-from collections.abc import Iterable, Sequence
-from typing import Annotated, Any, Self, TypeVar, cast
+from typing import Annotated, Any, Self, TypeVar
 
 from pydantic import ConfigDict, Field, model_validator
 
@@ -11,26 +10,21 @@ ValueT = TypeVar("ValueT")
 Column = Annotated[
     list[ValueT], Field(min_length=1, max_length=limits.MAX_CHUNK_ROW_COUNT, fail_fast=True)
 ]
+OptionalColumn = Column[ValueT | None] | None
+ValuesByName = dict[str, list[Any]]
+
+RowOffset = Annotated[int, Field(ge=0, le=limits.MAX_RESULT_COUNT)]
+RowLimit = Annotated[int, Field(ge=1, le=limits.MAX_CHUNK_ROW_COUNT)]
 
 
 class Columns(ApiModel):
-    """Rows, as the values of each field under its name. An absent field is empty in every row."""
+    """Rows, as the values of each field under its name. `null` or an absent field is empty."""
 
     # An undeclared field would be lost.
     model_config = ConfigDict(extra="forbid")
 
-    @classmethod
-    def from_rows(cls, rows: Iterable[Sequence[Any]]) -> Self:
-        """Build the columns of stored rows, which have the fields in their declared order."""
-        values_by_name: dict[str, Any] = {
-            name: list(values)
-            for name, values in zip(cls.model_fields, zip(*rows, strict=True), strict=True)
-            if any(value is not None for value in values)
-        }
-        return cast(Self, cls.model_construct(**values_by_name))
-
     @property
-    def values_by_name(self) -> dict[str, list[Any]]:
+    def values_by_name(self) -> ValuesByName:
         return {name: values for name, values in self if values is not None}
 
     @property
@@ -49,11 +43,9 @@ class Columns(ApiModel):
 
 
 class UploadState(ApiModel):
-    """Upload the chunks from `nextChunkIndex` on, then repeat the request. `null` means done."""
+    """Upload the rows from `nextOffset` on. `null` means that the server needs no more."""
 
-    next_chunk_index: int | None
+    next_offset: int | None
 
 
-UPLOAD_DONE = UploadState(next_chunk_index=None)
-
-RowOffset = Annotated[int, Field(ge=0, le=limits.MAX_RESULT_COUNT)]
+UPLOAD_DONE = UploadState(next_offset=None)

@@ -1,10 +1,9 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import JSON, CheckConstraint, ForeignKey, SmallInteger, UniqueConstraint
+from sqlalchemy import JSON, CheckConstraint, ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
-from tallywave.row_sets.models import TagRow
 from tallywave.sync.device_clock import DeviceClock
 from tallywave.sync.models import (
     FilterColumns,
@@ -20,9 +19,11 @@ class ScanSession(FilterColumns, SyncedRow):
     __tablename__ = "scan_sessions"
     __table_args__ = (create_change_feed_index(), CheckConstraint("status = 'finished'", "status"))
 
-    id: Mapped[UUID] = mapped_column(
-        ForeignKey("row_sets.id", ondelete="CASCADE"), primary_key=True
+    id: Mapped[UUID] = mapped_column(primary_key=True)
+    row_set_id: Mapped[UUID] = mapped_column(
+        ForeignKey("row_sets.id", ondelete="CASCADE"), unique=True
     )
+    row_count: Mapped[int]
     list_id: Mapped[UUID] = mapped_column(index=True)
     list_name: Mapped[str]
     list_version: Mapped[int]
@@ -41,19 +42,7 @@ class ScanSession(FilterColumns, SyncedRow):
     def device_clock(self) -> DeviceClock:
         return DeviceClock(self.clock_offset_ms, self.clock_latest_time)
 
-
-class SessionResult(TagRow):
-    __tablename__ = "session_results"
-    __table_args__ = (
-        UniqueConstraint("row_set_id", "epc"),
-        CheckConstraint("category IN ('matched', 'missing', 'extra', 'unknown')", "category"),
-    )
-
-    stock_code: Mapped[str | None]
-    qty: Mapped[int | None]
-    category: Mapped[str]
-    read_count: Mapped[int] = mapped_column(server_default="0")
-    last_rssi: Mapped[int | None] = mapped_column(SmallInteger)
-    last_read_at: Mapped[MillisecondsColumn | None]
-    found_manually: Mapped[bool] = mapped_column(server_default="false")
-    note: Mapped[dict[str, Any] | None] = mapped_column(JSON(none_as_null=True))
+    @device_clock.setter
+    def device_clock(self, value: DeviceClock) -> None:
+        self.clock_offset_ms = value.offset_ms
+        self.clock_latest_time = value.latest_time

@@ -2,10 +2,10 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
-from tallywave.row_sets.schemas import RowOffset, UploadState
-from tallywave.row_sets.service import append_chunk
+from tallywave.limits import MAX_CHUNK_ROW_COUNT
+from tallywave.row_sets.schemas import RowLimit, RowOffset, UploadState
 from tallywave.scan_sessions import service
-from tallywave.scan_sessions.models import ScanSession, SessionResult
+from tallywave.scan_sessions.models import ScanSession
 from tallywave.scan_sessions.schemas import (
     ResultChunk,
     ResultUpdateBody,
@@ -26,7 +26,7 @@ def get_sessions(scope: ScopeDep) -> list[ScanSessionRecord]:
 
 @router.put("/{session_id}", responses=UPLOAD_ERRORS)
 def save_session(session_id: UUID, body: SessionSaveBody, scope: WriteScopeDep) -> UploadState:
-    """Creates a finished session, once all of its results have been uploaded."""
+    """Stores a finished session or a later revision of it, once all results have been uploaded."""
     return service.save_session(scope, session_id, body)
 
 
@@ -35,11 +35,11 @@ def delete_session(session_id: UUID, scope: WriteScopeDep) -> None:
     service.delete_session(scope, session_id)
 
 
-@router.put("/{session_id}/chunks/{chunk_index}", status_code=204, responses=UPLOAD_ERRORS)
+@router.put("/{session_id}/chunks/{offset}", responses=UPLOAD_ERRORS)
 def upload_results(
-    session_id: UUID, chunk_index: Count, body: ResultChunk, scope: ScopeDep
-) -> None:
-    append_chunk(scope, SessionResult, session_id, chunk_index, body.columns)
+    session_id: UUID, offset: RowOffset, revision: Count, body: ResultChunk, scope: ScopeDep
+) -> UploadState:
+    return service.append_results(scope, session_id, revision, offset, body.columns)
 
 
 @router.patch("/{session_id}/results", status_code=204, responses=UPLOAD_ERRORS)
@@ -49,7 +49,11 @@ def update_results(session_id: UUID, body: ResultUpdateBody, scope: WriteScopeDe
 
 @router.get("/{session_id}/results", response_model_exclude_unset=True)
 def get_results(
-    session_id: UUID, revision: Count, scope: ReadScopeDep, offset: RowOffset = 0
+    session_id: UUID,
+    revision: Count,
+    scope: ReadScopeDep,
+    offset: RowOffset = 0,
+    limit: RowLimit = MAX_CHUNK_ROW_COUNT,
 ) -> ResultChunk:
     """Answers 404 unless `revision` is current, so that a download never mixes two revisions."""
-    return service.read_results(scope, session_id, revision, offset)
+    return service.read_results(scope, session_id, revision, offset, limit)

@@ -1,3 +1,4 @@
+from itertools import pairwise
 from typing import Annotated, Literal, Self
 from uuid import UUID
 
@@ -5,9 +6,17 @@ from pydantic import Field, model_validator
 
 from tallywave import limits
 from tallywave.lists.schemas import OptionalItemColumns, Qty
-from tallywave.row_sets.schemas import Column
+from tallywave.row_sets.schemas import Column, OptionalColumn, RowOffset
 from tallywave.schemas import ApiModel
-from tallywave.sync.schemas import CellText, Count, EpochMilliseconds, Filter, ListName, ReadEpc
+from tallywave.sync.schemas import (
+    CellText,
+    Count,
+    EpochMilliseconds,
+    Filter,
+    ListName,
+    OffsetMilliseconds,
+    ReadEpc,
+)
 from tallywave.tag_notes.schemas import Note
 
 MAX_SOURCE_SESSION_COUNT = 1000
@@ -18,25 +27,18 @@ Rssi = Annotated[int, Field(ge=-32768, le=32767)]
 
 class ResultColumns(OptionalItemColumns):
     epc: Column[ReadEpc]
-    stock_code: Column[CellText | None] | None = None
-    qty: Column[Qty | None] | None = None
+    stock_code: OptionalColumn[CellText] = None
+    qty: OptionalColumn[Qty] = None
     category: Column[Category]
-    read_count: Column[Count] | None = None
-    last_rssi: Column[Rssi | None] | None = None
-    last_read_at: Column[EpochMilliseconds | None] | None = None
-    found_manually: Column[bool] | None = None
-    note: Column[Note | None] | None = None
+    read_count: OptionalColumn[Count] = None
+    last_rssi: OptionalColumn[Rssi] = None
+    last_read_at: OptionalColumn[EpochMilliseconds] = None
+    found_manually: OptionalColumn[bool] = None
+    note: OptionalColumn[Note] = None
 
 
 class ResultChunk(ApiModel):
     columns: ResultColumns
-
-
-class ResultUpdateBody(ResultChunk):
-    """Replaces the rows with the same EPCs. `revision` is the session's revision afterwards."""
-
-    revision: Count
-    device_time: EpochMilliseconds
 
 
 class CategoryCounts(ApiModel):
@@ -44,16 +46,6 @@ class CategoryCounts(ApiModel):
     missing: Count
     extra: Count
     unknown: Count
-
-    @property
-    def row_count(self) -> int:
-        return self.matched + self.missing + self.extra + self.unknown
-
-    @model_validator(mode="after")
-    def validate_row_count(self) -> Self:
-        if self.row_count > limits.MAX_RESULT_COUNT:
-            raise ValueError(f"counts must add up to at most {limits.MAX_RESULT_COUNT}")
-        return self
 
 
 class SourceSession(ApiModel):
@@ -72,6 +64,7 @@ class ScanSessionFields(ApiModel):
     started_at: EpochMilliseconds
     finished_at: EpochMilliseconds
     counts: CategoryCounts
+    row_count: int = Field(ge=0, le=limits.MAX_RESULT_COUNT)
     source_sessions: list[SourceSession] = Field(max_length=MAX_SOURCE_SESSION_COUNT)
     revision: Count
 
@@ -79,8 +72,8 @@ class ScanSessionFields(ApiModel):
 class SessionClock(ApiModel):
     """Converts the session's times to server time, which is never after `latestTime`."""
 
-    offset_ms: int
-    latest_time: int
+    offset_ms: OffsetMilliseconds
+    latest_time: EpochMilliseconds
 
 
 class ScanSessionRecord(ScanSessionFields):
@@ -89,5 +82,23 @@ class ScanSessionRecord(ScanSessionFields):
 
 
 class SessionSaveBody(ApiModel):
+    """`deviceClock` is the record's, when a phone uploads a revision again after a restore."""
+
     scan_session: ScanSessionFields
+    device_clock: SessionClock | None = None
     device_time: EpochMilliseconds
+
+
+class ResultUpdateBody(SessionSaveBody, ResultChunk):
+    """Makes the next revision: stores each row at its index, and keeps `rowCount` rows."""
+
+    row_indexes: Column[RowOffset]
+
+    @model_validator(mode="after")
+    def validate_row_indexes(self) -> Self:
+        if len(self.row_indexes) != self.columns.row_count:
+            raise ValueError("rowIndexes must have one element for each row")
+        bounds = [*self.row_indexes, self.scan_session.row_count]
+        if any(index >= next_index for index, next_index in pairwise(bounds)):
+            raise ValueError("rowIndexes must be ascending and less than rowCount")
+        return self

@@ -6,7 +6,7 @@ from sqlalchemy import func, select
 from tallywave.accounts.dependencies import CurrentAccount
 from tallywave.accounts.errors import AccountDeletedError
 from tallywave.accounts.models import Account
-from tallywave.dependencies import CurrentTime, DatabaseDep
+from tallywave.dependencies import CurrentTime, DatabaseDep, SettingsDep
 from tallywave.sync.errors import ProtocolUnsupportedError
 from tallywave.sync.scope import AccountScope
 
@@ -20,13 +20,14 @@ async def create_scope(
     account: CurrentAccount,
     database: DatabaseDep,
     now: CurrentTime,
+    settings: SettingsDep,
     x_protocol_version: Annotated[str, Header()] = "1",
 ) -> AccountScope:
     if x_protocol_version != PROTOCOL_VERSION:
         raise ProtocolUnsupportedError(
             f"X-Protocol-Version must be {PROTOCOL_VERSION}, received {x_protocol_version}."
         )
-    return AccountScope(database, account.id, now)
+    return AccountScope(database, account.id, now, settings)
 
 
 ScopeDep = Annotated[AccountScope, Depends(create_scope)]

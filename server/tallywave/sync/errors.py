@@ -16,6 +16,13 @@ class UploadConflictError(ApiError):
     code = "upload_conflict"
 
 
+class QuotaExceededError(ApiError):
+    """The account has reached its storage quota. Deleting records makes room."""
+
+    status_code = 403
+    code = "quota_exceeded"
+
+
 class ProtocolUnsupportedError(ApiError):
     """X-Protocol-Version is not the version of this server."""
 
@@ -25,4 +32,5 @@ class ProtocolUnsupportedError(ApiError):
 
 SYNC_ERRORS = describe_errors(TokenInvalidError, ProtocolUnsupportedError)
 RECORD_ERRORS = SYNC_ERRORS | describe_errors(RecordNotFoundError)
-UPLOAD_ERRORS = describe_errors(UploadConflictError)
+QUOTA_ERRORS = describe_errors(QuotaExceededError)
+UPLOAD_ERRORS = QUOTA_ERRORS | describe_errors(UploadConflictError)

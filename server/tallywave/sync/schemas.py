@@ -16,6 +16,9 @@ MAX_READ_EPC_LENGTH = 128
 RecordType = Literal["stockList", "scanSession", "reminder"]
 
 EpochMilliseconds = Annotated[int, Field(ge=0, le=MAX_SAFE_JAVASCRIPT_INTEGER)]
+OffsetMilliseconds = Annotated[
+    int, Field(ge=-MAX_SAFE_JAVASCRIPT_INTEGER, le=MAX_SAFE_JAVASCRIPT_INTEGER)
+]
 Count = Annotated[int, Field(ge=0, le=MAX_INT32)]
 ReadEpc = Annotated[str, StringConstraints(pattern=r"^[0-9A-F]+$", max_length=MAX_READ_EPC_LENGTH)]
 CellText = Annotated[StoredText, Field(max_length=limits.MAX_TEXT_LENGTH)]

@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlalchemy import Select, select
 from sqlalchemy.orm import Session
 
+from tallywave.settings import Settings
 from tallywave.sync.errors import RecordNotFoundError
 from tallywave.sync.models import CHANGE_NUMBERS, ChangeReceipt, SyncedRow, Tombstone
 from tallywave.sync.schemas import ChangeBody, RecordType
@@ -20,6 +21,7 @@ class AccountScope:
     database: Session
     account_id: UUID
     now: datetime
+    settings: Settings
 
     def select_rows(self, model: type[RowT]) -> Select[RowT]:
         return (

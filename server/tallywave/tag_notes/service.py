@@ -8,6 +8,7 @@ from sqlalchemy.dialects.postgresql import insert
 from tallywave.lists.models import StockList
 from tallywave.sync.device_clock import DeviceClock, measure_device_clock
 from tallywave.sync.models import CHANGE_NUMBERS
+from tallywave.sync.quota import require_free_space
 from tallywave.sync.scope import AccountScope
 from tallywave.tag_notes.models import TagNote
 from tallywave.tag_notes.schemas import Note, NoteSaveBody
@@ -69,6 +70,7 @@ def save_notes(scope: AccountScope, list_id: UUID, body: NoteSaveBody) -> None:
         return
     scope.get_record(StockList, list_id)
     if scope.claim_change(body):
+        require_free_space(scope)
         if body.changed_at is None:
             remove_ended_notes(scope, list_id, body)
         else:

@@ -73,11 +73,11 @@ def test_losing_refresh_delivers_winning_refresh_again(phone):
     assert phone.get_changes(cursor)["stockLists"] == [winning_refresh]
 
 
-def test_write_cannot_commit_before_earlier_write(phone, session_factory, account, clock):
+def test_write_cannot_commit_before_earlier_write(phone, session_factory, account, clock, settings):
     stock_list = phone.upload_list()
 
     with ThreadPoolExecutor() as executor, session_factory.begin() as database:
-        begin_write(AccountScope(database, account.account_id, clock.get_time()))
+        begin_write(AccountScope(database, account.account_id, clock.get_time(), settings))
         later_write = executor.submit(phone.rename_list, stock_list, "Safe")
         with pytest.raises(TimeoutError):
             later_write.result(timeout=0.3)

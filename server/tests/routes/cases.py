@@ -87,14 +87,14 @@ RECORD_CASES = [
     ),
     RouteCase("DELETE /lists/{list_id}", LIST_ID),
     RouteCase(
-        "PUT /snapshots/{snapshot_id}/chunks/{chunk_index}",
-        {"snapshot_id": records.STARTED_LIST["snapshotId"], "chunk_index": 0},
+        "PUT /snapshots/{snapshot_id}/chunks/{offset}",
+        {"snapshot_id": records.STARTED_LIST["snapshotId"], "offset": 0},
         {"columns": encode_rows(records.ITEM_ROWS)},
     ),
     RouteCase(
         "GET /snapshots/{snapshot_id}/items",
         {"snapshot_id": records.STOCK_LIST["snapshotId"]},
-        query={"offset": 0},
+        query={"offset": 0, "limit": 1},
     ),
     RouteCase(
         "PUT /sessions/{session_id}",
@@ -104,19 +104,33 @@ RECORD_CASES = [
     RouteCase(
         "PUT /sessions/{session_id}",
         {"session_id": records.UPLOADED_SESSION["id"]},
-        {**DEVICE_TIME, "scanSession": records.UPLOADED_SESSION},
+        {
+            **DEVICE_TIME,
+            "scanSession": records.UPLOADED_SESSION,
+            "deviceClock": {"offsetMs": 0, "latestTime": 2000},
+        },
     ),
     RouteCase(
-        "PUT /sessions/{session_id}/chunks/{chunk_index}",
-        {"session_id": records.STARTED_SESSION["id"], "chunk_index": 0},
+        "PUT /sessions/{session_id}/chunks/{offset}",
+        {"session_id": records.STARTED_SESSION["id"], "offset": 0},
         {"columns": encode_rows(records.RESULT_ROWS)},
+        {"revision": 1},
     ),
     RouteCase(
         "PATCH /sessions/{session_id}/results",
         SESSION_ID,
-        {**DEVICE_TIME, "revision": 2, "columns": encode_rows(records.RESULT_ROWS)},
+        {
+            **DEVICE_TIME,
+            "scanSession": records.SCAN_SESSION | {"revision": 2},
+            "rowIndexes": [0],
+            "columns": encode_rows(records.RESULT_ROWS),
+        },
     ),
-    RouteCase("GET /sessions/{session_id}/results", SESSION_ID, query={"revision": 1, "offset": 0}),
+    RouteCase(
+        "GET /sessions/{session_id}/results",
+        SESSION_ID,
+        query={"revision": 1, "offset": 0, "limit": 1},
+    ),
     RouteCase("DELETE /sessions/{session_id}", SESSION_ID),
     RouteCase(
         "PUT /reminders/{reminder_id}",

@@ -12,7 +12,6 @@ from tests.sync.builders import (
     build_reminder,
     build_result_row,
     build_session,
-    encode_rows,
 )
 
 ITEM_ROWS = build_item_rows(1)
@@ -45,11 +44,7 @@ def upload_records(phone):
         phone.put_list(UPLOADED_REFRESH, STOCK_LIST),
         phone.put_items(UPLOADED_REFRESH, 0, ITEM_ROWS),
         phone.put_session(UPLOADED_SESSION),
-        phone.send_request(
-            "PUT",
-            f"/sessions/{UPLOADED_SESSION['id']}/chunks/0",
-            {"columns": encode_rows(RESULT_ROWS)},
-        ),
+        phone.put_results(UPLOADED_SESSION, 0, RESULT_ROWS),
     ]
     for response in responses:
         response.raise_for_status()

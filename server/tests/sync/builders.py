@@ -1,7 +1,6 @@
 from uuid import uuid4
 
 DAY_MS = 24 * 60 * 60 * 1000
-EMPTY_VALUES = {"readCount": 0, "foundManually": False}
 
 
 def build_epc(index):
@@ -34,18 +33,14 @@ def build_note(reason="sold", noted_at=1000, text=None):
 
 def encode_rows(rows):
     names = dict.fromkeys(name for row in rows for name in row)
-    return {name: [row.get(name, EMPTY_VALUES.get(name)) for row in rows] for name in names}
+    return {name: [row.get(name) for row in rows] for name in names}
 
 
 def decode_rows(response):
     """Return the rows of a chunk, without their empty fields."""
     columns = response.json()["columns"]
     return [
-        {
-            name: value
-            for name, value in zip(columns, values, strict=True)
-            if value != EMPTY_VALUES.get(name)
-        }
+        {name: value for name, value in zip(columns, values, strict=True) if value is not None}
         for values in zip(*columns.values(), strict=True)
     ]
 
@@ -98,6 +93,7 @@ def build_session(rows, **overrides):
         "counts": {
             name: categories.count(name) for name in ("matched", "missing", "extra", "unknown")
         },
+        "rowCount": len(rows),
         "sourceSessions": [{"id": str(uuid4()), "finishedAt": 500}],
         "revision": 1,
     } | overrides

@@ -1,11 +1,20 @@
+from tallywave.limits import MAX_CHUNK_ROW_COUNT
 from tallywave.sync.device_clock import convert_to_milliseconds
 from tests.sync.builders import (
     build_change,
     build_item_rows,
     build_list,
     build_session,
+    decode_rows,
     encode_rows,
 )
+
+
+def download_rows(get_chunk, record):
+    rows = []
+    while len(rows) < record["rowCount"]:
+        rows += decode_rows(get_chunk(record, len(rows)).raise_for_status())
+    return rows
 
 
 class SyncClient:
@@ -38,18 +47,21 @@ class SyncClient:
         }
         return self.send_request("PUT", f"/lists/{stock_list['id']}", body)
 
-    def put_items(self, stock_list, chunk_index, rows):
-        path = f"/snapshots/{stock_list['snapshotId']}/chunks/{chunk_index}"
+    def put_items(self, stock_list, offset, rows):
+        path = f"/snapshots/{stock_list['snapshotId']}/chunks/{offset}"
         return self.send_request("PUT", path, {"columns": encode_rows(rows)})
 
-    def get_items(self, stock_list, offset=0):
-        path = f"/snapshots/{stock_list['snapshotId']}/items?offset={offset}"
+    def get_items(self, stock_list, offset=0, limit=MAX_CHUNK_ROW_COUNT):
+        path = f"/snapshots/{stock_list['snapshotId']}/items?offset={offset}&limit={limit}"
         return self.send_request("GET", path)
+
+    def download_items(self, stock_list):
+        return download_rows(self.get_items, stock_list)
 
     def upload_list(self, stock_list=None, base_list=None, change=None, rows=None):
         stock_list = stock_list or build_list()
         response = self.put_list(stock_list, base_list, change).raise_for_status()
-        if response.json()["nextChunkIndex"] is not None:
+        if response.json()["nextOffset"] is not None:
             rows = rows or build_item_rows(stock_list["rowCount"])
             self.put_items(stock_list, 0, rows).raise_for_status()
             self.put_list(stock_list, base_list, change).raise_for_status()
@@ -63,24 +75,41 @@ class SyncClient:
         return self.send_request("DELETE", f"/{collection}/{record['id']}").raise_for_status()
 
     def put_session(self, scan_session):
-        body = {"scanSession": scan_session, "deviceTime": self.get_time()}
+        body = {
+            "scanSession": scan_session,
+            "deviceClock": scan_session.get("deviceClock"),
+            "deviceTime": self.get_time(),
+        }
         return self.send_request("PUT", f"/sessions/{scan_session['id']}", body)
 
-    def upload_session(self, rows, **overrides):
+    def put_results(self, scan_session, offset, rows):
+        path = f"/sessions/{scan_session['id']}/chunks/{offset}?revision={scan_session['revision']}"
+        return self.send_request("PUT", path, {"columns": encode_rows(rows)})
+
+    def upload_session(self, rows, chunk_row_count=MAX_CHUNK_ROW_COUNT, **overrides):
         scan_session = build_session(rows, **overrides)
         self.put_session(scan_session).raise_for_status()
-        path = f"/sessions/{scan_session['id']}/chunks/0"
-        self.send_request("PUT", path, {"columns": encode_rows(rows)}).raise_for_status()
+        for offset in range(0, len(rows), chunk_row_count):
+            chunk_rows = rows[offset : offset + chunk_row_count]
+            self.put_results(scan_session, offset, chunk_rows).raise_for_status()
         self.put_session(scan_session).raise_for_status()
         return scan_session
 
-    def update_results(self, scan_session, revision, rows):
-        body = {"revision": revision, "columns": encode_rows(rows), "deviceTime": self.get_time()}
+    def update_results(self, scan_session, rows_by_index):
+        body = {
+            "scanSession": scan_session,
+            "rowIndexes": list(rows_by_index),
+            "columns": encode_rows(rows_by_index.values()),
+            "deviceTime": self.get_time(),
+        }
         return self.send_request("PATCH", f"/sessions/{scan_session['id']}/results", body)
 
-    def get_results(self, scan_session, revision):
-        path = f"/sessions/{scan_session['id']}/results?revision={revision}"
-        return self.send_request("GET", path)
+    def get_results(self, scan_session, offset=0):
+        query = f"revision={scan_session['revision']}&offset={offset}"
+        return self.send_request("GET", f"/sessions/{scan_session['id']}/results?{query}")
+
+    def download_results(self, scan_session):
+        return download_rows(self.get_results, scan_session)
 
     def put_reminder(self, reminder, change=None):
         body = (change or build_change()) | {"reminder": reminder}
