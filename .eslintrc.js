@@ -41,7 +41,7 @@ const CONDITIONAL_CHILD_SELECTOR =
 
 const NATIVE_ONLY_PACKAGES = [
   '@dr.pogodin/react-native-fs',
-  '@notifee/react-native',
+  'react-native-notify-kit',
   '@react-native-async-storage/async-storage',
   '@react-native-community/datetimepicker',
   '@react-native-community/netinfo',

@@ -4,7 +4,6 @@ const TRANSFORMED_PACKAGES = [
   'react-native[^/]*',
   '@dr.pogodin',
   '@exodus/bytes',
-  '@notifee',
   '@react-navigation',
   '@reduxjs/toolkit',
   '@sayem314',

@@ -1,5 +1,13 @@
 import { buildItems } from '../dev/testing/builders';
-import { advanceTime, getHeading, getSheet, getText, openTab, pressButton } from './support/app';
+import {
+  advanceTime,
+  getButton,
+  getHeading,
+  getSheet,
+  getText,
+  openTab,
+  pressButton,
+} from './support/app';
 import { expect, test } from './support/fixtures';
 import { startCheck } from './support/lists';
 import { createReminder, getNotification, getPendingTriggers } from './support/reminders';
@@ -8,6 +16,12 @@ import { seedPhone } from './support/seedPhone';
 
 const TWO_MINUTES_MS = 120000;
 const ITEMS = buildItems(3, index => ({ location: index < 2 ? 'L1' : 'L2' }));
+
+const signOut = async page => {
+  await openTab(page, 'Settings');
+  await pressButton(page, 'Sign out');
+  await pressButton(getSheet(page), /^Sign out/);
+};
 
 test.beforeEach(async ({ page, account }) => {
   const timeUntilNextMorningMs = await page.evaluate(
@@ -52,10 +66,18 @@ test('a reminder from another phone is scheduled after it syncs', async ({ openP
 });
 
 test('signing out cancels the notifications', async ({ page }) => {
-  await openTab(page, 'Settings');
-  await pressButton(page, 'Sign out');
-
-  await pressButton(getSheet(page), /^Sign out/);
+  await signOut(page);
 
   await expect.poll(() => getPendingTriggers(page)).toEqual([]);
+});
+
+test('signing out clears a delivered notification', async ({ page }) => {
+  await advanceTime(page, TWO_MINUTES_MS);
+  await getNotification(page).waitFor();
+
+  await signOut(page);
+  await getButton(page, 'Sign in').waitFor();
+
+  // The preview's banner leaves by itself after 20 seconds.
+  await expect(getNotification(page)).toBeHidden({ timeout: 2000 });
 });

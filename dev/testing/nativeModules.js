@@ -63,7 +63,7 @@ const createNotifeeModule = () => {
   return {
     ...EVENT_EMITTER_METHODS,
     pendingById,
-    ANDROID_API_LEVEL: 36,
+    getConstants: () => ({ ANDROID_API_LEVEL: 36 }),
     getNotificationSettings: jest.fn(getSettings),
     requestPermission: jest.fn(getSettings),
     isChannelBlocked: jest.fn(async () => false),
@@ -74,6 +74,7 @@ const createNotifeeModule = () => {
     getTriggerNotificationIds: async () => [...pendingById.keys()],
     createTriggerNotification: async (notification, trigger) =>
       pendingById.set(notification.id, { notification, trigger }),
+    cancelDisplayedNotifications: jest.fn(async () => {}),
     cancelAllNotificationsWithIds: cancelTriggers,
     cancelTriggerNotificationsWithIds: cancelTriggers,
   };

@@ -42,6 +42,7 @@ const createNotificationsMock = () => {
     isExactAlarmDenied: jest.fn(async () => false),
     openSettings: jest.fn(async () => {}),
     replaceTriggers: jest.fn(async () => {}),
+    clearDelivered: jest.fn(async () => {}),
     onPress: pressEvent.subscribe,
     emitPress: pressEvent.emit,
   };

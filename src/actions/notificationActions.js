@@ -16,7 +16,7 @@ const selectScheduleInputs = state => ({
 /** Makes the pending notifications equal those that the state calls for. It never rejects. */
 export const reconcileNotifications =
   () =>
-  async (dispatch, getState, { clock, i18n, notifications }) => {
+  async (dispatch, getState, { account, clock, i18n, notifications }) => {
     try {
       const permission = await notifications.getPermission();
       const isExactAlarmDenied = await notifications.isExactAlarmDenied();
@@ -43,6 +43,8 @@ export const reconcileNotifications =
         })),
         { channelName: t('notification.channel') }
       );
+      // A delivered notification names a list of the account that has signed out.
+      if (account.id === null) await notifications.clearDelivered();
       dispatch(notificationsReconciled({ permission, isExactAlarmDenied }));
     } catch {
       dispatch(scheduleFailed());

@@ -88,6 +88,12 @@ it.each([
   expect(services.notifications.requestPermission).toHaveBeenCalledTimes(expectedCount);
 });
 
+it('keeps delivered notifications while the account is signed in', async () => {
+  await getPendingTriggers();
+
+  expect(services.notifications.clearDelivered).not.toHaveBeenCalled();
+});
+
 it('records that the phone refused the triggers', async () => {
   services.notifications.replaceTriggers.mockRejectedValue(new Error('createTrigger failed'));
 

@@ -1,31 +1,16 @@
-import { addDays } from 'date-fns/addDays';
-
 import { REPEAT } from './records';
 import { listOccurrences } from './reminderSchedule';
-
-const INTERVAL_DAYS = { [REPEAT.DAILY]: 1, [REPEAT.WEEKLY]: 7 };
-const SUBSTITUTE_TRIGGER_COUNT = 7;
-
-// iOS ignores the start date of a repeating trigger, so it cannot skip an occurrence. Single
-// triggers cover the following ones until the app next runs.
-const buildSubstituteTriggers = (repeat, skippedTime) =>
-  Array.from({ length: SUBSTITUTE_TRIGGER_COUNT }, (_, index) => ({
-    repeat: REPEAT.ONCE,
-    timestamp: addDays(skippedTime, (index + 1) * INTERVAL_DAYS[repeat]).getTime(),
-  }));
 
 const buildTriggers = ({ reminder, handledUntil }, now) => {
   const { repeat } = reminder;
   // A weekly trigger repeats on one weekday only.
   const triggerCount = repeat === REPEAT.WEEKLY ? reminder.weekdays.length : 1;
+  const startTime = Math.max(now, handledUntil);
 
-  return listOccurrences(reminder, now)
-    .filter(time => time > now)
+  return listOccurrences(reminder, startTime)
+    .filter(time => time > startTime)
     .slice(0, triggerCount)
-    .flatMap(timestamp => {
-      if (timestamp > handledUntil) return [{ repeat, timestamp }];
-      return repeat === REPEAT.ONCE ? [] : buildSubstituteTriggers(repeat, timestamp);
-    });
+    .map(timestamp => ({ repeat, timestamp }));
 };
 
 /**

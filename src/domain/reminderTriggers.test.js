@@ -33,12 +33,13 @@ it('gives a handled single occurrence no trigger', () => {
   ).toEqual([]);
 });
 
-it('skips a handled daily occurrence with single triggers for the following week', () => {
-  const schedule = deriveSchedule([{}], { handledUntil: getOccurrence(10) });
+it.each([
+  [{ repeat: REPEAT.DAILY }, [11]],
+  [{ repeat: REPEAT.WEEKLY, weekdays: [0, 5] }, [15, 17]],
+])('starts the triggers of %j after a handled occurrence', (fields, expectedDays) => {
+  const schedule = deriveSchedule([fields], { handledUntil: getOccurrence(10) });
 
-  expect(schedule).toEqual(
-    [11, 12, 13, 14, 15, 16, 17].map(day => [REPEAT.ONCE, getOccurrence(day)])
-  );
+  expect(schedule).toEqual(expectedDays.map(day => [fields.repeat, getOccurrence(day)]));
 });
 
 it('keeps the soonest triggers when there are more than the platform allows', () => {

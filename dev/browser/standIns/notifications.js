@@ -57,6 +57,7 @@ export const createNotifications = clock => {
     replaceTriggers: async triggers => {
       pendingTriggers = triggers;
     },
+    clearDelivered: async () => document.getElementById('notification-tray').replaceChildren(),
     onPress: pressEvent.subscribe,
 
     getPendingTriggers: () => pendingTriggers,

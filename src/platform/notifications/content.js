@@ -5,23 +5,21 @@ export const CHANNEL_ID = 'reminders';
 // Android tints the small icon with this colour, the light theme's accent.
 const ICON_COLOR = '#C2410C';
 
-// On Android, Notifee parses the title and the body as HTML, and both hold the user's text.
+// On Android, NotifyKit parses the title and the body as HTML, and both hold the user's text.
 const escapeText = text =>
   Platform.OS === 'android' ? text.replaceAll('&', '&amp;').replaceAll('<', '&lt;') : text;
 
-/** Returns the Notifee notification of a trigger. */
+/** Returns the NotifyKit notification of a trigger. */
 export const buildNotification = ({ id, title, body, data }) => ({
   id,
   title: escapeText(title),
   body: escapeText(body),
-  // Notifee rejects null and boolean values in `data`.
+  // NotifyKit rejects null and boolean values in `data`.
   data: { json: JSON.stringify(data) },
   android: {
     channelId: CHANNEL_ID,
     smallIcon: 'ic_notification',
     color: ICON_COLOR,
-    // Without a press action, a tap does not open the app.
-    pressAction: { id: 'default' },
   },
   ios: { sound: 'default' },
 });

@@ -6,7 +6,7 @@ import {
   requestPermission,
 } from './permission';
 import { observePresses } from './presses';
-import { MAX_TRIGGER_COUNT, replaceTriggers } from './triggers';
+import { clearDelivered, MAX_TRIGGER_COUNT, replaceTriggers } from './triggers';
 
 export const createNotifications = ({ storage }) => ({
   getPermission: () => getPermission(storage),
@@ -16,5 +16,6 @@ export const createNotifications = ({ storage }) => ({
   openAlarmSettings,
   maxTriggerCount: MAX_TRIGGER_COUNT,
   replaceTriggers,
+  clearDelivered,
   onPress: observePresses(),
 });

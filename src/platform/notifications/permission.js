@@ -1,4 +1,4 @@
-import notifee, { AndroidNotificationSetting, AuthorizationStatus } from '@notifee/react-native';
+import notifee, { AndroidNotificationSetting, AuthorizationStatus } from 'react-native-notify-kit';
 import { Linking, Platform } from 'react-native';
 
 import { CHANNEL_ID } from './content';

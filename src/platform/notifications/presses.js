@@ -1,4 +1,4 @@
-import notifee, { EventType } from '@notifee/react-native';
+import notifee, { EventType } from 'react-native-notify-kit';
 
 import { createEvent } from '../../tasks';
 import { parseNotificationData } from './content';

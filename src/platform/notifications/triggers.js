@@ -1,18 +1,13 @@
-import notifee, {
-  AlarmType,
-  AndroidImportance,
-  RepeatFrequency,
-  TriggerType,
-} from '@notifee/react-native';
 import { Mutex } from 'async-mutex';
 import { Platform } from 'react-native';
+import notifee, { AndroidImportance, RepeatFrequency, TriggerType } from 'react-native-notify-kit';
 
 import { buildNotification, CHANNEL_ID } from './content';
-import { isExactAlarmDenied } from './permission';
 
-export const MAX_TRIGGER_COUNT = Platform.select({ android: 50, ios: 64 });
+// On iOS, NotifyKit uses at most 60 of the system's 64 pending requests.
+export const MAX_TRIGGER_COUNT = Platform.select({ android: 50, ios: 60 });
 
-// Notifee throws on a timestamp in the past, which one can become while it waits to be scheduled.
+// NotifyKit throws on a timestamp in the past, which one can become while it waits to be scheduled.
 const MIN_DELAY_MS = 3000;
 
 const FREQUENCIES_BY_REPEAT = {
@@ -23,33 +18,28 @@ const FREQUENCIES_BY_REPEAT = {
 
 const mutex = new Mutex();
 
-// Notifee drops an exact alarm that is not permitted, without an error.
-const getAlarmType = async () =>
-  (await isExactAlarmDenied())
-    ? AlarmType.SET_AND_ALLOW_WHILE_IDLE
-    : AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE;
-
-// Cancels by ID: on Android, cancelling all triggers resolves before Notifee has cleared its
-// database, so it can delete the triggers that are created next.
+// The others stay, so that a kill before they are scheduled again loses none of them.
 const cancelTriggersExcept = async triggers => {
   const keptIds = new Set(triggers.map(trigger => trigger.id));
   const pendingIds = await notifee.getTriggerNotificationIds();
   await notifee.cancelTriggerNotifications(pendingIds.filter(id => !keptIds.has(id)));
 };
 
-// Replaces a pending trigger that has the same ID.
-const scheduleTrigger = (trigger, alarmType) =>
+// Replaces a pending trigger that has the same ID. Android's alarm is exact where that is permitted.
+const scheduleTrigger = trigger =>
   notifee.createTriggerNotification(buildNotification(trigger), {
     type: TriggerType.TIMESTAMP,
     timestamp: Math.max(trigger.timestamp, Date.now() + MIN_DELAY_MS),
     repeatFrequency: FREQUENCIES_BY_REPEAT[trigger.repeat],
-    alarmManager: { type: alarmType },
   });
 
-/**
- * Makes `triggers` the only pending notifications. A repeating trigger's `timestamp` must be its
- * next occurrence: iOS matches the time of day and the weekday, and ignores the date.
- */
+// On iOS, each repeating trigger expands into the requests that the single ones leave free.
+const sortSinglesFirst = triggers => [
+  ...triggers.filter(trigger => trigger.repeat === 'once'),
+  ...triggers.filter(trigger => trigger.repeat !== 'once'),
+];
+
+/** Makes `triggers` the only pending notifications. Each first occurs at its `timestamp`. */
 export const replaceTriggers = (triggers, { channelName }) =>
   mutex.runExclusive(async () => {
     if (triggers.length > MAX_TRIGGER_COUNT) {
@@ -68,6 +58,7 @@ export const replaceTriggers = (triggers, { channelName }) =>
       importance: AndroidImportance.HIGH,
       sound: 'default',
     });
-    const alarmType = await getAlarmType();
-    for (const trigger of triggers) await scheduleTrigger(trigger, alarmType);
+    for (const trigger of sortSinglesFirst(triggers)) await scheduleTrigger(trigger);
   });
+
+export const clearDelivered = () => notifee.cancelDisplayedNotifications();

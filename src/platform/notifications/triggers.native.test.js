@@ -2,7 +2,7 @@ import { NativeModules, Platform } from 'react-native';
 
 import '../../../dev/testing/nativeModules';
 import { buildTrigger } from '../../../dev/testing/buildTrigger';
-import { replaceTriggers } from './triggers';
+import { clearDelivered, replaceTriggers } from './triggers';
 
 const { NotifeeApiModule } = NativeModules;
 
@@ -22,6 +22,20 @@ it('leaves only the given triggers pending', async () => {
   await replaceTriggers(buildTriggers(['b', 'c']), OPTIONS);
 
   expect(getPendingIds()).toEqual(['b', 'c']);
+});
+
+it('schedules the single triggers before the repeating ones', async () => {
+  const triggers = ['daily', 'once', 'weekly'].map(repeat => buildTrigger({ id: repeat, repeat }));
+
+  await replaceTriggers(triggers, OPTIONS);
+
+  expect(getPendingIds()).toEqual(['once', 'daily', 'weekly']);
+});
+
+it('clears the delivered notifications', async () => {
+  await clearDelivered();
+
+  expect(NotifeeApiModule.cancelDisplayedNotifications).toHaveBeenCalledTimes(1);
 });
 
 it('applies overlapping calls in order', async () => {
@@ -61,7 +75,7 @@ it("keeps markup in the user's text as text", async () => {
 });
 
 it("refuses more triggers than the platform's limit", async () => {
-  const length = Platform.select({ android: 51, ios: 65 });
+  const length = Platform.select({ android: 51, ios: 61 });
   const triggers = buildTriggers(Array.from({ length }, (_, index) => `id-${index}`));
 
   await expect(replaceTriggers(triggers, OPTIONS)).rejects.toThrow(RangeError);
