@@ -27,6 +27,13 @@ const ITEMS = buildItems(2);
 
 const expectStatus = (page, label) => expect(getText(page, new RegExp(`^${label}$`))).toBeVisible();
 
+const placePendingOrder = async (page, store = 'google') => {
+  await configureStore(page, { store, outcome: 'pending' });
+  await openSubscription(page);
+  await pressSubscribe(page);
+  await expectStatus(page, 'Pending');
+};
+
 test.describe('signed out', () => {
   test.use({ isSignedIn: false, isSubscribed: false });
 
@@ -49,10 +56,7 @@ test.describe('without a subscription', () => {
   test.use({ isSubscribed: false });
 
   test('acceptance 11: a pending payment allows scanning for 72 hours', async ({ page }) => {
-    await configureStore(page, { outcome: 'pending' });
-    await openSubscription(page);
-    await pressSubscribe(page);
-    await expectStatus(page, 'Pending');
+    await placePendingOrder(page);
     await returnHome(page);
     await expect(getText(page, 'Pending payment').first()).toBeVisible();
 
@@ -68,14 +72,60 @@ test.describe('without a subscription', () => {
     await returnHome(page);
     await openSubscription(page);
     await expectStatus(page, 'Expired');
-    await expect(getButton(page, 'Retry check')).toBeHidden();
+  });
+
+  test('Retry check still finds a payment that clears after the 72 hours', async ({ page }) => {
+    await placePendingOrder(page);
+    await advanceTime(page, 73 * HOUR_MS);
+    await expect(getText(page, 'Your 72 hours are used up').last()).toBeVisible();
+    await changePurchaseState(page, 'active');
+
+    await pressButton(page, 'Retry check');
+
+    await expectStatus(page, 'Active');
+  });
+
+  test('an order after a cancelled payment allows scanning again', async ({ page }) => {
+    await placePendingOrder(page);
+    await changePurchaseState(page, 'pending_cancelled');
+    await pressButton(page, 'Retry check');
+    await expectStatus(page, 'Expired');
+
+    await pressSubscribe(page);
+
+    await expectStatus(page, 'Pending');
+    await expect(getText(page, 'You can scan until').last()).toBeVisible();
+  });
+
+  for (const store of ['google', 'apple']) {
+    test(`Restore during a pending ${store} payment says that it is pending`, async ({ page }) => {
+      await placePendingOrder(page, store);
+
+      await pressButton(page, 'Restore purchases');
+
+      await expect(getToast(page)).toContainText('The payment is still pending');
+    });
+  }
+
+  test('an expired App Store transaction that is unfinished does not block a purchase', async ({
+    page,
+    server,
+  }) => {
+    await configureStore(page, { store: 'apple' });
+    await server.devApi.put('/faults', [{ pathPrefix: '/subscription/purchases', status: 503 }]);
+    await openSubscription(page);
+    await pressSubscribe(page);
+    await pressButton(getSheet(page), 'Close');
+    await changePurchaseState(page, 'expired');
+    await server.devApi.put('/faults', []);
+
+    await pressSubscribe(page);
+
+    await expectStatus(page, 'Active');
   });
 
   test('Retry check finds an approved App Store purchase', async ({ page }) => {
-    await configureStore(page, { store: 'apple', outcome: 'pending' });
-    await openSubscription(page);
-    await pressSubscribe(page);
-    await expectStatus(page, 'Pending');
+    await placePendingOrder(page, 'apple');
     await changePurchaseState(page, 'active');
 
     await pressButton(page, 'Retry check');

@@ -5,8 +5,17 @@ import { waitForTimeout } from '../../src/tasks';
 
 const ERROR_CODE_BY_OUTCOME = { cancelled: 'cancelled', refused: 'purchase_refused' };
 
-// Play Billing lists these besides the entitled purchases. StoreKit does not.
 const LISTED_GOOGLE_STATES = ['pending', 'on_hold', 'paused'];
+
+// The App Store has no transaction for a purchase that was never paid.
+const isUnfinishedTransaction = ({ state, isFinished }) =>
+  !isFinished && !state.startsWith('pending');
+
+const isListed = (purchase, store) =>
+  purchase.isEntitled ||
+  (store === STORE.GOOGLE
+    ? LISTED_GOOGLE_STATES.includes(purchase.state)
+    : isUnfinishedTransaction(purchase));
 
 const createNativeError = code => Object.assign(new Error(`Simulated ${code}`), { code });
 
@@ -30,14 +39,18 @@ export const createFakeBilling = ({ storeApi, loadSettings, listPurchases }) => 
   return {
     getProducts: defineMethod(async () => (await storeApi.get('/products')).data),
 
-    getPurchases: defineMethod(async ({ store }) => {
-      const isListed = ({ isEntitled, state }) =>
-        isEntitled || (store === STORE.GOOGLE && LISTED_GOOGLE_STATES.includes(state));
-      return (await listPurchases()).filter(isListed).map(convertPurchase);
-    }),
+    getPurchases: defineMethod(async ({ store }) =>
+      (await listPurchases()).filter(purchase => isListed(purchase, store)).map(convertPurchase)
+    ),
 
     purchaseProduct: defineMethod(async ({ store, customerId, outcome }, productId, options) => {
       if (outcome in ERROR_CODE_BY_OUTCOME) throw createNativeError(ERROR_CODE_BY_OUTCOME[outcome]);
+      // StoreKit answers with an unfinished transaction of the product, and sells nothing.
+      const unfinishedPurchase = (await listPurchases()).find(
+        owned => owned.productId === productId && isUnfinishedTransaction(owned)
+      );
+      if (store === STORE.APPLE && unfinishedPurchase) return convertPurchase(unfinishedPurchase);
+
       const isPending = outcome === 'pending';
       const { data: purchase } = await storeApi.post('/purchases', {
         store,

@@ -7,6 +7,7 @@ const NO_SUBSCRIPTION = {
   periodEnd: null,
   accessUntil: null,
   renewalState: null,
+  hasPendingPayment: false,
 };
 
 /** Returns a response of GET /subscription with the fields that are typical of `status`. */
@@ -15,7 +16,7 @@ export const buildEntitlement = ({ status = 'active', serverTime = 0, ...overrid
   const addDays = dayCount => serverTime + dayCount * DAY_MS;
   const fieldsByStatus = {
     active: { ...plan, periodEnd: addDays(30), accessUntil: addDays(33), renewalState: 'renewing' },
-    pending: { ...plan, accessUntil: addDays(3) },
+    pending: { ...plan, accessUntil: addDays(3), hasPendingPayment: true },
     expired: { ...plan, periodEnd: addDays(-1) },
   };
   return { ...NO_SUBSCRIPTION, ...fieldsByStatus[status], status, serverTime, ...overrides };

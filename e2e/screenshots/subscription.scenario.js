@@ -70,6 +70,11 @@ test.describe('without a subscription', () => {
     await advanceTime(page, 3 * DAY_MS);
     await openSubscription(page);
     await captureWithText(page, 'Choose a plan', 'subscription-unpaid');
+
+    await returnHome(page);
+    await importList(page, { items: buildItems(3) });
+    await startCheck(page);
+    await captureWithText(page, 'Scanning needs a subscription', 'scan-payment-pending');
   });
 });
 
@@ -79,6 +84,10 @@ test('Subscription active and changing plan', async ({ page }) => {
 
   await choosePlan(page, 'Monthly');
   await captureScreen(page, 'subscription-switch');
+
+  await configureStore(page, { outcome: 'pending' });
+  await pressButton(page, /^Switch to/);
+  await captureWithText(page, 'Your plan changes when', 'subscription-switch-pending');
 });
 
 test('Subscription after changes in the store', async ({ page }) => {

@@ -3,14 +3,28 @@ import { SUBSCRIPTION_STATUS } from '../domain/entitlement';
 import { findPurchaseConflict, getRenewalPlanId } from '../domain/purchaseRules';
 import { pendingPurchaseStarted } from '../reducers/subscriptionReducer';
 import { selectEntitlement } from '../selectors/subscriptionSelectors';
-import { reportPendingPurchase, reverifySubscription, submitPurchase } from './subscriptionActions';
+import {
+  PURCHASE_BOUND_CODE,
+  reportPendingPurchase,
+  reverifySubscription,
+  submitPurchase,
+} from './subscriptionActions';
 
 const { ACTIVE, EXPIRED, PENDING } = SUBSCRIPTION_STATUS;
 
-/** Submits the active and pending ones of `purchases`. */
-const submitCurrentPurchases = purchases => async dispatch => {
+const REFUSAL_CODES = [PURCHASE_BOUND_CODE, 'purchase_invalid'];
+
+/** Includes expired transactions that are unfinished, which StoreKit would return for a purchase. */
+const submitOwnedPurchases = purchases => async dispatch => {
   for (const purchase of purchases) {
-    if (purchase.status !== EXPIRED) await dispatch(submitPurchase(purchase));
+    if (purchase.status !== EXPIRED) {
+      await dispatch(submitPurchase(purchase));
+    } else if (!purchase.isFinished) {
+      // An expired purchase bills nobody, so its refusal is no reason to stop.
+      await dispatch(submitPurchase(purchase)).catch(error => {
+        if (!REFUSAL_CODES.includes(error.code)) throw error;
+      });
+    }
   }
 };
 
@@ -20,6 +34,7 @@ const confirmPurchase = (planId, purchase) => async dispatch => {
   try {
     await dispatch(purchase ? submitPurchase(purchase) : reportPendingPurchase());
   } catch (error) {
+    if (error.code === PURCHASE_BOUND_CODE) throw error;
     const message = `The server did not record the purchase of planId ${planId}: ${error.code}`;
     throw new AppError('purchase_unconfirmed', message, { cause: error });
   }
@@ -35,7 +50,7 @@ export const purchasePlan =
     // No money moves until the server is known to be reachable and has seen every earlier purchase.
     await dispatch(reverifySubscription());
     const { status, purchases } = await payments.getStatus();
-    await dispatch(submitCurrentPurchases(purchases));
+    await dispatch(submitOwnedPurchases(purchases));
 
     const entitlement = selectEntitlement(getState());
     const isSubscribed = entitlement.status === ACTIVE;
@@ -59,7 +74,7 @@ export const purchasePlan =
 
 /**
  * Binds the purchases of this phone's store account to the signed-in account.
- * @returns {Promise<'restored' | 'pending'>}
+ * @returns {Promise<'restored' | 'stillPending'>}
  */
 export const restorePurchases =
   () =>
@@ -67,9 +82,11 @@ export const restorePurchases =
     // This fails first when offline, where StoreKit would report a cancellation by the user.
     await dispatch(reverifySubscription());
     const { status, purchases } = await payments.restore();
-    await dispatch(submitCurrentPurchases(purchases));
-    if (status === PENDING) return 'pending';
-    if (status === ACTIVE && selectEntitlement(getState()).status === ACTIVE) return 'restored';
+    await dispatch(submitOwnedPurchases(purchases));
+    await dispatch(reportPendingPurchase());
+    const entitlement = selectEntitlement(getState());
+    if (entitlement.hasPendingPayment) return 'stillPending';
+    if (status === ACTIVE && entitlement.status === ACTIVE) return 'restored';
     throw new AppError(
       'nothing_to_restore',
       `No purchase is active; the store status is ${status}`

@@ -81,6 +81,17 @@ describe('purchasePlan', () => {
     expect(payments.purchase.mock.lastCall[1].replacedPurchase).toBe(ownedPurchase);
   });
 
+  it.each(['purchase_bound_to_other_account', 'purchase_invalid'])(
+    'buys although an expired transaction gets %s',
+    async code => {
+      const ownedPurchase = buildStorePurchase({ status: 'expired' });
+      const { store, server } = await createSubscriptionStore({ ownedPurchase });
+      server.submitPurchase.mockRejectedValueOnce(buildError(code));
+
+      expect(await store.dispatch(purchasePlan('monthly'))).toBe('subscribed');
+    }
+  );
+
   describe('starts no payment', () => {
     it('while the server is unreachable', async () => {
       const { store, payments, server } = await createSubscriptionStore();
@@ -130,6 +141,17 @@ describe('restorePurchases', () => {
     expect(await store.dispatch(restorePurchases())).toBe('restored');
 
     expect(selectEntitlement(store.getState()).status).toBe('active');
+  });
+
+  it.each([
+    ['Google Play', buildStorePurchase({ status: 'pending' })],
+    ['the App Store, which lists no purchase', undefined],
+  ])('reports a payment that is pending in %s', async (_, ownedPurchase) => {
+    const entitlement = buildEntitlement({ status: 'pending' });
+    const { store, server } = await createSubscriptionStore({ entitlement, ownedPurchase });
+    server.submitPurchase.mockResolvedValue(entitlement);
+
+    expect(await store.dispatch(restorePurchases())).toBe('stillPending');
   });
 
   it('rejects with the network error while offline', async () => {

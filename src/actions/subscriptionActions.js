@@ -4,9 +4,12 @@ import {
   postPurchase,
   reverifyEntitlement,
 } from '../api/subscriptionApi';
-import { SUBSCRIPTION_PHASE, SUBSCRIPTION_STATUS } from '../domain/entitlement';
+import { SUBSCRIPTION_PHASE } from '../domain/entitlement';
+import { getPaymentOutcome } from '../domain/purchaseRules';
 import { entitlementReceived, pendingPurchaseReported } from '../reducers/subscriptionReducer';
 import { selectEntitlement, selectUnreportedPlanId } from '../selectors/subscriptionSelectors';
+
+export const PURCHASE_BOUND_CODE = 'purchase_bound_to_other_account';
 
 const PAYMENT_FAILURE_PHASES = [SUBSCRIPTION_PHASE.GRACE_PERIOD, SUBSCRIPTION_PHASE.SUSPENDED];
 
@@ -24,14 +27,21 @@ const requestEntitlement =
     if (!isStale) dispatch(entitlementReceived({ entitlement, deviceTime: clock.getTime() }));
   };
 
-/** Has the server verify `purchase`. It stays unfinished in the store until that succeeds. */
+/** Has the server verify `purchase`. It stays unfinished in the store until it is recorded. */
 export const submitPurchase =
   purchase =>
   async (dispatch, getState, { payments }) => {
-    await dispatch(
-      requestEntitlement(postPurchase, { store: payments.getStore(), token: purchase.token })
-    );
-    if (!purchase.isFinished) await payments.finishPurchase(purchase);
+    const finishPurchase = () => (purchase.isFinished ? null : payments.finishPurchase(purchase));
+    try {
+      await dispatch(
+        requestEntitlement(postPurchase, { store: payments.getStore(), token: purchase.token })
+      );
+    } catch (error) {
+      // The server has recorded it for its owner. Unfinished, it could block later purchases.
+      if (error.code === PURCHASE_BOUND_CODE) await finishPurchase();
+      throw error;
+    }
+    await finishPurchase();
   };
 
 export const reportPendingPurchase = () => async (dispatch, getState) => {
@@ -61,12 +71,16 @@ export const refreshSubscription = () => dispatch =>
 /** Has the server ask the stores now. */
 export const reverifySubscription = () => requestEntitlement(reverifyEntitlement);
 
-/** Asks the server, then this phone's store, about a pending payment. Resolves to the status. */
+/**
+ * Asks the server, then this phone's store, about a pending payment.
+ * @returns {Promise<'paid' | 'pending' | 'unpaid'>}
+ */
 export const recheckPayment = () => async (dispatch, getState) => {
-  const getStatus = () => selectEntitlement(getState()).status;
+  const initialEntitlement = selectEntitlement(getState());
+  const getOutcome = () => getPaymentOutcome(initialEntitlement, selectEntitlement(getState()));
   await dispatch(reverifySubscription());
-  if (getStatus() !== SUBSCRIPTION_STATUS.ACTIVE) await dispatch(recoverPurchases());
-  return getStatus();
+  if (getOutcome() !== 'paid') await dispatch(recoverPurchases());
+  return getOutcome();
 };
 
 /** Failures are ignored: the stored entitlement stays valid, and the next check repeats the work. */

@@ -75,6 +75,20 @@ describe('watchSubscription', () => {
     expect(server.submitPurchase).toHaveBeenCalledWith({ store: 'google', token: 'token-1' });
   });
 
+  it.each([
+    ['purchase_bound_to_other_account', 1],
+    ['purchase_invalid', 0],
+    ['store_failed', 0],
+  ])('after %s, finishes the purchase %i times', async (code, expectedCount) => {
+    const ownedPurchase = buildStorePurchase();
+    const { store, payments, server } = await createSubscriptionStore({ ownedPurchase });
+    server.submitPurchase.mockRejectedValue(new AppError(code, 'The server refused the token'));
+
+    await startWatcher(store);
+
+    expect(payments.finishPurchase).toHaveBeenCalledTimes(expectedCount);
+  });
+
   it('gives no access for a purchase that only the phone reports as active', async () => {
     const ownedPurchase = buildStorePurchase({ isFinished: true });
     const { store } = await createSubscriptionStore({ ownedPurchase });
@@ -146,7 +160,7 @@ describe('recheckPayment', () => {
     const ownedPurchase = buildStorePurchase();
     const { store } = await createSubscriptionStore({ entitlement, ownedPurchase });
 
-    expect(await store.dispatch(recheckPayment())).toBe('active');
+    expect(await store.dispatch(recheckPayment())).toBe('paid');
   });
 
   it('finds a payment through the server on a phone without a store', async () => {
@@ -154,7 +168,17 @@ describe('recheckPayment', () => {
     server.reverify.mockResolvedValue(buildEntitlement());
     payments.getStatus.mockRejectedValue(STORE_ERROR);
 
-    expect(await store.dispatch(recheckPayment())).toBe('active');
+    expect(await store.dispatch(recheckPayment())).toBe('paid');
+  });
+
+  it('does not call a plan change paid while the old plan is active', async () => {
+    const { store, server } = await createSubscriptionStore({
+      entitlement: buildEntitlement({ hasPendingPayment: true }),
+    });
+    await store.dispatch(refreshSubscription());
+    server.reverify.mockResolvedValue(buildEntitlement());
+
+    expect(await store.dispatch(recheckPayment())).toBe('unpaid');
   });
 
   it('leaves the payment pending when the store is unreachable', async () => {

@@ -574,6 +574,12 @@ export interface components {
        */
       accessUntil: number | null;
       renewalState: components['schemas']['RenewalState'] | null;
+      /**
+       * Haspendingpayment
+       * @description Also true past the 72 hours, and during a plan change.
+       * @default false
+       */
+      hasPendingPayment: boolean;
     };
     /** ErrorBody */
     ErrorBody: {

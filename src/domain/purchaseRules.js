@@ -19,6 +19,17 @@ export const getBillingStore = (entitlement, serverTime) => {
 /** Returns the plan that the next renewal bills. */
 export const getRenewalPlanId = entitlement => entitlement.nextPlanId ?? entitlement.planId;
 
+/** Compares the entitlements from before and after a check of a pending payment. */
+export const getPaymentOutcome = (previous, current) => {
+  if (current.hasPendingPayment) return 'pending';
+  if (current.status !== SUBSCRIPTION_STATUS.ACTIVE) return 'unpaid';
+  // A plan change that was not paid leaves the old plan active.
+  const hasSamePlan =
+    previous?.status === SUBSCRIPTION_STATUS.ACTIVE &&
+    getRenewalPlanId(previous) === getRenewalPlanId(current);
+  return hasSamePlan ? 'unpaid' : 'paid';
+};
+
 const findAccountConflict = ({ phase, billingStore, store }) => {
   if (billingStore === null) return null;
   if (billingStore !== store) return 'subscription_in_other_store';

@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import datetime, timedelta
 from enum import StrEnum
 from uuid import UUID
 
@@ -53,3 +53,7 @@ class PendingGrant(Base):
     store: Mapped[Store] = mapped_column(build_enum_type(Store, "store"))
     plan_id: Mapped[Plan] = mapped_column(build_enum_type(Plan, "plan_id"))
     access_until: Mapped[datetime]
+    # Set while a cancelled payment has interrupted the grant.
+    unused_duration: Mapped[timedelta | None]
+    # When a pending payment was last seen.
+    reported_at: Mapped[datetime]

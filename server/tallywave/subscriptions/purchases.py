@@ -113,7 +113,7 @@ def save_purchase(
             replaced.next_verification_at = None
         grants.delete_grant(database, owner_id)
     elif was_pending:
-        grants.end_grant(database, owner_id, verified.store, now)
+        grants.interrupt_grant(database, owner_id, verified.store, now)
     return owner_id
 
 

@@ -32,6 +32,9 @@ class Entitlement(ApiModel):
         default=None, description="The app allows scanning until then, also offline."
     )
     renewal_state: RenewalState | None = None
+    has_pending_payment: bool = Field(
+        default=False, description="Also true past the 72 hours, and during a plan change."
+    )
 
 
 class PurchaseSubmission(ApiModel):

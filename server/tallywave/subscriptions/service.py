@@ -55,7 +55,10 @@ class SubscriptionService:
             # The grant is read first: a payment that commits between the reads deletes it.
             grant = database.get(PendingGrant, account_id)
             paid_purchases = purchases.list_paid_purchases(database, account_id)
-        return compute_entitlement(paid_purchases, grant, now)
+            has_pending_payment = grants.has_pending_payment(database, account_id, now)
+        entitlement = compute_entitlement(paid_purchases, grant, now)
+        entitlement.has_pending_payment = has_pending_payment
+        return entitlement
 
     def submit_purchase(self, account_id: UUID, store: Store, token: str) -> None:
         """Verify `token`. Another account's purchase is recorded for that account, then refused."""

@@ -100,6 +100,51 @@ def test_outcome_of_payment_ends_pending_status(
     assert request_verification(client, account).json()["status"] == expected_status
 
 
+def test_payment_after_cancelled_one_gets_unused_hours(
+    client, account, clock, stores, start_pending_payment, subscribe_account
+):
+    purchase = subscribe_account(account, is_pending=True)
+    clock.advance_time(timedelta(hours=10))
+    stores.ledger.change_state(purchase, FakeState.PENDING_CANCELLED)
+    request_verification(client, account)
+    clock.advance_time(timedelta(days=5))
+
+    start_pending_payment()
+    expected_access_until = (clock.get_time() + timedelta(hours=62)).timestamp() * 1000
+    clock.advance_time(timedelta(hours=1))
+
+    assert request_verification(client, account).json()["accessUntil"] == expected_access_until
+
+
+def test_payment_is_reported_as_pending_after_grant_is_used_up(
+    client, account, clock, start_pending_payment
+):
+    report_pending_purchase(client, account)
+    clock.advance_time(GRANT_DURATION)
+
+    start_pending_payment()
+
+    entitlement = get_entitlement(client, account)
+    assert (entitlement["status"], entitlement["hasPendingPayment"]) == ("expired", True)
+
+
+@pytest.mark.parametrize("fake_state", [FakeState.ACTIVE, FakeState.PENDING_CANCELLED])
+def test_settled_payment_is_not_reported_as_pending(
+    client, account, stores, subscribe_account, fake_state
+):
+    stores.ledger.change_state(subscribe_account(account, is_pending=True), fake_state)
+
+    assert not request_verification(client, account).json()["hasPendingPayment"]
+
+
+def test_unanswered_app_store_payment_stops_being_pending(client, account, clock):
+    report_pending_purchase(client, account)
+
+    clock.advance_time(GRANT_DURATION)
+
+    assert not get_entitlement(client, account)["hasPendingPayment"]
+
+
 def test_grant_continues_while_another_payment_is_pending(
     client, account, stores, subscribe_account
 ):
@@ -127,4 +172,5 @@ def test_pending_payment_leaves_active_subscription_active(
 
     start_pending_payment()
 
-    assert get_entitlement(client, account)["status"] == "active"
+    entitlement = get_entitlement(client, account)
+    assert (entitlement["status"], entitlement["hasPendingPayment"]) == ("active", True)

@@ -30,6 +30,7 @@ def test_submit_purchase_returns_verified_entitlement(
         "periodEnd": purchase.expires_at.timestamp() * 1000,
         "accessUntil": (purchase.expires_at + timedelta(hours=72)).timestamp() * 1000,
         "renewalState": "renewing",
+        "hasPendingPayment": False,
     }
 
 

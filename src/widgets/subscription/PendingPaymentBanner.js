@@ -16,14 +16,19 @@ export const PendingPaymentBanner = () => {
   const { entitlement, phase } = useSubscription();
   const entitlementText = useEntitlementText(entitlement);
   const check = useAsyncAction();
-  if (phase !== SUBSCRIPTION_PHASE.PENDING) return null;
+  const hasGrant = phase === SUBSCRIPTION_PHASE.PENDING;
+  if (!hasGrant && !entitlement?.hasPendingPayment) return null;
+
+  const getMessage = () => {
+    if (hasGrant) return t('pendingPayment.message', entitlementText);
+    const isPlanChange = entitlement.status === SUBSCRIPTION_STATUS.ACTIVE;
+    return t(isPlanChange ? 'pendingPayment.planChange' : 'pendingPayment.noAccess');
+  };
 
   const retryCheck = async () => {
     try {
-      const status = await dispatch(recheckPayment());
-      showToast(t(`pendingPayment.result.${status}`), {
-        isError: status === SUBSCRIPTION_STATUS.EXPIRED,
-      });
+      const outcome = await dispatch(recheckPayment());
+      showToast(t(`pendingPayment.result.${outcome}`), { isError: outcome === 'unpaid' });
     } catch (error) {
       showError(error);
     }
@@ -33,7 +38,7 @@ export const PendingPaymentBanner = () => {
     <Banner
       icon="credit-card-clock-outline"
       title={t('pendingPayment.title')}
-      message={t('pendingPayment.message', entitlementText)}
+      message={getMessage()}
       action={{
         label: t('pendingPayment.retry'),
         isLoading: check.isRunning,

@@ -10,6 +10,7 @@ import { ROUTE } from '../../navigation/routes';
 import { Button } from '../controls/Button';
 import { EmptyState } from '../feedback/EmptyState';
 import { LoadingState } from '../feedback/LoadingState';
+import { PendingPaymentBanner } from './PendingPaymentBanner';
 import { useEntitlementText } from './useEntitlementText';
 
 /**
@@ -44,15 +45,18 @@ export const SubscriptionRequired = () => {
   }
 
   return (
-    <EmptyState
-      icon="lock-outline"
-      title={t('required.title')}
-      message={`${t(`phase.${phase}.message`, entitlementText)} ${t('freeFeatures')}`}
-    >
-      <Button
-        label={t(phase === SUBSCRIPTION_PHASE.SUSPENDED ? 'required.open' : 'required.seePlans')}
-        onPress={() => navigation.navigate(ROUTE.SUBSCRIPTION, { shouldReturnToScan: true })}
-      />
-    </EmptyState>
+    <>
+      <PendingPaymentBanner />
+      <EmptyState
+        icon="lock-outline"
+        title={t('required.title')}
+        message={`${t(`phase.${phase}.message`, entitlementText)} ${t('freeFeatures')}`}
+      >
+        <Button
+          label={t(phase === SUBSCRIPTION_PHASE.SUSPENDED ? 'required.open' : 'required.seePlans')}
+          onPress={() => navigation.navigate(ROUTE.SUBSCRIPTION, { shouldReturnToScan: true })}
+        />
+      </EmptyState>
+    </>
   );
 };
