@@ -121,6 +121,7 @@ const createModules = () => ({
     getDirectories: () => ({ MainBundlePath: '/Tallywave.app' }),
     prepare: jest.fn((path, key, options, callback) => callback(null, { duration: 0.07 })),
     play: jest.fn(),
+    release: jest.fn(),
   },
   StoreBilling: { ...EVENT_EMITTER_METHODS, getPurchases: async () => [] },
 });

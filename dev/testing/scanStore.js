@@ -14,7 +14,7 @@ export const createScanStore = async ({ items, listFields, ...overrides } = {}) 
     keepAwake: { activate: jest.fn(), deactivate: jest.fn() },
     permissions: { checkBluetooth: async () => 'granted' },
     reader: createReaderStub(),
-    sound: { playBeep: jest.fn() },
+    sound: { play: jest.fn(), release: jest.fn() },
     ...overrides,
   });
   const { database, reader, scanner } = services;

@@ -52,20 +52,24 @@ export const watchScanTrigger =
 export const watchScanSession =
   () =>
   (dispatch, getState, { appState, keepAwake, scanner, sound }) => {
-    let isKeptAwake = false;
-    const updateKeepAwake = () => {
-      if (isScanning(scanner.getSnapshot().session) === isKeptAwake) return;
-      isKeptAwake = !isKeptAwake;
-      if (isKeptAwake) keepAwake.activate();
-      else keepAwake.deactivate();
+    let wasScanning = false;
+    const handleStatusChange = () => {
+      if (isScanning(scanner.getSnapshot().session) === wasScanning) return;
+      wasScanning = !wasScanning;
+      if (wasScanning) {
+        keepAwake.activate();
+      } else {
+        keepAwake.deactivate();
+        sound.release();
+      }
     };
 
     const playBeep = () => {
-      if (getState().settings.isScanSoundOn) sound.playBeep();
+      if (getState().settings.isScanSoundOn) sound.play('beep');
     };
 
     const unsubscribeFunctions = [
-      scanner.onChange(updateKeepAwake),
+      scanner.onChange(handleStatusChange),
       scanner.onNewTag(throttle(playBeep, BEEP_INTERVAL_MS, { trailing: false })),
       // Android suspends the journal's timer in the background.
       appState.onChange(isActive => {

@@ -70,12 +70,21 @@ describe('watchScanSession', () => {
     const { reader, scanTags, sound, store } = await createScanStore();
     await scanTags([EPC_A]);
     await jest.advanceTimersByTimeAsync(1000);
-    sound.playBeep.mockClear();
+    sound.play.mockClear();
     store.dispatch(settingsChanged({ isScanSoundOn }));
 
     reader.emitTags(epcs);
 
-    expect(sound.playBeep).toHaveBeenCalledTimes(beepCount);
+    expect(sound.play).toHaveBeenCalledTimes(beepCount);
+  });
+
+  it('releases the sound when scanning stops', async () => {
+    const { scanner, scanTags, sound } = await createScanStore();
+    await scanTags([EPC_A]);
+
+    await scanner.pause();
+
+    expect(sound.release).toHaveBeenCalledTimes(1);
   });
 
   it('stores unsaved reads when the app returns to the foreground', async () => {

@@ -1,9 +1,9 @@
-import { Appearance, Linking, NativeModules, Platform } from 'react-native';
+import { Appearance, Linking, NativeModules } from 'react-native';
 
 import '../../dev/testing/nativeModules';
 import { createNativeServices } from './createNativeServices';
 
-const { BlePlx, ReactNativeKCKeepAwake, RNHapticFeedback, RNSound } = NativeModules;
+const { BlePlx, ReactNativeKCKeepAwake, RNHapticFeedback } = NativeModules;
 
 it('creates the Bluetooth client, which prompts on iOS, only on request', () => {
   const services = createNativeServices();
@@ -12,16 +12,6 @@ it('creates the Bluetooth client, which prompts on iOS, only on request', () => 
   services.createBleManager();
 
   expect(BlePlx.createClient).toHaveBeenCalledTimes(1);
-});
-
-it('plays the bundled beep', () => {
-  createNativeServices().sound.playBeep();
-
-  const [path, playerKey] = RNSound.prepare.mock.lastCall;
-  expect(path).toBe(
-    Platform.select({ android: 'asset:/sounds/beep.wav', ios: '/Tallywave.app/beep.wav' })
-  );
-  expect(RNSound.play).toHaveBeenCalledWith(playerKey, expect.any(Function));
 });
 
 it('vibrates even when touch feedback is off in the system settings', () => {

@@ -1,22 +1,23 @@
-const BEEP_FREQUENCY_HZ = 2000;
-const BEEP_DURATION_SECONDS = 0.04;
-const BEEP_GAIN = 0.03;
+const TONES_BY_NAME = { beep: { frequencyHz: 2000, durationSeconds: 0.04 } };
+const TONE_GAIN = 0.03;
 
 export const createSound = () => {
-  // Created at launch, as the phone loads its sound, because that blocks for tens of milliseconds.
+  // Created at launch, because that blocks for tens of milliseconds.
   const audioContext = new AudioContext();
-  let beepCount = 0;
+  const playCountsByName = {};
   return {
-    playBeep: () => {
-      beepCount += 1;
-      const oscillator = new OscillatorNode(audioContext, { frequency: BEEP_FREQUENCY_HZ });
+    play: name => {
+      playCountsByName[name] = (playCountsByName[name] ?? 0) + 1;
+      const { frequencyHz, durationSeconds } = TONES_BY_NAME[name];
+      const oscillator = new OscillatorNode(audioContext, { frequency: frequencyHz });
       oscillator
-        .connect(new GainNode(audioContext, { gain: BEEP_GAIN }))
+        .connect(new GainNode(audioContext, { gain: TONE_GAIN }))
         .connect(audioContext.destination);
       oscillator.start();
-      oscillator.stop(audioContext.currentTime + BEEP_DURATION_SECONDS);
+      oscillator.stop(audioContext.currentTime + durationSeconds);
     },
-    getBeepCount: () => beepCount,
+    release: () => {},
+    getPlayCount: name => playCountsByName[name] ?? 0,
   };
 };
 

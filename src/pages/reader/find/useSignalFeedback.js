@@ -7,6 +7,9 @@ import { useServices } from '../../../hooks';
 export const useSignalFeedback = (rssi, { isFindSoundOn, isFindVibrationOn }) => {
   const { haptics, sound } = useServices();
   const lastPulseTimeRef = useRef(-Infinity);
+  const hasSignal = rssi !== null;
+
+  useEffect(() => (hasSignal ? () => sound.release() : undefined), [hasSignal, sound]);
 
   useEffect(() => {
     if (rssi === null) return undefined;
@@ -15,7 +18,7 @@ export const useSignalFeedback = (rssi, { isFindSoundOn, isFindVibrationOn }) =>
 
     const emitPulse = () => {
       lastPulseTimeRef.current = performance.now();
-      if (isFindSoundOn) sound.playBeep();
+      if (isFindSoundOn) sound.play('beep');
       if (isFindVibrationOn) haptics.vibrate();
       timer = setTimeout(emitPulse, intervalMs);
     };
