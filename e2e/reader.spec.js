@@ -34,6 +34,15 @@ for (const model of ['cs108', 'cs710s']) {
   });
 }
 
+test('the Reader page warns about a CS108 whose channels are not locked', async ({ page }) => {
+  await callSimulation(page, 'setVariant', { number: 2, suffix: 'RW', isLocked: false });
+
+  await pressButton(page, 'Connect reader');
+  await getNearbyReader(page).click();
+
+  await expect(getText(page, "This reader's channels aren't locked")).toBeVisible();
+});
+
 test('the slider sets the power of the reader', async ({ page }) => {
   await pressButton(page, 'Connect reader');
   await getNearbyReader(page).click();

@@ -1,5 +1,5 @@
 import { createDeviceConnection } from './deviceConnection';
-import { BATTERY_MILLIVOLTS } from './devices';
+import { BATTERY_MILLIVOLTS, DEFAULT_VARIANT } from './devices';
 import { formatHex } from './encoding';
 import { createFakeBluetooth } from './fakeBleManager';
 import { createFaultQueue } from './faults';
@@ -22,6 +22,7 @@ export const createReaderSimulation = ({
   const environment = {
     firmwareVersion,
     maxMtu,
+    variant: DEFAULT_VARIANT,
     bluetoothState: 'PoweredOn',
     isLocationOn: true,
     isSwitchedOn: true,
@@ -61,6 +62,10 @@ export const createReaderSimulation = ({
     },
     setBatteryMillivolts: millivolts => {
       environment.batteryMillivolts = millivolts;
+    },
+    /** Replaces fields of `DEFAULT_VARIANT`, from the next connection on. */
+    setVariant: fields => {
+      environment.variant = { ...DEFAULT_VARIANT, ...fields };
     },
     setTagsInRange: tagField.setTagsInRange,
     setTargetRssi: tagField.setTargetRssi,

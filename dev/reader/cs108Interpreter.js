@@ -3,6 +3,7 @@ import {
   encodeBigEndian,
   encodeLittleEndian,
   encodeTagId,
+  encodeVariantSuffix,
   formatHex,
   formatWord,
   packRecords,
@@ -16,7 +17,6 @@ const OPERATION_REGISTER = 0xf000;
 const FOUR_RECORD_LENGTH = 60;
 // The documented 2 s, less an allowance for timer granularity.
 const MIN_DELAY_AFTER_ABORT_MS = 1950;
-const OEM_WORDS = { 0x02: 7 };
 
 // Everything else is refused, which covers the channel, PLL and listen-before-talk registers.
 const WRITABLE_RANGES = [
@@ -66,7 +66,12 @@ export const encodeNormalReport = ({ epc, rssi }) => {
 };
 
 /** @returns {import('./rfidModule').CommandInterpreter} */
-export const createCs108Interpreter = ({ firmwareVersion = '2.6.45' }) => {
+export const createCs108Interpreter = ({ firmwareVersion = '2.6.45', variant }) => {
+  const oemWords = {
+    0x02: variant.number,
+    0x8e: encodeVariantSuffix(variant.suffix),
+    0x8f: variant.isLocked ? 0xaa : 0,
+  };
   const registers = new Map([['0706', 300]]);
   let hasLinkProfile = false;
 
@@ -105,7 +110,7 @@ export const createCs108Interpreter = ({ firmwareVersion = '2.6.45' }) => {
     }
     if (operation === 0x03) {
       const address = getRegister(0x0500);
-      const word = encodeWordPacket(0x3007, [address, OEM_WORDS[address] ?? 0]);
+      const word = encodeWordPacket(0x3007, [address, oemWords[address] ?? 0]);
       return { packets: [[...begin, ...word, ...encodeCommandEnd(0)]] };
     }
     assertProtocol(operation === 0x19, `prohibited operation ${formatWord(operation)}`);

@@ -1,15 +1,24 @@
 import { Buffer } from 'buffer';
 
-import { encodeBigEndian, encodeTagId, formatHex, formatWord, packRecords } from './encoding';
+import {
+  encodeBigEndian,
+  encodeTagId,
+  encodeVariantSuffix,
+  formatHex,
+  formatWord,
+  packRecords,
+} from './encoding';
 import { assertProtocol } from './faults';
 
 const CODE = { WRITE: 0x9a06, READ: 0x1471, START: 0x10a2, START_SELECT: 0x10a6, STOP: 0x10ae };
 const MAX_RECORDS_LENGTH = 225;
+const POWER_ON_RF_MODE = 244;
+const ETSI_RF_MODES = [241, 342];
 const TIMESTAMP = [0, 0, 0, 0];
 
 // Everything else is refused, which covers the country, power boost and persistent registers.
 const WRITABLE_RANGES = [
-  [0x3030, 0x303d],
+  [0x3030, 0x303f],
   [0x3140, 0x3265],
   [0x3270, 0x3284],
   [0x3900, 0x3908],
@@ -29,11 +38,14 @@ const encodeRecord = ({ epc, rssi }) => [
 ];
 
 /** @returns {import('./rfidModule').CommandInterpreter} */
-export const createCs710sInterpreter = ({ firmwareVersion = '2.1.2' }) => {
-  const memory = Buffer.alloc(0x4000);
+export const createCs710sInterpreter = ({ firmwareVersion = '2.1.2', variant }) => {
+  const memory = Buffer.alloc(0xf000);
   memory.write(firmwareVersion, 0x0008, 'ascii');
   memory.writeUInt16BE(1, 0x3014);
   memory.writeUInt16BE(3000, 0x3033);
+  memory.writeUInt16BE(POWER_ON_RF_MODE, 0x303e);
+  memory.writeUInt32BE(variant.number, 0xef98);
+  memory.writeUInt32BE(encodeVariantSuffix(variant.suffix), 0xefac);
   let reportSequenceNumber = 0xfa;
   let startCode = CODE.START;
 
@@ -87,6 +99,9 @@ export const createCs710sInterpreter = ({ firmwareVersion = '2.1.2' }) => {
       return { packets: [encodeReply(accessRegister(code, command.slice(7)))] };
     }
     assertProtocol(memory[0x3030] === 1, 'inventory before the antenna is enabled');
+    const rfMode = memory.readUInt16BE(0x303e);
+    const fitsBand = variant.number !== 1 || ETSI_RF_MODES.includes(rfMode);
+    assertProtocol(fitsBand, `inventory in RF mode ${rfMode} on variant -1`);
     startCode = code;
     return { action: 'start', mask: getMask(), packets: [encodeReply()] };
   };

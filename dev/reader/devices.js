@@ -4,6 +4,9 @@ import { createCs710sInterpreter } from './cs710sInterpreter';
 /** Voltages of an idle reader. */
 export const BATTERY_MILLIVOLTS = { CHARGED: 3995, LOW: 3445, FAULT: 0xffff };
 
+/** The frequency variant of both readers. `isLocked` applies to the CS108's channels. */
+export const DEFAULT_VARIANT = { number: 7, suffix: '', isLocked: true };
+
 /** The two readers that are in range of the simulated phone. */
 export const SIMULATED_DEVICES = {
   cs108: {

@@ -4,6 +4,10 @@ import { Buffer } from 'buffer';
 
 export const parseHex = hex => [...Buffer.from(hex.replaceAll(' ', ''), 'hex')];
 
+/** Encodes the suffix of a variant, such as the RW of "-2 RW", as its factory word. */
+export const encodeVariantSuffix = suffix =>
+  suffix ? Buffer.from(suffix.padStart(4, '*'), 'ascii').readUInt32BE(0) : 0;
+
 export const formatHex = bytes => Buffer.from(bytes).toString('hex').toUpperCase();
 
 export const encodeBigEndian = (value, byteCount) =>

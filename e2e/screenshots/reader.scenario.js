@@ -52,6 +52,17 @@ test('reader connection', async ({ page }) => {
   await captureScreen(page, 'reader-fault');
 });
 
+test('reader with unlocked channels', async ({ page }) => {
+  await callSimulation(page, 'setVariant', { number: 2, suffix: 'RW', isLocked: false });
+  await pressButton(page, 'Connect reader');
+  await getNearbyReader(page).click();
+  await waitUntilConnected(page);
+  await captureScreen(page, 'reader-unlocked');
+
+  await pressButton(page, 'About this reader');
+  await captureWithHeading(page, 'About this reader', 'reader-details-unlocked');
+});
+
 test('reader unavailable', async ({ page }) => {
   await callSimulation(page, 'setLocationOn', false);
   await pressButton(page, 'Connect reader');

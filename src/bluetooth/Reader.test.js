@@ -33,7 +33,7 @@ it.each([4, 31, NaN])('refuses a power of %d dBm', async powerDbm => {
 
 describe('connect', () => {
   it.each([
-    ['cs108', { modelName: 'CS108', firmwareVersion: '2.6.45', regionCode: 7 }],
+    ['cs108', { modelName: 'CS108', firmwareVersion: '2.6.45', variant: '-7' }],
     ['cs710s', { modelName: 'CS710S', firmwareVersion: '2.1.2', regionCode: 1 }],
   ])('identifies a %s', async (modelId, expectedDetails) => {
     const { reader } = await connectSimulatedReader(modelId);

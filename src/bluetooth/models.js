@@ -5,8 +5,16 @@ import { createCs710sPacketDecoder } from './cs710s/packets';
 import { READER_ERROR } from './errors';
 
 /**
+ * @typedef {object} ReaderIdentity A value is `null` if the reader did not report it.
+ * @property {string} firmwareVersion
+ * @property {?string} variant
+ * @property {?boolean} [areChannelsLocked] CS108 only.
+ * @property {?number} [regionCode] CS710S only: the vendor's country index.
+ */
+
+/**
  * @typedef {object} CommandSet Only `stopOperation` may be called while an operation runs.
- * @property {() => Promise<{ firmwareVersion: string, regionCode: ?number }>} initialize
+ * @property {() => Promise<ReaderIdentity>} initialize
  * @property {(powerDbm: number) => Promise} setPower
  * @property {() => Promise} configureInventory
  * @property {(epc: string) => Promise} configureSearch

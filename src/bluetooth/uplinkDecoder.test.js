@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import { encodeCompactReports, encodeNormalReport } from '../../dev/reader/cs108Interpreter';
 import { createCs710sInterpreter } from '../../dev/reader/cs710sInterpreter';
+import { DEFAULT_VARIANT } from '../../dev/reader/devices';
 import { encodeUplinkFrame, formatHex, parseHex, splitIntoChunks } from '../../dev/reader/encoding';
 import { buildEpc } from '../../dev/testing/builders';
 import { MESSAGE } from './messages';
@@ -123,7 +124,11 @@ it.each([
 describe.each([
   ['CS108 compact', 'cs108', encodeCompactReports],
   ['CS108 normal', 'cs108', reads => reads.map(encodeNormalReport)],
-  ['CS710S', 'cs710s', reads => createCs710sInterpreter({}).encodeReports(reads)],
+  [
+    'CS710S',
+    'cs710s',
+    reads => createCs710sInterpreter({ variant: DEFAULT_VARIANT }).encodeReports(reads),
+  ],
 ])('a stream of %s reports', (_, modelId, encodeReports) => {
   const epcPartArbitrary = fc.oneof(
     fc.uint8Array({ minLength: 2, maxLength: 2 }).map(formatHex),

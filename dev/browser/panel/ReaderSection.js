@@ -22,6 +22,15 @@ const CONTROLS = [
     },
   },
   {
+    label: 'Variant, at the next connection',
+    methodName: 'setVariant',
+    values: {
+      '-7': {},
+      '-1': { number: 1 },
+      '-2 RW, unlocked': { number: 2, suffix: 'RW', isLocked: false },
+    },
+  },
+  {
     label: 'Read rate',
     methodName: 'setReadRate',
     values: Object.fromEntries(

@@ -5,6 +5,7 @@ import { STOP_ATTEMPT_COUNT } from '../commandQueue';
 import { createFaultError, READER_ERROR } from '../errors';
 import { getSelectMask, SELECT } from '../gen2';
 import { MESSAGE } from '../messages';
+import { formatVariant } from '../variant';
 
 // Every register that the driver addresses. None of them holds a channel or region setting.
 const REGISTER = {
@@ -40,7 +41,8 @@ const QUERY_SELECTED_TAGS = 3 << 7;
 // Threshold multiplier 4, Q from 0 to 15, initially 7.
 const DYNAMIC_Q_PARAMETERS = 0x40f7;
 const LONGEST_RANGE_PROFILE = 1;
-const VARIANT_OEM_ADDRESS = 2;
+const OEM_ADDRESS = { VARIANT_NUMBER: 0x02, VARIANT_SUFFIX: 0x8e, CHANNEL_LOCK: 0x8f };
+const CHANNELS_LOCKED = 0xaa;
 // Normal reports overrun the Bluetooth link with a shorter delay per tag.
 const SEARCH_TAG_DELAY_MS = 30;
 // Version 2.6.10 is the first with correct compact reports.
@@ -121,6 +123,12 @@ export const createCs108Commands = ({ sendCommand, waitForDelay }) => {
     return messages;
   };
 
+  const readOemWord = async address => {
+    await writeRegisters([[REGISTER.OEM_ADDRESS, address]]);
+    const words = (await runOperation(OPERATION.READ_OEM_WORD)).filter(matchType(MESSAGE.OEM_WORD));
+    return words.find(word => word.address === address)?.value ?? null;
+  };
+
   const sendAbort = () =>
     sendCommand({
       data: ABORT_COMMAND,
@@ -147,15 +155,19 @@ export const createCs108Commands = ({ sendCommand, waitForDelay }) => {
     initialize: async () => {
       await sendAbort();
       const firmwareVersion = await readFirmwareVersion();
-      await writeRegisters([[REGISTER.OEM_ADDRESS, VARIANT_OEM_ADDRESS]]);
-      const messages = await runOperation(OPERATION.READ_OEM_WORD);
+      const variantNumber = await readOemWord(OEM_ADDRESS.VARIANT_NUMBER);
+      const suffixWord = await readOemWord(OEM_ADDRESS.VARIANT_SUFFIX);
+      const lockWord = await readOemWord(OEM_ADDRESS.CHANNEL_LOCK);
       await writeRegisters([
         [REGISTER.ANTENNA_INDEX, 0],
         [REGISTER.LINK_PROFILE, LONGEST_RANGE_PROFILE],
       ]);
       await runOperation(OPERATION.APPLY_LINK_PROFILE);
-      const regionCode = messages.find(matchType(MESSAGE.OEM_WORD))?.value ?? null;
-      return { firmwareVersion, regionCode };
+      return {
+        firmwareVersion,
+        variant: formatVariant(variantNumber, suffixWord),
+        areChannelsLocked: lockWord === null ? null : lockWord === CHANNELS_LOCKED,
+      };
     },
     setPower: powerDbm => writeRegisters([[REGISTER.POWER, Math.round(powerDbm * 10)]]),
     configureInventory: () => writeRegisters(INVENTORY_SETTINGS),

@@ -3,15 +3,19 @@ import { createFaultError } from '../errors';
 import { encodeBigEndian } from '../frames';
 import { getSelectMask, SELECT } from '../gen2';
 import { MESSAGE } from '../messages';
+import { formatVariant } from '../variant';
 
-// Every register that the driver addresses. It only reads the first two; the rest are volatile.
+// Every register that the driver addresses. It only reads the first four; the rest are volatile.
 const REGISTER = {
   FIRMWARE_VERSION: 0x0008,
   COUNTRY_INDEX: 0x3014,
+  VARIANT_NUMBER: 0xef98,
+  VARIANT_SUFFIX: 0xefac,
   ANTENNA_ENABLED: 0x3030,
   DWELL_TIME: 0x3031,
   POWER: 0x3033,
   ROUND_CONTROL: 0x3035,
+  RF_MODE: 0x303e,
   SELECT_ENABLED: 0x3140,
   MASK_BANK: 0x3141,
   MASK_BIT_OFFSET: 0x3142,
@@ -56,6 +60,17 @@ const getRoundSetting = control => [
   REGISTER.ROUND_CONTROL,
   [...encodeBigEndian(control, 4), ...encodeBigEndian(EMPTY_QUERIES_PER_ROUND, 4), TOGGLE_TARGET],
 ];
+
+// Variant -1 transmits at 865 to 868 MHz, which has modes of its own.
+const ETSI_VARIANT_NUMBER = 1;
+
+/** Returns the mode that the vendor's SDK chooses. Firmware 2.1.1 renumbered the modes. */
+const getRfMode = (firmwareVersion, variantNumber) => {
+  const [major, minor, patch] = firmwareVersion.match(/\d+/g)?.map(Number) ?? [];
+  const hasNewNumbers = (major - 2 || minor - 1 || patch - 1) >= 0;
+  if (variantNumber === ETSI_VARIANT_NUMBER) return hasNewNumbers ? 342 : 241;
+  return hasNewNumbers ? 343 : 244;
+};
 
 const INITIAL_SETTINGS = [
   [REGISTER.ANTENNA_ENABLED, [1]],
@@ -116,6 +131,11 @@ export const createCs710sCommands = ({ sendCommand, waitForMessage }) => {
 
   const readRegister = (address, byteCount) => accessRegister(COMMAND.READ, address, byteCount);
 
+  const readNumber = async (address, byteCount) => {
+    const bytes = await readRegister(address, byteCount);
+    return bytes.length < byteCount ? null : bytes.readUIntBE(0, byteCount);
+  };
+
   const writeRegisters = async settings => {
     for (const [address, bytes] of settings) {
       const [status] = await accessRegister(COMMAND.WRITE, address, bytes.length, bytes);
@@ -127,12 +147,13 @@ export const createCs710sCommands = ({ sendCommand, waitForMessage }) => {
     initialize: async () => {
       await sendCommand({ ...buildCommand(COMMAND.STOP), attemptCount: STOP_ATTEMPT_COUNT });
       const versionBytes = await readRegister(REGISTER.FIRMWARE_VERSION, FIRMWARE_VERSION_LENGTH);
-      const countryBytes = await readRegister(REGISTER.COUNTRY_INDEX, 2);
-      await writeRegisters(INITIAL_SETTINGS);
-      return {
-        firmwareVersion: versionBytes.toString('latin1').split('\0')[0],
-        regionCode: countryBytes.readUInt16BE(0),
-      };
+      const firmwareVersion = versionBytes.toString('latin1').split('\0')[0];
+      const regionCode = await readNumber(REGISTER.COUNTRY_INDEX, 2);
+      const variantNumber = await readNumber(REGISTER.VARIANT_NUMBER, 4);
+      const suffixWord = await readNumber(REGISTER.VARIANT_SUFFIX, 4);
+      const rfMode = getRfMode(firmwareVersion, variantNumber);
+      await writeRegisters([...INITIAL_SETTINGS, [REGISTER.RF_MODE, encodeBigEndian(rfMode, 2)]]);
+      return { firmwareVersion, variant: formatVariant(variantNumber, suffixWord), regionCode };
     },
     setPower: powerDbm =>
       writeRegisters([[REGISTER.POWER, encodeBigEndian(Math.round(powerDbm * 100), 2)]]),

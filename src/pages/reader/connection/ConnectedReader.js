@@ -6,7 +6,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { disconnectReader } from '../../../actions/readerActions';
 import { useServices } from '../../../hooks';
 import { selectIsBatteryLow, selectReaderState } from '../../../selectors/readerSelectors';
-import { Button, Card, IconTile, ListRow, Page, Typography } from '../../../widgets';
+import { Banner, Button, Card, IconTile, ListRow, Page, Typography } from '../../../widgets';
 import { LowBatteryBanner, ReaderFaultBanner } from '../../../widgets/reader';
 import { PowerSection } from './PowerSection';
 import { ReaderDetailsSheet } from './ReaderDetailsSheet';
@@ -43,6 +43,13 @@ export const ConnectedReader = ({ header }) => {
     >
       <ReaderFaultBanner />
       <LowBatteryBanner />
+      {reader.getDetails()?.areChannelsLocked === false ? (
+        <Banner
+          icon="lock-open-variant-outline"
+          title={t('unlocked.title')}
+          message={t('unlocked.message')}
+        />
+      ) : null}
       <Card hasRows>
         <ListRow
           leading={<IconTile name="bluetooth-connect" tone="matched" />}

@@ -6,6 +6,8 @@ import { BottomSheet, Card, ListRow, Typography } from '../../../widgets';
 const FIELDS = [
   'modelName',
   'firmwareVersion',
+  'variant',
+  'areChannelsLocked',
   'regionCode',
   'frameCount',
   'lostFrameCount',
@@ -16,16 +18,21 @@ const FIELDS = [
 export const ReaderDetailsSheet = ({ details, onClose }) => {
   const { t } = useTranslation('reader');
   const { formatNumber } = useFormatters();
-  const formatValue = value => (typeof value === 'number' ? formatNumber(value) : (value ?? '–'));
+  const modelFields = FIELDS.filter(field => details?.[field] !== undefined);
+
+  const formatValue = value => {
+    if (typeof value === 'boolean') return t(value ? 'details.yes' : 'details.no');
+    return typeof value === 'number' ? formatNumber(value) : (value ?? '–');
+  };
 
   return (
     <BottomSheet isOpen={details !== null} onClose={onClose} title={t('details.title')}>
       <Card hasRows>
-        {FIELDS.map(field => (
+        {modelFields.map(field => (
           <ListRow
             key={field}
             title={t(`details.${field}`)}
-            trailing={<Typography color="textMuted">{formatValue(details?.[field])}</Typography>}
+            trailing={<Typography color="textMuted">{formatValue(details[field])}</Typography>}
           />
         ))}
       </Card>
