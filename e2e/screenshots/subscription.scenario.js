@@ -69,7 +69,7 @@ test.describe('without a subscription', () => {
 
     await advanceTime(page, 3 * DAY_MS);
     await openSubscription(page);
-    await captureWithText(page, 'Choose a plan', 'subscription-unpaid');
+    await captureWithText(page, "hasn't cleared", 'subscription-unpaid');
 
     await returnHome(page);
     await importList(page, { items: buildItems(3) });

@@ -30,19 +30,17 @@ export const getPaymentOutcome = (previous, current) => {
   return hasSamePlan ? 'unpaid' : 'paid';
 };
 
-const findAccountConflict = ({ phase, billingStore, store }) => {
-  if (billingStore === null) return null;
-  if (billingStore !== store) return 'subscription_in_other_store';
+const findAccountConflict = ({ phase, billingStore, store, hasPendingPayment }) => {
+  if (billingStore !== null && billingStore !== store) return 'subscription_in_other_store';
   if (phase === SUBSCRIPTION_PHASE.SUSPENDED) return 'subscription_suspended';
   // The App Store never reports that a pending purchase was declined, so it can be repeated.
-  const isPaymentOpen = phase === SUBSCRIPTION_PHASE.PENDING && store === STORE.GOOGLE;
-  return isPaymentOpen ? 'payment_already_pending' : null;
+  const isPaymentOpen = phase === SUBSCRIPTION_PHASE.PENDING || hasPendingPayment;
+  return isPaymentOpen && store === STORE.GOOGLE ? 'payment_already_pending' : null;
 };
 
 /** Returns whether an account in `phase`, billed by `billingStore`, can buy in `store`. */
-export const canOfferPlans = ({ phase, billingStore, store }) =>
-  phase !== SUBSCRIPTION_PHASE.UNCONFIRMED &&
-  findAccountConflict({ phase, billingStore, store }) === null;
+export const canOfferPlans = account =>
+  account.phase !== SUBSCRIPTION_PHASE.UNCONFIRMED && findAccountConflict(account) === null;
 
 /**
  * Returns the error code of the reason why a purchase on this phone could bill the account twice,
@@ -56,6 +54,7 @@ export const findPurchaseConflict = (entitlement, { store, status }) => {
     phase: getSubscriptionPhase(entitlement, entitlement.serverTime),
     billingStore: getBillingStore(entitlement, entitlement.serverTime),
     store,
+    hasPendingPayment: entitlement.hasPendingPayment,
   });
   if (accountConflict) return accountConflict;
   if (status === SUBSCRIPTION_STATUS.PENDING) return 'payment_already_pending';

@@ -46,6 +46,7 @@ describe('findPurchaseConflict', () => {
     ['subscription_suspended', SUSPENDED, 'google', 'expired'],
     ['payment_already_pending', { status: 'pending' }, 'google', 'none'],
     ['payment_already_pending', { status: 'expired' }, 'google', 'pending'],
+    ['payment_already_pending', { status: 'expired', hasPendingPayment: true }, 'google', 'none'],
   ])('gives %s for %j when the %s account has status %s', (expectedCode, fields, store, status) => {
     expect(findPurchaseConflict(buildEntitlement(fields), { store, status })).toBe(expectedCode);
   });

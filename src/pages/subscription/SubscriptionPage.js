@@ -50,7 +50,8 @@ export const SubscriptionPage = ({ navigation, route }) => {
   }
 
   const { plans, store } = storefront;
-  const hasOffer = canOfferPlans({ phase, billingStore, store });
+  const { hasPendingPayment } = entitlement;
+  const hasOffer = canOfferPlans({ phase, billingStore, store, hasPendingPayment });
   const paidEntitlement = PAID_PHASES.includes(phase) ? entitlement : null;
   const renewalPlanId = paidEntitlement && getRenewalPlanId(paidEntitlement);
   const selectedPlan =
