@@ -1,6 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import Papa from 'papaparse';
-import { NativeModules } from 'react-native';
+import { DeviceEventEmitter, NativeModules, Platform } from 'react-native';
+import { EventType } from 'react-native-notify-kit';
 
 import '../dev/testing/nativeModules';
 import { mockResponses } from '../dev/testing/nativeNetworking';
@@ -12,7 +13,8 @@ import { TEST_TIME } from '../dev/testing/builders';
 import { App } from './App';
 import { createNativeServices } from './platform/createNativeServices';
 
-const { ReactNativeFs, RNDocumentPicker, RNPermissions, RNShare } = NativeModules;
+const { NotifeeApiModule, ReactNativeFs, RNDocumentPicker, RNPermissions, RNShare, StoreBilling } =
+  NativeModules;
 
 // In fake time. The slowest step is the reader's power-on delay.
 const STEP_DURATION_MS = 5000;
@@ -22,6 +24,7 @@ const BODIES_BY_RESOURCE = {
   auth: { accountId: 'account-1', email: 'shop@example.com', token: 'token' },
   subscription: buildEntitlement({ serverTime: TEST_TIME }),
   lists: { nextChunkIndex: null },
+  reminders: {},
   sessions: { nextChunkIndex: null },
   changes: {
     stockLists: [],
@@ -61,8 +64,12 @@ const advanceStep = async () => {
   expect(listStringsOutsideText(screen.toJSON())).toEqual([]);
 };
 
-const launchApp = async ({ createBleManager }) => {
-  mockResponses(url => BODIES_BY_RESOURCE[new URL(url).pathname.split('/')[1]]);
+/** `getBodyOverride(path)` replaces the response of a route when it returns one. */
+const launchApp = async ({ createBleManager, getBodyOverride } = {}) => {
+  mockResponses(url => {
+    const { pathname } = new URL(url);
+    return getBodyOverride?.(pathname) ?? BODIES_BY_RESOURCE[pathname.split('/')[1]];
+  });
   const services = {
     ...createNativeServices(),
     configuration: { apiBaseUrl: API_BASE_URL },
@@ -83,6 +90,11 @@ const signIn = async () => {
   fireEvent.changeText(screen.getByLabelText('E-mail'), 'shop@example.com');
   fireEvent.changeText(screen.getByLabelText('Password'), 'correct password');
   await pressButtons('Sign in');
+};
+
+const openTab = async name => {
+  fireEvent.press(screen.getByRole('tab', { name }));
+  await advanceStep();
 };
 
 const readSharedCategories = () => {
@@ -115,4 +127,51 @@ it('takes a stock file from sign-in to a shared result, through the real adapter
     [UNLISTED_EPC]: 'unknown',
   });
   expect(consoleError).not.toHaveBeenCalled();
+});
+
+it('stays signed in after a restart, through the keychain library', async () => {
+  await launchApp();
+  await signIn();
+  screen.unmount();
+
+  await launchApp();
+
+  expect(screen.getByText('Import your first stock list')).toBeOnTheScreen();
+});
+
+it("opens a reminder's check from a press, through the notification library", async () => {
+  mockPickedFile(ITEMS);
+  await launchApp();
+  await signIn();
+  await pressButtons('Import', 'Choose file', 'Continue', 'Save 3 items', 'Back');
+  await openTab('Reminders');
+  await pressButtons('New reminder', 'Save reminder');
+  const [{ notification }] = NotifeeApiModule.pendingById.values();
+
+  const pressEvent = { type: EventType.PRESS, detail: { notification } };
+  act(() => DeviceEventEmitter.emit('app.notifee.notification-event', pressEvent));
+  await advanceStep();
+
+  expect(screen.getByRole('button', { name: 'Missing: 3' })).toBeOnTheScreen();
+});
+
+it("buys a plan through the billing module, and finishes it in Apple's store only", async () => {
+  const productId = 'tallywave_yearly';
+  Object.assign(StoreBilling, {
+    getProducts: async () => [{ productId, displayPrice: '$119.99', price: 119.99 }],
+    purchaseProduct: async () => ({ id: '7', productId, token: 'token', isEntitled: true }),
+    finishTransaction: jest.fn(async () => {}),
+  });
+  const unpaidPaths = ['/subscription', '/subscription/verification'];
+  const noEntitlement = buildEntitlement({ status: 'none', serverTime: TEST_TIME });
+  await launchApp({ getBodyOverride: path => (unpaidPaths.includes(path) ? noEntitlement : null) });
+  await signIn();
+  await openTab('Settings');
+
+  await pressButtons(/^Subscription/, /^Subscribe ·/);
+
+  expect(screen.getByText('Active')).toBeOnTheScreen();
+  expect(StoreBilling.finishTransaction.mock.calls).toEqual(
+    Platform.select({ android: [], ios: [['7']] })
+  );
 });
