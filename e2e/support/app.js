@@ -4,11 +4,15 @@
  */
 const spaceClickTimestamps = () => {
   let offsetMs = 0;
-  const shiftTimestamp = event => {
-    if (event.detail < 2) offsetMs += 1000;
-    Object.defineProperty(event, 'timeStamp', { value: event.timeStamp + offsetMs });
-  };
-  window.addEventListener('click', shiftTimestamp, { capture: true });
+  // The benchmarks' transpiler would wrap a named function in a helper that the page lacks.
+  window.addEventListener(
+    'click',
+    event => {
+      if (event.detail < 2) offsetMs += 1000;
+      Object.defineProperty(event, 'timeStamp', { value: event.timeStamp + offsetMs });
+    },
+    { capture: true }
+  );
 };
 
 /** Opens the preview in a new context, with `credentials` in the stand-in keychain. */
