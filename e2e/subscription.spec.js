@@ -76,7 +76,12 @@ test.describe('without a subscription', () => {
 
   test('Retry check still finds a payment that clears after the 72 hours', async ({ page }) => {
     await placePendingOrder(page);
-    await advanceTime(page, 73 * HOUR_MS);
+    // The jump starts a background check, which must end before the payment clears.
+    await Promise.all([
+      page.waitForResponse('**/subscription'),
+      page.waitForResponse('**/subscription/purchases'),
+      advanceTime(page, 73 * HOUR_MS),
+    ]);
     await expect(getText(page, 'Your 72 hours are used up').last()).toBeVisible();
     await changePurchaseState(page, 'active');
 
