@@ -6,6 +6,7 @@ import { buildEpc, buildResult, buildScanSession, TEST_TIME } from '../../dev/te
 import { CATEGORY } from '../domain/classification';
 import { NOTE_REASON } from '../domain/records';
 import { createI18n } from '../localization';
+import { getRowHeight } from './cellStyles';
 import { buildResultsReport } from './resultsReport';
 
 const buildMissing = overrides => buildResult({ category: CATEGORY.MISSING, ...overrides });
@@ -70,10 +71,23 @@ describe('the workbook', () => {
     async name => {
       const workbook = await writeReport([buildResult(), buildResult({ epc: buildEpc(1), name })]);
 
-      const [, shortRow, longRow] = workbook.Sheets.Matched['!rows'];
-      expect(longRow.hpt).toBeGreaterThan(shortRow.hpt);
+      expect(workbook.Sheets.Matched['!rows'][2].hpt).toBeGreaterThan(getRowHeight(1));
     }
   );
+
+  it.each([1, 5001])('keeps a value in its column after an empty cell, in %d rows', async count => {
+    const results = buildManyResults(count).map(row => ({ ...row, name: null, group: 'Rings' }));
+
+    const record = (await readRecords(results, 'Matched')).at(-1);
+
+    expect([record.Name, record.Group]).toEqual([undefined, 'Rings']);
+  });
+
+  it.each([1, 5001])('groups the digits of a large number, in %d rows', async count => {
+    const workbook = await writeReport(buildManyResults(count).map(row => ({ ...row, qty: 1200 })));
+
+    expect(workbook.Sheets.Matched.F2.w).toBe('1,200');
+  });
 
   it('repeats the header of a table on each printed page', async () => {
     const workbook = await writeReport([buildResult()]);
@@ -92,6 +106,7 @@ describe('the workbook', () => {
       'sheetPr',
       'dimension',
       'sheetViews',
+      'sheetFormatPr',
       'cols',
       'sheetData',
       'autoFilter',

@@ -5,7 +5,7 @@ import {
   replaceElement,
 } from 'write-excel-file/utility';
 
-import { buildHeaderCell } from './cellStyles';
+import { buildHeaderCell, getRowHeight } from './cellStyles';
 
 /**
  * @typedef {object} Column
@@ -24,6 +24,17 @@ import { buildHeaderCell } from './cellStyles';
  */
 
 export const FIRST_RECORD_ROW_NUMBER = 2;
+
+const MAX_STYLED_RECORD_COUNT = 5000;
+
+/**
+ * Compression takes most of an export's time, so a table that is too long to print or to read on a
+ * phone has half the markup: no borders, no alignment, and no cell references. References are
+ * optional, but some simple viewers need them.
+ */
+export const isCompactTable = ({ records }) => records.length > MAX_STYLED_RECORD_COUNT;
+
+const getCompactStyle = ({ type, format, wrap }) => ({ type, format, wrap });
 
 const listConditionalFormats = ({ columns, records }) =>
   columns.flatMap(({ positiveStyle }, index) => {
@@ -46,7 +57,7 @@ export const buildTableSheet = table => {
     sheet: name,
     data: [
       columns.map(({ title, style }) => buildHeaderCell(title, style)),
-      columns.map(({ style }) => ({ ...style })),
+      columns.map(({ style }) => (isCompactTable(table) ? getCompactStyle(style) : { ...style })),
     ],
     columns: columns.map(({ width }) => ({ width })),
     stickyRowsCount: 1,
@@ -61,7 +72,7 @@ export const buildTableSheet = table => {
 
 /**
  * Prepares the XML that was written for `buildTableSheet(table)` to receive the records: the styles
- * of the placeholder row move to the columns, and the dimension covers every record.
+ * of the placeholder row move to the columns, rows get a default height, and the dimension covers every record.
  *
  * @returns {{ xml: string, styledColumns: (Column & { styleIndex: string })[] }}
  */
@@ -73,6 +84,7 @@ export const prepareTableXml = (sheetXml, { columns, records }) => {
   }));
   const range = `A1:${getCellAddress(records.length, columns.length - 1)}`;
   const xml = replaceElement(sheetXml, placeholderRow, '')
+    .replace('<cols>', `<sheetFormatPr defaultRowHeight="${getRowHeight(1)}" customHeight="1"/>$&`)
     .replace(/<dimension ref="[^"]*"/, `<dimension ref="${range}"`)
     .replace(
       /<col min="(\d+)"/g,

@@ -6,7 +6,12 @@ import { createYieldFunction, StepRunner } from '../tasks';
 import { DEFAULT_FONT } from './cellStyles';
 import { PRINT_LAYOUT_FEATURE } from './printLayout';
 import { createRowSerializer, serializeSharedString } from './rowMarkup';
-import { buildTableSheet, FIRST_RECORD_ROW_NUMBER, prepareTableXml } from './tableSheet';
+import {
+  buildTableSheet,
+  FIRST_RECORD_ROW_NUMBER,
+  isCompactTable,
+  prepareTableXml,
+} from './tableSheet';
 import { createZipWriter } from './zipWriter';
 
 const BATCH_SIZE = 200;
@@ -35,12 +40,13 @@ const writeExtendedPart = async (entry, { xml, closingTag, elements, serialize }
 
 const describeTablePart = (table, sheetXml, serializeRow) => {
   const { xml, styledColumns } = prepareTableXml(sheetXml, table);
+  const isCompact = isCompactTable(table);
   return {
     xml,
     closingTag: '</sheetData>',
     elements: table.records,
     serialize: (record, index) =>
-      serializeRow(record, styledColumns, FIRST_RECORD_ROW_NUMBER + index),
+      serializeRow(record, styledColumns, isCompact ? null : FIRST_RECORD_ROW_NUMBER + index),
   };
 };
 
