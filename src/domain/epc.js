@@ -1,9 +1,9 @@
 import limits from './limits.json';
+import { removeInvisibleCharacters } from './text';
 
 const { minEpcLength, maxEpcLength } = limits;
 
 const HEX_PATTERN = /^[0-9A-F]+$/;
-const INVISIBLE_PATTERN = /[\s\u00AD\u200B-\u200F\u202A-\u202E\u2060]/g;
 const TEXT_GUARD_PATTERN = /^'|^="(.*)"$/;
 const SCIENTIFIC_NOTATION_PATTERN = /^\d+(?:[.,]\d+E\+?|E\+)\d+$/i;
 const HEX_GROUPS_PATTERN = /^[0-9A-F]+(?:[-:][0-9A-F]+)+$/;
@@ -16,8 +16,8 @@ export const isScientificNotation = text => SCIENTIFIC_NOTATION_PATTERN.test(tex
 
 /** Removes what people and programs write around an EPC. The result can still be invalid. */
 export const normalizeEpc = text => {
-  const epc = text
-    .replace(INVISIBLE_PATTERN, '')
+  const epc = removeInvisibleCharacters(text)
+    .replace(/\s/g, '')
     .replace(TEXT_GUARD_PATTERN, '$1')
     .toUpperCase()
     .replace(/^0X(?=.)/, '');

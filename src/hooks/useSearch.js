@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 
-import { createSearchPredicate, isNarrowerQuery } from '../domain/search';
+import { createExactCodePredicate, createSearchPredicate, isNarrowerQuery } from '../domain/search';
 import { CANCELLED_CODE, forEachInBatches, throwIfCancelled, waitForTimeout } from '../tasks';
 
 // One screen of rows. Mounting those below it would only delay them.
@@ -14,8 +14,8 @@ const listCandidates = (rows, searchText, lastResult) =>
     : rows;
 
 /**
- * Filters `rows` by stock code, name and EPC without blocking input. A search shows its first
- * matches early, and the previous matches until then.
+ * Filters `rows` by stock code, name and EPC without blocking input. Rows with exactly that stock
+ * code come first. A search shows its first matches early, and the previous matches until then.
  *
  * @param {object[]} rows Keep the reference stable: a new array restarts the search.
  * @param {string} query
@@ -35,15 +35,21 @@ export const useSearch = (rows, query) => {
 
     const controller = new AbortController();
     const isMatch = createSearchPredicate(searchText);
+    const hasExactCode = createExactCodePredicate(searchText);
     const matches = [];
+    const exactMatches = [];
+    const otherMatches = [];
     const collectMatch = row => {
-      if (isMatch(row)) matches.push(row);
+      if (!isMatch(row)) return;
+      matches.push(row);
+      (hasExactCode(row) ? exactMatches : otherMatches).push(row);
     };
+    const rankMatches = () => exactMatches.concat(otherMatches);
     const showFirstMatches = () =>
       setResult(current =>
         current?.searchText === searchText || matches.length === 0
           ? current
-          : { searchText, matches: matches.slice(0, FIRST_MATCH_COUNT), searchedRows: null }
+          : { searchText, rows: rankMatches().slice(0, FIRST_MATCH_COUNT), searchedRows: null }
       );
 
     const runSearch = async () => {
@@ -55,7 +61,7 @@ export const useSearch = (rows, query) => {
         await waitForTimeout(REMAINING_MATCHES_DELAY_MS);
         throwIfCancelled(signal);
       }
-      lastResultRef.current = { searchText, matches, searchedRows: rows };
+      lastResultRef.current = { searchText, matches, rows: rankMatches(), searchedRows: rows };
       setResult(lastResultRef.current);
     };
 
@@ -67,7 +73,7 @@ export const useSearch = (rows, query) => {
 
   if (!searchText) return { rows, isSearching: false };
   return {
-    rows: result?.matches ?? rows,
+    rows: result?.rows ?? rows,
     isSearching: result?.searchText !== searchText || result.searchedRows !== rows,
   };
 };

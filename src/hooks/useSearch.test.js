@@ -27,6 +27,17 @@ it('returns the matches in source order', async () => {
   expect(hook.result.current.rows).toEqual(items.slice(1990));
 });
 
+it('ranks an exact stock code above the EPCs that hold it', async () => {
+  const rows = [...items, { ...items[0], stockCode: '00007' }];
+  const hook = await renderSearch('');
+
+  hook.rerender({ rows, query: '00007' });
+  await waitUntilSettled(hook);
+
+    expect(hook.result.current.rows.length).toBeGreaterThan(1);
+    expect(hook.result.current.rows[0]).toBe(rows.at(-1));
+});
+
 it('ends on the matches of the latest query', async () => {
   const hook = await renderSearch('');
 

@@ -1,3 +1,3 @@
 export { createFormatters } from './formatters';
 export { LANGUAGE_OPTIONS, createI18n } from './i18n';
-export { normalizeDigits } from './numbers';
+export { localizeDigits } from './numbers';

@@ -9,6 +9,3 @@ export const localizeDigits = (text, language) =>
 
 export const formatNumber = (value, language) =>
   localizeDigits(numberFormat.format(value), language).replace('-', '−');
-
-export const normalizeDigits = text =>
-  text.replace(/[၀-၉]/g, digit => MYANMAR_DIGITS.indexOf(digit));

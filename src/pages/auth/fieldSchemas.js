@@ -1,7 +1,7 @@
 import { string } from 'yup';
 
 import limits from '../../domain/limits.json';
-import { normalizeDigits } from '../../localization';
+import { normalizeDigits } from '../../domain/text';
 
 // The server has the exact rules for an address. This catches typing errors without a request.
 const EMAIL_PATTERN = /^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/;
