@@ -1,4 +1,5 @@
 import { buildItems } from '../dev/testing/builders';
+import { damageDocuments } from '../dev/testing/storageInspection';
 import {
   getButton,
   getHeading,
@@ -20,6 +21,7 @@ import {
 } from './support/lists';
 import { expectResultCounts, exportCsv, getResultRows } from './support/results';
 import { finishCheck, scanTags } from './support/scanning';
+import { reloadWithDamage } from './support/storage';
 
 const LIST_NAME = 'ရွှေဆိုင် showroom';
 const ITEMS = buildItems(3, index => ({ name: `လက်စွပ်, "${index}"` }));
@@ -145,4 +147,16 @@ test.describe('a refused list', () => {
 
     await expect(getHeading(page, 'Everything is synced')).toBeVisible();
   });
+});
+
+test('a phone with a damaged page restores its list from the server', async ({ page }) => {
+  await importShowroom(page);
+  await returnHome(page);
+  await expect(getSyncIndicator(page)).toBeHidden();
+  await reloadWithDamage(page, storage => damageDocuments(storage, () => true));
+
+  await pressButton(page, 'Restore from the server');
+
+  await getListRow(page).click();
+  await expect(getText(page, ITEMS[2].stockCode)).toBeVisible();
 });

@@ -55,7 +55,9 @@ export const App = ({ services }) => {
     return locale.onChange(() => i18n.changeLanguage(locale.getLanguage()));
   }, [launchServices]);
 
-  const launchPage = <LaunchPage error={error} onRetry={() => host.start()} />;
+  const launchPage = (
+    <LaunchPage error={error} onRetry={() => host.start()} onRepair={() => host.repairAndStart()} />
+  );
 
   return (
     <GestureHandlerRootView>

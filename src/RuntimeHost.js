@@ -1,6 +1,6 @@
 import { Mutex } from 'async-mutex';
 
-import { eraseAccountData } from './database';
+import { eraseAccountData, repairDatabase } from './database';
 import { startRuntime } from './runtime';
 import { createEvent } from './tasks';
 
@@ -39,6 +39,18 @@ export class RuntimeHost {
     const { keychain } = this.#deviceServices;
     return this.#mutex.runExclusive(() =>
       this.#replaceRuntime(async () => ({ credentials: await keychain.readCredentials() }))
+    );
+  }
+
+  /** Like `start`, after discarding the damaged pages of the account's database. */
+  repairAndStart() {
+    const { keychain, storage } = this.#deviceServices;
+    return this.#mutex.runExclusive(() =>
+      this.#replaceRuntime(async () => {
+        const credentials = await keychain.readCredentials();
+        await repairDatabase({ storage, accountId: credentials.accountId });
+        return { credentials };
+      })
     );
   }
 

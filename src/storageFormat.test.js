@@ -100,8 +100,11 @@ describe('storage of format 1', () => {
     ]);
   });
 
-  it('keeps its cursor', () => {
-    expect(database.remoteChanges.getSyncState().cursor).toBe(7);
+  it('compares its records with the server before it trusts a cursor', () => {
+    expect(database.remoteChanges.getSyncState()).toMatchObject({
+      needsReconciliation: true,
+      lastSyncedAt: FIXTURE_TIME,
+    });
   });
 
   it('allows scanning offline with its subscription', () => {

@@ -7,7 +7,7 @@
 export const createMemoryStorage = (initialEntries = {}) => {
   const valuesByKey = new Map(Object.entries(initialEntries));
   const callCounts = { read: 0, write: 0 };
-  const faults = { read: null, write: null };
+  const faults = { read: null, write: null, isFull: false };
 
   const defineMethod =
     (kind, operation) =>
@@ -28,18 +28,19 @@ export const createMemoryStorage = (initialEntries = {}) => {
 
   const getValue = key => valuesByKey.get(key) ?? null;
 
+  const setValues = entries => {
+    if (faults.isFull) throw new Error('Injected full disk');
+    Object.entries(entries).forEach(([key, value]) => valuesByKey.set(key, value));
+  };
+
   return {
     getItem: defineMethod('read', getValue),
     getMany: defineMethod('read', keys =>
       Object.fromEntries(keys.map(key => [key, getValue(key)]))
     ),
     getAllKeys: defineMethod('read', () => [...valuesByKey.keys()]),
-    setItem: defineMethod('write', (key, value) => {
-      valuesByKey.set(key, value);
-    }),
-    setMany: defineMethod('write', entries => {
-      Object.entries(entries).forEach(([key, value]) => valuesByKey.set(key, value));
-    }),
+    setItem: defineMethod('write', (key, value) => setValues({ [key]: value })),
+    setMany: defineMethod('write', setValues),
     removeItem: defineMethod('write', key => {
       valuesByKey.delete(key);
     }),
@@ -49,7 +50,9 @@ export const createMemoryStorage = (initialEntries = {}) => {
     failReads: options => injectFault('read', options),
     /** Like `failReads`. Failing every write from some point on is what a killed app leaves. */
     failWrites: options => injectFault('write', options),
-    clearFaults: () => Object.assign(faults, { read: null, write: null }),
+    /** Fails every write of a value. Removals still work. */
+    fillDisk: () => Object.assign(faults, { isFull: true }),
+    clearFaults: () => Object.assign(faults, { read: null, write: null, isFull: false }),
     getReadCount: () => callCounts.read,
     getWriteCount: () => callCounts.write,
     getEntries: () => Object.fromEntries(valuesByKey),

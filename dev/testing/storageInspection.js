@@ -20,3 +20,22 @@ export const listOrphanKeys = storage => {
     ),
   ].map(([key]) => key);
 };
+
+/** Returns the entries of the chunks that include `searchText`, each without its second half. */
+export const truncateChunks = (storage, searchText = '') =>
+  Object.fromEntries(
+    listEntries(storage, CHUNK_KEY_PREFIX)
+      .filter(([, text]) => text.includes(searchText))
+      .map(([key, text]) => [key, text.slice(0, text.length / 2)])
+  );
+
+/** Returns the pages, in which each document that `isDamaged(collection, document)` is cut short. */
+export const damageDocuments = (storage, isDamaged) =>
+  Object.fromEntries(
+    listEntries(storage, PAGE_KEY_PREFIX).map(([key, text]) => {
+      const entryTexts = JSON.parse(text).map(entry =>
+        JSON.stringify(entry).slice(0, isDamaged(...entry) ? -10 : undefined)
+      );
+      return [key, `[${entryTexts.join(',')}]`];
+    })
+  );

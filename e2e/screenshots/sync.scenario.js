@@ -1,8 +1,12 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { buildItems, buildReminder } from '../../dev/testing/builders';
+import { damageDocuments, truncateChunks } from '../../dev/testing/storageInspection';
 import { getButton, getSheet, getText, openTab, pressButton } from '../support/app';
 import { expect, test } from '../support/fixtures';
 import { seedPhone } from '../support/seedPhone';
-import { captureScreen } from './captureScreen';
+import { reloadWithDamage } from '../support/storage';
+import { captureScreen, captureWithText } from './captureScreen';
 
 const LONG_NAME = 'Wedding collection, second floor display cases and reserve stock 2027-01-10';
 
@@ -15,6 +19,10 @@ const addEveryKindOfChange = async seeder => {
   const deletedList = await seeder.addList(buildItems(1), { name: LONG_NAME });
   await seeder.database.deleteStockList(deletedList.id);
 };
+
+const waitUntilSynced = page => expect(getButton(page, /^Sync: /)).toBeHidden();
+
+const failUploads = server => server.devApi.put('/faults', [{ method: 'PUT', status: 503 }]);
 
 test('Sync with nothing waiting', async ({ page }) => {
   await openTab(page, 'Settings');
@@ -55,4 +63,90 @@ test('Sync with a refused list', async ({ page, account, server }) => {
   await getButton(page, /12 items/).click();
   await expect(getText(page, 'Not synced')).toBeVisible();
   await captureScreen(page, 'list-detail-refused');
+});
+
+test('Sync on a slow connection', async ({ page, account }) => {
+  await page.route('**/chunks/1000', () => {});
+  await seedPhone({ page, account }, seeder => addShowroom(seeder, 5000));
+  await pressButton(page, /^Sync: /);
+  await getText(getSheet(page), 'Slow connection').waitFor({ timeout: 30000 });
+  await captureWithText(page, '20%', 'sync-slow');
+});
+
+test.describe(() => {
+  test.use({ isSubscribed: false });
+
+  test('Sync with a full account', async ({ page, account }) => {
+    const refusal = { status: 403, json: { code: 'quota_exceeded', message: 'Full.' } };
+    await page.route('**/api/sessions/*', route => route.fulfill(refusal));
+    await seedPhone({ page, account }, async seeder =>
+      seeder.addFinishedCheck(await addShowroom(seeder), [])
+    );
+    await pressButton(page, 'Sync: Your account is full · 1 change waiting');
+    await captureScreen(page, 'sync-full');
+
+    await pressButton(getSheet(page), /^Delete old checks/);
+    await pressButton(page, /Whole file/);
+    await captureWithText(page, 'Not synced', 'results-account-full');
+  });
+});
+
+test('Sync after the server was restored', async ({ page, account, server, openPhone }) => {
+  await server.devApi.post('/backup');
+  const otherPage = await openPhone();
+  await seedPhone({ page: otherPage, account }, async seeder => {
+    const list = await seeder.addList(buildItems(12), { name: LONG_NAME });
+    await seeder.addFinishedCheck(list, [], { ageMs: 3 * millisecondsInDay });
+  });
+  await getButton(page, /Whole file/).waitFor();
+  await otherPage.context().setOffline(true);
+
+  await server.devApi.post('/restore');
+  await page.route('**/chunks/0', () => {});
+  await page.reload();
+  await pressButton(page, /^Sync: Restoring your account/);
+  await captureWithText(page, '0%', 'sync-restoring');
+
+  await page.unrouteAll();
+  await page.reload();
+  await pressButton(page, 'Sync: Some work was not recovered');
+  await captureScreen(page, 'sync-incomplete');
+  await pressButton(getSheet(page), 'Close');
+  await pressButton(page, /Whole file/);
+  await captureWithText(page, 'These results were lost', 'results-lost');
+});
+
+test('Sync with a damaged list', async ({ page, account, server }) => {
+  await failUploads(server);
+  await seedPhone({ page, account }, addShowroom);
+  await reloadWithDamage(page, truncateChunks);
+  await server.devApi.put('/faults', []);
+  await pressButton(page, /^Sync: Some work is damaged/);
+  await captureScreen(page, 'sync-damaged');
+
+  await pressButton(getSheet(page), 'Close');
+  await getButton(page, /12 items/).click();
+  await captureWithText(page, 'the server has no copy', 'list-detail-damaged');
+});
+
+test('Launch with a damaged page and unsynced work', async ({ page, account, server }) => {
+  await failUploads(server);
+  await seedPhone({ page, account }, async seeder => {
+    const list = await addShowroom(seeder);
+    await seeder.addFinishedCheck(list, []);
+    await seeder.addPausedCheck(list, [buildItems(1)[0].epc]);
+  });
+  await reloadWithDamage(page, storage =>
+    damageDocuments(storage, (collection, { recordType }) =>
+      [collection, recordType].includes('scanSession')
+    )
+  );
+  await captureWithText(page, 'will be lost', 'launch-damaged-unsynced');
+});
+
+test('Launch with a damaged page and everything synced', async ({ page, account }) => {
+  await seedPhone({ page, account }, addShowroom);
+  await waitUntilSynced(page);
+  await reloadWithDamage(page, storage => damageDocuments(storage, () => true));
+  await captureWithText(page, 'None of your unsynced work', 'launch-damaged-synced');
 });

@@ -10,6 +10,7 @@ export const NETWORK_FAULT = {
   LOST_REQUEST: 'lostRequest',
   LOST_RESPONSE: 'lostResponse',
   SERVER_ERROR: 'serverError',
+  TIMEOUT: 'timeout',
 };
 
 const ignoreListener = () => () => {};
@@ -77,6 +78,12 @@ export class RuntimeClient {
     await this.launchApp();
   }
 
+  /** Accepts the launch page's offer to restore damaged data. */
+  async repairApp() {
+    await this.#host.repairAndStart();
+    this.#connectRuntime();
+  }
+
   async switchAccount(credentials) {
     this.credentials = credentials;
     await this.services.account.changeCredentials(credentials);
@@ -112,6 +119,7 @@ export class RuntimeClient {
     if (fault === NETWORK_FAULT.SERVER_ERROR) {
       throw new AxiosError(fault, AxiosError.ERR_BAD_RESPONSE, config, null, { status: 500 });
     }
+    if (fault === NETWORK_FAULT.TIMEOUT) throw new AxiosError(fault, AxiosError.ETIMEDOUT, config);
     if (fault !== NETWORK_FAULT.LOST_REQUEST) {
       this.requestLog.push(`${config.method.toUpperCase()} ${config.url}`);
       this.sentByteCount += Buffer.byteLength(config.data ?? '');

@@ -2,18 +2,21 @@ import { millisecondsInDay } from 'date-fns/constants';
 
 import { createChooser } from '../../dev/testing/createChooser';
 import { NOT_FOUND_CODE } from '../../src/database';
+import { selectSyncState, SYNC_STATE } from '../../src/selectors/syncSelectors';
 import { waitForTimeout } from '../../src/tasks';
 import { expectLatestEditsWon, expectNothingLost } from './editHistory';
 import { expect, test } from './fixtures';
 import { NETWORK_FAULT } from './RuntimeClient';
 import { importList, RANDOM_EDITS } from './randomEdits';
-import { readAccountData } from './readAccountData';
+import { readAccountData, readServerData } from './readAccountData';
+import { syncUntilSettled } from './syncUntilSettled';
 
 const SEED_COUNT = Number(process.env.SYNC_SEED_COUNT ?? 4);
 // Short rounds keep a later edit from hiding a wrong outcome.
 const ROUND_COUNT = 5;
 const STEPS_PER_ROUND = 12;
-const NETWORK_OUTCOMES = [...Object.values(NETWORK_FAULT), ...Array(17).fill(undefined)];
+const RESTORE_COUNT = 2;
+const NETWORK_OUTCOMES = [...Object.values(NETWORK_FAULT), ...Array(22).fill(undefined)];
 
 const DISRUPTIONS = [
   ({ phone }) => phone.setOnline(!phone.isOnline),
@@ -38,7 +41,7 @@ const runRandomStep = async (step, histories) => {
     // The other phone's deletion can arrive in the middle of an edit.
     if (error.code !== NOT_FOUND_CODE) throw error;
   }
-  expect(phone.state.sync.pendingChanges.filter(({ isRefused }) => isRefused)).toEqual([]);
+  expect(phone.state.sync.pendingChanges.filter(({ refusalCode }) => refusalCode)).toEqual([]);
   expect(phone.state.sync.errorCode).not.toBe('unexpected');
   await choose(PAUSES)(step);
 };
@@ -48,21 +51,27 @@ const syncWithoutFaults = async (phones, credentials) => {
     Object.assign(phone, { isOnline: true, chooseNetworkFault: null });
     await phone.switchAccount(credentials);
   }
-  // A pull can enqueue a deletion, which the other phone receives in the third round.
-  for (const phone of [...phones, ...phones, ...phones]) await phone.completeSync();
+  await syncUntilSettled(phones);
 };
 
-const expectConvergence = async (phones, newPhone, history) => {
-  await newPhone.completeSync();
-  const serverData = await readAccountData(newPhone);
-  await newPhone.stopApp();
-
+const expectConvergence = async (phones, serverData, history) => {
   for (const phone of phones) {
-    expect(phone.state.sync.pendingChanges).toEqual([]);
+    expect(selectSyncState(phone.state)).toBe(SYNC_STATE.SYNCED);
     expect(await readAccountData(phone)).toEqual(serverData);
   }
   expectNothingLost(history, serverData);
   if (phones.every(phone => phone.clockErrorMs === 0)) expectLatestEditsWon(history, serverData);
+};
+
+/** Returns dev routes by step number: one backup in the first half, and later restores of it. */
+const planServerActions = choose => {
+  const stepNumbers = [...Array(ROUND_COUNT * STEPS_PER_ROUND).keys()];
+  const backupStep = choose(stepNumbers.slice(0, stepNumbers.length / 2));
+  const chooseRestore = () => [choose(stepNumbers.slice(backupStep + 1)), '/restore'];
+  return new Map([
+    [backupStep, '/backup'],
+    ...Array.from({ length: RESTORE_COUNT }, chooseRestore),
+  ]);
 };
 
 for (let seed = 1; seed <= SEED_COUNT; seed += 1) {
@@ -74,6 +83,7 @@ for (let seed = 1; seed <= SEED_COUNT; seed += 1) {
     const accounts = [account, (await server.devApi.post('/accounts', {})).data];
     const histories = new Map(accounts.map(credentials => [credentials, []]));
     const phones = [await launchPhone(), await launchPhone({ clockErrorMs })];
+    const serverActions = planServerActions(choose);
     let stepTime = Date.now();
 
     for (let roundIndex = 0; roundIndex < ROUND_COUNT; roundIndex += 1) {
@@ -81,6 +91,8 @@ for (let seed = 1; seed <= SEED_COUNT; seed += 1) {
       choose(phones).setOnline(choose([true, false, false, false]));
 
       for (let stepIndex = 0; stepIndex < STEPS_PER_ROUND; stepIndex += 1) {
+        const serverAction = serverActions.get(roundIndex * STEPS_PER_ROUND + stepIndex);
+        if (serverAction) await server.devApi.post(serverAction);
         const phoneIndex = choose([0, 1]);
         const phone = phones[phoneIndex];
         stepTime += 1;
@@ -93,7 +105,7 @@ for (let seed = 1; seed <= SEED_COUNT; seed += 1) {
         await syncWithoutFaults(phones, credentials);
         await expectConvergence(
           phones,
-          await launchPhone({ credentials }),
+          await readServerData(launchPhone, { credentials }),
           histories.get(credentials)
         );
       }

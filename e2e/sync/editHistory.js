@@ -5,8 +5,10 @@ import { expect } from './fixtures';
  * @property {'snapshot'|'name'|'note'|'results'|'reminder'|'deletion'} kind
  * @property {string} id The record's ID. For a note, that of its list.
  * @property {number} phoneIndex
- * @property {any} [value]
+ * @property {any} [value] For a reminder, the fields that changed.
  */
+
+const REMINDER_FIELD_NAMES = ['listId', 'time', 'enabled', 'scheduledAt'];
 
 const findEdits = (history, kind, id) =>
   history.filter(edit => edit.kind === kind && (id === undefined || edit.id === id));
@@ -22,6 +24,12 @@ const listSurvivingIds = (history, kind) =>
 const listPossibleValues = edits => [
   ...new Map(edits.map(({ phoneIndex, value }) => [phoneIndex, value])).values(),
 ];
+
+/** Returns the edits of one field of a reminder, each with that field's value. */
+const findFieldEdits = (history, id, name) =>
+  findEdits(history, 'reminder', id)
+    .filter(({ value }) => name in value)
+    .map(edit => ({ ...edit, value: edit.value[name] }));
 
 export const expectNothingLost = (history, { lists, sessions, reminders }) => {
   expect(Object.keys(lists).sort()).toEqual(listSurvivingIds(history, 'snapshot'));
@@ -42,15 +50,26 @@ export const expectNothingLost = (history, { lists, sessions, reminders }) => {
     const edits = findEdits(history, 'reminder', id);
     const hasDeletedList = edits.some(({ value }) => isDeleted(history, value.listId));
     if (hasDeletedList && !reminders[id]) continue;
-    expect(listPossibleValues(edits)).toContainEqual(reminders[id]);
+    for (const name of REMINDER_FIELD_NAMES) {
+      expect(listPossibleValues(findFieldEdits(history, id, name))).toContain(reminders[id][name]);
+    }
     expect(lists).toHaveProperty([reminders[id].listId]);
   }
 };
 
 /** Holds only for correct clocks, because the test's edits are milliseconds apart. */
-export const expectLatestEditsWon = (history, { lists }) => {
-  for (const { id, items, notes } of Object.values(lists)) {
-    expect(items).toEqual(findEdits(history, 'snapshot', id).at(-1).value);
+export const expectLatestEditsWon = (history, { lists, reminders }) => {
+  for (const reminder of Object.values(reminders)) {
+    for (const name of REMINDER_FIELD_NAMES) {
+      expect(reminder[name]).toEqual(findFieldEdits(history, reminder.id, name).at(-1).value);
+    }
+  }
+
+  for (const { id, name, items, notes } of Object.values(lists)) {
+    const snapshots = findEdits(history, 'snapshot', id).map(({ value }) => value);
+    expect(items).toEqual(snapshots.at(-1));
+    const lastRename = findEdits(history, 'name', id).at(-1);
+    if (lastRename) expect(name).toBe(lastRename.value);
 
     const lastNotesByEpc = new Map(findEdits(history, 'note', id).map(({ value }) => value));
     for (const [epc, note] of lastNotesByEpc) {
@@ -58,7 +77,10 @@ export const expectLatestEditsWon = (history, { lists }) => {
         ({ value: { listId, results } }) =>
           listId === id && results.some(row => row.epc === epc && row.lastReadAt > note?.notedAt)
       );
-      if (laterReads.length === 0) expect(notes[epc] ?? null).toEqual(note);
+      const hasItem = snapshot => snapshot.some(item => item.epc === epc);
+      const canHaveEnded = laterReads.length > 0 || !snapshots.every(hasItem);
+      expect(canHaveEnded ? [note, null] : [note]).toContainEqual(notes[epc] ?? null);
+      if (!hasItem(items)) expect(notes[epc]).toBeUndefined();
       if (laterReads.some(edit => !isDeleted(history, edit.id))) expect(notes[epc]).toBeUndefined();
     }
   }

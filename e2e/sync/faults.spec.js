@@ -33,12 +33,14 @@ const makeEveryKindOfChange = async ({ database }) => {
 
 /** Syncs with a kill after `writeCount` storage writes, and returns whether the kill came first. */
 const syncUntilKilled = async (phone, writeCount) => {
+  const lastWriteNumber = phone.storage.getWriteCount() + writeCount;
   phone.storage.failWrites({ after: writeCount });
   phone.setOnline(true);
-  const error = await phone.attemptSync();
+  await phone.attemptSync();
+  const isKilled = phone.storage.getWriteCount() > lastWriteNumber;
   phone.setOnline(false);
   await phone.restartApp();
-  return error !== null;
+  return isKilled;
 };
 
 test('a kill at any storage write of a push loses nothing', async ({ server, launchPhone }) => {

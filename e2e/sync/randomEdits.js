@@ -1,3 +1,6 @@
+import { millisecondsInMinute, minutesInDay } from 'date-fns/constants';
+import { lightFormat } from 'date-fns/lightFormat';
+
 import {
   buildEpc,
   buildItems,
@@ -10,8 +13,8 @@ import { CATEGORY } from '../../src/domain/classification';
 import { NOTE_REASON } from '../../src/domain/records';
 
 /*
- * Each function makes one change and returns its `Edit`, or nothing if the phone has no record to
- * change. `choose(array)` picks an element by the seed, and `time` is unique and increasing.
+ * Each function makes one change and returns its `Edit`, or nothing if it changed nothing
+ * that the history checks. `choose(array)` picks an element by the seed, and `time` is unique and increasing.
  */
 
 const EPCS = [0, 1, 2].map(buildEpc);
@@ -33,8 +36,12 @@ const refreshList = async (step, { id }) => {
   return { kind: 'snapshot', id, value: items };
 };
 
+const confirmList = async ({ phone, time }, { id, snapshotId }) => {
+  await phone.database.confirmStockListItems(id, snapshotId, { lastRefreshedAt: time });
+};
+
 const renameList = async ({ phone, time }, { id }) => {
-  const { name } = await phone.database.renameStockList(id, `List ${time}`);
+  const { name } = await phone.database.renameStockList(id, `List ${time}`, time);
   return { kind: 'name', id, value: name };
 };
 
@@ -62,10 +69,15 @@ const markItemFound = async ({ phone, choose, time }, { id, listId, isStartedOnD
 };
 
 const saveReminder = async ({ phone, choose, time }, { id: listId }) => {
-  const previousReminder = choose([buildReminder(), ...Object.values(phone.state.reminders)]);
-  const reminder = { ...previousReminder, listId, scheduledAt: time };
-  await phone.database.saveReminder(reminder);
-  return { kind: 'reminder', id: reminder.id, value: reminder };
+  const previous = choose([null, ...Object.values(phone.state.reminders)]);
+  const edits = [
+    { enabled: !previous?.enabled },
+    { time: lightFormat((time % minutesInDay) * millisecondsInMinute, 'HH:mm') },
+  ];
+  if (previous?.listId !== listId) edits.push({ listId });
+  const fields = { ...(previous ? choose(edits) : buildReminder({ listId })), scheduledAt: time };
+  const { id } = await phone.database.saveReminder({ ...previous, ...fields }, previous);
+  return { kind: 'reminder', id, value: fields };
 };
 
 const createDeletion =
@@ -84,6 +96,7 @@ const applyToRandomRecord = (stateKey, editRecord) => async step => {
 export const RANDOM_EDITS = [
   importList,
   applyToRandomRecord('stockLists', refreshList),
+  applyToRandomRecord('stockLists', confirmList),
   ...[refreshList, renameList, changeNote, changeNote, finishSession, saveReminder]
     .flatMap(editList => [editList, editList])
     .map(editList => applyToRandomRecord('stockLists', editList)),

@@ -17,3 +17,12 @@ export const readAccountData = async phone => {
   }
   return data;
 };
+
+/** Returns what a phone that signs in now shows. */
+export const readServerData = async (launchPhone, properties) => {
+  const phone = await launchPhone(properties);
+  await phone.completeSync();
+  const data = await readAccountData(phone);
+  await phone.stopApp();
+  return data;
+};

@@ -1,6 +1,7 @@
 from fastapi import FastAPI
 
 from dev.account_router import router as account_router
+from dev.backup_router import create_backup_router
 from dev.control_router import router as control_router
 from dev.faults import FaultMiddleware
 from dev.sheet_router import create_sheet_router
@@ -26,6 +27,7 @@ def create_dev_app(settings: Settings, stand_ins: StandIns) -> FastAPI:
     app.state.stand_ins = stand_ins
     app.add_middleware(FaultMiddleware, faults=stand_ins.faults)
     app.include_router(account_router)
+    app.include_router(create_backup_router(settings.database_url))
     app.include_router(control_router)
     app.include_router(create_sheet_router())
     app.include_router(store_router)

@@ -63,7 +63,7 @@ def test_keeps_rows_in_every_table(client):
         ("stockLists", {"name": "Gold showroom", "mapping": {"epc": "EPC", "stockCode": "SKU"}}),
         ("scanSessions", {"filter": {"group": "Rings", "location": ""}, "finishedAt": 2000}),
         ("reminders", {"date": "2027-02-01", "time": "09:30"}),
-        ("tagNotes", {"reason": "other", "text": "On display"}),
+        ("tagNotes", {"note": build_note("other", text="On display"), "changedAt": 1000}),
         ("deletions", {"recordType": "stockList"}),
     ],
 )
@@ -103,3 +103,7 @@ def test_numbers_a_new_change_after_the_stored_ones(phone):
     phone.put_reminder(reminder)
 
     assert phone.get_changes(page["cursor"])["reminders"] == [reminder]
+
+
+def test_gives_its_history_a_checkpoint(phone):
+    assert "X-Checkpoint" in phone.send_request("GET", "/changes").headers

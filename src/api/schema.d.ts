@@ -638,6 +638,13 @@ export interface components {
     };
     /** ListRenameBody */
     ListRenameBody: {
+      /** Devicetime */
+      deviceTime: number;
+      /**
+       * Clockoffsetms
+       * @default 0
+       */
+      clockOffsetMs?: number;
       /**
        * Changeid
        * Format: uuid
@@ -645,14 +652,25 @@ export interface components {
       changeId: string;
       /** Changeversion */
       changeVersion: number;
+      /** Edittimes */
+      editTimes: {
+        [key: string]: number;
+      };
       /** Name */
       name: string;
     };
     /**
      * ListSaveBody
-     * @description The base is the `snapshotId` and `lastRefreshedAt` that the phone had last synced.
+     * @description Every refresh edits `source`. One that found no changes does not edit `items`.
      */
     ListSaveBody: {
+      /** Devicetime */
+      deviceTime: number;
+      /**
+       * Clockoffsetms
+       * @default 0
+       */
+      clockOffsetMs?: number;
       /**
        * Changeid
        * Format: uuid
@@ -660,13 +678,11 @@ export interface components {
       changeId: string;
       /** Changeversion */
       changeVersion: number;
+      /** Edittimes */
+      editTimes: {
+        [key: string]: number;
+      };
       stockList: components['schemas']['StockListFields'];
-      /** Basesnapshotid */
-      baseSnapshotId: string | null;
-      /** Baserefreshedat */
-      baseRefreshedAt?: number | null;
-      /** Devicetime */
-      deviceTime: number;
     };
     /** Note */
     Note: {
@@ -686,15 +702,25 @@ export interface components {
       epc: string[];
       /** Note */
       note?: (components['schemas']['Note'] | null)[] | null;
+      /** Changedat */
+      changedAt?: (number | null)[] | null;
     };
     /**
      * NoteSaveBody
-     * @description Sets the note of each tag, or removes it if it is `null`. The later `changedAt` wins.
+     * @description Sets the note of each tag, or removes it if it is `null`. The later change wins.
      *
-     *     With a `changedAt` of `null`, the rows are notes that a phone has ended. Each is removed only if
-     *     it is still the tag's note.
+     *     `changedAt` is the phone's time of a user's edit. If it is `null`, each row is in server time
+     *     and has its own `changedAt`, and at an equal time only a removal wins. A phone ends a note, or
+     *     uploads one again, that way.
      */
     NoteSaveBody: {
+      /** Devicetime */
+      deviceTime: number;
+      /**
+       * Clockoffsetms
+       * @default 0
+       */
+      clockOffsetMs?: number;
       /**
        * Changeid
        * Format: uuid
@@ -705,8 +731,6 @@ export interface components {
       columns: components['schemas']['NoteColumns'];
       /** Changedat */
       changedAt: number | null;
-      /** Devicetime */
-      deviceTime: number;
     };
     /** PendingPurchaseReport */
     PendingPurchaseReport: {
@@ -791,9 +815,20 @@ export interface components {
        * Format: uuid
        */
       id: string;
+      /** Edittimes */
+      editTimes: {
+        [key: string]: number;
+      };
     };
     /** ReminderSaveBody */
     ReminderSaveBody: {
+      /** Devicetime */
+      deviceTime: number;
+      /**
+       * Clockoffsetms
+       * @default 0
+       */
+      clockOffsetMs?: number;
       /**
        * Changeid
        * Format: uuid
@@ -801,6 +836,10 @@ export interface components {
       changeId: string;
       /** Changeversion */
       changeVersion: number;
+      /** Edittimes */
+      editTimes: {
+        [key: string]: number;
+      };
       reminder: components['schemas']['ReminderFields'];
     };
     /**
@@ -878,10 +917,15 @@ export interface components {
      */
     ResultUpdateBody: {
       columns: components['schemas']['ResultColumns'];
-      scanSession: components['schemas']['ScanSessionFields'];
-      deviceClock?: components['schemas']['SessionClock'] | null;
       /** Devicetime */
       deviceTime: number;
+      /**
+       * Clockoffsetms
+       * @default 0
+       */
+      clockOffsetMs?: number;
+      scanSession: components['schemas']['ScanSessionFields'];
+      deviceClock?: components['schemas']['SessionClock'] | null;
       /** Rowindexes */
       rowIndexes: number[];
     };
@@ -978,10 +1022,15 @@ export interface components {
      * @description `deviceClock` is the record's, when a phone uploads a revision again after a restore.
      */
     SessionSaveBody: {
-      scanSession: components['schemas']['ScanSessionFields'];
-      deviceClock?: components['schemas']['SessionClock'] | null;
       /** Devicetime */
       deviceTime: number;
+      /**
+       * Clockoffsetms
+       * @default 0
+       */
+      clockOffsetMs?: number;
+      scanSession: components['schemas']['ScanSessionFields'];
+      deviceClock?: components['schemas']['SessionClock'] | null;
     };
     /** SignInBody */
     SignInBody: {
@@ -1075,6 +1124,10 @@ export interface components {
        * Format: uuid
        */
       id: string;
+      /** Edittimes */
+      editTimes: {
+        [key: string]: number;
+      };
     };
     /**
      * Store
@@ -1088,7 +1141,7 @@ export interface components {
     SubscriptionStatus: 'none' | 'active' | 'pending' | 'expired';
     /**
      * TagNoteChange
-     * @description A `reason` of `null` means that the tag has no note any more.
+     * @description A `note` of `null` means that the tag has no note any more.
      */
     TagNoteChange: {
       /**
@@ -1098,12 +1151,9 @@ export interface components {
       listId: string;
       /** Epc */
       epc: string;
-      /** Reason */
-      reason: ('sold' | 'repair' | 'loan' | 'other' | 'notStock') | null;
-      /** Text */
-      text: string | null;
-      /** Notedat */
-      notedAt: number | null;
+      note: components['schemas']['Note'] | null;
+      /** Changedat */
+      changedAt: number;
     };
     /**
      * UploadState
@@ -2132,6 +2182,15 @@ export interface operations {
           'application/json': components['schemas']['ErrorBody'];
         };
       };
+      /** @description `checkpoint_unknown`: X-Checkpoint is from a history that the server no longer has. The phone must reconcile. */
+      412: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
       /** @description `body_too_large`: The request body exceeds 2 MiB, before or after gzip decompression. */
       413: {
         headers: {
@@ -2165,6 +2224,8 @@ export interface operations {
     parameters: {
       query?: never;
       header?: {
+        /** @description The last X-Checkpoint that the phone received. */
+        'x-checkpoint'?: string | null;
         'x-protocol-version'?: string;
       };
       path: {
@@ -2241,6 +2302,15 @@ export interface operations {
           'application/json': components['schemas']['ErrorBody'];
         };
       };
+      /** @description `checkpoint_unknown`: X-Checkpoint is from a history that the server no longer has. The phone must reconcile. */
+      412: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
       /** @description `body_too_large`: The request body exceeds 2 MiB, before or after gzip decompression. */
       413: {
         headers: {
@@ -2274,6 +2344,8 @@ export interface operations {
     parameters: {
       query?: never;
       header?: {
+        /** @description The last X-Checkpoint that the phone received. */
+        'x-checkpoint'?: string | null;
         'x-protocol-version'?: string;
       };
       path: {
@@ -2326,6 +2398,15 @@ export interface operations {
           'application/json': components['schemas']['ErrorBody'];
         };
       };
+      /** @description `checkpoint_unknown`: X-Checkpoint is from a history that the server no longer has. The phone must reconcile. */
+      412: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
       /** @description `body_too_large`: The request body exceeds 2 MiB, before or after gzip decompression. */
       413: {
         headers: {
@@ -2359,6 +2440,8 @@ export interface operations {
     parameters: {
       query?: never;
       header?: {
+        /** @description The last X-Checkpoint that the phone received. */
+        'x-checkpoint'?: string | null;
         'x-protocol-version'?: string;
       };
       path: {
@@ -2408,6 +2491,15 @@ export interface operations {
       };
       /** @description `request_timeout`: The request body did not arrive within BODY_TIMEOUT_SECONDS. */
       408: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `checkpoint_unknown`: X-Checkpoint is from a history that the server no longer has. The phone must reconcile. */
+      412: {
         headers: {
           [name: string]: unknown;
         };
@@ -2525,6 +2617,15 @@ export interface operations {
           'application/json': components['schemas']['ErrorBody'];
         };
       };
+      /** @description `checkpoint_unknown`: X-Checkpoint is from a history that the server no longer has. The phone must reconcile. */
+      412: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
       /** @description `body_too_large`: The request body exceeds 2 MiB, before or after gzip decompression. */
       413: {
         headers: {
@@ -2561,6 +2662,8 @@ export interface operations {
         limit?: number;
       };
       header?: {
+        /** @description The last X-Checkpoint that the phone received. */
+        'x-checkpoint'?: string | null;
         'x-protocol-version'?: string;
       };
       path: {
@@ -2608,6 +2711,15 @@ export interface operations {
       };
       /** @description `request_timeout`: The request body did not arrive within BODY_TIMEOUT_SECONDS. */
       408: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `checkpoint_unknown`: X-Checkpoint is from a history that the server no longer has. The phone must reconcile. */
+      412: {
         headers: {
           [name: string]: unknown;
         };
@@ -2700,6 +2812,15 @@ export interface operations {
           'application/json': components['schemas']['ErrorBody'];
         };
       };
+      /** @description `checkpoint_unknown`: X-Checkpoint is from a history that the server no longer has. The phone must reconcile. */
+      412: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
       /** @description `body_too_large`: The request body exceeds 2 MiB, before or after gzip decompression. */
       413: {
         headers: {
@@ -2733,6 +2854,8 @@ export interface operations {
     parameters: {
       query?: never;
       header?: {
+        /** @description The last X-Checkpoint that the phone received. */
+        'x-checkpoint'?: string | null;
         'x-protocol-version'?: string;
       };
       path: {
@@ -2809,6 +2932,15 @@ export interface operations {
           'application/json': components['schemas']['ErrorBody'];
         };
       };
+      /** @description `checkpoint_unknown`: X-Checkpoint is from a history that the server no longer has. The phone must reconcile. */
+      412: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
       /** @description `body_too_large`: The request body exceeds 2 MiB, before or after gzip decompression. */
       413: {
         headers: {
@@ -2842,6 +2974,8 @@ export interface operations {
     parameters: {
       query?: never;
       header?: {
+        /** @description The last X-Checkpoint that the phone received. */
+        'x-checkpoint'?: string | null;
         'x-protocol-version'?: string;
       };
       path: {
@@ -2887,6 +3021,15 @@ export interface operations {
       };
       /** @description `request_timeout`: The request body did not arrive within BODY_TIMEOUT_SECONDS. */
       408: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `checkpoint_unknown`: X-Checkpoint is from a history that the server no longer has. The phone must reconcile. */
+      412: {
         headers: {
           [name: string]: unknown;
         };
@@ -3006,6 +3149,15 @@ export interface operations {
           'application/json': components['schemas']['ErrorBody'];
         };
       };
+      /** @description `checkpoint_unknown`: X-Checkpoint is from a history that the server no longer has. The phone must reconcile. */
+      412: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
       /** @description `body_too_large`: The request body exceeds 2 MiB, before or after gzip decompression. */
       413: {
         headers: {
@@ -3043,6 +3195,8 @@ export interface operations {
         limit?: number;
       };
       header?: {
+        /** @description The last X-Checkpoint that the phone received. */
+        'x-checkpoint'?: string | null;
         'x-protocol-version'?: string;
       };
       path: {
@@ -3097,6 +3251,15 @@ export interface operations {
           'application/json': components['schemas']['ErrorBody'];
         };
       };
+      /** @description `checkpoint_unknown`: X-Checkpoint is from a history that the server no longer has. The phone must reconcile. */
+      412: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
       /** @description `body_too_large`: The request body exceeds 2 MiB, before or after gzip decompression. */
       413: {
         headers: {
@@ -3130,6 +3293,8 @@ export interface operations {
     parameters: {
       query?: never;
       header?: {
+        /** @description The last X-Checkpoint that the phone received. */
+        'x-checkpoint'?: string | null;
         'x-protocol-version'?: string;
       };
       path: {
@@ -3197,6 +3362,15 @@ export interface operations {
       };
       /** @description `upload_conflict`: The request does not continue the upload or revision that the server holds. */
       409: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `checkpoint_unknown`: X-Checkpoint is from a history that the server no longer has. The phone must reconcile. */
+      412: {
         headers: {
           [name: string]: unknown;
         };
@@ -3289,6 +3463,15 @@ export interface operations {
           'application/json': components['schemas']['ErrorBody'];
         };
       };
+      /** @description `checkpoint_unknown`: X-Checkpoint is from a history that the server no longer has. The phone must reconcile. */
+      412: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
       /** @description `body_too_large`: The request body exceeds 2 MiB, before or after gzip decompression. */
       413: {
         headers: {
@@ -3322,6 +3505,8 @@ export interface operations {
     parameters: {
       query?: never;
       header?: {
+        /** @description The last X-Checkpoint that the phone received. */
+        'x-checkpoint'?: string | null;
         'x-protocol-version'?: string;
       };
       path: {
@@ -3387,6 +3572,15 @@ export interface operations {
           'application/json': components['schemas']['ErrorBody'];
         };
       };
+      /** @description `checkpoint_unknown`: X-Checkpoint is from a history that the server no longer has. The phone must reconcile. */
+      412: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
       /** @description `body_too_large`: The request body exceeds 2 MiB, before or after gzip decompression. */
       413: {
         headers: {
@@ -3420,6 +3614,8 @@ export interface operations {
     parameters: {
       query?: never;
       header?: {
+        /** @description The last X-Checkpoint that the phone received. */
+        'x-checkpoint'?: string | null;
         'x-protocol-version'?: string;
       };
       path: {
@@ -3472,6 +3668,15 @@ export interface operations {
           'application/json': components['schemas']['ErrorBody'];
         };
       };
+      /** @description `checkpoint_unknown`: X-Checkpoint is from a history that the server no longer has. The phone must reconcile. */
+      412: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
       /** @description `body_too_large`: The request body exceeds 2 MiB, before or after gzip decompression. */
       413: {
         headers: {
@@ -3505,6 +3710,8 @@ export interface operations {
     parameters: {
       query?: never;
       header?: {
+        /** @description The last X-Checkpoint that the phone received. */
+        'x-checkpoint'?: string | null;
         'x-protocol-version'?: string;
       };
       path: {
@@ -3570,6 +3777,15 @@ export interface operations {
           'application/json': components['schemas']['ErrorBody'];
         };
       };
+      /** @description `checkpoint_unknown`: X-Checkpoint is from a history that the server no longer has. The phone must reconcile. */
+      412: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
       /** @description `body_too_large`: The request body exceeds 2 MiB, before or after gzip decompression. */
       413: {
         headers: {
@@ -3603,9 +3819,14 @@ export interface operations {
     parameters: {
       query?: {
         cursor?: number;
+        limit?: number;
+        skipRemovedNotes?: boolean;
         deviceTime?: number | null;
+        clockOffsetMs?: number;
       };
       header?: {
+        /** @description The last X-Checkpoint that the phone received. */
+        'x-checkpoint'?: string | null;
         'x-protocol-version'?: string;
       };
       path?: never;
@@ -3642,6 +3863,15 @@ export interface operations {
       };
       /** @description `request_timeout`: The request body did not arrive within BODY_TIMEOUT_SECONDS. */
       408: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `checkpoint_unknown`: X-Checkpoint is from a history that the server no longer has. The phone must reconcile. */
+      412: {
         headers: {
           [name: string]: unknown;
         };

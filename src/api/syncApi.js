@@ -6,72 +6,92 @@ const PATHS_BY_RECORD_TYPE = {
   [RECORD_TYPE.REMINDER]: '/reminders',
 };
 
+const CHECKPOINT_HEADER = 'x-checkpoint';
 // React Native compresses a text body that has this header, outside the JavaScript thread.
 export const GZIP_HEADERS = { 'Content-Encoding': 'gzip' };
 
 const getData = response => response.data;
 
-/** @param {import('axios').AxiosInstance} api */
-export const createSyncApi = api => ({
-  /** @returns {Promise<import('./schema').ChangePage>} */
-  fetchChanges: (cursor, deviceTime) =>
-    api.get('/changes', { params: { cursor, deviceTime } }).then(getData),
-
-  /** @returns {Promise<import('./schema').ItemChunk>} */
-  fetchItems: (snapshotId, { offset, limit }, signal) =>
-    api.get(`/snapshots/${snapshotId}/items`, { params: { offset, limit }, signal }).then(getData),
-
-  /** @returns {Promise<import('./schema').ResultChunk>} */
-  fetchResults: (sessionId, { offset, limit, revision }, signal) =>
-    api
-      .get(`/sessions/${sessionId}/results`, { params: { offset, limit, revision }, signal })
-      .then(getData),
-
+/**
+ * @param {import('axios').AxiosInstance} api
+ * @param {{ getCheckpoint: () => ?string, saveCheckpoint: (checkpoint: string) => Promise }} history
+ */
+export const createSyncApi = (api, { getCheckpoint, saveCheckpoint }) => {
   /**
-   * @param {import('./schema').ListSaveBody} body
-   * @returns {Promise<import('./schema').UploadState>}
+   * The server refuses the request unless it still has the history of the phone's checkpoint. Such
+   * requests must not overlap, so that each new checkpoint includes the previous one.
    */
-  saveList: (listId, body) => api.put(`/lists/${listId}`, body).then(getData),
+  const sendInHistory = async (method, url, { headers, ...config } = {}) => {
+    const response = await api.request({
+      ...config,
+      method,
+      url,
+      headers: { ...headers, [CHECKPOINT_HEADER]: getCheckpoint() },
+    });
+    const checkpoint = response.headers[CHECKPOINT_HEADER];
+    if (checkpoint) await saveCheckpoint(checkpoint);
+    return response.data;
+  };
 
-  /**
-   * @param {import('./schema').ItemChunk} body
-   * @returns {Promise<import('./schema').UploadState>}
-   */
-  uploadItems: ({ snapshotId }, offset, body) =>
-    api
-      .put(`/snapshots/${snapshotId}/chunks/${offset}`, body, { headers: GZIP_HEADERS })
-      .then(getData),
+  const uploadChunk = (url, data, params) =>
+    api.request({ method: 'put', url, data, params, headers: GZIP_HEADERS }).then(getData);
 
-  /** @param {import('./schema').ListRenameBody} body */
-  renameList: (listId, body) => api.put(`/lists/${listId}/name`, body),
+  const fetchChunk = (url, params, signal) =>
+    api.request({ method: 'get', url, params, signal }).then(getData);
 
-  /** @param {import('./schema').NoteSaveBody} body */
-  saveNotes: (listId, body) => api.patch(`/lists/${listId}/notes`, body, { headers: GZIP_HEADERS }),
+  return {
+    /** @returns {Promise<import('./schema').ChangePage>} */
+    fetchChanges: params => sendInHistory('get', '/changes', { params }),
 
-  /**
-   * @param {import('./schema').SessionSaveBody} body
-   * @returns {Promise<import('./schema').UploadState>}
-   */
-  saveSession: (sessionId, body) => api.put(`/sessions/${sessionId}`, body).then(getData),
+    /** @returns {Promise<import('./schema').ItemChunk>} */
+    fetchItems: (snapshotId, { offset, limit }, signal) =>
+      fetchChunk(`/snapshots/${snapshotId}/items`, { offset, limit }, signal),
 
-  /**
-   * @param {import('./schema').ResultChunk} body
-   * @returns {Promise<import('./schema').UploadState>}
-   */
-  uploadResults: ({ id, revision }, offset, body) =>
-    api
-      .put(`/sessions/${id}/chunks/${offset}`, body, {
-        params: { revision },
-        headers: GZIP_HEADERS,
-      })
-      .then(getData),
+    /** @returns {Promise<import('./schema').ResultChunk>} */
+    fetchResults: (sessionId, { offset, limit, revision }, signal) =>
+      fetchChunk(`/sessions/${sessionId}/results`, { offset, limit, revision }, signal),
 
-  /** @param {import('./schema').ResultUpdateBody} body */
-  updateResults: (sessionId, body) =>
-    api.patch(`/sessions/${sessionId}/results`, body, { headers: GZIP_HEADERS }),
+    /**
+     * @param {import('./schema').ListSaveBody} data
+     * @returns {Promise<import('./schema').UploadState>}
+     */
+    saveList: (listId, data) => sendInHistory('put', `/lists/${listId}`, { data }),
 
-  /** @param {import('./schema').ReminderSaveBody} body */
-  saveReminder: (reminderId, body) => api.put(`/reminders/${reminderId}`, body),
+    /**
+     * @param {import('./schema').ItemChunk} data
+     * @returns {Promise<import('./schema').UploadState>}
+     */
+    uploadItems: ({ snapshotId }, offset, data) =>
+      uploadChunk(`/snapshots/${snapshotId}/chunks/${offset}`, data),
 
-  deleteRecord: (recordType, id) => api.delete(`${PATHS_BY_RECORD_TYPE[recordType]}/${id}`),
-});
+    /** @param {import('./schema').ListRenameBody} data */
+    renameList: (listId, data) => sendInHistory('put', `/lists/${listId}/name`, { data }),
+
+    /** @param {import('./schema').NoteSaveBody} data */
+    saveNotes: (listId, data) =>
+      sendInHistory('patch', `/lists/${listId}/notes`, { data, headers: GZIP_HEADERS }),
+
+    /**
+     * @param {import('./schema').SessionSaveBody} data
+     * @returns {Promise<import('./schema').UploadState>}
+     */
+    saveSession: (sessionId, data) => sendInHistory('put', `/sessions/${sessionId}`, { data }),
+
+    /**
+     * @param {import('./schema').ResultChunk} data
+     * @returns {Promise<import('./schema').UploadState>}
+     */
+    uploadResults: ({ id, revision }, offset, data) =>
+      uploadChunk(`/sessions/${id}/chunks/${offset}`, data, { revision }),
+
+    /** @param {import('./schema').ResultUpdateBody} data */
+    updateResults: (sessionId, data) =>
+      sendInHistory('patch', `/sessions/${sessionId}/results`, { data, headers: GZIP_HEADERS }),
+
+    /** @param {import('./schema').ReminderSaveBody} data */
+    saveReminder: (reminderId, data) => sendInHistory('put', `/reminders/${reminderId}`, { data }),
+
+    deleteRecord: (recordType, id) =>
+      sendInHistory('delete', `${PATHS_BY_RECORD_TYPE[recordType]}/${id}`),
+  };
+};

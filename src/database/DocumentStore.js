@@ -3,21 +3,18 @@ import { v4 as createUuid } from 'uuid';
 
 import { AppError } from '../domain/AppError';
 import { createEvent } from '../tasks';
-import { createDamageError, WRITE_FAILED_CODE } from './accountStorage';
-import {
-  CHUNK_KEY_PREFIX,
-  FORMAT_VERSION_KEY,
-  getChunkKey,
-  getDocumentKey,
-  PAGE_KEY_PREFIX,
-} from './format';
+import { createDamageError, parseValue, WRITE_FAILED_CODE } from './accountStorage';
+import { FORMAT_VERSION_KEY, getChunkKey, UNSYNCED_WORK_KEY } from './format';
+import { GarbageTracker } from './GarbageTracker';
 import { PageTable } from './PageTable';
-import { Transaction } from './Transaction';
+import { readPages } from './readPages';
+import { FULL_DISK_POLICY, Transaction } from './Transaction';
+import { listUnsyncedWork } from './unsyncedWork';
 
 /**
  * @typedef {object} Writer
  * @property {(text: string) => Promise<string>} writeChunk Resolves to the chunk's ID.
- * @property {(build: (transaction: Transaction) => any) => Promise<any>} runTransaction
+ * @property {DocumentStore['runTransaction']} runTransaction
  */
 
 /**
@@ -26,11 +23,14 @@ import { Transaction } from './Transaction';
  */
 export class DocumentStore {
   formatVersion;
+  /** @type {?(transaction: Transaction, chunkId: string) => void} Runs for a damaged chunk. */
+  repairChunk = null;
   #storage;
   #documentsByCollection = new Map();
+  #deferredChangesByKey = new Map();
+  #unsyncedWorkText = null;
   #pageTable = new PageTable();
-  #referenceCountsByChunkKey = new Map();
-  #garbageKeys = new Set();
+  #garbage = new GarbageTracker();
   #activeWrites = new Set();
   #commitEvent = createEvent();
   #transactionMutex = new Mutex();
@@ -41,26 +41,22 @@ export class DocumentStore {
     this.#storage = accountStorage;
   }
 
-  /** Storage without data counts as being in `latestFormatVersion`. */
+  /** With `isDamaged`, the store holds the readable documents, and a write discards the others. */
   async load(latestFormatVersion) {
-    const [storedVersion] = await this.#storage.readValues([FORMAT_VERSION_KEY]);
-    this.formatVersion = storedVersion ?? latestFormatVersion;
-    if (this.formatVersion > latestFormatVersion) {
-      const message = `formatVersion must be at most ${latestFormatVersion}, found ${storedVersion}`;
-      throw new AppError('storage_format_unsupported', message);
-    }
-
-    const keys = await this.#storage.listKeys();
-    const pageKeys = keys.filter(key => key.startsWith(PAGE_KEY_PREFIX));
-    const pageContents = await this.#storage.readValues(pageKeys);
+    const { formatVersion, pages, chunkKeys, isDamaged } = await readPages(
+      this.#storage,
+      latestFormatVersion
+    );
+    this.formatVersion = formatVersion;
     // A chunk counts as garbage until a document references it.
-    this.#garbageKeys = new Set(keys.filter(key => key.startsWith(CHUNK_KEY_PREFIX)));
-    pageContents.forEach((entries, index) => {
-      this.#addPage({ key: pageKeys[index], entries: entries ?? [] });
-      entries?.forEach(([collection, document]) =>
+    chunkKeys.forEach(key => this.#garbage.addGarbage(key));
+    for (const page of pages) {
+      this.#addPage(page);
+      page.entries.forEach(([collection, document]) =>
         this.#applyChange({ collection, id: document.id, document })
       );
-    });
+    }
+    return { isDamaged };
   }
 
   get(collection, id) {
@@ -81,29 +77,40 @@ export class DocumentStore {
   }
 
   async readChunk(chunkId) {
-    const [columns] = await this.retainChunks([chunkId], () =>
-      this.#storage.readValues([getChunkKey(chunkId)])
+    const [text] = await this.retainChunks([chunkId], () =>
+      this.#storage.readTexts([getChunkKey(chunkId)])
     );
-    if (!columns) throw createDamageError(`Chunk ${chunkId} does not exist`);
-    return columns;
+    const columns = parseValue(text);
+    if (columns) return columns;
+
+    if (this.repairChunk) {
+      await this.runTransaction(
+        transaction => this.repairChunk(transaction, chunkId),
+        FULL_DISK_POLICY.DEFER
+      );
+    }
+    throw createDamageError(`Chunk ${chunkId} does not exist or is not JSON`);
   }
 
   /** Keeps `chunkIds` in storage while `operation` runs, even if their document is deleted. */
   async retainChunks(chunkIds, operation) {
-    this.#addReferences(chunkIds, 1);
+    this.#garbage.addReferences(chunkIds, 1);
     try {
       return await operation();
     } finally {
-      this.#addReferences(chunkIds, -1);
+      this.#garbage.addReferences(chunkIds, -1);
     }
   }
 
   /**
    * Calls the synchronous `build(transaction)` on the current state, stores its changes atomically,
    * and resolves to its result. Even without changes, it then removes the unreferenced chunks.
+   *
+   * @param {(transaction: Transaction) => any} build
+   * @param {string} [fullDiskPolicy] A `FULL_DISK_POLICY` value.
    */
-  runTransaction(build) {
-    return this.#trackWrite(() => this.#commitExclusively(build));
+  runTransaction(build, fullDiskPolicy) {
+    return this.#trackWrite(() => this.#commitExclusively(build, fullDiskPolicy));
   }
 
   /**
@@ -117,18 +124,20 @@ export class DocumentStore {
     const writeChunk = async text => {
       const chunkId = createUuid();
       writtenChunkIds.push(chunkId);
-      this.#addReferences([chunkId], 1);
+      this.#garbage.addReferences([chunkId], 1);
       await this.#storage.writeTexts([[getChunkKey(chunkId), text]]);
       return chunkId;
     };
-    const writer = { writeChunk, runTransaction: build => this.#commitExclusively(build) };
+    const runTransaction = (build, policy) => this.#commitExclusively(build, policy);
 
     return this.#trackWrite(async () => {
       try {
-        return await this.#bulkWriteMutex.runExclusive(() => operation(writer));
+        return await this.#bulkWriteMutex.runExclusive(() =>
+          operation({ writeChunk, runTransaction })
+        );
       } finally {
-        this.#addReferences(writtenChunkIds, -1);
-        await this.#transactionMutex.runExclusive(() => this.#removeGarbage());
+        this.#garbage.addReferences(writtenChunkIds, -1);
+        await this.#transactionMutex.runExclusive(() => this.#garbage.removeGarbage(this.#storage));
       }
     });
   }
@@ -145,26 +154,23 @@ export class DocumentStore {
     return activeWrite.finally(() => this.#activeWrites.delete(activeWrite));
   }
 
-  #commitExclusively(build) {
+  #commitExclusively(build, fullDiskPolicy) {
     return this.#transactionMutex.runExclusive(() =>
-      this.#commitTransaction(build).finally(() => this.#removeGarbage())
+      this.#commitTransaction(build, fullDiskPolicy).finally(() =>
+        this.#garbage.removeGarbage(this.#storage)
+      )
     );
   }
 
-  async #commitTransaction(build) {
+  async #commitTransaction(build, fullDiskPolicy) {
     const transaction = new Transaction(this);
     const result = build(transaction);
     const isMigration = transaction.formatVersion !== this.formatVersion;
     if (transaction.changesByKey.size === 0 && !isMigration) return result;
 
-    const pageWrites = this.#pageTable.repackPages(transaction.changesByKey);
-    await this.#storage.writeTexts([
-      [FORMAT_VERSION_KEY, String(transaction.formatVersion)],
-      ...transaction.chunkEntries,
-      ...pageWrites.map(({ page, text }) => [page.key, text]),
-    ]);
-    this.formatVersion = transaction.formatVersion;
-    pageWrites.forEach(({ page }) => this.#addPage(page));
+    await this.#writeTransaction(transaction).catch(error =>
+      this.#recoverFromFullDisk(transaction, fullDiskPolicy, error)
+    );
     const changes = [...transaction.changesByKey.values()];
     changes.forEach(change => this.#applyChange(change));
     transaction.commitCallbacks.forEach(callback => callback());
@@ -172,45 +178,55 @@ export class DocumentStore {
     return result;
   }
 
-  async #removeGarbage() {
-    const keys = [...this.#garbageKeys];
-    try {
-      await this.#storage.removeKeys(keys);
-      keys.forEach(key => this.#garbageKeys.delete(key));
-    } catch {
-      // The outcome of the write does not depend on this, and the next write tries again.
-    }
+  async #writeTransaction(transaction) {
+    const changesByKey = new Map([...this.#deferredChangesByKey, ...transaction.changesByKey]);
+    const pageWrites = this.#pageTable.repackPages(changesByKey);
+    const workText = JSON.stringify(listUnsyncedWork(transaction));
+    await this.#storage.writeTexts([
+      [FORMAT_VERSION_KEY, String(transaction.formatVersion)],
+      ...(workText === this.#unsyncedWorkText ? [] : [[UNSYNCED_WORK_KEY, workText]]),
+      ...transaction.chunkEntries,
+      ...pageWrites.map(({ page, text }) => [page.key, text]),
+    ]);
+
+    this.formatVersion = transaction.formatVersion;
+    this.#unsyncedWorkText = workText;
+    this.#deferredChangesByKey.clear();
+    this.#garbage.clearProtection();
+    pageWrites.forEach(({ page }) => this.#addPage(page));
+    changesByKey.forEach(({ document }, key) => document || this.#pageTable.removeDocument(key));
+  }
+
+  async #recoverFromFullDisk(transaction, fullDiskPolicy, writeError) {
+    const oldChunkIds = [...transaction.changesByKey.values()].flatMap(
+      ({ collection, id }) => this.get(collection, id)?.chunkIds ?? []
+    );
+    const deferChanges = () => {
+      transaction.changesByKey.forEach((change, key) =>
+        this.#deferredChangesByKey.set(key, change)
+      );
+      this.#garbage.protectChunks(oldChunkIds);
+    };
+
+    if (fullDiskPolicy === FULL_DISK_POLICY.DEFER) return deferChanges();
+    const freedKeys = this.#garbage.listFreedKeys(oldChunkIds);
+    if (fullDiskPolicy !== FULL_DISK_POLICY.FREE_SPACE || freedKeys.length === 0) throw writeError;
+    await this.#storage.removeKeys(freedKeys);
+    return this.#writeTransaction(transaction).catch(deferChanges);
   }
 
   #addPage(page) {
     this.#pageTable.addPage(page);
     // `setMany` cannot remove a key, so a page is first stored empty.
-    if (page.entries.length === 0) this.#garbageKeys.add(page.key);
+    if (page.entries.length === 0 && !page.isDamaged) this.#garbage.addGarbage(page.key);
   }
 
   #applyChange({ collection, id, document }) {
     const documents = this.#getCollection(collection);
-    this.#addReferences(document?.chunkIds ?? [], 1);
-    this.#addReferences(documents.get(id)?.chunkIds ?? [], -1);
-    if (document) {
-      documents.set(id, document);
-    } else {
-      documents.delete(id);
-      this.#pageTable.removeDocument(getDocumentKey(collection, id));
-    }
-  }
-
-  #addReferences(chunkIds, increment) {
-    for (const key of chunkIds.map(getChunkKey)) {
-      const referenceCount = (this.#referenceCountsByChunkKey.get(key) ?? 0) + increment;
-      if (referenceCount > 0) {
-        this.#referenceCountsByChunkKey.set(key, referenceCount);
-        this.#garbageKeys.delete(key);
-      } else {
-        this.#referenceCountsByChunkKey.delete(key);
-        this.#garbageKeys.add(key);
-      }
-    }
+    this.#garbage.addReferences(document?.chunkIds ?? [], 1);
+    this.#garbage.addReferences(documents.get(id)?.chunkIds ?? [], -1);
+    if (document) documents.set(id, document);
+    else documents.delete(id);
   }
 
   #getCollection(collection) {

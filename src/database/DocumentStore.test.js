@@ -76,5 +76,8 @@ it('removes the pages of deleted documents', async () => {
     IDS.map(id => [id, 0])
   );
 
-  expect(await storage.getAllKeys()).toEqual(['account/account-1/formatVersion']);
+  expect(await storage.getAllKeys()).toEqual([
+    'account/account-1/formatVersion',
+    'account/account-1/unsyncedWork',
+  ]);
 });

@@ -1,3 +1,5 @@
+import { AppError } from '../domain/AppError';
+import { catchDamage } from './accountStorage';
 import { forEachChunk, splitArray } from './chunks';
 import { COLLECTION } from './format';
 import { TAG_READ_CODEC } from './rowCodecs';
@@ -36,14 +38,22 @@ export class Journal {
     this.#store = store;
   }
 
+  /** Rejects once if segments are damaged. They are dropped, so the next call opens the rest. */
   static async open(store, sessionId, options) {
     const journal = new Journal(store);
     const chunkIds = store.get(COLLECTION.JOURNAL, sessionId)?.chunkIds ?? [];
     await store.retainChunks(chunkIds, () =>
       forEachChunk(chunkIds, options, async chunkId => {
-        journal.#addSegment(chunkId, TAG_READ_CODEC.decode(await store.readChunk(chunkId)));
+        const columns = await catchDamage(store.readChunk(chunkId), () => null);
+        if (columns) journal.#addSegment(chunkId, TAG_READ_CODEC.decode(columns));
       })
     );
+    if (journal.#segments.length < chunkIds.length) {
+      throw new AppError(
+        'reads_damaged',
+        `The journal of session ${sessionId} had damaged segments`
+      );
+    }
     return journal;
   }
 

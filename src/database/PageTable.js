@@ -9,6 +9,7 @@ export const MAX_PAGE_BYTES = 64 * 1024;
  * @typedef {object} Page One stored value.
  * @property {string} key
  * @property {[collection: string, document: object][]} entries
+ * @property {boolean} [isDamaged] Then `entries` are those that could be read.
  */
 
 const getEntryKey = ([collection, document]) => getDocumentKey(collection, document.id);
@@ -16,10 +17,13 @@ const getEntryKey = ([collection, document]) => getDocumentKey(collection, docum
 /** Groups documents into pages, so that launch reads a few values rather than one per record. */
 export class PageTable {
   #pagesByDocumentKey = new Map();
+  #damagedPagesByKey = new Map();
   #lastPage = null;
 
   /** Records that storage now holds `page`. */
   addPage(page) {
+    if (page.isDamaged) this.#damagedPagesByKey.set(page.key, page);
+    else this.#damagedPagesByKey.delete(page.key);
     page.entries.forEach(entry => this.#pagesByDocumentKey.set(getEntryKey(entry), page));
     if (page.entries.length > 0) this.#lastPage = page;
     else if (page.key === this.#lastPage?.key) this.#lastPage = null;
@@ -31,13 +35,15 @@ export class PageTable {
 
   /**
    * Returns the pages to write for the changes of a transaction, each with its text. New documents
-   * join the last page. The affected pages are merged and split again, which can empty some.
+   * join the last page. The affected and the damaged pages are merged and split again, which can
+   * empty some.
    *
    * @returns {{ page: Page, text: string }[]}
    */
   repackPages(changesByKey) {
     const findPage = documentKey => this.#pagesByDocumentKey.get(documentKey) ?? this.#lastPage;
-    const oldPages = [...new Set([...changesByKey.keys()].map(findPage))].filter(Boolean);
+    const affectedPages = [...changesByKey.keys()].map(findPage).filter(Boolean);
+    const oldPages = [...new Set([...affectedPages, ...this.#damagedPagesByKey.values()])];
     const keptEntries = oldPages
       .flatMap(page => page.entries)
       .filter(entry => !changesByKey.has(getEntryKey(entry)));

@@ -1,11 +1,38 @@
 import { RECORD_TYPE } from '../domain/records';
 import { isNoteExpired } from '../domain/tagNotes';
+import { catchDamage } from './accountStorage';
 import { writeChunks } from './chunks';
+import { computeEditTime } from './edits';
 import { COLLECTION } from './format';
 import { enqueueChange, listRecordEntries, OPERATION } from './outbox';
 import { TAG_NOTE_CODEC } from './rowCodecs';
 import { createRowReader } from './rowReader';
 import { getSyncState } from './syncState';
+
+/**
+ * @typedef {object} NoteRow Its times are in server time.
+ * @property {string} epc
+ * @property {?import('../domain/records').TagNote} note `null` makes the row a tombstone.
+ * @property {number} changedAt The later change wins. At an equal time, a tombstone does.
+ */
+
+const isLaterRow = (row, otherRow) =>
+  !otherRow ||
+  row.changedAt > otherRow.changedAt ||
+  (row.changedAt === otherRow.changedAt && !row.note && Boolean(otherRow.note));
+
+/** `changedAt` is this phone's time of a user's edit, or `null` for chunks of whole `NoteRow`s. */
+const enqueueChunks = (transaction, listId, chunkIds, changedAt) => {
+  for (const chunkId of chunkIds) {
+    enqueueChange(transaction, {
+      operation: OPERATION.SAVE_NOTES,
+      recordType: RECORD_TYPE.STOCK_LIST,
+      recordId: listId,
+      payload: { changedAt },
+      chunkIds: [chunkId],
+    });
+  }
+};
 
 /**
  * The notes of each list, by EPC. Call a `prepare…` method inside `store.runBulkWrite`: it writes
@@ -21,105 +48,106 @@ export class TagNoteTable {
   }
 
   async readNotes(listId) {
-    const { rows } = await this.#readRows(this.#getDocument(listId));
-    return new Map(rows.map(({ epc, note }) => [epc, note]));
+    const { rows } = await this.#readTable(listId);
+    return new Map(rows.filter(({ note }) => note).map(({ epc, note }) => [epc, note]));
   }
 
   /** Sets the `[epc, note]` entries, in which `null` removes a note. */
-  prepareSave(writer, listId, { entries, changedAt }) {
-    const changes = [...new Map(entries)].map(([epc, note]) => ({ epc, note }));
-    // The server orders changes by time, so a clock that is set back must not reorder them.
-    const orderedTime = this.#listOutboxEntries(listId).reduce(
-      (time, { payload }) => Math.max(time, payload.changedAt ?? 0),
-      changedAt
-    );
-    return this.#prepareLocalChanges(writer, listId, changes, changes, orderedTime);
+  async prepareSave(writer, listId, { entries, changedAt: deviceTime }) {
+    const notesByEpc = new Map(entries);
+    const replacedTime = (await this.#readTable(listId)).rows
+      .filter(({ epc }) => notesByEpc.has(epc))
+      .reduce((time, row) => Math.max(time, row.changedAt), 0);
+    const changedAt = computeEditTime(this.#store, deviceTime, replacedTime);
+    const { clockOffsetMs } = getSyncState(this.#store);
+
+    const uploadRows = [...notesByEpc].map(([epc, note]) => ({ epc, note }));
+    const rows = uploadRows.map(({ epc, note }) => ({
+      epc,
+      note: note && { ...note, notedAt: note.notedAt + clockOffsetMs },
+      changedAt,
+    }));
+    return this.#prepareLocalChanges(writer, listId, rows, uploadRows, changedAt - clockOffsetMs);
+  }
+
+  /** Removes the notes of `epcs`. They keep their times, so that a later note of a tag survives. */
+  async prepareEnd(writer, listId, epcs) {
+    const endedEpcs = new Set(epcs);
+    const rows = (await this.#readTable(listId)).rows
+      .filter(({ epc }) => endedEpcs.has(epc))
+      .map(row => ({ ...row, note: null }));
+    return this.#prepareLocalChanges(writer, listId, rows, rows, null);
   }
 
   /**
-   * Ends each note whose tag `results` read later. The server removes a note only if it is still
-   * the one that was ended here.
+   * Ends each note whose tag `results` read later.
    *
    * @param {?import('../domain/records').DeviceClock} [deviceClock] By default this phone's.
    */
   async prepareExpiry(writer, listId, results, deviceClock) {
     const notesByEpc = await this.readNotes(listId);
-    const pendingEpcs = await this.#readPendingEpcs(listId);
     const { clockOffsetMs } = getSyncState(this.#store);
     const { offsetMs = clockOffsetMs, latestTime = Infinity } = deviceClock ?? {};
 
-    const hasExpiredNote = ({ epc, lastReadAt }) => {
-      if (lastReadAt === null || !notesByEpc.has(epc)) return false;
-      const readAt = Math.min(lastReadAt + offsetMs, latestTime);
-      // A note is in server time once it has synced, and in this phone's time until then.
-      return isNoteExpired(
-        notesByEpc.get(epc),
-        readAt - (pendingEpcs.has(epc) ? clockOffsetMs : 0)
-      );
-    };
-    const epcs = results.filter(hasExpiredNote).map(({ epc }) => epc);
-    const removals = epcs.map(epc => ({ epc, note: null }));
-    const expiredRows = epcs.map(epc => ({ epc, note: notesByEpc.get(epc) }));
-    return this.#prepareLocalChanges(writer, listId, removals, expiredRows, null);
+    const hasExpiredNote = ({ epc, lastReadAt }) =>
+      lastReadAt !== null &&
+      notesByEpc.has(epc) &&
+      isNoteExpired(notesByEpc.get(epc), Math.min(lastReadAt + offsetMs, latestTime));
+    return this.prepareEnd(
+      writer,
+      listId,
+      results.filter(hasExpiredNote).map(({ epc }) => epc)
+    );
   }
 
-  /** Stores the server's `{ epc, note }` changes, except for tags with a change in the outbox. */
-  applyRemoteNotes(listId, remoteChanges) {
+  /** Enqueues each stored chunk that has a later row than `remoteRows`. It writes no chunk. */
+  async prepareRestoration(listId, remoteRows) {
+    const remoteRowsByEpc = new Map(remoteRows.map(row => [row.epc, row]));
+    const pendingEpcs = await this.#readPendingEpcs(listId);
+    const isLost = row =>
+      !pendingEpcs.has(row.epc) && isLaterRow(row, remoteRowsByEpc.get(row.epc));
+    const { document, rowsByChunkId } = await this.#readTable(listId);
+    const chunkIds = document.chunkIds.filter(chunkId => rowsByChunkId.get(chunkId).some(isLost));
+
+    return transaction => {
+      if (transaction.get(COLLECTION.TAG_NOTES, listId))
+        enqueueChunks(transaction, listId, chunkIds, null);
+    };
+  }
+
+  /** Stores the server's `NoteRow`s, except for tags with a change in the outbox. */
+  applyRemoteNotes(listId, remoteRows) {
     return this.#store.runBulkWrite(async writer => {
       const pendingEpcs = await this.#readPendingEpcs(listId);
-      const changes = remoteChanges.filter(({ epc }) => !pendingEpcs.has(epc));
-      const oldestTime = changes.reduce(
+      const rows = remoteRows.filter(({ epc }) => !pendingEpcs.has(epc));
+      const oldestTime = rows.reduce(
         (time, { note }) => Math.min(time, note?.notedAt ?? time),
-        this.#getDocument(listId).uncheckedSince ?? Infinity
+        this.#store.get(COLLECTION.TAG_NOTES, listId)?.uncheckedSince ?? Infinity
       );
       const fields = Number.isFinite(oldestTime) && { uncheckedSince: oldestTime };
-      await writer.runTransaction(await this.#prepareChanges(writer, listId, changes, fields));
+      await writer.runTransaction(await this.#prepareChanges(writer, listId, rows, fields));
     });
   }
 
-  /**
-   * Compares the notes that have arrived from the server with the stored results that can hold a
-   * later read, because the phone that made a note may not have known of that read.
-   */
-  async expireRemoteNotes(readResults) {
-    for (const { id: listId, uncheckedSince } of this.#store.getAll(COLLECTION.TAG_NOTES)) {
-      if (uncheckedSince === undefined) continue;
-      for (const { id, deviceClock, ...session } of this.#store.getAll(COLLECTION.SCAN_SESSION)) {
-        if (session.listId !== listId || deviceClock?.latestTime <= uncheckedSince) continue;
-        await this.#store.runBulkWrite(async writer => {
-          const results = (await readResults(id)) ?? [];
-          await writer.runTransaction(
-            await this.prepareExpiry(writer, listId, results, deviceClock)
-          );
-        });
-      }
-      await this.#store.runTransaction(transaction => {
-        const { chunkIds } = transaction.get(COLLECTION.TAG_NOTES, listId) ?? {};
-        if (chunkIds) transaction.put(COLLECTION.TAG_NOTES, { id: listId, chunkIds });
-      });
-    }
-  }
-
-  #getDocument(listId) {
-    return this.#store.get(COLLECTION.TAG_NOTES, listId) ?? { chunkIds: [] };
-  }
-
-  #listOutboxEntries(listId) {
-    return listRecordEntries(this.#store, listId, OPERATION.SAVE_NOTES);
+  // A damaged chunk leaves the table when it is read, and the next sync fetches its notes again.
+  #readTable(listId) {
+    const document = this.#store.get(COLLECTION.TAG_NOTES, listId) ?? { chunkIds: [] };
+    return catchDamage(this.#readRows(document), () => this.#readTable(listId));
   }
 
   async #readPendingEpcs(listId) {
-    const chunkIds = this.#listOutboxEntries(listId).flatMap(entry => entry.chunkIds);
+    const entries = listRecordEntries(this.#store, listId, OPERATION.SAVE_NOTES);
+    const chunkIds = entries.flatMap(entry => entry.chunkIds);
     const { rows } = await createRowReader(this.#store, TAG_NOTE_CODEC)({ chunkIds });
     return new Set(rows.map(({ epc }) => epc));
   }
 
-  /** Rewrites the chunks that the `{ epc, note }` changes affect. */
-  async #prepareChanges(writer, listId, changes, fields) {
-    if (changes.length === 0) return () => {};
+  /** Rewrites the chunks that `changedRows` affect. */
+  async #prepareChanges(writer, listId, changedRows, fields) {
+    if (changedRows.length === 0) return () => {};
 
-    const changedEpcs = new Set(changes.map(({ epc }) => epc));
-    const { document, rowsByChunkId } = await this.#readRows(this.#getDocument(listId));
+    const changedEpcs = new Set(changedRows.map(({ epc }) => epc));
+    const { document, rowsByChunkId } = await this.#readTable(listId);
     const chunkIds = [];
     const movedRows = [];
     rowsByChunkId.forEach((rows, chunkId) => {
@@ -129,8 +157,7 @@ export class TagNoteTable {
       if (keptRows.length === rows.length && !isLastChunk) chunkIds.push(chunkId);
       else movedRows.push(...keptRows);
     });
-    const newRows = movedRows.concat(changes.filter(({ note }) => note));
-    chunkIds.push(...(await writeChunks(writer, newRows, TAG_NOTE_CODEC)));
+    chunkIds.push(...(await writeChunks(writer, movedRows.concat(changedRows), TAG_NOTE_CODEC)));
 
     return transaction => {
       const isListDeleted = document.id && !transaction.get(COLLECTION.TAG_NOTES, listId);
@@ -140,22 +167,14 @@ export class TagNoteTable {
   }
 
   /** Like `#prepareChanges`, and enqueues `uploadRows`. */
-  async #prepareLocalChanges(writer, listId, changes, uploadRows, changedAt) {
-    const putNotes = await this.#prepareChanges(writer, listId, changes);
+  async #prepareLocalChanges(writer, listId, changedRows, uploadRows, changedAt) {
+    const putNotes = await this.#prepareChanges(writer, listId, changedRows);
     const chunkIds = await writeChunks(writer, uploadRows, TAG_NOTE_CODEC);
     return transaction => {
       // A session outlives its list.
       if (!transaction.get(COLLECTION.STOCK_LIST, listId)) return;
       putNotes(transaction);
-      for (const chunkId of chunkIds) {
-        enqueueChange(transaction, {
-          operation: OPERATION.SAVE_NOTES,
-          recordType: RECORD_TYPE.STOCK_LIST,
-          recordId: listId,
-          payload: { changedAt },
-          chunkIds: [chunkId],
-        });
-      }
+      enqueueChunks(transaction, listId, chunkIds, changedAt);
     };
   }
 }

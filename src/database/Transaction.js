@@ -6,6 +6,14 @@ import { getChunkKey, getDocumentKey } from './format';
 /** The server uses the same code. */
 export const NOT_FOUND_CODE = 'record_not_found';
 
+/** What a transaction does when storage refuses its write. By default it fails. */
+export const FULL_DISK_POLICY = {
+  /** Takes effect in memory, and is stored with the next write. For changes that a sync repeats. */
+  DEFER: 'defer',
+  /** Removes the chunks that it deletes, and is then stored or deferred. Fails if there are none. */
+  FREE_SPACE: 'freeSpace',
+};
+
 /** Returns a document of `source`, which is a store or a transaction, or throws. */
 export const requireDocument = (source, collection, id) => {
   const document = source.get(collection, id);

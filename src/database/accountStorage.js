@@ -5,6 +5,7 @@ import { splitArray } from './chunks';
 const MAX_KEYS_PER_CALL = 500;
 
 export const READ_FAILED_CODE = 'storage_read_failed';
+export const DAMAGED_CODE = 'storage_damaged';
 export const WRITE_FAILED_CODE = 'storage_write_failed';
 
 const ACCOUNT_KEY_PATTERN = /^account\/([^/]+)\//;
@@ -20,14 +21,22 @@ const translateFailure = async (code, operation) => {
 };
 
 /** Unlike a storage call that has failed, a damaged value fails again on each retry. */
-export const createDamageError = message =>
-  new AppError(READ_FAILED_CODE, message, { details: { isDamaged: true } });
+export const createDamageError = (message, details) =>
+  new AppError(DAMAGED_CODE, message, { details });
 
-const parseValue = (key, text) => {
+/** Resolves to the result of `promise`, or to that of `recover()` if it met a damaged value. */
+export const catchDamage = (promise, recover) =>
+  promise.catch(error => {
+    if (error.code !== DAMAGED_CODE) throw error;
+    return recover(error);
+  });
+
+/** Returns `undefined` if `text` is not JSON. A key that does not exist has the value `null`. */
+export const parseValue = text => {
   try {
     return JSON.parse(text);
-  } catch (error) {
-    throw createDamageError(`The value of ${key} is not JSON: ${error.message}`);
+  } catch {
+    return undefined;
   }
 };
 
@@ -48,14 +57,14 @@ export const createAccountStorage = ({ storage, accountId }) => {
         return keys.filter(key => key.startsWith(prefix)).map(key => key.slice(prefix.length));
       }),
 
-    /** Returns the parsed JSON value of each key, or `null` for a key that does not exist. */
-    readValues: async keys => {
-      const values = [];
+    /** Returns the text of each key, or `null` for a key that does not exist. */
+    readTexts: async keys => {
+      const texts = [];
       for (const batch of splitKeys(keys)) {
         const textsByKey = await translateFailure(READ_FAILED_CODE, () => storage.getMany(batch));
-        values.push(...batch.map(key => parseValue(key, textsByKey[key])));
+        texts.push(...batch.map(key => textsByKey[key]));
       }
-      return values;
+      return texts;
     },
 
     /** Writes `[key, text]` pairs in one storage transaction. */

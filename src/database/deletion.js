@@ -8,6 +8,7 @@ import {
   OPERATION,
   removeRecordEntries,
 } from './outbox';
+import { FULL_DISK_POLICY } from './Transaction';
 
 /** The collections in which a document has the ID of the record that it belongs to. */
 const OWNED_COLLECTIONS = [
@@ -15,6 +16,7 @@ const OWNED_COLLECTIONS = [
   COLLECTION.FILE_REFERENCE,
   COLLECTION.JOURNAL,
   COLLECTION.RESULTS,
+  COLLECTION.LOSS,
 ];
 
 export const listUsedSnapshotIds = transaction =>
@@ -30,13 +32,19 @@ export const releaseSnapshot = (transaction, snapshotId) => {
   }
 };
 
-const enqueueDeletion = (transaction, recordType, record) =>
+/** A tombstone lets this device repeat a deletion that the server has lost. */
+export const putTombstone = (transaction, recordType, id) =>
+  transaction.put(COLLECTION.TOMBSTONE, { id, recordType });
+
+export const enqueueDeletion = (transaction, recordType, record) => {
+  putTombstone(transaction, recordType, record.id);
   enqueueChange(transaction, {
     operation: OPERATION.DELETE,
     recordType,
     recordId: record.id,
     payload: { listName: getListName(transaction, record) },
   });
+};
 
 /** Deletes a record from this device, with its dependent data and its pending changes. */
 export const removeRecord = (transaction, recordType, id) => {
@@ -62,4 +70,4 @@ export const deleteRecord = (store, recordType, id) =>
     removeRecord(transaction, recordType, id);
     if (recordType === RECORD_TYPE.SCAN_SESSION && !isFinished(record)) return;
     enqueueDeletion(transaction, recordType, record);
-  });
+  }, FULL_DISK_POLICY.FREE_SPACE);

@@ -3,7 +3,9 @@ import { listUsedSnapshotIds } from './deletion';
 import { COLLECTION } from './format';
 import { hasOutboxEntry, OPERATION } from './outbox';
 import { countRows } from './rowCodecs';
-import { requireDocument } from './Transaction';
+import { getPendingList } from './stockLists';
+import { getSyncState } from './syncState';
+import { FULL_DISK_POLICY, requireDocument } from './Transaction';
 
 export const RESULT_ROW_BUDGET = 500000;
 
@@ -15,13 +17,15 @@ export const RESULT_ROW_BUDGET = 500000;
 
 const getStoredRowCount = (source, collection, id) => source.get(collection, id)?.rowCount ?? 0;
 
-const appendRows = (transaction, collection, id, offset, columns) => {
-  const { chunkIds = [], rowCount = 0 } = transaction.get(collection, id) ?? {};
-  if (offset !== rowCount) return;
+const appendRows = (transaction, collection, id, download, columns) => {
+  const { chunkIds = [], rowCount: storedRowCount = 0 } = transaction.get(collection, id) ?? {};
+  if (download.offset !== storedRowCount) return;
+  const rowCount = storedRowCount + countRows(columns);
   transaction.put(collection, {
     id,
     chunkIds: [...chunkIds, transaction.addChunk(JSON.stringify(columns))],
-    rowCount: rowCount + countRows(columns),
+    rowCount,
+    isIncomplete: rowCount < download.rowCount,
   });
 };
 
@@ -47,10 +51,12 @@ const deleteResultsOverBudget = (transaction, isSessionKept) => {
 /** Stores downloaded rows chunk by chunk, so that a download resumes even after a restart. */
 export const createDownloadOperations = store => ({
   /** @returns {DownloadState} Empty while a pending local change replaces the server's items. */
-  getItemDownload: ({ id, snapshotId, rowCount }) =>
-    hasOutboxEntry(store, id, OPERATION.SAVE_LIST) || hasOutboxEntry(store, id, OPERATION.DELETE)
+  getItemDownload: ({ id, snapshotId, rowCount }) => {
+    const pendingSnapshotId = getPendingList(store, id)?.snapshotId ?? snapshotId;
+    return pendingSnapshotId !== snapshotId || hasOutboxEntry(store, id, OPERATION.DELETE)
       ? { offset: 0, rowCount: 0 }
-      : { offset: getStoredRowCount(store, COLLECTION.ITEMS, snapshotId), rowCount },
+      : { offset: getStoredRowCount(store, COLLECTION.ITEMS, snapshotId), rowCount };
+  },
 
   /** @returns {DownloadState & { revision: number }} */
   getResultDownload: sessionId => {
@@ -59,15 +65,16 @@ export const createDownloadOperations = store => ({
     return { offset, rowCount: session.rowCount, revision: session.revision };
   },
 
-  appendItems: (snapshotId, { offset }, columns) =>
+  appendItems: (snapshotId, download, columns) =>
     store.runTransaction(transaction =>
-      appendRows(transaction, COLLECTION.ITEMS, snapshotId, offset, columns)
+      appendRows(transaction, COLLECTION.ITEMS, snapshotId, download, columns)
     ),
 
-  appendResults: (sessionId, { offset, revision }, columns) =>
+  appendResults: (sessionId, download, columns) =>
     store.runTransaction(transaction => {
-      if (transaction.get(COLLECTION.SCAN_SESSION, sessionId)?.revision !== revision) return;
-      appendRows(transaction, COLLECTION.RESULTS, sessionId, offset, columns);
+      if (transaction.get(COLLECTION.SCAN_SESSION, sessionId)?.revision !== download.revision)
+        return;
+      appendRows(transaction, COLLECTION.RESULTS, sessionId, download, columns);
     }),
 
   /**
@@ -77,6 +84,7 @@ export const createDownloadOperations = store => ({
   reclaimStorage: isSessionKept =>
     store.runTransaction(transaction => {
       deleteUnusedSnapshots(transaction);
-      deleteResultsOverBudget(transaction, isSessionKept);
-    }),
+      if (!getSyncState(transaction).isRestoring)
+        deleteResultsOverBudget(transaction, isSessionKept);
+    }, FULL_DISK_POLICY.FREE_SPACE),
 });

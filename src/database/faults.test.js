@@ -118,7 +118,7 @@ describe.each(Object.entries(OPERATIONS))('%s', (_, operation) => {
 
     for (let after = 0; after < writeCount; after += 1) {
       const { storage, database } = await killAfterWrites(after);
-      await database.remoteChanges.saveSyncTime(TEST_TIME);
+      await database.remoteChanges.saveSyncState({ lastSyncedAt: TEST_TIME });
 
       expect(listOrphanKeys(storage)).toEqual([]);
     }

@@ -1,6 +1,7 @@
 import { RECORD_TYPE } from '../domain/records';
 
 export const FORMAT_VERSION_KEY = 'formatVersion';
+export const UNSYNCED_WORK_KEY = 'unsyncedWork';
 export const PAGE_KEY_PREFIX = 'page/';
 export const CHUNK_KEY_PREFIX = 'chunk/';
 
@@ -12,6 +13,8 @@ export const COLLECTION = {
   JOURNAL: 'journal',
   FILE_REFERENCE: 'fileReference',
   OUTBOX: 'outbox',
+  TOMBSTONE: 'tombstone',
+  LOSS: 'loss',
   SYNC: 'sync',
 };
 

@@ -1,16 +1,23 @@
 import { RECORD_TYPE } from '../domain/records';
-import { createAccountStorage } from './accountStorage';
+import { createAccountStorage, createDamageError } from './accountStorage';
+import { repairChunk } from './chunkRepair';
 import { DocumentStore } from './DocumentStore';
 import { createDownloadOperations } from './downloads';
+import { COLLECTION } from './format';
 import { Journal } from './Journal';
+import { createLossOperations } from './losses';
 import { FORMAT_VERSION, migrateStore } from './migrations';
+import { createNoteCleanup } from './noteCleanup';
 import { createOutbox } from './outbox';
+import { listLostWork } from './pageRepair';
+import { reconcile } from './reconciliation';
 import { createReminderOperations } from './reminders';
 import { createRemoteChangeOperations } from './remoteChanges';
 import { createResultOperations, enqueueAllResults } from './results';
 import { createSessionOperations } from './scanSessions';
 import { createListOperations } from './stockLists';
 import { TagNoteTable } from './TagNoteTable';
+import { FULL_DISK_POLICY } from './Transaction';
 
 const RECORD_TYPES = Object.values(RECORD_TYPE);
 
@@ -27,14 +34,34 @@ const groupRecordChanges = changes =>
       };
     });
 
+const isSyncWork = ({ collection, document }) =>
+  collection === COLLECTION.OUTBOX
+    ? Boolean(document)
+    : collection === COLLECTION.SYNC && document.needsReconciliation;
+
+const reportSyncChange = (changes, listener) => {
+  const hasNewWork = changes.some(isSyncWork);
+  const isStatusChanged = changes.some(({ collection }) =>
+    [COLLECTION.OUTBOX, COLLECTION.LOSS].includes(collection)
+  );
+  if (hasNewWork || isStatusChanged) listener(hasNewWork);
+};
+
 /**
  * Loads the records of one account. Unless it migrates, it writes nothing and reads no items or
- * results. Only one open copy of an account's database may write.
+ * results. Only one open copy of an account's database may write. With a damaged page it rejects,
+ * with `details.lostWork`, until `repairDatabase` has run.
  */
 export const openDatabase = async ({ storage, accountId }) => {
-  const store = new DocumentStore(createAccountStorage({ storage, accountId }));
-  await store.load(FORMAT_VERSION);
+  const accountStorage = createAccountStorage({ storage, accountId });
+  const store = new DocumentStore(accountStorage);
+  const { isDamaged } = await store.load(FORMAT_VERSION);
+  if (isDamaged) {
+    const lostWork = await listLostWork(store, accountStorage);
+    throw createDamageError(`A page of account ${accountId} is not JSON`, { lostWork });
+  }
   await migrateStore(store);
+  store.repairChunk = repairChunk;
   const tagNotes = new TagNoteTable(store);
   const resultOperations = createResultOperations(store, tagNotes);
 
@@ -54,16 +81,28 @@ export const openDatabase = async ({ storage, accountId }) => {
     outbox: {
       ...createOutbox(store),
       enqueueAllResults: sessionId =>
-        store.runTransaction(transaction => enqueueAllResults(transaction, sessionId)),
+        store.runTransaction(
+          transaction => enqueueAllResults(transaction, sessionId),
+          FULL_DISK_POLICY.DEFER
+        ),
     },
     downloads: createDownloadOperations(store),
-    remoteChanges: createRemoteChangeOperations(store, tagNotes, resultOperations.readResults),
+    remoteChanges: {
+      ...createRemoteChangeOperations(store),
+      ...createLossOperations(store),
+      hasNotes: () => store.getAll(COLLECTION.TAG_NOTES).length > 0,
+      applyNotes: (listId, rows) => tagNotes.applyRemoteNotes(listId, rows),
+      cleanUpNotes: createNoteCleanup(store, tagNotes, resultOperations.readResults),
+      reconcile: pages => reconcile(store, tagNotes, pages),
+    },
 
     /** In no particular order. */
     getRecords: recordType => store.getAll(recordType),
     getRecord: (recordType, id) => store.get(recordType, id),
     onChange: listener =>
       store.onCommit(changes => groupRecordChanges(changes).forEach(event => listener(event))),
+    /** Calls `listener(hasNewWork)` when the outbox, the losses or the need to reconcile change. */
+    onSyncChange: listener => store.onCommit(changes => reportSyncChange(changes, listener)),
     close: () => store.close(),
   };
 };

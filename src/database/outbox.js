@@ -1,7 +1,9 @@
 import { v4 as createUuid } from 'uuid';
 
 import { COLLECTION } from './format';
+import { FULL_DISK_POLICY } from './Transaction';
 
+/** An operation depends only on those before it. */
 export const OPERATION = {
   SAVE_LIST: 'saveList',
   RENAME_LIST: 'renameList',
@@ -24,16 +26,19 @@ export const OPERATION = {
  * @property {string[]} chunkIds The rows to upload.
  */
 
-/** @returns {OutboxEntry[]} The entries of a store or a transaction, in sending order. */
-const listOutboxEntries = source =>
-  source
-    .getAll(COLLECTION.OUTBOX)
-    .sort((first, second) => first.sequenceNumber - second.sequenceNumber);
+const sortEntries = entries =>
+  entries.sort((first, second) => first.sequenceNumber - second.sequenceNumber);
 
+/** @returns {OutboxEntry[]} The entries of a store or a transaction, in sending order. */
+export const listOutboxEntries = source => sortEntries(source.getAll(COLLECTION.OUTBOX));
+
+/** In sending order. */
 export const listRecordEntries = (source, recordId, operation) =>
-  source
-    .getAll(COLLECTION.OUTBOX)
-    .filter(entry => entry.recordId === recordId && (!operation || entry.operation === operation));
+  sortEntries(
+    source
+      .getAll(COLLECTION.OUTBOX)
+      .filter(entry => entry.recordId === recordId && (!operation || entry.operation === operation))
+  );
 
 export const hasOutboxEntry = (source, recordId, operation) =>
   listRecordEntries(source, recordId, operation).length > 0;
@@ -47,15 +52,6 @@ export const enqueueChange = (transaction, change) => {
   transaction.put(COLLECTION.OUTBOX, entry);
 };
 
-/**
- * Makes `change` the next version of the record's pending entry of the same operation. The entry
- * keeps its position, so a new list stays ahead of its reminders and notes.
- */
-export const replaceChange = (transaction, change) => {
-  const [entry] = listRecordEntries(transaction, change.recordId, change.operation);
-  enqueueChange(transaction, entry ? { ...entry, ...change, version: entry.version + 1 } : change);
-};
-
 export const removeRecordEntries = (transaction, recordId, operation) =>
   listRecordEntries(transaction, recordId, operation).forEach(entry =>
     transaction.delete(COLLECTION.OUTBOX, entry.id)
@@ -65,6 +61,12 @@ export const removeRecordEntries = (transaction, recordId, operation) =>
 export const getListName = (source, record) =>
   source.get(COLLECTION.STOCK_LIST, record.listId)?.name ?? record.listName ?? record.name;
 
+/** Returns `null` for the deletion of a record that this device no longer knows. */
+export const getEntryListName = (source, { payload, recordType, recordId }) => {
+  const record = source.get(recordType, recordId) ?? payload[recordType] ?? payload;
+  return getListName(source, record) ?? null;
+};
+
 export const createOutbox = store => {
   // The user can replace or delete a change while it is being sent.
   const isEntryCurrent = entry => store.get(COLLECTION.OUTBOX, entry.id) === entry;
@@ -72,19 +74,11 @@ export const createOutbox = store => {
   return {
     isEntryCurrent,
     listEntries: () => listOutboxEntries(store),
-    getListName: ({ payload, recordType, recordId }) =>
-      payload.listName ?? getListName(store, store.get(recordType, recordId)),
+    getListName: entry => getEntryListName(store, entry),
     readChunk: chunkId => store.readChunk(chunkId),
     removeEntry: entry =>
       store.runTransaction(transaction => {
         if (isEntryCurrent(entry)) transaction.delete(COLLECTION.OUTBOX, entry.id);
-      }),
-
-    /** Calls `listener` with whether an entry was added or replaced, rather than only removed. */
-    onChange: listener =>
-      store.onCommit(changes => {
-        const outboxChanges = changes.filter(({ collection }) => collection === COLLECTION.OUTBOX);
-        if (outboxChanges.length > 0) listener(outboxChanges.some(({ document }) => document));
-      }),
+      }, FULL_DISK_POLICY.DEFER),
   };
 };

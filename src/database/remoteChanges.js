@@ -1,8 +1,10 @@
-import { releaseSnapshot, removeRecord } from './deletion';
+import { putTombstone, releaseSnapshot, removeRecord } from './deletion';
+import { getEditTime } from './edits';
 import { COLLECTION } from './format';
 import { hasOutboxEntry, OPERATION } from './outbox';
+import { getPendingList } from './stockLists';
 import { getSyncState, updateSyncState } from './syncState';
-import { requireDocument } from './Transaction';
+import { FULL_DISK_POLICY, requireDocument } from './Transaction';
 
 /*
  * A pending local change takes precedence over the server's copy. That loses nothing, because the
@@ -11,30 +13,32 @@ import { requireDocument } from './Transaction';
 
 const putRemoteList = (transaction, remoteList) => {
   const { id } = remoteList;
-  const isPending = operation => hasOutboxEntry(transaction, id, operation);
-  if (isPending(OPERATION.DELETE)) return;
+  if (hasOutboxEntry(transaction, id, OPERATION.DELETE)) return;
 
   const localList = transaction.get(COLLECTION.STOCK_LIST, id) ?? remoteList;
-  const list = {
-    ...(isPending(OPERATION.SAVE_LIST) ? localList : remoteList),
-    name: (isPending(OPERATION.RENAME_LIST) ? localList : remoteList).name,
-  };
+  const refreshedList = getPendingList(transaction, id) ?? remoteList;
+  const namedList = hasOutboxEntry(transaction, id, OPERATION.RENAME_LIST) ? localList : remoteList;
+  const editTimes = { ...refreshedList.editTimes, name: getEditTime(namedList, 'name') };
+  const list = { ...refreshedList, name: namedList.name, editTimes };
   requireDocument(transaction, COLLECTION.ITEMS, list.snapshotId);
   transaction.put(COLLECTION.STOCK_LIST, list);
   releaseSnapshot(transaction, localList.snapshotId);
   if (list.sourceRef !== localList.sourceRef) transaction.delete(COLLECTION.FILE_REFERENCE, id);
 };
 
+/** The server's revision is the earlier one only if it has lost a later one for good. */
 const putRemoteSession = (transaction, session) => {
-  const localSession = transaction.get(COLLECTION.SCAN_SESSION, session.id);
-  if (session.revision === localSession?.revision) {
-    transaction.put(COLLECTION.SCAN_SESSION, { ...localSession, deviceClock: session.deviceClock });
-    return;
-  }
-  if (session.revision < localSession?.revision || hasOutboxEntry(transaction, session.id)) return;
+  const { id, revision, deviceClock } = session;
+  if (transaction.get(COLLECTION.LOSS, id)?.revision <= revision)
+    transaction.delete(COLLECTION.LOSS, id);
 
-  transaction.put(COLLECTION.SCAN_SESSION, { ...session, isStartedOnDevice: false });
-  transaction.delete(COLLECTION.RESULTS, session.id);
+  const localSession = transaction.get(COLLECTION.SCAN_SESSION, id);
+  if (revision === localSession?.revision) {
+    transaction.put(COLLECTION.SCAN_SESSION, { ...localSession, deviceClock });
+  } else if (!hasOutboxEntry(transaction, id)) {
+    transaction.put(COLLECTION.SCAN_SESSION, { ...session, isStartedOnDevice: false });
+    transaction.delete(COLLECTION.RESULTS, id);
+  }
 };
 
 const putRemoteReminder = (transaction, reminder) => {
@@ -44,25 +48,26 @@ const putRemoteReminder = (transaction, reminder) => {
   }
 };
 
-export const createRemoteChangeOperations = (store, tagNotes, readResults) => ({
-  getSyncState: () => getSyncState(store),
-  applyNotes: (listId, changes) => tagNotes.applyRemoteNotes(listId, changes),
-  expireNotes: () => tagNotes.expireRemoteNotes(readResults),
+export const createRemoteChangeOperations = store => {
+  const runTransaction = build => store.runTransaction(build, FULL_DISK_POLICY.DEFER);
 
-  /** Requires the items of the list to be downloaded. */
-  applyList: list => store.runTransaction(transaction => putRemoteList(transaction, list)),
+  return {
+    getSyncState: () => getSyncState(store),
+    saveSyncState: patch => runTransaction(transaction => updateSyncState(transaction, patch)),
 
-  /** Stores what remains of a page after its lists and notes, together with its cursor. */
-  completePage: ({ scanSessions, reminders, deletions, cursor, clockOffsetMs }) =>
-    store.runTransaction(transaction => {
-      scanSessions.forEach(session => putRemoteSession(transaction, session));
-      reminders.forEach(reminder => putRemoteReminder(transaction, reminder));
-      deletions.forEach(({ recordType, recordId }) =>
-        removeRecord(transaction, recordType, recordId)
-      );
-      updateSyncState(transaction, { cursor, clockOffsetMs });
-    }),
+    /** Requires the items of the list to be downloaded. */
+    applyList: list => runTransaction(transaction => putRemoteList(transaction, list)),
 
-  saveSyncTime: lastSyncedAt =>
-    store.runTransaction(transaction => updateSyncState(transaction, { lastSyncedAt })),
-});
+    /** Stores what remains of a page after its lists and notes, together with its cursor. */
+    completePage: ({ scanSessions, reminders, deletions, cursor }) =>
+      runTransaction(transaction => {
+        scanSessions.forEach(session => putRemoteSession(transaction, session));
+        reminders.forEach(reminder => putRemoteReminder(transaction, reminder));
+        for (const { recordType, recordId } of deletions) {
+          removeRecord(transaction, recordType, recordId);
+          putTombstone(transaction, recordType, recordId);
+        }
+        updateSyncState(transaction, { cursor });
+      }),
+  };
+};

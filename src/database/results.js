@@ -1,9 +1,11 @@
 import { AppError } from '../domain/AppError';
 import { RECORD_TYPE } from '../domain/records';
 import { isFinished } from '../domain/sessions';
+import { catchDamage } from './accountStorage';
 import { writeChunks } from './chunks';
 import { COLLECTION } from './format';
-import { enqueueChange, OPERATION, removeRecordEntries } from './outbox';
+import { LOSS_KIND } from './losses';
+import { enqueueChange, listRecordEntries, OPERATION, removeRecordEntries } from './outbox';
 import { RESULT_CODEC } from './rowCodecs';
 import { createRowReader } from './rowReader';
 import { NOT_FOUND_CODE, requireDocument } from './Transaction';
@@ -15,7 +17,7 @@ export const READ_ONLY_CODE = 'session_read_only';
 const getResultDocument = (source, sessionId) =>
   source.get(COLLECTION.RESULTS, sessionId) ?? { chunkIds: [], rowCount: 0 };
 
-const hasAllResults = (source, sessionId) => {
+export const hasAllResults = (source, sessionId) => {
   const session = source.get(recordType, sessionId);
   return isFinished(session) && getResultDocument(source, sessionId).rowCount === session.rowCount;
 };
@@ -38,6 +40,23 @@ export const enqueueAllResults = (transaction, sessionId) => {
     chunkIds: getResultDocument(transaction, sessionId).chunkIds,
   });
   return true;
+};
+
+/** Returns the revision that the server has once it has received the session's pending changes. */
+const getReachedRevision = (transaction, sessionId, remoteRevision) =>
+  listRecordEntries(transaction, sessionId).reduce((revision, { operation, payload }) => {
+    const nextRevision = payload.scanSession.revision;
+    const canApply = operation === OPERATION.SAVE_SESSION || nextRevision === revision + 1;
+    return canApply ? Math.max(revision, nextRevision) : revision;
+  }, remoteRevision);
+
+export const restoreSession = (transaction, session, remoteSession) => {
+  const { id, listName, finishedAt, revision } = session;
+  if (!isFinished(session)) return;
+  if (getReachedRevision(transaction, id, remoteSession?.revision ?? 0) >= revision) return;
+  if (enqueueAllResults(transaction, id)) return;
+  removeRecordEntries(transaction, id, OPERATION.UPDATE_RESULTS);
+  transaction.put(COLLECTION.LOSS, { id, kind: LOSS_KIND.RESULTS, listName, finishedAt, revision });
 };
 
 /** Writes the chunks in which `changesByEpc` replaces rows. */
@@ -75,11 +94,12 @@ export const createResultOperations = (store, tagNotes) => {
 
   const hasResults = sessionId => hasAllResults(store, sessionId);
 
-  /** Resolves to `null` unless every result row is on this device. */
-  const readResults = async (sessionId, options) =>
-    hasResults(sessionId)
-      ? (await readRows(getResultDocument(store, sessionId), options)).rows
-      : null;
+  /** Resolves to `null` unless every result row is on this device. Damaged synced rows are not. */
+  const readResults = async (sessionId, options) => {
+    if (!hasResults(sessionId)) return null;
+    const reading = readRows(getResultDocument(store, sessionId), options).then(({ rows }) => rows);
+    return catchDamage(reading, error => (hasResults(sessionId) ? Promise.reject(error) : null));
+  };
 
   /**
    * Replaces the rows with the EPCs of `changedResults`. The same write stores `noteChange` in the

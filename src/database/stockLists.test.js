@@ -72,13 +72,13 @@ it('deletes the previous items at a refresh', async () => {
   expect(listChunkTexts(storage)).toHaveLength(1);
 });
 
-it('sends only the last of several refreshes, based on the synced snapshot', async () => {
+it('sends only the last of several refreshes', async () => {
   await database.replaceStockListItems(list.id, {}, buildItems(3));
 
   const stockList = await database.replaceStockListItems(list.id, {}, buildItems(4));
 
   expect(database.outbox.listEntries().map(entry => entry.payload)).toEqual([
-    { stockList, baseSnapshotId: list.snapshotId, baseRefreshedAt: list.lastRefreshedAt },
+    { stockList, editTimes: stockList.editTimes },
   ]);
 });
 
@@ -90,6 +90,14 @@ it('keeps a rename that replaces the one being sent', async () => {
   await database.outbox.removeEntry(sentEntry);
 
   expect(database.outbox.listEntries()).toMatchObject([{ payload: { name: 'Second' } }]);
+});
+
+it('dates an edit after the one that it replaces, whatever the clock', async () => {
+  await database.remoteChanges.applyList({ ...list, editTimes: { name: TEST_TIME + 5000 } });
+
+  await database.renameStockList(list.id, 'Safe', TEST_TIME);
+
+  expect(database.outbox.listEntries()[0].payload.editTimes).toEqual({ name: TEST_TIME + 5001 });
 });
 
 it('sends a moved reminder after its new list', async () => {
@@ -161,8 +169,21 @@ describe('a refresh that finds no changes', () => {
   it('enqueues the new time with the same snapshot and version', async () => {
     await database.confirmStockListItems(list.id, list.snapshotId, fields);
 
+    expect(database.outbox.listEntries().map(entry => entry.payload)).toEqual([
+      {
+        stockList: { ...list, ...fields, editTimes: expect.anything() },
+        editTimes: { source: TEST_TIME + 1 },
+      },
+    ]);
+  });
+
+  it('keeps the time of the items of a pending refresh', async () => {
+    const { snapshotId } = await database.replaceStockListItems(list.id, fields, buildItems(3));
+
+    await database.confirmStockListItems(list.id, snapshotId, { lastRefreshedAt: TEST_TIME + 9 });
+
     expect(database.outbox.listEntries()).toMatchObject([
-      { payload: { stockList: { ...list, ...fields }, baseRefreshedAt: TEST_TIME } },
+      { payload: { editTimes: { items: TEST_TIME + 1, source: TEST_TIME + 9 } } },
     ]);
   });
 

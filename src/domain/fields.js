@@ -44,7 +44,7 @@ export const RESULT_FIELDS = [
 
 export const TAG_READ_FIELDS = [{ name: 'epc' }, { name: 'firstSeen' }, ...READ_FIELDS];
 
-export const TAG_NOTE_FIELDS = [{ name: 'epc' }, { name: 'note' }];
+export const TAG_NOTE_FIELDS = [{ name: 'epc' }, { name: 'note' }, { name: 'changedAt' }];
 
 export const listFieldNames = fields => fields.map(({ name }) => name);
 

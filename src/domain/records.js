@@ -27,6 +27,7 @@
  * @property {number} skippedRowCount Source rows that did not become items.
  * @property {number} lastRefreshedAt When the source was read.
  * @property {number} createdAt
+ * @property {Object<string, number>} editTimes Set by the database, for merging edits.
  */
 
 /**
@@ -42,6 +43,7 @@
  * @property {number} startedAt
  * @property {?number} finishedAt
  * @property {{ matched: number, missing: number, extra: number, unknown: number }} counts
+ * @property {number} [rowCount] The number of results. Set by the database at Finish.
  * @property {{ id: string, finishedAt: number }[]} sourceSessions Origins of carried reads.
  * @property {boolean} [wasInterrupted] Of an open session: the app was killed while it scanned.
  * @property {number} revision Raised by each change to the results after Finish.
@@ -90,6 +92,7 @@
  * @property {string} time Local `HH:mm`.
  * @property {boolean} enabled
  * @property {number} scheduledAt Time of the last edit. Earlier occurrences are never due.
+ * @property {Object<string, number>} editTimes Set by the database, for merging edits.
  */
 
 export const RECORD_TYPE = {

@@ -3,7 +3,15 @@ import { createSlice } from '@reduxjs/toolkit';
 const syncSlice = createSlice({
   name: 'sync',
   /** @type {import('../sync/syncStatus').SyncStatus} */
-  initialState: { errorCode: null, lastSyncedAt: null, transfer: null, pendingChanges: [] },
+  initialState: {
+    errorCode: null,
+    lastSyncedAt: null,
+    transfer: null,
+    pendingChanges: [],
+    needsReconciliation: false,
+    isRestoring: false,
+    losses: [],
+  },
   reducers: { syncStatusChanged: (state, { payload }) => payload },
 });
 

@@ -15,6 +15,7 @@ export class SyncScheduler {
   #runSync;
   #isStarted = false;
   #isRunQueued = false;
+  #isRunForced = false;
   #failureCount = 0;
   #timer;
   #lastRun = Promise.resolve(null);
@@ -34,7 +35,13 @@ export class SyncScheduler {
     await this.#lastRun;
   }
 
-  /** Resolves to the outcome of a run that starts after this call. Requests share a queued run. */
+  /** Runs whatever the backoff. Resolves to the outcome of a run that starts after this call. */
+  forceSync() {
+    this.#isRunForced = true;
+    return this.requestSync();
+  }
+
+  /** After a failure, the scheduled retry serves the request. Requests share a queued run. */
   requestSync() {
     if (!this.#isRunQueued) {
       this.#isRunQueued = true;
@@ -44,13 +51,15 @@ export class SyncScheduler {
   }
 
   async #startQueuedRun() {
+    const isBackingOff = this.#failureCount > 0 && !this.#isRunForced;
     this.#isRunQueued = false;
-    if (!this.#isStarted) return null;
+    this.#isRunForced = false;
+    if (!this.#isStarted || isBackingOff) return null;
     clearTimeout(this.#timer);
     const error = await this.#runSync();
     this.#failureCount = error ? this.#failureCount + 1 : 0;
     if (this.#isStarted) {
-      this.#timer = setTimeout(() => this.requestSync(), getDelay(this.#failureCount));
+      this.#timer = setTimeout(() => this.forceSync(), getDelay(this.#failureCount));
     }
     return error;
   }

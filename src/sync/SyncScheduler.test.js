@@ -44,6 +44,39 @@ it('returns to polling after a success', async () => {
   expect(await measureDelays(2)).toEqual([1000, POLL_INTERVAL_MS]);
 });
 
+describe('after a failure', () => {
+  beforeEach(() => runSync.mockResolvedValue(new Error('offline')));
+
+  it('holds a request until the retry', async () => {
+    await scheduler.requestSync();
+
+    await scheduler.requestSync();
+
+    expect(runSync).toHaveBeenCalledTimes(1);
+    expect(await measureDelays(1)).toEqual([1000]);
+  });
+
+  it('holds a request that was made during the failed run', async () => {
+    runSync.mockImplementationOnce(async () => {
+      scheduler.requestSync();
+      return new Error('lost response');
+    });
+
+    scheduler.requestSync();
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(runSync).toHaveBeenCalledTimes(1);
+  });
+
+  it('runs at once when it is forced', async () => {
+    await scheduler.requestSync();
+
+    await scheduler.forceSync();
+
+    expect(runSync).toHaveBeenCalledTimes(2);
+  });
+});
+
 it('answers all requests made during a run with one more run', async () => {
   runSync.mockImplementationOnce(async () => {
     scheduler.requestSync();

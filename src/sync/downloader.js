@@ -31,10 +31,10 @@ export const createDownloader = ({ syncApi, database: { downloads } }) => {
   };
 
   return {
-    downloadItems: (list, { onProgress }) =>
+    downloadItems: (list, { signal, onProgress }) =>
       downloadRows({
         getDownload: () => downloads.getItemDownload(list),
-        fetchChunk: download => syncApi.fetchItems(list.snapshotId, download),
+        fetchChunk: download => syncApi.fetchItems(list.snapshotId, download, signal),
         appendRows: (download, columns) =>
           downloads.appendItems(list.snapshotId, download, columns),
         onProgress,

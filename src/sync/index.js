@@ -1,2 +1,8 @@
 export { SyncEngine } from './SyncEngine';
-export { OFFLINE_CODE, PROTOCOL_UNSUPPORTED_CODE } from './syncStatus';
+export {
+  OFFLINE_CODE,
+  PROTOCOL_UNSUPPORTED_CODE,
+  QUOTA_EXCEEDED_CODE,
+  SLOW_LINK_CODE,
+  TIMEOUT_CODE,
+} from './syncStatus';

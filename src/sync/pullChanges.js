@@ -2,6 +2,8 @@ import { millisecondsInDay } from 'date-fns/constants';
 
 import { RECORD_TYPE } from '../domain/records';
 import { listFinishedSessions } from '../domain/sessions';
+import { fetchPage } from './changeFeed';
+import { renameDuplicateLists } from './renameDuplicateLists';
 
 const createDownloadOptions = ({ onTransfer }, listName) => ({
   onProgress: fraction => onTransfer({ direction: 'download', listName, fraction }),
@@ -9,21 +11,21 @@ const createDownloadOptions = ({ onTransfer }, listName) => ({
 
 const applyNoteChanges = async (remoteChanges, tagNotes) => {
   for (const listId of new Set(tagNotes.map(change => change.listId))) {
-    const changes = tagNotes
-      .filter(change => change.listId === listId)
-      .map(({ epc, reason, text, notedAt }) => ({
-        epc,
-        note: reason && { reason, text, notedAt },
-      }));
-    await remoteChanges.applyNotes(listId, changes);
+    await remoteChanges.applyNotes(
+      listId,
+      tagNotes.filter(change => change.listId === listId)
+    );
   }
 };
 
 /** Every step is idempotent and the cursor is stored last, so an interrupted page is repeated. */
 const pullPage = async context => {
-  const { syncApi, downloader, database, clock } = context;
+  const { downloader, database } = context;
   const { remoteChanges } = database;
-  const page = await syncApi.fetchChanges(remoteChanges.getSyncState().cursor, clock.getTime());
+  const page = await fetchPage(context, {
+    cursor: remoteChanges.getSyncState().cursor,
+    skipRemovedNotes: !remoteChanges.hasNotes(),
+  });
   let { hasMore } = page;
 
   for (const list of page.stockLists) {
@@ -52,13 +54,18 @@ export const pullChanges = async (context, isSessionInUse) => {
   do {
     page = await pullPage(context);
   } while (page.hasMore);
+  await renameDuplicateLists(database);
 
+  // A stored list lacks items only after they were found damaged.
+  for (const list of database.getRecords(RECORD_TYPE.STOCK_LIST)) {
+    await downloader.downloadItems(list, createDownloadOptions(context, list.name));
+  }
   const isRecent = session => session.finishedAt >= page.serverTime - millisecondsInDay;
   const sessions = listFinishedSessions(database.getRecords(RECORD_TYPE.SCAN_SESSION));
   for (const { id, listName } of sessions.filter(isRecent)) {
     await downloader.downloadResults(id, createDownloadOptions(context, listName));
   }
-  await database.remoteChanges.expireNotes();
+  await database.remoteChanges.cleanUpNotes();
   await database.downloads.reclaimStorage(
     session => isRecent(session) || isSessionInUse(session.id)
   );

@@ -6,11 +6,12 @@ export const UPLOAD_INCOMPLETE_CODE = 'upload_incomplete';
 /** @typedef {import('./SyncEngine').SyncContext} SyncContext */
 /** @typedef {import('../database/outbox').OutboxEntry} OutboxEntry */
 
-const buildBody = ({ clock }, { id, version, payload }, fields) => ({
+const buildBody = ({ clock, database }, { id, version, payload }, fields) => ({
   ...payload,
   changeId: id,
   changeVersion: version,
   deviceTime: clock.getTime(),
+  clockOffsetMs: database.remoteChanges.getSyncState().clockOffsetMs,
   ...fields,
 });
 
@@ -70,10 +71,11 @@ const uploadRecord = async (context, entry, record, saveRecord, uploadRows) => {
 
 // Each request is a version of the change, so that a retry in other chunks is recognized.
 const uploadNotes = (context, entry) =>
-  sendInChunks(context, entry, 0, async (offset, columns) => {
+  sendInChunks(context, entry, context.noteOffsets.get(entry) ?? 0, async (offset, columns) => {
     const changeVersion = offset + countRows(columns);
     const body = buildBody(context, entry, { columns, changeVersion });
     await context.syncApi.saveNotes(entry.recordId, body);
+    context.noteOffsets.set(entry, changeVersion);
     return changeVersion;
   });
 

@@ -1,6 +1,9 @@
 export const OFFLINE_CODE = 'network_unavailable';
+export const TIMEOUT_CODE = 'request_timeout';
 export const SLOW_LINK_CODE = 'link_too_slow';
 export const PROTOCOL_UNSUPPORTED_CODE = 'protocol_unsupported';
+export const CHECKPOINT_UNKNOWN_CODE = 'checkpoint_unknown';
+export const QUOTA_EXCEEDED_CODE = 'quota_exceeded';
 
 /**
  * @typedef {object} PendingChange The pending outbox entries of one operation on one record.
@@ -8,8 +11,8 @@ export const PROTOCOL_UNSUPPORTED_CODE = 'protocol_unsupported';
  * @property {string} operation
  * @property {string} recordType
  * @property {string} recordId
- * @property {string} listName
- * @property {boolean} isRefused
+ * @property {?string} listName
+ * @property {?string} refusalCode Why the change cannot be sent.
  */
 
 /**
@@ -25,10 +28,13 @@ export const PROTOCOL_UNSUPPORTED_CODE = 'protocol_unsupported';
  * @property {?number} lastSyncedAt
  * @property {?Transfer} transfer
  * @property {PendingChange[]} pendingChanges
+ * @property {boolean} needsReconciliation
+ * @property {boolean} isRestoring The phone is uploading what a restored server lacks.
+ * @property {import('../database/losses').Loss[]} losses
  */
 
 /** @returns {PendingChange[]} */
-export const listPendingChanges = (outbox, refusedEntries) => {
+export const listPendingChanges = (outbox, refusalCodesByEntry) => {
   const changesByKey = new Map();
   for (const entry of outbox.listEntries()) {
     const { operation, recordType, recordId } = entry;
@@ -36,8 +42,8 @@ export const listPendingChanges = (outbox, refusedEntries) => {
     // Later entries of the same key are blocked by the first, so only that one can be refused.
     if (changesByKey.has(key)) continue;
     const listName = outbox.getListName(entry);
-    const isRefused = refusedEntries.has(entry);
-    changesByKey.set(key, { key, operation, recordType, recordId, listName, isRefused });
+    const refusalCode = refusalCodesByEntry.get(entry) ?? null;
+    changesByKey.set(key, { key, operation, recordType, recordId, listName, refusalCode });
   }
   return [...changesByKey.values()];
 };

@@ -1,21 +1,21 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Query, Response
 
 from tallywave.change_feed import service
-from tallywave.change_feed.schemas import ChangePage
-from tallywave.sync.dependencies import ReadScopeDep
+from tallywave.change_feed.schemas import ChangePage, ChangeQuery
+from tallywave.sync.dependencies import CHECKPOINT_HEADER, ReadScopeDep
 from tallywave.sync.errors import SYNC_ERRORS
-from tallywave.sync.schemas import MAX_SAFE_JAVASCRIPT_INTEGER, EpochMilliseconds
 
 router = APIRouter(tags=["sync"], responses=SYNC_ERRORS)
 
 
 @router.get("/changes")
 def get_changes(
-    scope: ReadScopeDep,
-    cursor: Annotated[int, Query(ge=0, le=MAX_SAFE_JAVASCRIPT_INTEGER)] = 0,
-    device_time: Annotated[EpochMilliseconds | None, Query(alias="deviceTime")] = None,
+    query: Annotated[ChangeQuery, Query()], scope: ReadScopeDep, response: Response
 ) -> ChangePage:
     """Returns the current state of what changed after `cursor`, in bounded pages."""
-    return service.read_change_page(scope, cursor, device_time)
+    checkpoint = scope.find_latest_checkpoint()
+    if checkpoint is not None:
+        response.headers[CHECKPOINT_HEADER] = str(checkpoint.id)
+    return service.read_change_page(scope, query, checkpoint)

@@ -1,21 +1,39 @@
 from uuid import UUID
 
+from pydantic import Field
+
+from tallywave.limits import MAX_CHUNK_ROW_COUNT
 from tallywave.lists.schemas import StockListRecord
 from tallywave.reminders.schemas import ReminderRecord
+from tallywave.row_sets.schemas import RowLimit
 from tallywave.scan_sessions.schemas import ScanSessionRecord
 from tallywave.schemas import ApiModel
-from tallywave.sync.schemas import RecordType
-from tallywave.tag_notes.schemas import NoteReason
+from tallywave.sync.schemas import (
+    MAX_SAFE_JAVASCRIPT_INTEGER,
+    EpochMilliseconds,
+    OffsetMilliseconds,
+    RecordType,
+)
+from tallywave.tag_notes.schemas import Note
+
+
+class ChangeQuery(ApiModel):
+    """A phone that holds no notes sets `skipRemovedNotes`."""
+
+    cursor: int = Field(default=0, ge=0, le=MAX_SAFE_JAVASCRIPT_INTEGER)
+    limit: RowLimit = MAX_CHUNK_ROW_COUNT
+    skip_removed_notes: bool = False
+    device_time: EpochMilliseconds | None = None
+    clock_offset_ms: OffsetMilliseconds = 0
 
 
 class TagNoteChange(ApiModel):
-    """A `reason` of `null` means that the tag has no note any more."""
+    """A `note` of `null` means that the tag has no note any more."""
 
     list_id: UUID
     epc: str
-    reason: NoteReason | None
-    text: str | None
-    noted_at: int | None
+    note: Note | None
+    changed_at: int
 
 
 class Deletion(ApiModel):

@@ -4,10 +4,10 @@ from uuid import UUID
 from sqlalchemy import JSON, CheckConstraint, ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
-from tallywave.sync.models import MillisecondsColumn, SyncedRow, create_change_feed_index
+from tallywave.sync.models import EditedRow, MillisecondsColumn, create_change_feed_index
 
 
-class StockList(SyncedRow):
+class StockList(EditedRow):
     __tablename__ = "stock_lists"
     __table_args__ = (
         create_change_feed_index(),
@@ -29,7 +29,3 @@ class StockList(SyncedRow):
     skipped_row_count: Mapped[int]
     last_refreshed_at: Mapped[MillisecondsColumn]
     created_at: Mapped[MillisecondsColumn]
-    # `last_refreshed_at` in server time.
-    source_read_at: Mapped[MillisecondsColumn]
-    # The ID of the change that last imported or refreshed the list.
-    refresh_change_id: Mapped[UUID | None]

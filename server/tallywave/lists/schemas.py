@@ -7,7 +7,7 @@ from pydantic.alias_generators import to_camel
 from tallywave import limits
 from tallywave.row_sets.schemas import Column, Columns, OptionalColumn
 from tallywave.schemas import ApiModel, StoredText
-from tallywave.sync.schemas import CellText, ChangeBody, Count, EpochMilliseconds, ListName
+from tallywave.sync.schemas import CellText, Count, EditBody, EpochMilliseconds, ListName
 
 Qty = Annotated[int, Field(ge=0, le=limits.MAX_QTY)]
 ItemEpc = Annotated[
@@ -70,16 +70,14 @@ class StockListFields(ApiModel):
 
 class StockListRecord(StockListFields):
     id: UUID
+    edit_times: dict[str, int]
 
 
-class ListSaveBody(ChangeBody):
-    """The base is the `snapshotId` and `lastRefreshedAt` that the phone had last synced."""
+class ListSaveBody(EditBody[Literal["items", "source"]]):
+    """Every refresh edits `source`. One that found no changes does not edit `items`."""
 
     stock_list: StockListFields
-    base_snapshot_id: UUID | None
-    base_refreshed_at: EpochMilliseconds | None = None
-    device_time: EpochMilliseconds
 
 
-class ListRenameBody(ChangeBody):
+class ListRenameBody(EditBody[Literal["name"]]):
     name: ListName

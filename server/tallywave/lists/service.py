@@ -5,7 +5,6 @@ from tallywave.lists.schemas import ListRenameBody, ListSaveBody
 from tallywave.reminders.service import delete_reminder, list_reminders_of_list
 from tallywave.row_sets.schemas import UPLOAD_DONE, UploadState
 from tallywave.row_sets.service import advance_upload, delete_row_sets
-from tallywave.sync.device_clock import measure_device_clock
 from tallywave.sync.scope import AccountScope
 
 
@@ -16,13 +15,9 @@ def publish_list(scope: AccountScope, stock_list: StockList) -> None:
         scope.publish_row(reminder)
 
 
-def has_conflicting_refresh(stock_list: StockList, body: ListSaveBody) -> bool:
-    # A phone's base does not advance when the response to its previous version is lost.
-    if stock_list.refresh_change_id == body.change_id:
-        return False
-    # A refresh that finds no changes keeps the snapshot, so its time is compared too.
-    base = (body.base_snapshot_id, body.base_refreshed_at)
-    return (stock_list.snapshot_id, stock_list.last_refreshed_at) != base
+def is_later_refresh(stock_list: StockList, body: ListSaveBody, edit_times: dict[str, int]) -> bool:
+    part = "source" if body.stock_list.snapshot_id == stock_list.snapshot_id else "items"
+    return part in stock_list.select_later_edits(edit_times)
 
 
 def save_list(scope: AccountScope, list_id: UUID, body: ListSaveBody) -> UploadState:
@@ -30,23 +25,20 @@ def save_list(scope: AccountScope, list_id: UUID, body: ListSaveBody) -> UploadS
         return UPLOAD_DONE
 
     fields = body.stock_list
-    device_clock = measure_device_clock(body.device_time, scope.now)
-    source_read_at = device_clock.convert_time(fields.last_refreshed_at)
+    edit_times = scope.convert_edit_times(body)
     stock_list = scope.find_record(StockList, list_id)
-    if stock_list is not None:
-        is_conflicting = has_conflicting_refresh(stock_list, body)
-        is_outdated = is_conflicting and source_read_at < stock_list.source_read_at
-        if is_outdated or scope.has_receipt(body):
-            scope.claim_change(body)
-            publish_list(scope, stock_list)
-            return UPLOAD_DONE
+    if stock_list and (
+        scope.has_receipt(body) or not is_later_refresh(stock_list, body, edit_times)
+    ):
+        scope.claim_change(body)
+        publish_list(scope, stock_list)
+        return UPLOAD_DONE
 
     upload_state = advance_upload(scope, "item", fields.snapshot_id, list_id, fields.row_count)
     if upload_state == UPLOAD_DONE:
         scope.claim_change(body)
-        stock_list = stock_list or StockList(id=list_id, **fields.model_dump())
-        stock_list.source_read_at = source_read_at
-        stock_list.refresh_change_id = body.change_id
+        stock_list = stock_list or StockList(id=list_id, edit_times={}, **fields.model_dump())
+        stock_list.edit_times = stock_list.edit_times | stock_list.select_later_edits(edit_times)
         replace_list_version(scope, stock_list, body)
     return upload_state
 
@@ -65,8 +57,10 @@ def rename_list(scope: AccountScope, list_id: UUID, body: ListRenameBody) -> Non
     if scope.republish_deletion("stockList", list_id):
         return
     stock_list = scope.get_record(StockList, list_id)
-    if scope.claim_change(body):
+    later_edits = stock_list.select_later_edits(scope.convert_edit_times(body))
+    if scope.claim_change(body) and later_edits:
         stock_list.name = body.name
+        stock_list.edit_times = stock_list.edit_times | later_edits
     publish_list(scope, stock_list)
 
 

@@ -5,14 +5,14 @@ from sqlalchemy import ARRAY, CheckConstraint, ForeignKey, SmallInteger
 from sqlalchemy.orm import Mapped, mapped_column
 
 from tallywave.sync.models import (
+    EditedRow,
     FilterColumns,
     MillisecondsColumn,
-    SyncedRow,
     create_change_feed_index,
 )
 
 
-class Reminder(FilterColumns, SyncedRow):
+class Reminder(FilterColumns, EditedRow):
     __tablename__ = "reminders"
     __table_args__ = (
         create_change_feed_index(),

@@ -5,7 +5,7 @@ from uuid import UUID
 from pydantic import Field, model_validator
 
 from tallywave.schemas import ApiModel
-from tallywave.sync.schemas import ChangeBody, EpochMilliseconds, Filter
+from tallywave.sync.schemas import EditBody, EpochMilliseconds, Filter
 
 
 class ReminderFields(ApiModel):
@@ -31,7 +31,8 @@ class ReminderFields(ApiModel):
 
 class ReminderRecord(ReminderFields):
     id: UUID
+    edit_times: dict[str, int]
 
 
-class ReminderSaveBody(ChangeBody):
+class ReminderSaveBody(EditBody[Literal["list", "repeat", "time", "enabled", "scheduledAt"]]):
     reminder: ReminderFields

@@ -10,6 +10,7 @@ from tallywave.row_sets.schemas import Column, OptionalColumn, RowOffset
 from tallywave.schemas import ApiModel
 from tallywave.sync.schemas import (
     CellText,
+    ClockReading,
     Count,
     EpochMilliseconds,
     Filter,
@@ -81,12 +82,11 @@ class ScanSessionRecord(ScanSessionFields):
     device_clock: SessionClock
 
 
-class SessionSaveBody(ApiModel):
+class SessionSaveBody(ClockReading):
     """`deviceClock` is the record's, when a phone uploads a revision again after a restore."""
 
     scan_session: ScanSessionFields
     device_clock: SessionClock | None = None
-    device_time: EpochMilliseconds
 
 
 class ResultUpdateBody(SessionSaveBody, ResultChunk):

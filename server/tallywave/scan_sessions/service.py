@@ -35,7 +35,7 @@ def choose_device_clock(
 ) -> DeviceClock:
     if body.device_clock is not None:
         return DeviceClock(**body.device_clock.model_dump())
-    device_clock = measure_device_clock(body.device_time, scope.now)
+    device_clock = measure_device_clock(body, scope.now)
     if scan_session is None:
         return device_clock
     # The phone's clock can have been corrected since it made the reads.

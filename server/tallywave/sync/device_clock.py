@@ -3,6 +3,8 @@
 from dataclasses import dataclass
 from datetime import datetime
 
+from tallywave.sync.schemas import ClockReading
+
 # A smaller difference can be transit time, which the app's request timeout limits to this.
 CLOCK_TOLERANCE_MS = 15_000
 
@@ -21,11 +23,13 @@ def convert_to_milliseconds(time: datetime) -> int:
     return round(time.timestamp() * 1000)
 
 
-def measure_device_clock(device_time: int, now: datetime) -> DeviceClock:
-    """Describe the clock that showed `device_time` when its phone sent the current request."""
+def measure_device_clock(reading: ClockReading, now: datetime) -> DeviceClock:
+    """Keep the offset that the phone knows while it is plausible, so its edits stay in order."""
     server_time = convert_to_milliseconds(now)
-    offset_ms = server_time - device_time
-    return DeviceClock(
-        offset_ms=offset_ms if abs(offset_ms) > CLOCK_TOLERANCE_MS else 0,
-        latest_time=server_time + CLOCK_TOLERANCE_MS,
+    measured_offset_ms = server_time - reading.device_time
+    offset_ms = next(
+        candidate
+        for candidate in (reading.clock_offset_ms, 0, measured_offset_ms)
+        if abs(candidate - measured_offset_ms) <= CLOCK_TOLERANCE_MS
     )
+    return DeviceClock(offset_ms, latest_time=server_time + CLOCK_TOLERANCE_MS)

@@ -16,6 +16,13 @@ class UploadConflictError(ApiError):
     code = "upload_conflict"
 
 
+class CheckpointUnknownError(ApiError):
+    """X-Checkpoint is from a history that the server no longer has. The phone must reconcile."""
+
+    status_code = 412
+    code = "checkpoint_unknown"
+
+
 class QuotaExceededError(ApiError):
     """The account has reached its storage quota. Deleting records makes room."""
 
@@ -30,7 +37,7 @@ class ProtocolUnsupportedError(ApiError):
     code = "protocol_unsupported"
 
 
-SYNC_ERRORS = describe_errors(TokenInvalidError, ProtocolUnsupportedError)
+SYNC_ERRORS = describe_errors(TokenInvalidError, ProtocolUnsupportedError, CheckpointUnknownError)
 RECORD_ERRORS = SYNC_ERRORS | describe_errors(RecordNotFoundError)
 QUOTA_ERRORS = describe_errors(QuotaExceededError)
 UPLOAD_ERRORS = QUOTA_ERRORS | describe_errors(UploadConflictError)

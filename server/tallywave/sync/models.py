@@ -1,7 +1,7 @@
 from typing import Annotated, Any
 from uuid import UUID
 
-from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Index, Sequence, Text
+from sqlalchemy import JSON, BigInteger, CheckConstraint, ForeignKey, Index, Sequence, Text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from tallywave.database import Base
@@ -27,6 +27,20 @@ class SyncedRow(Base):
     def set_fields(self, fields: dict[str, Any]) -> None:
         for name, value in fields.items():
             setattr(self, name, value)
+
+
+class EditedRow(SyncedRow):
+    """A record whose parts are merged separately."""
+
+    __abstract__ = True
+
+    # The server time of each part's last edit. A part that is absent has time 0.
+    edit_times: Mapped[dict[str, int]] = mapped_column(JSON)
+
+    def select_later_edits(self, edit_times: dict[str, int]) -> dict[str, int]:
+        return {
+            part: time for part, time in edit_times.items() if time >= self.edit_times.get(part, 0)
+        }
 
 
 class FilterColumns:
@@ -57,6 +71,15 @@ class Tombstone(SyncedRow):
     account_id: Mapped[AccountIdColumn] = mapped_column(primary_key=True)
     record_type: Mapped[RecordType] = mapped_column(Text, primary_key=True)
     record_id: Mapped[UUID] = mapped_column(primary_key=True)
+
+
+class Checkpoint(SyncedRow):
+    """Identifies the account's history up to one write. A restore loses the later ones."""
+
+    __tablename__ = "checkpoints"
+    __table_args__ = (create_change_feed_index(),)
+
+    id: Mapped[UUID] = mapped_column(primary_key=True)
 
 
 class ChangeReceipt(Base):

@@ -1,6 +1,6 @@
 """Field types and bodies that the synced record types share."""
 
-from typing import Annotated, Literal
+from typing import Annotated, Generic, Literal, TypeVar
 from uuid import UUID
 
 from pydantic import Field, StringConstraints
@@ -12,6 +12,8 @@ MAX_INT32 = 2**31 - 1
 MAX_SAFE_JAVASCRIPT_INTEGER = 2**53 - 1
 # A reader reports any tag, and the air protocol allows 31 words of 4 hexadecimal digits.
 MAX_READ_EPC_LENGTH = 128
+
+PartT = TypeVar("PartT", bound=str)
 
 RecordType = Literal["stockList", "scanSession", "reminder"]
 
@@ -32,8 +34,21 @@ class Filter(ApiModel):
     location: CellText | None
 
 
-class ChangeBody(ApiModel):
+class ClockReading(ApiModel):
+    """The phone's time when it sent the request, and the `clockOffsetMs` of its last pull."""
+
+    device_time: EpochMilliseconds
+    clock_offset_ms: OffsetMilliseconds = 0
+
+
+class ChangeBody(ClockReading):
     """A change applies at most once, and never after a higher version with the same ID."""
 
     change_id: UUID
     change_version: Count
+
+
+class EditBody(ChangeBody, Generic[PartT]):
+    """`editTimes` has the phone's time of each edited part. The later edit of a part wins."""
+
+    edit_times: dict[PartT, OffsetMilliseconds]

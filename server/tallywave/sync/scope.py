@@ -1,15 +1,16 @@
 from dataclasses import dataclass
 from datetime import datetime
-from typing import TypeVar
+from typing import Any, TypeVar
 from uuid import UUID
 
 from sqlalchemy import Select, select
 from sqlalchemy.orm import Session
 
 from tallywave.settings import Settings
+from tallywave.sync.device_clock import measure_device_clock
 from tallywave.sync.errors import RecordNotFoundError
-from tallywave.sync.models import CHANGE_NUMBERS, ChangeReceipt, SyncedRow, Tombstone
-from tallywave.sync.schemas import ChangeBody, RecordType
+from tallywave.sync.models import CHANGE_NUMBERS, ChangeReceipt, Checkpoint, SyncedRow, Tombstone
+from tallywave.sync.schemas import ChangeBody, EditBody, RecordType
 
 RowT = TypeVar("RowT", bound=SyncedRow)
 
@@ -65,6 +66,14 @@ class AccountScope:
         if tombstone is not None:
             self.publish_row(tombstone)
         return tombstone is not None
+
+    def find_latest_checkpoint(self) -> Checkpoint | None:
+        query = self.select_rows(Checkpoint).order_by(None)
+        return self.database.scalar(query.order_by(Checkpoint.change_number.desc()).limit(1))
+
+    def convert_edit_times(self, body: EditBody[Any]) -> dict[str, int]:
+        device_clock = measure_device_clock(body, self.now)
+        return {part: device_clock.convert_time(time) for part, time in body.edit_times.items()}
 
     def has_receipt(self, change: ChangeBody) -> bool:
         receipt = self.database.get(ChangeReceipt, (self.account_id, change.change_id))

@@ -1,6 +1,7 @@
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey
+from sqlalchemy import JSON, ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
 from tallywave.sync.models import (
@@ -12,20 +13,14 @@ from tallywave.sync.models import (
 
 
 class TagNote(SyncedRow):
-    """A row without a reason is the tombstone of a note. Times are in server time."""
+    """A row without a note is a tombstone. Times are in server time."""
 
     __tablename__ = "tag_notes"
-    __table_args__ = (
-        create_change_feed_index(),
-        CheckConstraint("reason IN ('sold', 'repair', 'loan', 'other', 'notStock')", "reason"),
-        CheckConstraint("(reason IS NULL) = (noted_at IS NULL)", "noted_at"),
-    )
+    __table_args__ = (create_change_feed_index(),)
 
     list_id: Mapped[UUID] = mapped_column(
         ForeignKey("stock_lists.id", ondelete="CASCADE"), primary_key=True
     )
     epc: Mapped[EpcColumn] = mapped_column(primary_key=True)
-    reason: Mapped[str | None]
-    text: Mapped[str | None]
-    noted_at: Mapped[MillisecondsColumn | None]
+    note: Mapped[dict[str, Any] | None] = mapped_column(JSON(none_as_null=True))
     changed_at: Mapped[MillisecondsColumn]

@@ -4,9 +4,9 @@ from pydantic import Field
 from typing_extensions import TypedDict
 
 from tallywave import limits
-from tallywave.row_sets.schemas import Column, Columns
+from tallywave.row_sets.schemas import Column, Columns, OptionalColumn
 from tallywave.schemas import StoredText
-from tallywave.sync.schemas import ChangeBody, EpochMilliseconds, ReadEpc
+from tallywave.sync.schemas import ChangeBody, EpochMilliseconds, OffsetMilliseconds, ReadEpc
 
 NoteReason = Literal["sold", "repair", "loan", "other", "notStock"]
 NoteText = Annotated[StoredText, Field(max_length=limits.MAX_NOTE_LENGTH)]
@@ -20,16 +20,17 @@ class Note(TypedDict):
 
 class NoteColumns(Columns):
     epc: Column[ReadEpc]
-    note: Column[Note | None] | None = None
+    note: OptionalColumn[Note] = None
+    changed_at: OptionalColumn[EpochMilliseconds] = None
 
 
 class NoteSaveBody(ChangeBody):
-    """Sets the note of each tag, or removes it if it is `null`. The later `changedAt` wins.
+    """Sets the note of each tag, or removes it if it is `null`. The later change wins.
 
-    With a `changedAt` of `null`, the rows are notes that a phone has ended. Each is removed only if
-    it is still the tag's note.
+    `changedAt` is the phone's time of a user's edit. If it is `null`, each row is in server time
+    and has its own `changedAt`, and at an equal time only a removal wins. A phone ends a note, or
+    uploads one again, that way.
     """
 
     columns: NoteColumns
-    changed_at: EpochMilliseconds | None
-    device_time: EpochMilliseconds
+    changed_at: OffsetMilliseconds | None

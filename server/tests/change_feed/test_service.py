@@ -1,8 +1,8 @@
 from concurrent.futures import ThreadPoolExecutor
 
 import pytest
+from fastapi import Response
 
-from tallywave.change_feed import service
 from tallywave.sync.dependencies import begin_write
 from tallywave.sync.scope import AccountScope
 from tests.sync.builders import build_change, build_epc, build_note, build_refresh, build_reminder
@@ -26,29 +26,27 @@ def test_deletion_travels_as_tombstone(phone):
     assert phone.get_changes()["deletions"] == [expected_deletion]
 
 
-def test_pages_deliver_every_change_once(phone, monkeypatch):
-    monkeypatch.setattr(service, "MAX_PAGE_CHANGE_COUNT", 2)
+def test_pages_deliver_every_change_once(phone):
     epcs = [build_epc(index) for index in range(5)]
     phone.save_notes(
         phone.upload_list(), [{"epc": epc, "note": build_note()} for epc in epcs], 1000
     )
 
-    pages = [phone.get_changes()]
+    pages = [phone.get_changes(limit=2)]
     while pages[-1]["hasMore"]:
-        pages.append(phone.get_changes(pages[-1]["cursor"]))
+        pages.append(phone.get_changes(pages[-1]["cursor"], limit=2))
 
     assert len(pages) == 3
     assert sorted(note["epc"] for page in pages for note in page["tagNotes"]) == epcs
 
 
-def test_renamed_list_still_precedes_its_reminder(phone, monkeypatch):
-    monkeypatch.setattr(service, "MAX_PAGE_CHANGE_COUNT", 1)
+def test_renamed_list_still_precedes_its_reminder(phone):
     stock_list = phone.upload_list()
     phone.put_reminder(build_reminder(stock_list))
 
     phone.rename_list(stock_list, "Safe")
 
-    assert phone.get_changes()["stockLists"] == [stock_list | {"name": "Safe"}]
+    assert phone.get_changes(limit=1)["stockLists"] == [stock_list | {"name": "Safe"}]
 
 
 def test_retry_delivers_current_record_again(phone):
@@ -77,7 +75,9 @@ def test_write_cannot_commit_before_earlier_write(phone, session_factory, accoun
     stock_list = phone.upload_list()
 
     with ThreadPoolExecutor() as executor, session_factory.begin() as database:
-        begin_write(AccountScope(database, account.account_id, clock.get_time(), settings))
+        begin_write(
+            AccountScope(database, account.account_id, clock.get_time(), settings), Response()
+        )
         later_write = executor.submit(phone.rename_list, stock_list, "Safe")
         with pytest.raises(TimeoutError):
             later_write.result(timeout=0.3)

@@ -131,21 +131,29 @@ def test_refresh_without_changes_needs_no_upload(phone):
     assert phone.get_json("/lists") == [confirmed_list]
 
 
-def test_later_refresh_without_changes_wins_over_earlier_read(phone):
+@pytest.mark.parametrize("arrival_order", [(0, 1), (1, 0)])
+def test_later_refresh_without_changes_never_replaces_items(phone, arrival_order):
     stock_list = phone.upload_list()
-    confirmed_list = phone.upload_list(stock_list | {"lastRefreshedAt": 3000}, stock_list)
+    refreshes = [
+        build_refresh(stock_list, lastRefreshedAt=2000),
+        stock_list | {"lastRefreshedAt": 3000},
+    ]
 
-    phone.upload_list(build_refresh(stock_list, lastRefreshedAt=2000), stock_list)
+    for index in arrival_order:
+        phone.upload_list(refreshes[index], stock_list)
 
-    assert phone.get_json("/lists") == [confirmed_list]
+    assert phone.get_json("/lists") == [refreshes[0]]
 
 
-def test_refresh_of_current_snapshot_wins_whatever_its_time(phone):
-    stock_list = phone.upload_list(build_list(lastRefreshedAt=5000))
+@pytest.mark.parametrize("arrival_order", [(0, 1), (1, 0)])
+def test_later_rename_wins(phone, arrival_order):
+    stock_list = phone.upload_list()
+    renames = [("Earlier", 2000), ("Later", 3000)]
 
-    refresh = phone.upload_list(build_refresh(stock_list, lastRefreshedAt=1), stock_list)
+    for name, edited_at in (renames[index] for index in arrival_order):
+        phone.rename_list(stock_list, name, edited_at=edited_at)
 
-    assert phone.get_json("/lists") == [refresh]
+    assert phone.get_json("/lists")[0]["name"] == "Later"
 
 
 @pytest.mark.parametrize("clock_errors_ms", [(DAY_MS, 0), (0, -DAY_MS)])
@@ -160,18 +168,6 @@ def test_wrong_clock_does_not_decide_refresh_conflict(client, account, clock, cl
     earlier.upload_list(earlier_refresh, stock_list)
 
     assert later.get_json("/lists") == [later_refresh]
-
-
-def test_refresh_replaces_its_unacknowledged_version_whatever_its_time(phone):
-    stock_list = phone.upload_list()
-    change = build_change()
-    first_refresh = build_refresh(stock_list, lastRefreshedAt=5000)
-    phone.upload_list(first_refresh, stock_list, change)
-    second_refresh = build_refresh(first_refresh, lastRefreshedAt=4000)
-
-    phone.upload_list(second_refresh, stock_list, change | {"changeVersion": 2})
-
-    assert phone.get_json("/lists") == [second_refresh]
 
 
 def test_retried_import_does_not_undo_later_refresh(phone):

@@ -7,7 +7,7 @@ from uuid import uuid4
 from dev.accounts import DEV_PASSWORD
 from tests.accounts.requests import EMAIL, PASSWORD
 from tests.routes import records
-from tests.sync.builders import build_change, encode_rows
+from tests.sync.builders import build_change, encode_rows, omit_edit_times
 
 
 @dataclass(frozen=True)
@@ -35,7 +35,7 @@ class RouteCase:
 LIST_ID = {"list_id": records.STOCK_LIST["id"]}
 SESSION_ID = {"session_id": records.SCAN_SESSION["id"]}
 REMINDER_ID = {"reminder_id": records.REMINDER["id"]}
-DEVICE_TIME = {"deviceTime": 1_800_000_000_000}
+DEVICE_TIME = {"deviceTime": 1_800_000_000_000, "clockOffsetMs": 0}
 RESET = {"requestId": str(uuid4()), "code": "12345678"}
 
 PUBLIC_CASES = [
@@ -53,7 +53,7 @@ PUBLIC_CASES = [
 # These name no record, and act on whichever account sends them.
 ACCOUNT_CASES = [
     RouteCase("DELETE /account", body={"password": DEV_PASSWORD}),
-    RouteCase("GET /changes", query={"cursor": 0, **DEVICE_TIME}),
+    RouteCase("GET /changes", query={"cursor": 0, "limit": 1, **DEVICE_TIME}),
     RouteCase("GET /lists"),
     RouteCase("GET /sessions"),
     RouteCase("GET /reminders"),
@@ -70,11 +70,15 @@ RECORD_CASES = [
         {
             **build_change(),
             **DEVICE_TIME,
-            "stockList": records.UPLOADED_REFRESH,
-            "baseSnapshotId": records.STOCK_LIST["snapshotId"],
+            "stockList": omit_edit_times(records.UPLOADED_REFRESH),
+            "editTimes": {"items": 2000, "source": 2000},
         },
     ),
-    RouteCase("PUT /lists/{list_id}/name", LIST_ID, {**build_change(), "name": "Silver"}),
+    RouteCase(
+        "PUT /lists/{list_id}/name",
+        LIST_ID,
+        {**build_change(), **DEVICE_TIME, "name": "Silver", "editTimes": {"name": 2000}},
+    ),
     RouteCase(
         "PATCH /lists/{list_id}/notes",
         LIST_ID,
@@ -135,7 +139,12 @@ RECORD_CASES = [
     RouteCase(
         "PUT /reminders/{reminder_id}",
         REMINDER_ID,
-        {**build_change(), "reminder": records.REMINDER},
+        {
+            **build_change(),
+            **DEVICE_TIME,
+            "reminder": omit_edit_times(records.REMINDER),
+            "editTimes": {"list": 2000, "scheduledAt": 2000},
+        },
     ),
     RouteCase("DELETE /reminders/{reminder_id}", REMINDER_ID),
 ]

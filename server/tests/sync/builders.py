@@ -1,3 +1,4 @@
+from unittest.mock import ANY
 from uuid import uuid4
 
 DAY_MS = 24 * 60 * 60 * 1000
@@ -45,6 +46,10 @@ def decode_rows(response):
     ]
 
 
+def omit_edit_times(record):
+    return {name: value for name, value in record.items() if name != "editTimes"}
+
+
 def build_change():
     return {"changeId": str(uuid4()), "changeVersion": 1}
 
@@ -68,6 +73,7 @@ def build_list(**overrides):
         "skippedRowCount": 0,
         "lastRefreshedAt": 1000,
         "createdAt": 1000,
+        "editTimes": ANY,
     } | overrides
 
 
@@ -110,4 +116,5 @@ def build_reminder(stock_list, **overrides):
         "time": "09:30",
         "enabled": True,
         "scheduledAt": 1000,
+        "editTimes": ANY,
     } | overrides

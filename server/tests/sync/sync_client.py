@@ -1,4 +1,7 @@
+from urllib.parse import urlencode
+
 from tallywave.limits import MAX_CHUNK_ROW_COUNT
+from tallywave.reminders.service import FIELD_NAMES_BY_PART
 from tallywave.sync.device_clock import convert_to_milliseconds
 from tests.sync.builders import (
     build_change,
@@ -7,6 +10,7 @@ from tests.sync.builders import (
     build_session,
     decode_rows,
     encode_rows,
+    omit_edit_times,
 )
 
 
@@ -29,23 +33,28 @@ class SyncClient:
     def get_time(self):
         return convert_to_milliseconds(self._clock.get_time()) + self._clock_error_ms
 
-    def send_request(self, method, path, body=None):
-        return self._client.request(method, path, json=body, headers=self._account.headers)
+    def send_request(self, method, path, body=None, checkpoint=None):
+        headers = self._account.headers | ({"X-Checkpoint": checkpoint} if checkpoint else {})
+        return self._client.request(method, path, json=body, headers=headers)
+
+    def send_change(self, method, path, change, fields):
+        body = (change or build_change()) | {"deviceTime": self.get_time()} | fields
+        return self.send_request(method, path, body)
 
     def get_json(self, path):
         return self.send_request("GET", path).raise_for_status().json()
 
-    def get_changes(self, cursor=0):
-        return self.get_json(f"/changes?cursor={cursor}")
+    def get_changes(self, cursor=0, **parameters):
+        return self.get_json("/changes?" + urlencode({"cursor": cursor, **parameters}))
 
     def put_list(self, stock_list, base_list=None, change=None):
-        body = (change or build_change()) | {
-            "stockList": stock_list,
-            "baseSnapshotId": base_list and base_list["snapshotId"],
-            "baseRefreshedAt": base_list and base_list["lastRefreshedAt"],
-            "deviceTime": self.get_time(),
+        is_unchanged = base_list and base_list["snapshotId"] == stock_list["snapshotId"]
+        parts = ["source"] if is_unchanged else ["items", "source"]
+        fields = {
+            "stockList": omit_edit_times(stock_list),
+            "editTimes": dict.fromkeys(parts, stock_list["lastRefreshedAt"]),
         }
-        return self.send_request("PUT", f"/lists/{stock_list['id']}", body)
+        return self.send_change("PUT", f"/lists/{stock_list['id']}", change, fields)
 
     def put_items(self, stock_list, offset, rows):
         path = f"/snapshots/{stock_list['snapshotId']}/chunks/{offset}"
@@ -67,9 +76,9 @@ class SyncClient:
             self.put_list(stock_list, base_list, change).raise_for_status()
         return stock_list
 
-    def rename_list(self, stock_list, name, change=None):
-        body = (change or build_change()) | {"name": name}
-        return self.send_request("PUT", f"/lists/{stock_list['id']}/name", body)
+    def rename_list(self, stock_list, name, change=None, edited_at=1000):
+        fields = {"name": name, "editTimes": {"name": edited_at}}
+        return self.send_change("PUT", f"/lists/{stock_list['id']}/name", change, fields)
 
     def delete_record(self, collection, record):
         return self.send_request("DELETE", f"/{collection}/{record['id']}").raise_for_status()
@@ -111,15 +120,13 @@ class SyncClient:
     def download_results(self, scan_session):
         return download_rows(self.get_results, scan_session)
 
-    def put_reminder(self, reminder, change=None):
-        body = (change or build_change()) | {"reminder": reminder}
-        return self.send_request("PUT", f"/reminders/{reminder['id']}", body)
+    def put_reminder(self, reminder, change=None, edit_times=None):
+        fields = {
+            "reminder": omit_edit_times(reminder),
+            "editTimes": edit_times or dict.fromkeys(FIELD_NAMES_BY_PART, 1000),
+        }
+        return self.send_change("PUT", f"/reminders/{reminder['id']}", change, fields)
 
     def save_notes(self, stock_list, rows, changed_at, change=None):
-        body = {
-            "columns": encode_rows(rows),
-            "changedAt": changed_at,
-            "deviceTime": self.get_time(),
-        }
-        path = f"/lists/{stock_list['id']}/notes"
-        return self.send_request("PATCH", path, (change or build_change()) | body)
+        fields = {"columns": encode_rows(rows), "changedAt": changed_at}
+        return self.send_change("PATCH", f"/lists/{stock_list['id']}/notes", change, fields)

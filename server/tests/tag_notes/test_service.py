@@ -20,12 +20,12 @@ def save_note(phone, stock_list, reason, noted_at, change=None):
 
 
 def end_note(phone, stock_list, noted_at):
-    rows = [{"epc": EPC, "note": build_note(noted_at=noted_at)}]
+    rows = [{"epc": EPC, "changedAt": noted_at}]
     phone.save_notes(stock_list, rows, None).raise_for_status()
 
 
 def get_reasons(phone, cursor=0):
-    return [note["reason"] for note in phone.get_changes(cursor)["tagNotes"]]
+    return [row["note"] and row["note"]["reason"] for row in phone.get_changes(cursor)["tagNotes"]]
 
 
 def test_note_reaches_change_feed(phone, stock_list):
@@ -35,9 +35,8 @@ def test_note_reaches_change_feed(phone, stock_list):
         {
             "listId": stock_list["id"],
             "epc": EPC,
-            "reason": "other",
-            "text": "ပြခန်း",
-            "notedAt": 2000,
+            "note": build_note("other", 2000, "ပြခန်း"),
+            "changedAt": 2000,
         }
     ]
 
@@ -64,12 +63,37 @@ def test_ended_note_is_removed(phone, stock_list):
     assert get_reasons(phone) == [None]
 
 
+def test_note_that_is_uploaded_again_stays_ended(phone, stock_list):
+    end_note(phone, stock_list, 1000)
+
+    phone.save_notes(stock_list, [{"epc": EPC, "note": build_note(), "changedAt": 1000}], None)
+
+    assert get_reasons(phone) == [None]
+
+
+def test_note_that_is_uploaded_again_keeps_its_times(phone, stock_list, client, account, clock):
+    row = {"epc": EPC, "note": build_note(noted_at=1000), "changedAt": 2000}
+
+    SyncClient(client, account, clock, -DAY_MS).save_notes(stock_list, [row], None)
+
+    assert phone.get_changes()["tagNotes"] == [row | {"listId": stock_list["id"]}]
+
+
+def test_phone_without_notes_never_receives_a_removed_note(phone, stock_list):
+    end_note(phone, stock_list, 1000)
+    phone.rename_list(phone.upload_list(), "Safe")
+
+    page = phone.get_changes(skipRemovedNotes=True)
+
+    assert page["tagNotes"] + phone.get_changes(page["cursor"])["tagNotes"] == []
+
+
 def test_end_in_another_list_keeps_note(phone, stock_list):
     save_note(phone, stock_list, "loan", 1000)
 
     end_note(phone, phone.upload_list(), 1000)
 
-    assert get_reasons(phone) == ["loan"]
+    assert get_reasons(phone) == ["loan", None]
 
 
 @pytest.mark.parametrize("clock_error_ms", [DAY_MS, -DAY_MS])
@@ -80,7 +104,7 @@ def test_note_of_wrong_clock_gets_server_time(
 
     save_note(skewed_phone, stock_list, "repair", skewed_phone.get_time())
 
-    assert phone.get_changes()["tagNotes"][0]["notedAt"] == phone.get_time()
+    assert phone.get_changes()["tagNotes"][0]["note"]["notedAt"] == phone.get_time()
 
 
 def test_retry_does_not_restore_removed_note(phone, stock_list):

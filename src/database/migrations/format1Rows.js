@@ -5,7 +5,8 @@ const RESULT_READ_NAMES = ['readCount', 'lastRssi', 'lastReadAt', 'foundManually
 const NAMES_BY_ROW_TYPE = {
   item: ITEM_NAMES,
   result: [...ITEM_NAMES, 'category', ...RESULT_READ_NAMES, 'note'],
-  note: ['epc', 'note'],
+  // The time of a note stands for that of its last change.
+  note: ['epc', 'note', 'changedAt'],
   read: ['epc', 'firstSeen', 'lastReadAt', 'lastRssi', 'readCount', 'foundManually'],
 };
 
@@ -14,11 +15,13 @@ const readNote = row => {
   return reason && { reason, text, notedAt };
 };
 
+const READERS_BY_NAME = { note: readNote, changedAt: row => row.at(-1) };
+
 /** @returns {import('../rowCodecs').Columns} */
 export const convertRows = (rows, rowType) =>
   Object.fromEntries(
     NAMES_BY_ROW_TYPE[rowType].map((name, index) => [
       name,
-      rows.map(name === 'note' ? readNote : row => row[index]),
+      rows.map(READERS_BY_NAME[name] ?? (row => row[index])),
     ])
   );

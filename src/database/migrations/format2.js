@@ -1,3 +1,4 @@
+import { catchDamage } from '../accountStorage';
 import { convertRows } from './format1Rows';
 
 /* The names here are those of format 1, and stay as they are when the app's constants change. */
@@ -12,27 +13,64 @@ const upgradeSession = session => ({
   deviceClock: session.finishedAt && { offsetMs: 0, latestTime: session.finishedAt },
 });
 
+const getReminderEditTimes = ({ scheduledAt }) =>
+  Object.fromEntries(
+    ['list', 'repeat', 'time', 'enabled', 'scheduledAt'].map(part => [part, scheduledAt])
+  );
+
 /** Format 1 sent edited rows by EPC. Each pending change now uploads the current revision whole. */
 const upgradeSessionEntry = (entry, store) => {
-  const { isStartedOnDevice, ...session } = store.get('scanSession', entry.recordId);
+  const results = store.get('results', entry.recordId);
+  // A damaged page can have taken the session or its results.
+  const currentSession = results && store.get('scanSession', entry.recordId);
+  const session = currentSession ?? entry.payload.scanSession;
+  if (!session) return null;
   return {
     ...entry,
     operation: 'saveSession',
     payload: { scanSession: addRowCount(session), deviceClock: null },
-    chunkIds: store.get('results', entry.recordId).chunkIds,
+    chunkIds: (currentSession ? results : entry).chunkIds,
   };
 };
 
-const UPGRADES_BY_OPERATION = {
-  saveSession: upgradeSessionEntry,
-  updateResults: upgradeSessionEntry,
+const upgradeListPayload = ({ stockList, baseSnapshotId }) => {
+  const time = stockList.lastRefreshedAt;
+  const isUnchanged = stockList.snapshotId === baseSnapshotId;
+  const editTimes = isUnchanged ? { source: time } : { items: time, source: time };
+  return { stockList, editTimes, isNew: baseSnapshotId === null };
 };
 
-const UPGRADES_BY_COLLECTION = {
-  outbox: (entry, store) => UPGRADES_BY_OPERATION[entry.operation]?.(entry, store),
-  scanSession: upgradeSession,
-  sync: syncState => ({ ...syncState, clockOffsetMs: 0 }),
+const PAYLOAD_UPGRADES_BY_OPERATION = {
+  saveList: upgradeListPayload,
+  // Its time is unknown, so it loses against any rename of format 2.
+  renameList: payload => ({ ...payload, editTimes: { name: 0 } }),
+  saveReminder: payload => ({ ...payload, editTimes: getReminderEditTimes(payload.reminder) }),
 };
+
+const upgradeEntry = (entry, store) => {
+  if (['saveSession', 'updateResults'].includes(entry.operation))
+    return upgradeSessionEntry(entry, store);
+  const upgradePayload = PAYLOAD_UPGRADES_BY_OPERATION[entry.operation];
+  return upgradePayload ? { ...entry, payload: upgradePayload(entry.payload) } : entry;
+};
+
+/** Each returns the new document, or `null` to delete it. */
+const UPGRADES_BY_COLLECTION = {
+  outbox: upgradeEntry,
+  reminder: reminder => ({ ...reminder, editTimes: getReminderEditTimes(reminder) }),
+  scanSession: upgradeSession,
+};
+
+/** A plain cursor does not say which history it is from, so the first sync compares everything. */
+const upgradeSyncState = ({ lastSyncedAt = null } = {}) => ({
+  id: 'state',
+  cursor: 0,
+  checkpoint: null,
+  lastSyncedAt,
+  clockOffsetMs: 0,
+  needsReconciliation: true,
+  isRestoring: false,
+});
 
 const ROW_TYPES_BY_COLLECTION = {
   items: 'item',
@@ -49,33 +87,38 @@ const ROW_TYPES_BY_OPERATION = {
 
 /** A damaged chunk stays as it is, so that it does not keep the rest of the data from opening. */
 const convertChunk = async (store, writer, chunkId, rowType) => {
-  try {
-    const rows = await store.readChunk(chunkId);
-    return await writer.writeChunk(JSON.stringify(convertRows(rows, rowType)));
-  } catch (error) {
-    if (error.details?.isDamaged) return chunkId;
-    throw error;
-  }
+  const rows = await catchDamage(store.readChunk(chunkId), () => null);
+  return rows ? writer.writeChunk(JSON.stringify(convertRows(rows, rowType))) : chunkId;
 };
 
 export const prepareFormat2 = async (store, writer) => {
   // An outbox entry shares its chunks with the list or the results that it uploads.
   const newChunkIds = new Map();
-  const entries = [];
+  const convertChunks = async (collection, { chunkIds, operation }) => {
+    const rowType = ROW_TYPES_BY_COLLECTION[collection] ?? ROW_TYPES_BY_OPERATION[operation];
+    for (const chunkId of chunkIds) {
+      if (newChunkIds.has(chunkId)) continue;
+      newChunkIds.set(chunkId, await convertChunk(store, writer, chunkId, rowType));
+    }
+    return chunkIds.map(chunkId => newChunkIds.get(chunkId));
+  };
 
+  const changes = [];
   for (const collection of store.listCollections()) {
+    const upgradeDocument = UPGRADES_BY_COLLECTION[collection] ?? (document => document);
     for (const storedDocument of store.getAll(collection)) {
-      const document =
-        UPGRADES_BY_COLLECTION[collection]?.(storedDocument, store) ?? storedDocument;
-      const rowType =
-        ROW_TYPES_BY_COLLECTION[collection] ?? ROW_TYPES_BY_OPERATION[document.operation];
-      for (const chunkId of document.chunkIds ?? []) {
-        if (newChunkIds.has(chunkId)) continue;
-        newChunkIds.set(chunkId, await convertChunk(store, writer, chunkId, rowType));
-      }
-      const chunkIds = document.chunkIds?.map(chunkId => newChunkIds.get(chunkId));
-      entries.push([collection, { ...document, ...(chunkIds && { chunkIds }) }]);
+      let document = upgradeDocument(storedDocument, store);
+      if (document?.chunkIds)
+        document = { ...document, chunkIds: await convertChunks(collection, document) };
+      changes.push({ collection, id: storedDocument.id, document });
     }
   }
-  return transaction => entries.forEach(entry => transaction.put(...entry));
+
+  return transaction => {
+    for (const { collection, id, document } of changes) {
+      if (document) transaction.put(collection, document);
+      else transaction.delete(collection, id);
+    }
+    transaction.put('sync', upgradeSyncState(store.get('sync', 'state')));
+  };
 };

@@ -41,7 +41,7 @@ describe.each([
 
     for (const entries of await listInterruptedStates(options)) {
       const { storage, database } = await migrateEntries(entries);
-      await database.remoteChanges.saveSyncTime(1);
+      await database.remoteChanges.saveSyncState({ lastSyncedAt: 1 });
 
       expect(listChunkTexts(storage).sort()).toEqual(expectedTexts);
     }

@@ -55,10 +55,11 @@ export const ReminderFormPage = ({ navigation, route }) => {
   };
 
   const saveAndClose = async values => {
-    const nextTime = getNextOccurrence(values, clock.getTime());
     // A deletion wins over an edit in sync, so a reminder deleted meanwhile gets a new ID.
-    await dispatch(saveReminder({ ...values, id: reminder?.id }));
-    closeWithToast(t('form.saved', { time: formatDateTime(nextTime, { isInline: true }) }));
+    const saved = await dispatch(saveReminder({ ...values, id: reminder?.id }, initialValues));
+    const nextTime = saved.enabled ? getNextOccurrence(saved, clock.getTime()) : null;
+    const time = nextTime && formatDateTime(nextTime, { isInline: true });
+    closeWithToast(time ? t('form.saved', { time }) : t('form.savedOff'));
   };
 
   const form = useFormik({

@@ -41,7 +41,8 @@ export const ReminderRow = ({ reminder, list, isDismissed, handledUntil }) => {
 
   const openForm = () => navigation.navigate(ROUTE.REMINDER_FORM, { reminderId: reminder.id });
 
-  const setEnabled = enabled => dispatch(saveReminder({ ...reminder, enabled })).catch(showError);
+  const setEnabled = enabled =>
+    dispatch(saveReminder({ ...reminder, enabled }, reminder)).catch(showError);
 
   return (
     <View style={styles.row}>

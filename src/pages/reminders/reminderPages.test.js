@@ -127,3 +127,26 @@ describe('with notifications denied', () => {
     expect(notifications.openSettings).toHaveBeenCalledTimes(1);
   });
 });
+
+it("keeps another phone's change of the time when an open form is saved", async () => {
+  const { database, reminder } = await openEditedForm();
+  await runAndSettle(() => database.saveReminder({ ...reminder, time: '18:00' }));
+
+  await pressButton('Save reminder');
+
+  expect(screen.getByText('Every Sunday at 18:00')).toBeOnTheScreen();
+});
+
+it('leaves a switched-off reminder off when it is edited', async () => {
+  const { database, reminder } = await openReminders();
+  await runAndSettle(() => database.saveReminder({ ...reminder, enabled: false }));
+  await pressButton(/Gold showroom/);
+  await openTab('Weekly');
+
+  await pressButton('Save reminder');
+
+  expect(database.getRecord(RECORD_TYPE.REMINDER, reminder.id)).toMatchObject({
+    repeat: REPEAT.WEEKLY,
+    enabled: false,
+  });
+});

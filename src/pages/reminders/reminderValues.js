@@ -18,10 +18,10 @@ export const buildInitialValues = ({ reminder, listId, now }) => {
     filter: WHOLE_FILE_FILTER,
     repeat: REPEAT.DAILY,
     time: serializeTime(nextHour),
+    enabled: true,
     ...reminder,
     date: reminder?.date ?? serializeDate(nextHour),
     weekdays: reminder?.repeat === REPEAT.WEEKLY ? reminder.weekdays : [nextHour.getDay()],
-    enabled: true,
   };
 };
 

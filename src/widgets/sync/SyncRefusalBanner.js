@@ -1,23 +1,23 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { selectIsRecordRefused } from '../../selectors/syncSelectors';
+import { selectRecordRefusalState } from '../../selectors/syncSelectors';
 import { Banner } from '../feedback/Banner';
 import { useSyncNow } from './useSyncNow';
 
-/** Renders nothing unless the server has refused a change to the list, session or reminder. */
+/** Renders nothing unless a change to the list, session or reminder cannot be sent. */
 export const SyncRefusalBanner = ({ recordId }) => {
   const { t } = useTranslation('sync');
-  const isRefused = useSelector(state => selectIsRecordRefused(state, recordId));
+  const refusalState = useSelector(state => selectRecordRefusalState(state, recordId));
   const syncNowProps = useSyncNow();
-  if (!isRefused) return null;
+  if (!refusalState) return null;
 
   return (
     <Banner
       tone="missing"
       icon="cloud-alert-outline"
-      title={t('refusal.title')}
-      message={t('refusal.message')}
+      title={t('notSynced')}
+      message={t(`state.${refusalState}.banner`)}
       action={{ label: t('common:actions.retry'), ...syncNowProps }}
     />
   );

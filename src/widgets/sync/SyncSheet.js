@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
@@ -6,16 +7,24 @@ import { Button } from '../controls/Button';
 import { Typography } from '../display/Typography';
 import { ErrorBanner } from '../feedback/ErrorBanner';
 import { BottomSheet } from '../sheets/BottomSheet';
+import { LossList } from './LossList';
 import { PendingChangeList } from './PendingChangeList';
+import { QuotaRemedies } from './QuotaRemedies';
 import { TransferCard } from './TransferCard';
 import { useSyncNow } from './useSyncNow';
 import { useSyncSummary } from './useSyncSummary';
 
 export const SyncSheet = ({ isOpen, onClose }) => {
   const { t } = useTranslation('sync');
-  const { errorCode, pendingChanges, transfer } = useSelector(selectSyncStatus);
+  const { errorCode, losses, pendingChanges, transfer } = useSelector(selectSyncStatus);
   const { syncState, icon, tone, title, lastSyncText } = useSyncSummary();
   const syncNowProps = useSyncNow();
+  const navigation = useNavigation();
+
+  const closeAndNavigate = routeName => {
+    onClose();
+    navigation.navigate(routeName);
+  };
 
   const footer = (
     <>
@@ -39,6 +48,7 @@ export const SyncSheet = ({ isOpen, onClose }) => {
       {syncState === SYNC_STATE.FAILED ? (
         <ErrorBanner tone="warning" error={{ code: errorCode }} />
       ) : null}
+      {syncState === SYNC_STATE.FULL ? <QuotaRemedies onNavigate={closeAndNavigate} /> : null}
       {transfer ? <TransferCard transfer={transfer} /> : null}
       {pendingChanges.length > 0 ? (
         <>
@@ -48,6 +58,7 @@ export const SyncSheet = ({ isOpen, onClose }) => {
           <PendingChangeList changes={pendingChanges} />
         </>
       ) : null}
+      {losses.length > 0 ? <LossList losses={losses} /> : null}
     </BottomSheet>
   );
 };

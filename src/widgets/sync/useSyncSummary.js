@@ -7,9 +7,14 @@ import { selectSyncState, selectSyncStatus, SYNC_STATE } from '../../selectors/s
 const APPEARANCES = {
   [SYNC_STATE.SYNCED]: { icon: 'cloud-check-outline', tone: 'matched' },
   [SYNC_STATE.SYNCING]: { icon: 'cloud-sync-outline' },
+  [SYNC_STATE.RESTORING]: { icon: 'backup-restore', tone: 'extra' },
   [SYNC_STATE.OFFLINE]: { icon: 'cloud-off-outline' },
+  [SYNC_STATE.SLOW]: { icon: 'speedometer-slow', tone: 'warning' },
   [SYNC_STATE.FAILED]: { icon: 'cloud-alert-outline', tone: 'warning' },
   [SYNC_STATE.REFUSED]: { icon: 'cloud-alert-outline', tone: 'missing' },
+  [SYNC_STATE.FULL]: { icon: 'database-alert-outline', tone: 'missing' },
+  [SYNC_STATE.DAMAGED]: { icon: 'file-alert-outline', tone: 'missing' },
+  [SYNC_STATE.INCOMPLETE]: { icon: 'cloud-alert-outline', tone: 'warning' },
   [SYNC_STATE.OUTDATED]: { icon: 'cellphone-arrow-down', tone: 'warning' },
 };
 
