@@ -1,10 +1,12 @@
 import { EPC_A, EPC_B, ITEMS } from '../dev/testing/auditItems';
 import { buildItems } from '../dev/testing/builders';
-import { getButton, openTab, pressButton, returnHome } from './support/app';
+import { getButton, getText, openTab, pressButton, returnHome } from './support/app';
 import { expect, test } from './support/fixtures';
 import { importList, importSheet, publishSheet, refreshList, startCheck } from './support/lists';
-import { exportCsv } from './support/results';
+import { exportCsv, getResultRows, noteResult, openLatestResults } from './support/results';
 import { expectCounts, exportCategories, finishCheck, scanTags } from './support/scanning';
+
+const DAY_MS = 24 * 60 * 60 * 1000;
 
 const openList = page => pressButton(page, /^Showroom.* items/);
 const getSessionRows = page => getButton(page, /Showroom.*Whole file/);
@@ -40,10 +42,42 @@ test('workflow: two phones count overlapping halves offline, sync and Combine to
   await page.getByRole('checkbox').first().click();
   await page.getByRole('checkbox').last().click();
   await pressButton(page, 'Combine 2 sessions');
+  await expect(page.getByRole('radio', { name: /^Different parts/ })).toBeChecked();
+  await pressButton(page, 'Continue');
   await finishCheck(page);
 
   const expectedEntries = epcs.map((epc, index) => [epc, index < 18 ? 'matched' : 'missing']);
   expect(await exportCategories(page)).toEqual(Object.fromEntries(expectedEntries));
+});
+
+test('workflow: a later check from a phone with a wrong clock decides, on both phones', async ({
+  page,
+  openPhone,
+}) => {
+  const items = buildItems(10);
+  const epcs = items.map(({ epc }) => epc);
+  await importList(page, { name: 'Showroom', items });
+  await runScanSession(page, epcs);
+  const otherPage = await openPhone();
+  await otherPage.clock.setSystemTime(Date.now() - 60 * DAY_MS);
+  await openList(otherPage);
+  await runScanSession(otherPage, epcs.slice(2));
+  await noteResult(otherPage, 'RG-1000', 'Sold');
+
+  await returnHome(page);
+  await openTab(page, 'Sessions');
+  await pressButton(page, 'Combine');
+  await pressButton(page, 'Select all');
+  await pressButton(page, 'Combine 2 sessions');
+  await pressButton(page, 'Continue');
+  await finishCheck(page);
+
+  await returnHome(otherPage);
+  await getButton(otherPage, /Combined/).waitFor();
+  await openLatestResults(otherPage);
+  for (const phone of [page, otherPage]) {
+    await expect(getResultRows(phone)).toHaveText([/RG-1001.*Read .*, missed/, /RG-1000.*Sold/]);
+  }
 });
 
 test('workflow: items removed from the sheet in mid-count are gone after Refresh and Recount', async ({
@@ -63,6 +97,8 @@ test('workflow: items removed from the sheet in mid-count are gone after Refresh
   await returnHome(page);
   await getSessionRows(page).click();
   await pressButton(page, /^Recount/);
+  await expect(getText(page, '1 found item has left the list')).toBeVisible();
+  await pressButton(page, 'Continue');
   await finishCheck(page);
 
   expect(await exportCategories(page)).toEqual({ [EPC_A]: 'matched' });

@@ -74,6 +74,18 @@ describe('storage of format 1', () => {
     ]);
   });
 
+  it('gives its finished session a period of reads', () => {
+    const session = database.getRecord(
+      RECORD_TYPE.SCAN_SESSION,
+      findSessionId(SESSION_STATUS.FINISHED)
+    );
+
+    expect(session.readPeriod).toEqual({
+      firstReadAt: session.startedAt,
+      lastReadAt: session.finishedAt,
+    });
+  });
+
   it('finishes its open session with the journaled reads', async () => {
     const sessionId = findSessionId(SESSION_STATUS.PAUSED);
 

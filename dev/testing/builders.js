@@ -61,6 +61,7 @@ export const buildScanSession = overrides => ({
   finishedAt: TEST_TIME,
   counts: { matched: 1, missing: 0, extra: 0, unknown: 0 },
   rowCount: 1,
+  readPeriod: null,
   sourceSessions: [],
   revision: 1,
   ...overrides,

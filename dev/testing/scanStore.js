@@ -23,8 +23,10 @@ export const createScanStore = async ({ items, listFields, ...overrides } = {}) 
   store.dispatch(entitlementReceived({ entitlement, deviceTime: TEST_TIME }));
   const list = await createList(database, items, listFields);
 
+  // By default, the user accepts what the review preselects.
+  const confirmReview = jest.fn(async review => ({ isCountedAgain: review.isRepeatLikely }));
   const createSession = (request = { listId: list.id, filter: WHOLE_FILE_FILTER }) =>
-    scanner.createSession(request);
+    scanner.createSession({ confirmReview, ...request });
 
   /** Opens a session, reads `epcs`, and resolves to the ID of the session, which keeps scanning. */
   const scanTags = async (epcs, request) => {
@@ -42,5 +44,14 @@ export const createScanStore = async ({ items, listFields, ...overrides } = {}) 
 
   store.dispatch(watchReader());
   const stopWatcher = store.dispatch(watchScanSession());
-  return { ...services, store, list, stopWatcher, createSession, scanTags, runScanSession };
+  return {
+    ...services,
+    store,
+    list,
+    stopWatcher,
+    confirmReview,
+    createSession,
+    scanTags,
+    runScanSession,
+  };
 };

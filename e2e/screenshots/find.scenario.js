@@ -1,4 +1,5 @@
 import { FAULT } from '../../dev/reader';
+import { UNLISTED_EPC } from '../../dev/testing/auditItems';
 import { buildItems } from '../../dev/testing/builders';
 import { getButton, getHeading, getSheet, getText, pressButton } from '../support/app';
 import { test } from '../support/fixtures';
@@ -61,7 +62,7 @@ test('find item', async ({ page }) => {
 test('find item while its items load', async ({ page, account }) => {
   await seedPhone({ page, account }, async ({ addList, addFinishedCheck, addPausedCheck }) => {
     const list = await addList(buildItems(1));
-    await addFinishedCheck(list, [], { ageMs: 3600000 });
+    await addFinishedCheck(list, [UNLISTED_EPC], { ageMs: 3600000 });
     await addPausedCheck(list, []);
   });
   await pressButton(page, 'Resume');

@@ -139,9 +139,8 @@ test('results with empty tabs', async ({ page, account }) => {
   await openLatestResults(page);
   await captureScreen(page, 'results-combined');
   await captureTabs(page, ['missing'], '-empty');
-  await getButton(page, /^(Today|Yesterday) /)
-    .first()
-    .click();
+  await pressButton(page, /^Includes tags/);
+  await pressButton(getSheet(page), / 0 of 40 found/);
   await getHeading(page, '0 of 40 found').waitFor();
   await captureTabs(page, ['matched', 'extra', 'unknown'], '-empty');
 });

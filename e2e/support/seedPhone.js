@@ -21,7 +21,11 @@ const buildSession = (list, { filter = WHOLE_FILE_FILTER, ageMs = 0, sourceSessi
     startedAt: Date.now() - ageMs - CHECK_DURATION_MS,
     finishedAt: Date.now() - ageMs,
     filter,
-    sourceSessions: sourceSessions.map(({ id, finishedAt }) => ({ id, finishedAt })),
+    sourceSessions: sourceSessions.map(source => ({
+      id: source.id,
+      finishedAt: source.finishedAt,
+      filter: source.filter,
+    })),
   });
 
 const classifyReads = (items, readEpcs, { filter, finishedAt }) => {

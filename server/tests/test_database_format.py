@@ -19,6 +19,8 @@ from tests.sync.builders import build_item_row, build_note, build_result_row, de
 from tests.sync.sync_client import SyncClient
 
 DUMP = (Path(__file__).parent / "fixtures" / "database_format_1.sql").read_text(encoding="utf-8")
+SESSION_ID = "13fcf8a7-4107-44ea-8714-320bdf8ea49d"
+DELETED_SOURCE_ID = "a51261af-60eb-4af3-82aa-e65dc07e51ae"
 
 
 @pytest.fixture(scope="module")
@@ -62,6 +64,7 @@ def test_keeps_rows_in_every_table(client):
     [
         ("stockLists", {"name": "Gold showroom", "mapping": {"epc": "EPC", "stockCode": "SKU"}}),
         ("scanSessions", {"filter": {"group": "Rings", "location": ""}, "finishedAt": 2000}),
+        ("scanSessions", {"readPeriod": {"firstReadAt": 500, "lastReadAt": 2000}}),
         ("reminders", {"date": "2027-02-01", "time": "09:30"}),
         ("tagNotes", {"note": build_note("other", text="On display"), "changedAt": 1000}),
         ("deletions", {"recordType": "stockList"}),
@@ -71,6 +74,25 @@ def test_keeps_its_change_feed(phone, page_field, expected_fields):
     [record] = phone.get_changes()[page_field]
 
     assert {name: record[name] for name in expected_fields} == expected_fields
+
+
+@pytest.mark.parametrize(
+    ("source_id", "expected_filter"),
+    [
+        pytest.param(SESSION_ID, {"group": "Rings", "location": ""}, id="stored source"),
+        pytest.param(DELETED_SOURCE_ID, None, id="deleted source"),
+    ],
+)
+def test_copies_the_filter_of_a_source(settings, source_id, expected_filter):
+    with create_temporary_database(settings.database_url) as database_url:
+        with psycopg.connect(database_url) as connection:
+            connection.execute(DUMP.replace(DELETED_SOURCE_ID, source_id))
+        migrate_database(database_url)
+
+        with psycopg.connect(database_url) as connection:
+            [(sources,)] = connection.execute("SELECT source_sessions FROM scan_sessions")
+
+    assert sources == [{"id": source_id, "finishedAt": 500, "filter": expected_filter}]
 
 
 def test_keeps_its_items(phone):

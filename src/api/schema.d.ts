@@ -552,6 +552,18 @@ export interface components {
       isDeleted: boolean;
     };
     /**
+     * EarlierRead
+     * @description A source's find that a later miss or a newer note has overruled.
+     */
+    EarlierRead: {
+      /** Readat */
+      readAt: number;
+      /** Missedat */
+      missedAt: number | null;
+      /** Foundmanually */
+      foundManually: boolean;
+    };
+    /**
      * Entitlement
      * @description What an account may use at `serverTime`. Times are milliseconds since the epoch.
      */
@@ -760,6 +772,13 @@ export interface components {
        */
       token: string;
     };
+    /** ReadPeriod */
+    ReadPeriod: {
+      /** Firstreadat */
+      firstReadAt: number;
+      /** Lastreadat */
+      lastReadAt: number;
+    };
     /**
      * ReminderFields
      * @description `date` and `time` are local to each phone. Weekday 0 is Sunday.
@@ -910,6 +929,8 @@ export interface components {
       foundManually?: (boolean | null)[] | null;
       /** Note */
       note?: (components['schemas']['Note'] | null)[] | null;
+      /** Earlierread */
+      earlierRead?: (components['schemas']['EarlierRead'] | null)[] | null;
     };
     /**
      * ResultUpdateBody
@@ -960,6 +981,7 @@ export interface components {
       counts: components['schemas']['CategoryCounts'];
       /** Rowcount */
       rowCount: number;
+      readPeriod: components['schemas']['ReadPeriod'] | null;
       /** Sourcesessions */
       sourceSessions: components['schemas']['SourceSession'][];
       /** Revision */
@@ -996,6 +1018,7 @@ export interface components {
       counts: components['schemas']['CategoryCounts'];
       /** Rowcount */
       rowCount: number;
+      readPeriod: components['schemas']['ReadPeriod'] | null;
       /** Sourcesessions */
       sourceSessions: components['schemas']['SourceSession'][];
       /** Revision */
@@ -1055,6 +1078,7 @@ export interface components {
       id: string;
       /** Finishedat */
       finishedAt: number;
+      filter: components['schemas']['Filter'] | null;
     };
     /** StockListFields */
     StockListFields: {
@@ -1176,6 +1200,7 @@ export type ChangePage = components['schemas']['ChangePage'];
 export type Credentials = components['schemas']['Credentials'];
 export type Deletion = components['schemas']['Deletion'];
 export type DeletionStatus = components['schemas']['DeletionStatus'];
+export type EarlierRead = components['schemas']['EarlierRead'];
 export type Entitlement = components['schemas']['Entitlement'];
 export type ErrorBody = components['schemas']['ErrorBody'];
 export type Filter = components['schemas']['Filter'];
@@ -1192,6 +1217,7 @@ export type PendingPurchaseReport = components['schemas']['PendingPurchaseReport
 export type PendingReset = components['schemas']['PendingReset'];
 export type Plan = components['schemas']['Plan'];
 export type PurchaseSubmission = components['schemas']['PurchaseSubmission'];
+export type ReadPeriod = components['schemas']['ReadPeriod'];
 export type ReminderFields = components['schemas']['ReminderFields'];
 export type ReminderRecord = components['schemas']['ReminderRecord'];
 export type ReminderSaveBody = components['schemas']['ReminderSaveBody'];

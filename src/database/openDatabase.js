@@ -16,6 +16,7 @@ import { createRemoteChangeOperations } from './remoteChanges';
 import { createResultOperations, enqueueAllResults } from './results';
 import { createSessionOperations } from './scanSessions';
 import { createListOperations } from './stockLists';
+import { getSyncState } from './syncState';
 import { TagNoteTable } from './TagNoteTable';
 import { FULL_DISK_POLICY } from './Transaction';
 
@@ -96,6 +97,8 @@ export const openDatabase = async ({ storage, accountId }) => {
       reconcile: pages => reconcile(store, tagNotes, pages),
     },
 
+    /** Converts this phone's time to server time. */
+    getClockOffsetMs: () => getSyncState(store).clockOffsetMs,
     /** In no particular order. */
     getRecords: recordType => store.getAll(recordType),
     getRecord: (recordType, id) => store.get(recordType, id),

@@ -1,5 +1,6 @@
 import { AppError } from '../domain/AppError';
 import { countCategories } from '../domain/classification';
+import { getReadPeriod } from '../domain/readPeriod';
 import { RECORD_TYPE, SESSION_STATUS } from '../domain/records';
 import { isFinished } from '../domain/sessions';
 import { writeChunks } from './chunks';
@@ -33,7 +34,13 @@ export const createSessionOperations = (store, tagNotes) => ({
       const putNotes = await tagNotes.prepareExpiry(writer, listId, results);
       const counts = countCategories(results);
       const rowCount = results.length;
-      const scanSession = { ...session, status: SESSION_STATUS.FINISHED, counts, rowCount };
+      const scanSession = {
+        ...session,
+        status: SESSION_STATUS.FINISHED,
+        counts,
+        rowCount,
+        readPeriod: getReadPeriod(results),
+      };
       return writer.runTransaction(transaction => {
         const record = putLocalSession(transaction, scanSession);
         transaction.put(COLLECTION.RESULTS, { id, chunkIds, rowCount });

@@ -1,15 +1,16 @@
-import { FILTER_FIELDS, WHOLE_FILE_FILTER } from './filter';
+import { millisecondsInDay } from 'date-fns/constants';
+
+import { getObservationPeriod } from './sessionHistory';
 import { isFinished } from './sessions';
-import { normalizeText } from './text';
 
-/** An older read no longer shows that the item is in stock, so counting it would hide a loss. */
-const MAX_READ_AGE_MS = 24 * 60 * 60 * 1000;
+const MAX_SOURCE_AGE_MS = 30 * millisecondsInDay;
 
-export const isReadExpired = (readAt, now) => now - readAt > MAX_READ_AGE_MS;
+/** An older read may no longer show that the item is in stock, so the user is told its age. */
+export const isReadStale = (readAt, now) => now - readAt > millisecondsInDay;
 
-/** Tells whether a Recount or a Combine can start from `session`. */
+/** Tells whether a Recount or a Combine can start from the aligned `session`. */
 export const canCarryOver = (session, now) =>
-  isFinished(session) && !isReadExpired(session.finishedAt, now);
+  isFinished(session) && now - getObservationPeriod(session).firstReadAt <= MAX_SOURCE_AGE_MS;
 
 /** Returns the sessions that can be combined with another session of the same list. */
 export const listCombinableSessions = (sessions, now) => {
@@ -19,15 +20,16 @@ export const listCombinableSessions = (sessions, now) => {
   );
 };
 
-const getValueKey = value => (value === null ? null : normalizeText(value));
+export const SOURCE_RELATION = { REPEAT: 'repeat', PARTS: 'parts', UNCLEAR: 'unclear' };
 
-const isSameFilter = (first, second) =>
-  FILTER_FIELDS.every(field => getValueKey(first[field]) === getValueKey(second[field]));
-
-/** Returns the filter that all of `sessions` have, or the whole-file filter if they differ. */
-export const getSharedFilter = sessions => {
-  const [{ filter }] = sessions;
-  return sessions.every(session => isSameFilter(session.filter, filter))
-    ? filter
-    : WHOLE_FILE_FILTER;
+/**
+ * Tells how a later source relates to an earlier one, from their finds among the items that both
+ * cover. In a repeat each found more than half of the other's finds, and in parts neither did.
+ *
+ * @param {{ sharedCount: number, earlierOnlyCount: number, laterOnlyCount: number }} finds
+ */
+export const getSourceRelation = ({ sharedCount, earlierOnlyCount, laterOnlyCount }) => {
+  if (sharedCount > Math.max(earlierOnlyCount, laterOnlyCount)) return SOURCE_RELATION.REPEAT;
+  const isPart = laterOnlyCount > 0 && sharedCount <= Math.min(earlierOnlyCount, laterOnlyCount);
+  return isPart ? SOURCE_RELATION.PARTS : SOURCE_RELATION.UNCLEAR;
 };

@@ -40,9 +40,15 @@ export const RESULT_FIELDS = [
   { name: 'category' },
   ...READ_FIELDS,
   { name: 'note' },
+  { name: 'earlierRead' },
 ];
 
-export const TAG_READ_FIELDS = [{ name: 'epc' }, { name: 'firstSeen' }, ...READ_FIELDS];
+export const TAG_READ_FIELDS = [
+  { name: 'epc' },
+  { name: 'firstSeen' },
+  ...READ_FIELDS,
+  { name: 'earlierRead' },
+];
 
 export const TAG_NOTE_FIELDS = [{ name: 'epc' }, { name: 'note' }, { name: 'changedAt' }];
 

@@ -1,4 +1,4 @@
-import { createTextNormalizer } from './text';
+import { createTextNormalizer, normalizeText } from './text';
 
 /**
  * @typedef {object} Filter `null` accepts every value, and `''` only items that have no value.
@@ -12,6 +12,22 @@ export const FILTER_FIELDS = ['group', 'location'];
 export const WHOLE_FILE_FILTER = { group: null, location: null };
 
 export const isWholeFile = filter => filter.group === null && filter.location === null;
+
+const coversValue = (value, otherValue) =>
+  value === null || (otherValue !== null && normalizeText(value) === normalizeText(otherValue));
+
+/** Tells whether every item inside `otherFilter` is also inside `filter`. */
+export const coversFilter = (filter, otherFilter) =>
+  FILTER_FIELDS.every(field => coversValue(filter[field], otherFilter[field]));
+
+/** Returns the narrowest filter that covers all of `filters`. */
+export const getSharedFilter = filters =>
+  Object.fromEntries(
+    FILTER_FIELDS.map(field => {
+      const value = filters[0][field];
+      return [field, filters.every(filter => coversValue(value, filter[field])) ? value : null];
+    })
+  );
 
 /** Returns a predicate that tells whether an item is inside `filter`. */
 export const createFilterPredicate = ({ group, location }) => {

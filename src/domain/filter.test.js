@@ -1,5 +1,10 @@
 import { buildItem } from '../../dev/testing/builders';
-import { WHOLE_FILE_FILTER, createFilterPredicate, listFilterValues } from './filter';
+import {
+  createFilterPredicate,
+  getSharedFilter,
+  listFilterValues,
+  WHOLE_FILE_FILTER,
+} from './filter';
 
 describe('createFilterPredicate', () => {
   it('accepts every item when there is no filter', () => {
@@ -42,5 +47,18 @@ describe('listFilterValues', () => {
     const values = listFilterValues(buildItemsAt([null, 'Rail 10', 'Rail 2']), 'location');
 
     expect(values.map(({ value }) => value)).toEqual(['Rail 2', 'Rail 10', '']);
+  });
+});
+
+describe('getSharedFilter', () => {
+  const filter = { group: 'Rings', location: 'Front' };
+
+  it.each([
+    ['another spelling', { group: ' RINGS', location: 'front' }, filter],
+    ['another location', { group: 'Rings', location: 'Back' }, { ...filter, location: null }],
+    ['any location', { group: 'Rings', location: null }, { ...filter, location: null }],
+    ['items without a group', { group: '', location: 'Front' }, { ...filter, group: null }],
+  ])('handles %s', (_, otherFilter, expected) => {
+    expect(getSharedFilter([filter, otherFilter])).toEqual(expected);
   });
 });

@@ -44,11 +44,19 @@
  * @property {?number} finishedAt
  * @property {{ matched: number, missing: number, extra: number, unknown: number }} counts
  * @property {number} [rowCount] The number of results. Set by the database at Finish.
- * @property {{ id: string, finishedAt: number }[]} sourceSessions Origins of carried reads.
+ * @property {?import('./readPeriod').ReadPeriod} readPeriod As of Finish, carried reads included.
+ * @property {SourceSession[]} sourceSessions Origins of carried reads.
  * @property {boolean} [wasInterrupted] Of an open session: the app was killed while it scanned.
  * @property {number} revision Raised by each change to the results after Finish.
  * @property {?DeviceClock} deviceClock Set by the server when it receives the current revision.
  * @property {boolean} isStartedOnDevice Set by the database. Only that device edits the results.
+ */
+
+/**
+ * @typedef {object} SourceSession Copied, because a source can be deleted.
+ * @property {string} id
+ * @property {number} finishedAt
+ * @property {?import('./filter').Filter} filter Absent if format 1 had already deleted the source.
  */
 
 /**
@@ -65,6 +73,14 @@
  * @property {?number} lastRssi Whole dBm.
  * @property {number} readCount
  * @property {boolean} foundManually
+ * @property {?EarlierRead} [earlierRead] Of a tombstone.
+ */
+
+/**
+ * @typedef {object} EarlierRead A source's find that a later miss or a newer note has overruled.
+ * @property {number} readAt
+ * @property {?number} missedAt When the source that missed the item finished.
+ * @property {boolean} foundManually
  */
 
 /**
@@ -79,6 +95,7 @@
  *   tag, and the `READ_FIELDS` of its tag.
  * @property {string} category A `CATEGORY` value.
  * @property {?TagNote} note The session's own copy.
+ * @property {?EarlierRead} earlierRead
  */
 
 /**

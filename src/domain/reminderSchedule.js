@@ -3,9 +3,9 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { isSameDay } from 'date-fns/isSameDay';
 import { parseISO } from 'date-fns/parseISO';
 
-import { FILTER_FIELDS } from './filter';
+import { coversFilter } from './filter';
 import { REPEAT } from './records';
-import { normalizeText } from './text';
+import { hasReads } from './sessions';
 
 const DAY_OFFSETS = [-7, -6, -5, -4, -3, -2, -1, 0, 1, 2, 3, 4, 5, 6, 7];
 
@@ -31,15 +31,7 @@ export const getNextOccurrence = (reminder, now) =>
   listOccurrences(reminder, now).find(time => time > now) ?? null;
 
 const coversReminder = ({ listId, filter }, reminder) =>
-  listId === reminder.listId &&
-  FILTER_FIELDS.every(
-    field =>
-      filter[field] === null ||
-      (reminder.filter[field] !== null &&
-        normalizeText(filter[field]) === normalizeText(reminder.filter[field]))
-  );
-
-const hasReads = ({ counts }) => counts.matched + counts.extra + counts.unknown > 0;
+  listId === reminder.listId && coversFilter(filter, reminder.filter);
 
 /** An edit of `reminder` cancels its `dismissal`. */
 export const isDismissed = (reminder, dismissal) => dismissal?.scheduledAt === reminder.scheduledAt;

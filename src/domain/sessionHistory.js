@@ -1,46 +1,91 @@
-import { isWholeFile } from './filter';
-import { listFinishedSessions } from './sessions';
+import { coversFilter, isWholeFile } from './filter';
+import { hasReads, listFinishedSessions } from './sessions';
+
+/* The functions here take aligned sessions. */
 
 const TREND_LENGTH = 6;
+
+/**
+ * Returns when `session` looked at the stock. A carried read keeps its time, so a session that
+ * combines old ones is as old as they are.
+ *
+ * @returns {import('./readPeriod').ReadPeriod}
+ */
+export const getObservationPeriod = ({ readPeriod, finishedAt }) =>
+  readPeriod ?? { firstReadAt: finishedAt, lastReadAt: finishedAt };
+
+/** Sorts the session with the oldest observations first. */
+export const compareObservations = (first, second) =>
+  getObservationPeriod(first).lastReadAt - getObservationPeriod(second).lastReadAt ||
+  first.finishedAt - second.finishedAt;
+
+const supersedes = (candidate, session) => {
+  if (candidate.listId !== session.listId) return false;
+  if (candidate.sourceSessions.some(({ id }) => id === session.id)) return true;
+  return (
+    hasReads(candidate) &&
+    getObservationPeriod(candidate).firstReadAt > getObservationPeriod(session).lastReadAt &&
+    coversFilter(candidate.filter, session.filter)
+  );
+};
+
+/**
+ * Returns the first of `sessions` that is newer evidence on every item of `session`: one that
+ * recounts or combines it, or one that covers its items and whose reads are all later. Sessions
+ * that ran at the same time do not supersede each other.
+ */
+export const findSupersedingSession = (session, sessions) =>
+  sessions.find(candidate => supersedes(candidate, session));
 
 const listSessionsOfList = (sessions, listId) =>
   listFinishedSessions(sessions.filter(session => session.listId === listId));
 
-/** Returns the ID of `session` and of every session that its reads were carried over from. */
-const collectOriginIds = (session, sessions) => {
-  const sessionsById = new Map([...sessions, session].map(entry => [entry.id, entry]));
-  const originIds = new Set([session.id]);
-  // A Set iterator also visits the entries that are added during the loop.
-  for (const id of originIds) {
-    sessionsById.get(id)?.sourceSessions.forEach(source => originIds.add(source.id));
-  }
-  return originIds;
+/** Returns a function that lists the IDs of a session and of all that its reads were carried from. */
+const createOriginLister = sessions => {
+  const sessionsById = new Map(sessions.map(session => [session.id, session]));
+  return session => {
+    const originIds = new Set([session.id, ...session.sourceSessions.map(({ id }) => id)]);
+    // A Set iterator also visits the entries that are added during the loop.
+    for (const id of originIds) {
+      sessionsById.get(id)?.sourceSessions.forEach(source => originIds.add(source.id));
+    }
+    return [...originIds];
+  };
 };
 
 /**
- * Returns the sessions of the same list that finished before `session`, newest first. The sessions
- * that it recounts or combines are parts of the same count, so they are not earlier sessions.
+ * Returns the sessions that looked at the list before `session`, newest first. Sessions that share
+ * an origin with it are parts of the same count, so they are not earlier sessions.
  */
 export const listEarlierSessions = (session, sessions) => {
-  const originIds = collectOriginIds(session, sessions);
-  return listSessionsOfList(sessions, session.listId).filter(
-    ({ id, finishedAt }) => finishedAt <= session.finishedAt && !originIds.has(id)
-  );
+  const listOriginIds = createOriginLister(sessions);
+  const originIds = new Set(listOriginIds(session));
+  return listSessionsOfList(sessions, session.listId)
+    .filter(
+      candidate =>
+        hasReads(candidate) &&
+        compareObservations(candidate, session) <= 0 &&
+        !listOriginIds(candidate).some(id => originIds.has(id))
+    )
+    .sort((first, second) => compareObservations(second, first));
 };
 
 /**
- * Returns the latest whole-file sessions of a list, oldest first. A recount or a combination stands
- * in for its sources, which would otherwise show as losses.
+ * Returns the latest whole-file sessions of a list, oldest first. Sessions that share an origin are
+ * one count, for which the newest stands: its sources would otherwise show as losses.
  */
 export const listTrendSessions = (sessions, listId) => {
-  const candidates = listSessionsOfList(sessions, listId).filter(({ filter }) =>
-    isWholeFile(filter)
-  );
-  const sourceIds = new Set(
-    candidates.flatMap(session => session.sourceSessions.map(({ id }) => id))
-  );
-  return candidates
-    .filter(({ id }) => !sourceIds.has(id))
+  const listOriginIds = createOriginLister(sessions);
+  const countedIds = new Set();
+  const isNewCount = session => {
+    const originIds = listOriginIds(session);
+    const isCounted = originIds.some(id => countedIds.has(id));
+    originIds.forEach(id => countedIds.add(id));
+    return !isCounted;
+  };
+  return listSessionsOfList(sessions, listId)
+    .filter(({ filter }) => isWholeFile(filter))
+    .filter(isNewCount)
     .slice(0, TREND_LENGTH)
     .reverse();
 };

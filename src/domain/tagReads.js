@@ -1,3 +1,5 @@
+import { buildEmptyRow, TAG_READ_FIELDS } from './fields';
+
 /** Returns the `TagRead` of a tag after one more inventory read. */
 export const addInventoryRead = (previousRead, { epc, rssi }, readAt) => ({
   epc,
@@ -19,7 +21,11 @@ export const createManualRead = ({ epc, rssi, readCount }, markedAt) => ({
   foundManually: true,
 });
 
-/** The journal only appends, so it records the removal of a read as this row. */
-export const createReadTombstone = tagRead => ({ ...tagRead, readCount: 0, foundManually: false });
+/** The journal only appends, so it records as this row that `epc` has no read that counts. */
+export const createReadTombstone = (epc, earlierRead = null) => ({
+  ...buildEmptyRow(TAG_READ_FIELDS),
+  epc,
+  earlierRead,
+});
 
 export const isReadTombstone = tagRead => tagRead.readCount === 0 && !tagRead.foundManually;

@@ -1,4 +1,6 @@
 import { CATEGORIES, CATEGORY, getExpectedCount, getFoundPercent } from '../domain/classification';
+import { shiftReadPeriod } from '../domain/readPeriod';
+import { formatAuditLabel } from '../localization';
 import { LIGHT_COLORS } from '../theme/colors';
 import { buildHeaderCell, getRowHeight, LABEL_STYLE, NUMBER_STYLE, TEXT_STYLE } from './cellStyles';
 import { formatReportTime } from './reportTables';
@@ -41,6 +43,9 @@ const buildCategoryRow = (category, { counts, units }, t) =>
     explanation: t(`results:explanations.${category}`),
   });
 
+const formatPeriod = ({ firstReadAt, lastReadAt }) =>
+  `${formatReportTime(firstReadAt)} – ${formatReportTime(lastReadAt)}`;
+
 /**
  * Returns the first sheet of the report, in the format of write-excel-file.
  *
@@ -48,9 +53,14 @@ const buildCategoryRow = (category, { counts, units }, t) =>
  * @param {import('../domain/records').ScanSession} report.session
  * @param {import('../queries/resultTotals').ResultTotals} report.totals
  */
-export const buildSummarySheet = ({ session, totals, label, t }) => {
+export const buildSummarySheet = ({ session, totals, t }) => {
   const { counts, units, unexplainedCount, manualFindCount } = totals;
   const getText = key => t(`results:report.summary.${key}`);
+  const readPeriod = shiftReadPeriod(totals.readPeriod, session.clockShiftMs);
+  const formatSource = ({ finishedAt, filter }) =>
+    [formatReportTime(finishedAt), filter && formatAuditLabel(filter, t)]
+      .filter(Boolean)
+      .join(' · ');
   const expectedCount = getExpectedCount(counts);
   const headline = t('results:summary.found', { found: counts.matched, expected: expectedCount });
 
@@ -62,11 +72,15 @@ export const buildSummarySheet = ({ session, totals, label, t }) => {
       buildTitleRow(getText('title'), 12, LIGHT_COLORS.accent),
       buildTitleRow(headline, 22, LIGHT_COLORS.text),
       buildDetailRow(getText('list'), session.listName),
-      buildDetailRow(getText('label'), label),
+      buildDetailRow(getText('label'), formatAuditLabel(session.filter, t)),
       buildDetailRow(getText('startedAt'), formatReportTime(session.startedAt)),
       buildDetailRow(getText('finishedAt'), formatReportTime(session.finishedAt)),
-      ...session.sourceSessions.map(({ finishedAt }) =>
-        buildDetailRow(getText('source'), formatReportTime(finishedAt))
+      buildDetailRow(
+        getText('readPeriod'),
+        readPeriod ? formatPeriod(readPeriod) : t('common:readPeriod.none')
+      ),
+      ...session.sourceSessions.map(source =>
+        buildDetailRow(getText('source'), formatSource(source))
       ),
       buildDetailRow(getText('foundShare'), getFoundPercent(counts) / 100, {
         type: Number,

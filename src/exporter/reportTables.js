@@ -73,7 +73,7 @@ export const listCategoryColumns = (category, t) => {
   return {
     [CATEGORY.MATCHED]: [...item, ...reads, manualFind],
     [CATEGORY.MISSING]: [...item, ...notes],
-    [CATEGORY.EXTRA]: [...item, ...reads],
+    [CATEGORY.EXTRA]: [...item, ...reads, manualFind],
     [CATEGORY.UNKNOWN]: [epc, ...reads, ...notes],
   }[category];
 };

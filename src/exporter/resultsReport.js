@@ -12,7 +12,7 @@ import { writeWorkbook } from './workbook';
  *
  * @param {import('./resultFiles').ResultExport} source
  */
-export const buildResultsReport = async ({ session, results, label, t }, options) => {
+export const buildResultsReport = async ({ session, results, t }, options) => {
   const cancellation = { signal: options?.signal };
   const totals = await calculateResultTotals(results, cancellation);
   const tables = [
@@ -30,6 +30,6 @@ export const buildResultsReport = async ({ session, results, label, t }, options
     });
   }
 
-  const summarySheet = buildSummarySheet({ session, totals, label, t });
+  const summarySheet = buildSummarySheet({ session, totals, t });
   return writeWorkbook({ leadingSheets: [summarySheet], tables }, options);
 };

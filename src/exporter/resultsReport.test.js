@@ -19,7 +19,7 @@ const writeReportBytes = (
   { language = 'en', session = buildScanSession(), taskOptions } = {}
 ) => {
   const { t } = createI18n(language);
-  return buildResultsReport({ session, results, label: 'Whole file', t }, taskOptions);
+  return buildResultsReport({ session, results, t }, taskOptions);
 };
 
 const writeReport = async (results, options) =>
@@ -172,15 +172,36 @@ describe('the summary sheet', () => {
   });
 
   it('names the sessions that reads were carried over from', async () => {
-    const session = buildScanSession({ sourceSessions: [{ id: 'a', finishedAt: TEST_TIME }] });
+    const filter = { group: 'Rings', location: null };
+    const session = buildScanSession({
+      sourceSessions: [{ id: 'a', finishedAt: TEST_TIME, filter }],
+    });
 
     const rows = await readSummaryRows([buildResult()], { session });
 
-    expect(rows).toContainEqual(['Includes the check of', '2027-01-10 09:00']);
+    expect(rows).toContainEqual([
+      'Includes the check of',
+      '2027-01-10 09:00 · Filtered: group Rings',
+    ]);
+  });
+
+  it('states the period of the reads', async () => {
+    const results = [buildResult(), buildResult({ lastReadAt: TEST_TIME - 2 * 86400000 })];
+
+    expect(await readSummaryRows(results)).toContainEqual([
+      'Period of the reads',
+      '2027-01-08 09:00 – 2027-01-10 09:00',
+    ]);
   });
 });
 
 describe('the tables', () => {
+  it('mark a manual find that a recount has made extra', async () => {
+    const results = [buildResult({ category: CATEGORY.EXTRA, foundManually: true })];
+
+    expect(await readRecords(results, 'Extra')).toMatchObject([{ 'Marked as found': 'Yes' }]);
+  });
+
   it('give expected, found and short for a stock code', async () => {
     const results = [buildResult({ qty: 4 }), buildMissing({ qty: 2 })];
 

@@ -1,8 +1,10 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { isSameDay } from 'date-fns/isSameDay';
+import { isSameMinute } from 'date-fns/isSameMinute';
 import { isSameYear } from 'date-fns/isSameYear';
 import { lightFormat } from 'date-fns/lightFormat';
 
-import { FILTER_FIELDS, isWholeFile } from '../domain/filter';
+import { formatAuditLabel, formatFilterValue } from './auditLabel';
 import { NAMESPACES } from './i18n';
 import { formatNumber, localizeDigits } from './numbers';
 
@@ -38,35 +40,29 @@ export const createFormatters = ({ i18n, language, clock }) => {
     return formatDate(time, { hasYear: !isSameYear(time, now) });
   };
 
-  const formatFilterValue = value => value || t('filter.noValue');
+  /** "Today 9:41" */
+  const formatDateTime = (time, options) => `${formatDay(time, options)} ${formatTime(time)}`;
 
   return {
     formatTime,
     formatDate,
     formatDay,
-    formatFilterValue,
+    formatDateTime,
 
+    formatAuditLabel: filter => formatAuditLabel(filter, t),
+    formatFilterValue: value => formatFilterValue(value, t),
     formatNumber: value => formatNumber(value, language),
 
-    /** "Today 9:41" */
-    formatDateTime: (time, options) => `${formatDay(time, options)} ${formatTime(time)}`,
-
-    /** "40 s", "6 min" or "1 h 5 min" */
-    formatDuration: durationMs => {
-      const seconds = Math.max(1, Math.round(durationMs / 1000));
-      if (seconds < 60) return t('duration.seconds', { seconds });
-      const minutes = Math.round(seconds / 60);
-      if (minutes < 60) return t('duration.minutes', { minutes });
-      return t('duration.hours', { hours: Math.floor(minutes / 60), minutes: minutes % 60 });
-    },
-
-    /** "Whole file" or "Filtered: group Rings / location Safe" */
-    formatAuditLabel: filter => {
-      if (isWholeFile(filter)) return t('filter.wholeFile');
-      const conditions = FILTER_FIELDS.filter(field => filter[field] !== null).map(field =>
-        t(`filter.condition.${field}`, { value: formatFilterValue(filter[field]) })
-      );
-      return t('filter.filtered', { conditions: conditions.join(' / ') });
+    /** "Read today 9:20 to 16:20", or "No reads" for `null`. */
+    formatReadPeriod: period => {
+      if (!period) return t('readPeriod.none');
+      const { firstReadAt, lastReadAt } = period;
+      const start = formatDateTime(firstReadAt, { isInline: true });
+      if (isSameMinute(firstReadAt, lastReadAt)) return t('readPeriod.instant', { start });
+      const end = isSameDay(firstReadAt, lastReadAt)
+        ? formatTime(lastReadAt)
+        : formatDateTime(lastReadAt, { isInline: true });
+      return t('readPeriod.range', { start, end });
     },
 
     /** Looks for `errors.<code>` in every namespace, and interpolates `error.details`. */

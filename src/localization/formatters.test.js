@@ -30,11 +30,13 @@ it('formats a date with Myanmar names and digits', () => {
 });
 
 it.each([
-  [200, '1 s'],
-  [360000, '6 min'],
-  [3900000, '1 h 5 min'],
-])('formats %i ms as %s', (durationMs, expectedText) => {
-  expect(buildFormatters().formatDuration(durationMs)).toBe(expectedText);
+  ['Read today 9:00', 0],
+  ['Read today 2:00 to 9:00', 7],
+  ['Read Friday 7:00 to today 9:00', 50],
+])('formats a period as "%s"', (expectedText, hourCount) => {
+  const period = { firstReadAt: TEST_TIME - hourCount * 3600000, lastReadAt: TEST_TIME };
+
+  expect(buildFormatters().formatReadPeriod(period)).toBe(expectedText);
 });
 
 it.each([

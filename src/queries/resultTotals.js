@@ -1,5 +1,6 @@
 import { forEachInBatches } from '../tasks';
 import { CATEGORY } from '../domain/classification';
+import { getReadPeriod } from '../domain/readPeriod';
 
 /**
  * @typedef {object} ResultTotals
@@ -7,6 +8,7 @@ import { CATEGORY } from '../domain/classification';
  * @property {Object<string, number>} units Units by category. Unknown tags have none.
  * @property {number} unexplainedCount Missing tags without a note.
  * @property {number} manualFindCount
+ * @property {?import('../domain/readPeriod').ReadPeriod} readPeriod On the clock of the rows.
  */
 
 /**
@@ -20,6 +22,7 @@ export const calculateResultTotals = async (results, options) => {
     units: { matched: 0, missing: 0, extra: 0, unknown: 0 },
     unexplainedCount: 0,
     manualFindCount: 0,
+    readPeriod: getReadPeriod(results),
   };
   const addResult = ({ category, qty, note, foundManually }) => {
     totals.counts[category] += 1;

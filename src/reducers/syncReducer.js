@@ -6,6 +6,7 @@ const syncSlice = createSlice({
   initialState: {
     errorCode: null,
     lastSyncedAt: null,
+    clockOffsetMs: 0,
     transfer: null,
     pendingChanges: [],
     needsReconciliation: false,

@@ -1,5 +1,7 @@
 import { CATEGORY, classifyTag } from '../domain/classification';
 import { buildEmptyRow, copyFields, READ_FIELDS } from '../domain/fields';
+import { RECORD_TYPE } from '../domain/records';
+import { listAlignedSessions } from '../domain/sessions';
 import { canHoldNote, createTagNote } from '../domain/tagNotes';
 import { createManualRead } from '../domain/tagReads';
 import { cleanText } from '../importer';
@@ -33,6 +35,12 @@ export class ResultRepository {
     this.#syncEngine = syncEngine;
   }
 
+  /** Returns the finished sessions, aligned, most recently finished first. */
+  listSessions() {
+    const sessions = this.#database.getRecords(RECORD_TYPE.SCAN_SESSION);
+    return listAlignedSessions(sessions, this.#database.getClockOffsetMs());
+  }
+
   /** Tells whether `loadResults` needs no download. */
   hasResults(sessionId) {
     return this.#database.hasResults(sessionId);
@@ -49,9 +57,15 @@ export class ResultRepository {
     return results;
   }
 
-  /** Resolves to the current notes of a list, by EPC. */
-  loadNotes(listId) {
-    return this.#database.readTagNotes(listId);
+  /** Resolves to the current notes of a list by EPC, with their times on this phone's clock. */
+  async loadNotes(listId) {
+    const notesByEpc = await this.#database.readTagNotes(listId);
+    const clockOffsetMs = this.#database.getClockOffsetMs();
+    if (clockOffsetMs === 0) return notesByEpc;
+    await forEachInBatches([...notesByEpc], ([epc, note]) =>
+      notesByEpc.set(epc, { ...note, notedAt: note.notedAt - clockOffsetMs })
+    );
+    return notesByEpc;
   }
 
   /** In the order of the Results screen. */

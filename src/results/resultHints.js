@@ -6,9 +6,15 @@ import { forEachInBatches } from '../tasks';
 
 /**
  * @typedef {object} PreviousOutcome What the previous session that covered an item found.
- * @property {boolean} wasMissing
- * @property {number} finishedAt
+ * @property {'missing' | 'read' | 'manual'} kind
+ * @property {number} time Of the read, also a carried one, or for a miss of the session's Finish.
  */
+
+/** @returns {PreviousOutcome} */
+const getOutcome = ({ category, foundManually, lastReadAt }, { finishedAt, clockShiftMs = 0 }) =>
+  category === CATEGORY.MISSING
+    ? { kind: 'missing', time: finishedAt }
+    : { kind: foundManually ? 'manual' : 'read', time: lastReadAt + clockShiftMs };
 
 /** Resolves to no rows for results that are neither on this device nor reachable. */
 const loadAvailableResults = async (resultRepository, sessionId, options) => {
@@ -26,18 +32,11 @@ const loadAvailableResults = async (resultRepository, sessionId, options) => {
  *
  * @returns {Promise<Map<string, PreviousOutcome>>} By EPC, where the outcome is known.
  */
-export const loadPreviousOutcomes = async (
-  { database, resultRepository },
-  { session, results },
-  options
-) => {
+export const loadPreviousOutcomes = async ({ resultRepository }, { session, results }, options) => {
   const outcomesByEpc = new Map();
   let uncoveredRows = results.filter(row => row.category === CATEGORY.MISSING || row.foundManually);
 
-  for (const earlierSession of listEarlierSessions(
-    session,
-    database.getRecords(RECORD_TYPE.SCAN_SESSION)
-  )) {
+  for (const earlierSession of listEarlierSessions(session, resultRepository.listSessions())) {
     const isCovered = createFilterPredicate(earlierSession.filter);
     const coveredEpcs = new Set();
     const remainingRows = [];
@@ -46,10 +45,8 @@ export const loadPreviousOutcomes = async (
     uncoveredRows = remainingRows;
     if (coveredEpcs.size === 0) continue;
 
-    const recordOutcome = ({ epc, category }) => {
-      if (!coveredEpcs.has(epc)) return;
-      const wasMissing = category === CATEGORY.MISSING;
-      outcomesByEpc.set(epc, { wasMissing, finishedAt: earlierSession.finishedAt });
+    const recordOutcome = row => {
+      if (coveredEpcs.has(row.epc)) outcomesByEpc.set(row.epc, getOutcome(row, earlierSession));
     };
     const earlierResults = await loadAvailableResults(resultRepository, earlierSession.id, options);
     await forEachInBatches(earlierResults, recordOutcome, options);

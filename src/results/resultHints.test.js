@@ -4,8 +4,9 @@ import { CATEGORY } from '../domain/classification';
 import { loadOtherListNames, loadPreviousOutcomes } from './resultHints';
 
 describe('loadPreviousOutcomes', () => {
-  const found = buildResult({ location: 'Safe' });
-  const missing = { ...found, category: CATEGORY.MISSING };
+  const found = buildResult({ location: 'Safe', lastReadAt: 1 });
+  const missing = { ...found, category: CATEGORY.MISSING, lastReadAt: null };
+  const otherFound = { ...found, epc: buildEpc(1) };
 
   const loadOutcome = async context => {
     const session = await context.finishSession([missing], { finishedAt: 100 });
@@ -14,37 +15,38 @@ describe('loadPreviousOutcomes', () => {
   };
 
   it.each([
-    [true, [found, missing]],
-    [false, [missing, found]],
-  ])('reports wasMissing %s from the latest earlier check', async (wasMissing, [first, second]) => {
+    [{ kind: 'missing', time: 3 }, [found, missing]],
+    [{ kind: 'read', time: 1 }, [missing, found]],
+    [{ kind: 'manual', time: 1 }, [missing, { ...found, foundManually: true }]],
+  ])('reports %j from the latest earlier check', async (expectedOutcome, [first, second]) => {
     const context = await setUpFinishedSessions();
-    await context.finishSession([first], { finishedAt: 1 });
-    await context.finishSession([second], { finishedAt: 2 });
+    await context.finishSession([first, otherFound], { finishedAt: 2 });
+    await context.finishSession([second, otherFound], { finishedAt: 3 });
 
-    expect(await loadOutcome(context)).toEqual({ wasMissing, finishedAt: 2 });
+    expect(await loadOutcome(context)).toEqual(expectedOutcome);
   });
 
   it('passes over a check whose filter did not cover the item', async () => {
     const context = await setUpFinishedSessions();
-    await context.finishSession([missing], { finishedAt: 1 });
-    await context.finishSession([buildResult({ epc: buildEpc(1), location: 'Window' })], {
+    await context.finishSession([missing, otherFound], { finishedAt: 1 });
+    await context.finishSession([{ ...otherFound, location: 'Window' }], {
       finishedAt: 2,
       filter: { group: null, location: 'Window' },
     });
 
-    expect(await loadOutcome(context)).toEqual({ wasMissing: true, finishedAt: 1 });
+    expect(await loadOutcome(context)).toEqual({ kind: 'missing', time: 1 });
   });
 
   it('reports nothing for an item that the previous check did not list', async () => {
     const context = await setUpFinishedSessions();
-    await context.finishSession([buildResult({ epc: buildEpc(1) })], { finishedAt: 1 });
+    await context.finishSession([otherFound], { finishedAt: 1 });
 
     expect(await loadOutcome(context)).toBeUndefined();
   });
 
   it('does not substitute an older check for one that is unavailable offline', async () => {
     const context = await setUpFinishedSessions();
-    await context.finishSession([missing], { finishedAt: 1 });
+    await context.finishSession([missing, otherFound], { finishedAt: 1 });
     const previousCheck = await context.finishSession([found], { finishedAt: 2 });
     context.offlineSessionIds.add(previousCheck.id);
 

@@ -186,7 +186,7 @@ export class Scanner {
   async undoFound(sessionId, epc) {
     const { tagIndex, journal } = this.#getTags(sessionId);
     if (tagIndex.getRead(epc)?.foundManually) {
-      journal.addRead(createReadTombstone(tagIndex.getRead(epc)));
+      journal.addRead(createReadTombstone(epc, tagIndex.getEarlierRead(epc)));
       tagIndex.deleteItemRead(epc);
     }
     await this.#flushOrThrow();

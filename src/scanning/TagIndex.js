@@ -1,5 +1,6 @@
 import { classifyTag } from '../domain/classification';
 import { createFilterPredicate } from '../domain/filter';
+import { isReadTombstone } from '../domain/tagReads';
 import { CategoryCounter } from './CategoryCounter';
 
 const RECENT_TAG_COUNT = 50;
@@ -9,6 +10,7 @@ export class TagIndex {
   counter = new CategoryCounter();
   #itemsByEpc = new Map();
   #readsByEpc = new Map();
+  #earlierReadsByEpc = new Map();
   #unknownEpcs = [];
   #recentEpcs = [];
   #isInFilter;
@@ -30,8 +32,12 @@ export class TagIndex {
     this.#readsByEpc.set(tagRead.epc, tagRead);
   }
 
-  /** Stores the earlier read of a tag that has none yet. The reads can come in any order. */
+  /** Stores the past read or the tombstone of a tag that has none yet, in any order. */
   restoreRead(tagRead) {
+    if (isReadTombstone(tagRead)) {
+      this.#earlierReadsByEpc.set(tagRead.epc, tagRead.earlierRead);
+      return;
+    }
     const isNewer = epc => this.getRead(epc).firstSeen >= tagRead.firstSeen;
     const isNewest = this.#recentEpcs.length === 0 || !isNewer(this.#recentEpcs[0]);
     this.#addTag(tagRead.epc, isNewest ? 0 : this.#recentEpcs.findLastIndex(isNewer) + 1);
@@ -55,6 +61,11 @@ export class TagIndex {
 
   getRead(epc) {
     return this.#readsByEpc.get(epc);
+  }
+
+  /** @returns {?import('../domain/records').EarlierRead} */
+  getEarlierRead(epc) {
+    return this.#earlierReadsByEpc.get(epc) ?? null;
   }
 
   /** Returns the category of `epc`, or `null` for an unread tag that the check does not expect. */

@@ -12,6 +12,7 @@ export const buildResult = (tagIndex, epc) => {
   const result = { ...EMPTY_RESULT, ...tagIndex.getItem(epc), epc };
   result.category = tagIndex.getCategory(epc);
   const tagRead = tagIndex.getRead(epc);
+  if (!tagRead || tagRead.foundManually) result.earlierRead = tagIndex.getEarlierRead(epc);
   return tagRead ? copyFields(result, tagRead, READ_FIELDS) : result;
 };
 

@@ -1,29 +1,15 @@
 import { v4 as createUuid } from 'uuid';
 
 import { AppError } from '../domain/AppError';
-import { canCarryOver, getSharedFilter } from '../domain/carryOver';
 import { getExpectedCount } from '../domain/classification';
+import { getSharedFilter } from '../domain/filter';
 import { RECORD_TYPE, SESSION_STATUS } from '../domain/records';
 import { isScanning } from '../domain/sessions';
-import { isReadTombstone } from '../domain/tagReads';
 import { createYieldFunction, forEachInBatches, StepRunner } from '../tasks';
-import { collectCarriedReads } from './collectCarriedReads';
+import { carrySourcesOver, getSourceSessions } from './carrySourcesOver';
 import { TagIndex } from './TagIndex';
 
 const CARRIED_READS_PER_WRITE = 2000;
-
-// Sorted and distinct, so that the order and repeats of `sessionIds` do not matter.
-const getSourceSessions = (database, sessionIds, now) => {
-  const sessions = [...new Set(sessionIds)].sort().map(sessionId => {
-    const session = database.getRecord(RECORD_TYPE.SCAN_SESSION, sessionId);
-    if (canCarryOver(session, now)) return session;
-    throw new AppError('scan_sources_unavailable', `Session ${sessionId} is deleted or expired`);
-  });
-  if (sessions.some(({ listId }) => listId !== sessions[0].listId)) {
-    throw new RangeError(`sessionIds must belong to one list, received ${sessionIds}`);
-  }
-  return sessions.sort((first, second) => first.finishedAt - second.finishedAt);
-};
 
 /** Takes two of `steps`. */
 const indexItems = async (database, { snapshotId, filter }, steps) => {
@@ -34,18 +20,20 @@ const indexItems = async (database, { snapshotId, filter }, steps) => {
 };
 
 const restoreReads = (tagIndex, tagReads, options) =>
-  forEachInBatches(tagReads, read => isReadTombstone(read) || tagIndex.restoreRead(read), options);
+  forEachInBatches(tagReads, read => tagIndex.restoreRead(read), options);
 
 /**
  * Builds a draft against the current version of its list, without writing to storage.
  *
- * @param {object} request `{ listId, filter }`, or `{ sourceSessionIds }` to carry their tags over.
+ * @param {object} request `{ listId, filter }`, or `{ sourceSessionIds, confirmReview }` to carry
+ *   the tags of those sessions over.
  */
 export const buildDraft = async ({ clock, database, resultRepository }, request, options) => {
   const now = clock.getTime();
-  const sources = getSourceSessions(database, request.sourceSessionIds ?? [], now);
+  const { sourceSessionIds = [], confirmReview } = request;
+  const sources = getSourceSessions(resultRepository.listSessions(), sourceSessionIds, now);
   const { listId } = sources[0] ?? request;
-  const filter = sources.length > 0 ? getSharedFilter(sources) : request.filter;
+  const filter = request.filter ?? getSharedFilter(sources.map(source => source.filter));
   const list = database.getRecord(RECORD_TYPE.STOCK_LIST, listId);
   if (!list) throw new AppError('scan_list_deleted', `List ${listId} does not exist`);
 
@@ -55,15 +43,6 @@ export const buildDraft = async ({ clock, database, resultRepository }, request,
     const message = `No item of list ${listId} matches filter ${JSON.stringify(filter)}`;
     throw new AppError('scan_filter_empty', message, { details: { listId } });
   }
-
-  const carryOver = {
-    sessionIds: sources.map(({ id }) => id),
-    loadResults: (sessionId, step) => resultRepository.loadResults(sessionId, step),
-    isListed: epc => tagIndex.hasItem(epc),
-    now,
-  };
-  const carriedReads = await steps.runNext(step => collectCarriedReads(carryOver, step));
-  await steps.runNext(step => restoreReads(tagIndex, carriedReads, step));
 
   const session = {
     id: createUuid(),
@@ -77,10 +56,20 @@ export const buildDraft = async ({ clock, database, resultRepository }, request,
     startedAt: now,
     finishedAt: null,
     counts: tagIndex.counter.getCounts(),
-    sourceSessions: sources.map(({ id, finishedAt }) => ({ id, finishedAt })),
+    readPeriod: null,
+    sourceSessions: sources.map(source => ({
+      id: source.id,
+      finishedAt: source.finishedAt,
+      filter: source.filter,
+    })),
     revision: 1,
   };
-  return { session, tagIndex, carriedReads };
+  if (sources.length === 0) return { session, tagIndex, carriedReads: [] };
+
+  const draft = { session, tagIndex, sources, confirmReview };
+  const carriedReads = await steps.runNext(step => carrySourcesOver(resultRepository, draft, step));
+  await steps.runNext(step => restoreReads(tagIndex, carriedReads, step));
+  return { session: { ...session, counts: tagIndex.counter.getCounts() }, tagIndex, carriedReads };
 };
 
 /** Stores the result of `buildDraft`. A draft is never resumed, so this need not be atomic. */

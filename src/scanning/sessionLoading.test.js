@@ -58,18 +58,18 @@ describe('Recount', () => {
     expect(getSession(store, recountId).counts).toMatchObject({ matched: 1, unknown: 0 });
   });
 
-  it('expires a read 24 hours after it happened, also through a chain', async () => {
+  it('keeps the time of a read through a chain of several days', async () => {
     const { clock, database, runScanSession } = await createScanStore();
     const firstId = await runScanSession([EPC_A]);
-    clock.time += 20 * HOUR_MS;
+    clock.time += 48 * HOUR_MS;
     const secondId = await runScanSession([EPC_B], { sourceSessionIds: [firstId] });
-    clock.time += 5 * HOUR_MS;
+    clock.time += 48 * HOUR_MS;
 
     const thirdId = await runScanSession([], { sourceSessionIds: [secondId] });
 
     expect(await database.readResults(thirdId)).toMatchObject([
-      { epc: EPC_A, category: 'missing' },
-      { epc: EPC_B, category: 'matched' },
+      { epc: EPC_A, category: 'matched', lastReadAt: TEST_TIME },
+      { epc: EPC_B, category: 'matched', lastReadAt: TEST_TIME + 48 * HOUR_MS },
       { epc: EPC_C, category: 'missing' },
     ]);
   });
@@ -85,10 +85,12 @@ describe('Recount', () => {
     expect(nextScanner.getSnapshot().session.counts.matched).toBe(1);
   });
 
-  it('rejects a source that finished more than 24 hours ago', async () => {
+  it('rejects a source that carries a read of more than 30 days ago', async () => {
     const { clock, createSession, runScanSession } = await createScanStore();
-    const sourceId = await runScanSession([EPC_A]);
-    clock.time += 25 * HOUR_MS;
+    const firstId = await runScanSession([EPC_A]);
+    clock.time += 30 * 24 * HOUR_MS;
+    const sourceId = await runScanSession([EPC_B], { sourceSessionIds: [firstId] });
+    clock.time += 1;
 
     await expect(createSession({ sourceSessionIds: [sourceId] })).rejects.toMatchObject({
       code: 'scan_sources_unavailable',
@@ -131,8 +133,8 @@ describe('Combine', () => {
     });
 
     expect(getSession(store, combinedId).sourceSessions).toEqual([
-      { id: firstId, finishedAt: TEST_TIME },
-      { id: secondId, finishedAt: TEST_TIME + HOUR_MS },
+      { id: firstId, finishedAt: TEST_TIME, filter: WHOLE_FILE_FILTER },
+      { id: secondId, finishedAt: TEST_TIME + HOUR_MS, filter: WHOLE_FILE_FILTER },
     ]);
   });
 });

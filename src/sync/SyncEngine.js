@@ -102,12 +102,14 @@ export class SyncEngine {
   /** @returns {import('./syncStatus').SyncStatus} */
   getStatus() {
     const { outbox, remoteChanges } = this.#context.database;
-    const { lastSyncedAt, needsReconciliation, isRestoring } = remoteChanges.getSyncState();
+    const { lastSyncedAt, needsReconciliation, isRestoring, clockOffsetMs } =
+      remoteChanges.getSyncState();
     return {
       ...this.#activity,
       lastSyncedAt,
       needsReconciliation,
       isRestoring,
+      clockOffsetMs,
       pendingChanges: listPendingChanges(outbox, this.#refusalCodesByEntry),
       losses: remoteChanges.listLosses(),
     };

@@ -26,6 +26,7 @@ export const QUOTA_EXCEEDED_CODE = 'quota_exceeded';
  * @typedef {object} SyncStatus
  * @property {?string} errorCode Why the last attempt failed.
  * @property {?number} lastSyncedAt
+ * @property {number} clockOffsetMs Converts this phone's time to server time.
  * @property {?Transfer} transfer
  * @property {PendingChange[]} pendingChanges
  * @property {boolean} needsReconciliation

@@ -4,6 +4,7 @@ export { Dropdown } from './controls/Dropdown';
 export { FormField } from './controls/FormField';
 export { IconButton } from './controls/IconButton';
 export { LegalLinks } from './controls/LegalLinks';
+export { RadioRow } from './controls/RadioRow';
 export { SearchField } from './controls/SearchField';
 export { SegmentedControl } from './controls/SegmentedControl';
 export { TextField } from './controls/TextField';

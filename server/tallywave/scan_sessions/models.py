@@ -33,6 +33,7 @@ class ScanSession(FilterColumns, SyncedRow):
     started_at: Mapped[MillisecondsColumn]
     finished_at: Mapped[MillisecondsColumn]
     counts: Mapped[dict[str, int]] = mapped_column(JSON)
+    read_period: Mapped[dict[str, int] | None] = mapped_column(JSON(none_as_null=True))
     source_sessions: Mapped[list[dict[str, Any]]] = mapped_column(JSON)
     revision: Mapped[int]
     clock_offset_ms: Mapped[MillisecondsColumn]

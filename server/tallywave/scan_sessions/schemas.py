@@ -3,6 +3,7 @@ from typing import Annotated, Literal, Self
 from uuid import UUID
 
 from pydantic import Field, model_validator
+from typing_extensions import TypedDict
 
 from tallywave import limits
 from tallywave.lists.schemas import OptionalItemColumns, Qty
@@ -20,10 +21,16 @@ from tallywave.sync.schemas import (
 )
 from tallywave.tag_notes.schemas import Note
 
-MAX_SOURCE_SESSION_COUNT = 1000
-
 Category = Literal["matched", "missing", "extra", "unknown"]
 Rssi = Annotated[int, Field(ge=-32768, le=32767)]
+
+
+class EarlierRead(TypedDict):
+    """A source's find that a later miss or a newer note has overruled."""
+
+    readAt: EpochMilliseconds
+    missedAt: EpochMilliseconds | None
+    foundManually: bool
 
 
 class ResultColumns(OptionalItemColumns):
@@ -36,6 +43,7 @@ class ResultColumns(OptionalItemColumns):
     last_read_at: OptionalColumn[EpochMilliseconds] = None
     found_manually: OptionalColumn[bool] = None
     note: OptionalColumn[Note] = None
+    earlier_read: OptionalColumn[EarlierRead] = None
 
 
 class ResultChunk(ApiModel):
@@ -49,9 +57,15 @@ class CategoryCounts(ApiModel):
     unknown: Count
 
 
+class ReadPeriod(ApiModel):
+    first_read_at: EpochMilliseconds
+    last_read_at: EpochMilliseconds
+
+
 class SourceSession(ApiModel):
     id: UUID
     finished_at: EpochMilliseconds
+    filter: Filter | None
 
 
 class ScanSessionFields(ApiModel):
@@ -66,7 +80,8 @@ class ScanSessionFields(ApiModel):
     finished_at: EpochMilliseconds
     counts: CategoryCounts
     row_count: int = Field(ge=0, le=limits.MAX_RESULT_COUNT)
-    source_sessions: list[SourceSession] = Field(max_length=MAX_SOURCE_SESSION_COUNT)
+    read_period: ReadPeriod | None
+    source_sessions: list[SourceSession] = Field(max_length=limits.MAX_SOURCE_SESSION_COUNT)
     revision: Count
 
 

@@ -36,7 +36,8 @@ def test_results_keep_their_values_and_order(phone):
         "lastReadAt": 7000,
         "note": build_note("notStock", 8000, "ဗန်း"),
     }
-    rows = [build_result_row(8), unknown_row, FOUND_ROW]
+    earlier_read = {"readAt": 400, "missedAt": None, "foundManually": True}
+    rows = [build_result_row(8, earlierRead=earlier_read), unknown_row, FOUND_ROW]
 
     scan_session = phone.upload_session(rows)
 

@@ -100,7 +100,10 @@ def build_session(rows, **overrides):
             name: categories.count(name) for name in ("matched", "missing", "extra", "unknown")
         },
         "rowCount": len(rows),
-        "sourceSessions": [{"id": str(uuid4()), "finishedAt": 500}],
+        "readPeriod": {"firstReadAt": 400, "lastReadAt": 1500},
+        "sourceSessions": [
+            {"id": str(uuid4()), "finishedAt": 500, "filter": {"group": "Rings", "location": None}}
+        ],
         "revision": 1,
     } | overrides
 

@@ -3,13 +3,24 @@ import { convertRows } from './format1Rows';
 
 /* The names here are those of format 1, and stay as they are when the app's constants change. */
 
-const addRowCount = session => {
-  const { matched, missing, extra, unknown } = session.counts;
-  return { ...session, rowCount: matched + missing + extra + unknown };
+/** The rows may not be on this phone, so the period of the reads is taken from the session's times. */
+const addSessionFields = (session, store) => {
+  const { counts, finishedAt, sourceSessions, startedAt } = session;
+  const readTagCount = counts.matched + counts.extra + counts.unknown;
+  const firstReadAt = Math.min(startedAt, ...sourceSessions.map(source => source.finishedAt));
+  return {
+    ...session,
+    rowCount: readTagCount + counts.missing,
+    readPeriod: finishedAt && readTagCount > 0 ? { firstReadAt, lastReadAt: finishedAt } : null,
+    sourceSessions: sourceSessions.map(source => ({
+      ...source,
+      filter: store.get('scanSession', source.id)?.filter ?? null,
+    })),
+  };
 };
 
-const upgradeSession = session => ({
-  ...addRowCount(session),
+const upgradeSession = (session, store) => ({
+  ...addSessionFields(session, store),
   deviceClock: session.finishedAt && { offsetMs: 0, latestTime: session.finishedAt },
 });
 
@@ -28,7 +39,7 @@ const upgradeSessionEntry = (entry, store) => {
   return {
     ...entry,
     operation: 'saveSession',
-    payload: { scanSession: addRowCount(session), deviceClock: null },
+    payload: { scanSession: addSessionFields(session, store), deviceClock: null },
     chunkIds: (currentSession ? results : entry).chunkIds,
   };
 };

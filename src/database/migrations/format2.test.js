@@ -3,6 +3,7 @@ import { openTestDatabase } from '../../../dev/testing/databaseFixture';
 import storedEntries from '../../../dev/testing/storageFormat1.json';
 import { listChunkTexts, listOrphanKeys } from '../../../dev/testing/storageInspection';
 import { RECORD_TYPE } from '../../domain/records';
+import { isFinished } from '../../domain/sessions';
 
 const VERSION_KEY = 'account/account-1/formatVersion';
 const NOTES_CHUNK_KEY = 'account/account-1/chunk/931a6445-3510-4dc3-91b8-97e355da76e1';
@@ -50,6 +51,22 @@ describe.each([
 
 it('leaves no chunk of format 1', async () => {
   expect(listOrphanKeys((await migrateEntries(storedEntries)).storage)).toEqual([]);
+});
+
+it('gives a recount the filter and the age of its source', async () => {
+  const { database } = await migrateEntries(storedEntries);
+  const sessions = database.getRecords(RECORD_TYPE.SCAN_SESSION);
+  const { id, filter } = sessions.find(session => !session.finishedAt);
+  const sourcesText = `"sourceSessions":[{"id":"${id}","finishedAt":500}]`;
+  const entries = Object.entries(storedEntries).map(([key, text]) => [
+    key,
+    text.replaceAll('"sourceSessions":[]', sourcesText),
+  ]);
+
+  const migrated = await migrateEntries(Object.fromEntries(entries));
+
+  const recount = migrated.database.getRecords(RECORD_TYPE.SCAN_SESSION).find(isFinished);
+  expect(recount).toMatchObject({ readPeriod: { firstReadAt: 500 }, sourceSessions: [{ filter }] });
 });
 
 it('runs only once', async () => {

@@ -1,20 +1,39 @@
+import { isSameDay } from 'date-fns/isSameDay';
 import { useTranslation } from 'react-i18next';
 
 import { CATEGORY } from '../../domain/classification';
 import { createFilterPredicate } from '../../domain/filter';
-import { useFormatters } from '../../hooks';
+import { useCurrentTime, useFormatters } from '../../hooks';
 import { RowHint } from '../../widgets';
 import { UserMarks } from '../../widgets/results';
 
-const PreviousOutcomeHint = ({ outcome: { wasMissing, finishedAt } }) => {
+const PreviousOutcomeHint = ({ outcome: { kind, time } }) => {
   const { t } = useTranslation('results');
   const { formatDateTime } = useFormatters();
 
   return (
-    <RowHint icon="history" variant="caption" color={wasMissing ? 'missing' : 'textMuted'}>
-      {t(wasMissing ? 'hints.missingBefore' : 'hints.foundBefore', {
-        time: formatDateTime(finishedAt, { isInline: true }),
-      })}
+    <RowHint icon="history" variant="caption" color={kind === 'missing' ? 'missing' : 'textMuted'}>
+      {t(`hints.previous.${kind}`, { time: formatDateTime(time, { isInline: true }) })}
+    </RowHint>
+  );
+};
+
+/** "Read at 9:20, missed at 18:05", with the days unless both are today. */
+const EarlierReadHint = ({ earlierRead: { readAt, missedAt, foundManually }, shiftMs = 0 }) => {
+  const { t } = useTranslation('results');
+  const { formatDateTime, formatTime } = useFormatters();
+  const isToday = isSameDay(readAt + shiftMs, useCurrentTime());
+  const formatRowTime = time =>
+    isToday
+      ? t('hints.earlier.timeOfDay', { time: formatTime(time + shiftMs) })
+      : formatDateTime(time + shiftMs, { isInline: true });
+  const read = t(`hints.earlier.${foundManually ? 'manual' : 'read'}`, {
+    time: formatRowTime(readAt),
+  });
+
+  return (
+    <RowHint icon="history" variant="caption" color="textMuted">
+      {missedAt ? t('hints.earlier.missed', { read, time: formatRowTime(missedAt) }) : read}
     </RowHint>
   );
 };
@@ -33,16 +52,23 @@ const ExtraHint = ({ result, filter }) => {
 };
 
 /** The lines under a row's EPC. Each appears only where it applies. */
-export const ResultHints = ({ result, filter, previousOutcome, otherListName }) => {
+export const ResultHints = ({ result, session, previousOutcome, otherListName }) => {
   const { t } = useTranslation('results');
+
+  const renderHistory = () => {
+    if (result.earlierRead) {
+      return <EarlierReadHint earlierRead={result.earlierRead} shiftMs={session.clockShiftMs} />;
+    }
+    return previousOutcome ? <PreviousOutcomeHint outcome={previousOutcome} /> : null;
+  };
 
   return (
     <>
       <UserMarks row={result} />
-      {previousOutcome && result.category === CATEGORY.MISSING ? (
-        <PreviousOutcomeHint outcome={previousOutcome} />
+      {result.category === CATEGORY.MISSING ? renderHistory() : null}
+      {result.category === CATEGORY.EXTRA ? (
+        <ExtraHint result={result} filter={session.filter} />
       ) : null}
-      {result.category === CATEGORY.EXTRA ? <ExtraHint result={result} filter={filter} /> : null}
       {otherListName ? (
         <RowHint icon="file-table-outline" color="unknown">
           {t('hints.otherList', { name: otherListName })}

@@ -8,7 +8,7 @@ import { EmptyResults } from './EmptyResults';
 import { ListCaption } from './ListCaption';
 import { ResultRow } from './ResultRow';
 import { RollUpRow } from './RollUpRow';
-import { useCanEditResults } from './useCanEditResults';
+import { useResultAccess } from './useResultAccess';
 import { useResultHints } from './useResultHints';
 import { useResultRows } from './useResultRows';
 import { ViewControls } from './ViewControls';
@@ -23,7 +23,7 @@ const createTagView = (missingCount, scope = null) => ({
 
 /** The tabs, search and rows of a session, which scroll together with `summary`. */
 export const ResultList = ({ session, results, summary, selection, onEditNotes }) => {
-  const isEditable = useCanEditResults(session);
+  const { isEditable } = useResultAccess(session);
   const [view, setView] = useState(() => createTagView(session.counts.missing));
   const [query, setQuery] = useState('');
   const list = useResultRows(results, view);

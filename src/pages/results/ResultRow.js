@@ -29,7 +29,7 @@ export const ResultRow = memo(
         item={result}
         detail={[result.group, result.location].filter(Boolean).join(' · ')}
       >
-        <ResultHints result={result} filter={session.filter} {...hints} />
+        <ResultHints result={result} session={session} {...hints} />
       </ItemSummary>
     );
 

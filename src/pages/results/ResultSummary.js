@@ -1,17 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSelector } from 'react-redux';
 
-import { canCarryOver } from '../../domain/carryOver';
 import { getExpectedCount, getFoundPercent } from '../../domain/classification';
-import { useCurrentTime, useFormatters, useIsNarrowScreen } from '../../hooks';
+import { shiftReadPeriod } from '../../domain/readPeriod';
+import { useFormatters, useIsNarrowScreen } from '../../hooks';
 import { ROUTE } from '../../navigation/routes';
-import { selectStockList } from '../../selectors/recordSelectors';
 import { AuditLabel, Banner, Card, ProgressRing, Touchable, Typography } from '../../widgets';
 import { SyncRefusalBanner } from '../../widgets/sync';
 import { SourceSessions } from './SourceSessions';
-import { useCanEditResults } from './useCanEditResults';
+import { SummaryLink } from './SummaryLink';
+import { useResultAccess } from './useResultAccess';
 
 const RING_SIZE = 72;
 const NARROW_RING_SIZE = 54;
@@ -19,9 +18,6 @@ const NARROW_RING_SIZE = 54;
 const RecountButton = ({ session }) => {
   const { t } = useTranslation('results');
   const navigation = useNavigation();
-  const now = useCurrentTime();
-  const list = useSelector(state => selectStockList(state, session.listId));
-  if (!list || session.counts.missing === 0 || !canCarryOver(session, now)) return null;
 
   return (
     <Touchable
@@ -52,18 +48,23 @@ const UnexplainedCount = ({ totals: { counts, unexplainedCount } }) => {
 /** The headline of a session and the notices that qualify it. `totals` needs its loaded rows. */
 export const ResultSummary = ({ session, totals }) => {
   const { t } = useTranslation('results');
-  const { formatDateTime, formatDuration } = useFormatters();
+  const { formatDateTime, formatReadPeriod } = useFormatters();
   const isNarrowScreen = useIsNarrowScreen();
-  const isEditable = useCanEditResults(session);
+  const navigation = useNavigation();
+  const { isEditable, canContinue, canRecount, laterSession } = useResultAccess(session);
   const { counts, skippedRowCount } = session;
   const percent = getFoundPercent(counts);
   const ringSize = isNarrowScreen ? NARROW_RING_SIZE : RING_SIZE;
 
+  // The rows also hold the finds that were marked after Finish.
+  const readPeriod = totals
+    ? shiftReadPeriod(totals.readPeriod, session.clockShiftMs)
+    : session.readPeriod;
   const details = [
-    formatDateTime(session.finishedAt),
-    t('summary.duration', { duration: formatDuration(session.finishedAt - session.startedAt) }),
-    ...(isEditable ? [] : [t('summary.readOnly')]),
-  ];
+    readPeriod ? null : formatDateTime(session.finishedAt),
+    formatReadPeriod(readPeriod),
+    isEditable ? null : t('summary.readOnly'),
+  ].filter(Boolean);
 
   return (
     <>
@@ -83,9 +84,29 @@ export const ResultSummary = ({ session, totals }) => {
             <Typography variant="caption" color="textMuted">
               {details.join(' · ')}
             </Typography>
-            {totals ? <RecountButton session={session} /> : null}
+            {totals && canRecount ? <RecountButton session={session} /> : null}
           </View>
         </View>
+        {canContinue ? (
+          <SummaryLink
+            icon="pencil-outline"
+            color="accent"
+            label={t('summary.continue')}
+            onPress={() => navigation.setParams({ isReadOnly: false })}
+          />
+        ) : null}
+        {laterSession ? (
+          <SummaryLink
+            icon="history"
+            color="warning"
+            label={t('summary.superseded', {
+              time: formatDateTime(laterSession.finishedAt, { isInline: true }),
+            })}
+            onPress={() =>
+              navigation.push(ROUTE.RESULTS, { sessionId: laterSession.id, isReadOnly: true })
+            }
+          />
+        ) : null}
         {session.sourceSessions.length > 0 ? (
           <SourceSessions sources={session.sourceSessions} />
         ) : null}

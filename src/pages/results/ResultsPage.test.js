@@ -44,8 +44,8 @@ describe('a past session', () => {
     expect(screen.queryAllByRole('button', { name: /Find item|Add notes|RG-/ })).toEqual([]);
   });
 
-  it('offers no recount after 24 hours', async () => {
-    await advanceDays(2);
+  it('offers no recount after 30 days', async () => {
+    await advanceDays(31);
 
     expect(screen.queryByText(/^Recount/)).toBeNull();
   });

@@ -1,50 +1,68 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { getFoundPercent } from '../../domain/classification';
-import { useFormatters } from '../../hooks';
+import { getExpectedCount } from '../../domain/classification';
+import { useDisclosure, useFormatters } from '../../hooks';
 import { ROUTE } from '../../navigation/routes';
 import { selectScanSession } from '../../selectors/recordSelectors';
-import { Chip, Typography } from '../../widgets';
+import { PAGE_MARGIN } from '../../theme';
+import { BottomSheet, ListRow } from '../../widgets';
+import { SummaryLink } from './SummaryLink';
 
-const SourceChip = ({ source }) => {
-  const { t } = useTranslation();
-  const { formatDateTime } = useFormatters();
-  const navigation = useNavigation();
+const SourceRow = ({ source, onOpen }) => {
+  const { t } = useTranslation('results');
+  const { formatAuditLabel, formatDateTime } = useFormatters();
   const session = useSelector(state => selectScanSession(state, source.id));
-  const time = formatDateTime(source.finishedAt);
-  if (!session) return <Chip isDisabled label={time} />;
+  // Two phones often finish in the same minute, so the counts tell their sessions apart.
+  const outcome = session
+    ? t('summary.found', {
+        found: session.counts.matched,
+        expected: getExpectedCount(session.counts),
+      })
+    : t('sources.deleted');
 
-  // Two phones often finish in the same minute, so the share found tells their sessions apart.
   return (
-    <Chip
-      label={`${time} · ${t('percent', { value: getFoundPercent(session.counts) })}`}
-      onPress={() => navigation.push(ROUTE.RESULTS, { sessionId: source.id, isReadOnly: true })}
+    <ListRow
+      title={source.filter ? formatAuditLabel(source.filter) : t('sources.unlabelled')}
+      subtitle={`${formatDateTime(source.finishedAt)} · ${outcome}`}
+      onPress={session ? () => onOpen(source.id) : undefined}
+      style={styles.row}
     />
   );
 };
 
-/** Names the sessions that a recount or a combination took its reads from, and opens them. */
+/** One line for the sessions that a recount or a combination took its reads from. It lists them. */
 export const SourceSessions = ({ sources }) => {
   const { t } = useTranslation('results');
+  const navigation = useNavigation();
+  const sheet = useDisclosure();
+  const openSource = sessionId => navigation.push(ROUTE.RESULTS, { sessionId, isReadOnly: true });
 
   return (
-    <View style={styles.sources}>
-      <Typography variant="caption" color="textMuted">
-        {t('summary.sources', { count: sources.length })}
-      </Typography>
-      <View style={styles.chips}>
-        {sources.map(source => (
-          <SourceChip key={source.id} source={source} />
-        ))}
-      </View>
-    </View>
+    <>
+      <SummaryLink
+        icon="call-merge"
+        color="textMuted"
+        label={t('summary.sources', { count: sources.length })}
+        onPress={sheet.open}
+      />
+      <BottomSheet
+        isScrollable={false}
+        isOpen={sheet.isOpen}
+        onClose={sheet.close}
+        title={t('sources.title')}
+      >
+        <FlatList
+          data={sources}
+          renderItem={({ item }) => <SourceRow source={item} onOpen={openSource} />}
+        />
+      </BottomSheet>
+    </>
   );
 };
 
 const styles = StyleSheet.create({
-  sources: { paddingHorizontal: 14, paddingTop: 10, paddingBottom: 4 },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
+  row: { paddingHorizontal: PAGE_MARGIN },
 });

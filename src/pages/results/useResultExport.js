@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAsyncAction, useErrorToast, useFormatters, useServices, useToast } from '../../hooks';
+import { useAsyncAction, useErrorToast, useServices, useToast } from '../../hooks';
 
 /**
  * Returns `shareFile(buildFile)`, which builds a file of the session and opens the share sheet,
@@ -9,7 +9,6 @@ import { useAsyncAction, useErrorToast, useFormatters, useServices, useToast } f
  */
 export const useResultExport = (session, results) => {
   const { t } = useTranslation('results');
-  const { formatAuditLabel } = useFormatters();
   const { share } = useServices();
   const showToast = useToast();
   const showError = useErrorToast();
@@ -25,7 +24,7 @@ export const useResultExport = (session, results) => {
 
   const shareFile = buildFile =>
     action.run(async options => {
-      const source = { session, results, label: formatAuditLabel(session.filter), t };
+      const source = { session, results, t };
       setIsWriting(true);
       const file = await buildFile(source, options).finally(() => setIsWriting(false));
       if (await share.shareFile(file)) showToast(t('export.done'));

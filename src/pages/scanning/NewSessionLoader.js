@@ -5,23 +5,29 @@ import { useTranslation } from 'react-i18next';
 import { useAsyncData, useHasScanAccess, useServices } from '../../hooks';
 import { LoadingState } from '../../widgets';
 import { SubscriptionRequired } from '../../widgets/subscription';
+import { CarryOverReview } from './CarryOverReview';
 import { ScanStatusPage } from './ScanStatusPage';
 import { SessionConflict } from './SessionConflict';
 import { SessionError } from './SessionError';
+import { usePrompt } from './usePrompt';
 
 const SessionCreator = ({ request }) => {
   const { t } = useTranslation('scanning');
   const { scanner } = useServices();
   const navigation = useNavigation();
+  const { prompt, ask } = usePrompt();
 
   const createSession = useCallback(
     async options => {
-      const sessionId = await scanner.createSession(request, options);
+      const confirmReview = review => ask(review, options.signal);
+      const sessionId = await scanner.createSession({ ...request, confirmReview }, options);
       if (!options.signal.aborted) navigation.replaceParams({ sessionId });
     },
-    [navigation, request, scanner]
+    [ask, navigation, request, scanner]
   );
   const { error, progress, reload } = useAsyncData(createSession);
+
+  if (prompt) return <CarryOverReview review={prompt.question} onConfirm={prompt.answer} />;
 
   if (error?.code === 'scan_session_conflict') {
     const { sessionId } = error.details;

@@ -2,20 +2,39 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import limits from '../../domain/limits.json';
 import { useAndroidBack } from '../../hooks';
 import { ROUTE } from '../../navigation/routes';
-import { Banner, Button, Chip, Icon, ItemTable, Page, PageHeader } from '../../widgets';
+import {
+  Banner,
+  Button,
+  Chip,
+  Icon,
+  ItemTable,
+  Page,
+  PageHeader,
+  SectionHeader,
+} from '../../widgets';
 import { SessionCountsRow } from './SessionCountsRow';
 
 const MIN_SOURCE_COUNT = 2;
 
-/** Lets the user choose among `sessions` those of one list that a new session starts from. */
+/**
+ * Lets the user choose among `sessions` those of one list that a new session starts from. With
+ * none chosen, Select all takes the list of the newest.
+ */
 export const CombineSelection = ({ sessions, onClose }) => {
   const { t } = useTranslation('sessions');
   const navigation = useNavigation();
   const [selectedIds, setSelectedIds] = useState([]);
   const selectedSessions = sessions.filter(({ id }) => selectedIds.includes(id));
   const canCombine = selectedSessions.length >= MIN_SOURCE_COUNT;
+  const { listId } = selectedSessions[0] ?? sessions[0];
+  const selectableIds = sessions
+    .filter(session => session.listId === listId)
+    .slice(0, limits.maxSourceSessionCount)
+    .map(({ id }) => id);
+  const isAllSelected = selectedSessions.length === selectableIds.length;
   useAndroidBack(onClose);
 
   const combineSessions = () => {
@@ -31,7 +50,10 @@ export const CombineSelection = ({ sessions, onClose }) => {
         session={session}
         role="checkbox"
         aria-checked={isSelected}
-        isDisabled={selectedSessions.some(({ listId }) => listId !== session.listId)}
+        isDisabled={
+          !isSelected &&
+          (isAllSelected || (selectedSessions.length > 0 && session.listId !== listId))
+        }
         onPress={() => setSelectedIds(isSelected ? otherIds : [...otherIds, session.id])}
         trailing={
           <Icon
@@ -43,6 +65,20 @@ export const CombineSelection = ({ sessions, onClose }) => {
       />
     );
   };
+
+  const header = (
+    <>
+      <Banner tone="extra" message={t('combine.message')} />
+      <SectionHeader title={t('results:selection.count', { value: selectedSessions.length })}>
+        <Button
+          isCompact
+          variant="text"
+          label={t(isAllSelected ? 'results:selection.none' : 'results:selection.all')}
+          onPress={() => setSelectedIds(isAllSelected ? [] : selectableIds)}
+        />
+      </SectionHeader>
+    </>
+  );
 
   return (
     <Page
@@ -67,12 +103,7 @@ export const CombineSelection = ({ sessions, onClose }) => {
         />
       }
     >
-      <ItemTable
-        rows={sessions}
-        renderRow={renderRow}
-        getRowKey={({ id }) => id}
-        header={<Banner tone="extra" message={t('combine.message')} />}
-      />
+      <ItemTable rows={sessions} renderRow={renderRow} getRowKey={({ id }) => id} header={header} />
     </Page>
   );
 };

@@ -8,7 +8,7 @@ export const DeleteSessionSheet = ({ session, isOpen, onClose, onDeleted }) => {
   const { t } = useTranslation('sessions');
   const { resultRepository } = useServices();
   const showToast = useToast();
-  const { formatDateTime } = useFormatters();
+  const { formatAuditLabel, formatDateTime } = useFormatters();
 
   const deleteSession = async () => {
     await resultRepository.deleteSession(session.id);
@@ -20,6 +20,7 @@ export const DeleteSessionSheet = ({ session, isOpen, onClose, onDeleted }) => {
     session &&
     t('delete.message', {
       listName: session.listName,
+      label: formatAuditLabel(session.filter),
       time: formatDateTime(session.finishedAt, { isInline: true }),
     });
 

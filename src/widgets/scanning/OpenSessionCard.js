@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { isReadExpired } from '../../domain/carryOver';
+import { isReadStale } from '../../domain/carryOver';
 import { useCurrentTime, useDisclosure, usePausedSession } from '../../hooks';
 import { ROUTE } from '../../navigation/routes';
 import { Button } from '../controls/Button';
@@ -22,7 +22,7 @@ export const OpenSessionCard = () => {
   if (!session) return null;
 
   const { id, listId, filter, startedAt } = session;
-  const isExpired = isReadExpired(startedAt, now);
+  const isStale = isReadStale(startedAt, now);
   const openScanSession = params => navigation.navigate(ROUTE.SCAN_SESSION, params);
 
   return (
@@ -33,13 +33,13 @@ export const OpenSessionCard = () => {
       <View style={styles.actions}>
         <Button
           isCompact
-          variant={isExpired ? 'secondary' : 'primary'}
+          variant={isStale ? 'secondary' : 'primary'}
           icon="play"
           label={t('actions.resume')}
           onPress={() => openScanSession({ sessionId: id })}
           style={styles.action}
         />
-        {isExpired ? (
+        {isStale ? (
           <Button
             isCompact
             icon="restart"

@@ -1,7 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { useTranslation } from 'react-i18next';
 
-import { isReadExpired } from '../../domain/carryOver';
+import { isReadStale } from '../../domain/carryOver';
 import { useCurrentTime } from '../../hooks';
 import { Banner } from '../feedback/Banner';
 
@@ -9,7 +9,7 @@ import { Banner } from '../feedback/Banner';
 export const SessionAgeBanner = ({ session: { startedAt }, ...bannerProps }) => {
   const { t } = useTranslation('scanning');
   const now = useCurrentTime();
-  if (!isReadExpired(startedAt, now)) return null;
+  if (!isReadStale(startedAt, now)) return null;
 
   return (
     <Banner

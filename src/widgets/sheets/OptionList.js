@@ -1,12 +1,11 @@
 import { useMemo, useState } from 'react';
-import { FlatList } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 
 import { normalizeText } from '../../domain/text';
-import { PAGE_MARGIN, createStylesHook } from '../../theme';
+import { PAGE_MARGIN } from '../../theme';
+import { RadioRow } from '../controls/RadioRow';
 import { SearchField } from '../controls/SearchField';
-import { Icon } from '../display/Icon';
 import { NoMatchState } from '../feedback/NoMatchState';
-import { ListRow } from '../layout/ListRow';
 
 const MIN_SEARCHABLE_OPTION_COUNT = 12;
 
@@ -17,7 +16,6 @@ export const OptionList = ({
   onSelect,
   getDescription = option => option.description,
 }) => {
-  const styles = useStyles();
   const [query, setQuery] = useState('');
 
   const matchingOptions = useMemo(() => {
@@ -27,27 +25,16 @@ export const OptionList = ({
       : options;
   }, [options, query]);
 
-  const renderOption = ({ item: option }) => {
-    const isSelected = option.value === value;
-    return (
-      <ListRow
-        role="radio"
-        aria-label={option.label}
-        aria-checked={isSelected}
-        title={option.label}
-        subtitle={getDescription(option)}
-        subtitleLineCount={2}
-        trailing={
-          <Icon
-            name={isSelected ? 'radiobox-marked' : 'radiobox-blank'}
-            color={isSelected ? 'accent' : 'textMuted'}
-          />
-        }
-        onPress={() => onSelect(option.value)}
-        style={[styles.option, isSelected && styles.selectedOption]}
-      />
-    );
-  };
+  const renderOption = ({ item: option }) => (
+    <RadioRow
+      title={option.label}
+      subtitle={getDescription(option)}
+      subtitleLineCount={2}
+      isSelected={option.value === value}
+      onPress={() => onSelect(option.value)}
+      style={styles.option}
+    />
+  );
 
   return (
     <>
@@ -65,8 +52,7 @@ export const OptionList = ({
   );
 };
 
-const useStyles = createStylesHook(colors => ({
+const styles = StyleSheet.create({
   search: { marginHorizontal: PAGE_MARGIN },
   option: { paddingHorizontal: PAGE_MARGIN },
-  selectedOption: { backgroundColor: colors.accentTint },
-}));
+});

@@ -1,0 +1,234 @@
+import { getSourceRelation, SOURCE_RELATION } from '../domain/carryOver';
+import { CATEGORY } from '../domain/classification';
+import { copyFields, READ_FIELDS } from '../domain/fields';
+import { getReadPeriod } from '../domain/readPeriod';
+import { getObservationPeriod } from '../domain/sessionHistory';
+import { isNoteExpired, listNoteReasons } from '../domain/tagNotes';
+import { createReadTombstone } from '../domain/tagReads';
+import { forEachInBatches, StepRunner } from '../tasks';
+
+// A source that did not cover a tag has neither.
+const OUTCOME = { MATCHED: 1, MISSED: 2 };
+
+/**
+ * @typedef {object} MergeSummary
+ * @property {?import('../domain/readPeriod').ReadPeriod} readPeriod
+ * @property {number} missedCount Items that one source read and a later one missed.
+ * @property {boolean} isRepeatLikely Two such sources look like counts of the same stock.
+ * @property {number} notedCount Items with a note that is newer than their last read.
+ * @property {number} removedCount Found items that have left the list.
+ * @property {object[]} uncoveredItems Expected items that no source looked for or read.
+ */
+
+const convertToTagRead = ({ result, lastReadAt }) => {
+  const tagRead = copyFields({ epc: result.epc, firstSeen: lastReadAt }, result, READ_FIELDS);
+  tagRead.lastReadAt = lastReadAt;
+  return tagRead;
+};
+
+const shiftEarlierRead = ({ readAt, missedAt, foundManually }, shiftMs) => ({
+  readAt: readAt + shiftMs,
+  missedAt: missedAt && missedAt + shiftMs,
+  foundManually,
+});
+
+const countFinds = (earlierOutcomes, laterOutcomes) => {
+  const finds = { sharedCount: 0, earlierOnlyCount: 0, laterOnlyCount: 0 };
+  for (let index = 0; index < earlierOutcomes.length; index += 1) {
+    const earlier = earlierOutcomes[index];
+    const later = laterOutcomes[index];
+    if (earlier === OUTCOME.MATCHED && later === OUTCOME.MATCHED) finds.sharedCount += 1;
+    else if (earlier === OUTCOME.MATCHED && later === OUTCOME.MISSED) finds.earlierOnlyCount += 1;
+    else if (earlier === OUTCOME.MISSED && later === OUTCOME.MATCHED) finds.laterOnlyCount += 1;
+  }
+  return finds;
+};
+
+const getRelation = (finder, source) => {
+  if (!finder.relations.has(source)) {
+    finder.relations.set(source, getSourceRelation(countFinds(finder.outcomes, source.outcomes)));
+  }
+  return finder.relations.get(source);
+};
+
+/**
+ * Merges the results of finished sessions into the reads that a new session starts with, in one
+ * pass over each. Every find is carried, with its latest read at its original time, unless a newer
+ * note or the user's choice of "counted again" overrules it. Read counts are not summed, because two
+ * sources can hold the same carried read.
+ *
+ * Call `addSource` for each source, oldest first, then `summarize`, then `listReads`.
+ */
+export class SourceMerger {
+  #tagIndex;
+  #sources = [];
+  #tags = [];
+  #tagsByEpc = new Map();
+  #notedTags = new Set();
+  /** The later source that decides, for each tag that it missed. */
+  #missingSourcesByTag = new Map();
+
+  /** @param {import('./TagIndex').TagIndex} tagIndex The new session's items, without reads. */
+  constructor(tagIndex) {
+    this.#tagIndex = tagIndex;
+  }
+
+  /** `session` must be aligned. */
+  addSource(session, results, options) {
+    const source = {
+      index: this.#sources.length,
+      session,
+      // By the index of a tag.
+      outcomes: new Uint8Array(this.#tags.length + results.length),
+      relations: new Map(),
+    };
+    this.#sources.push(source);
+    return forEachInBatches(results, result => this.#addResult(source, result), options);
+  }
+
+  /**
+   * @param {Map<string, object>} notesByEpc The list's notes, with times on this phone's clock.
+   * @returns {Promise<MergeSummary>}
+   */
+  async summarize(notesByEpc, options) {
+    const foundTags = [];
+    const conflicts = [];
+    const uncoveredItems = [];
+    let removedCount = 0;
+
+    const inspectTag = tag => {
+      if (tag.result === null) {
+        if (tag.isRemoved) removedCount += 1;
+        return;
+      }
+      foundTags.push(tag);
+      const note = notesByEpc.get(tag.epc);
+      if (!(note || tag.isMissed) || !this.#isExpected(tag.epc)) return;
+
+      const explainsMiss = listNoteReasons(CATEGORY.MISSING).includes(note?.reason);
+      if (explainsMiss && !isNoteExpired(note, tag.lastReadAt)) this.#notedTags.add(tag);
+      const sources = this.#listLaterMisses(tag);
+      if (sources.length > 0) conflicts.push({ tag, sources });
+    };
+    const inspectItem = item => {
+      if (!this.#tagsByEpc.has(item.epc) && this.#isExpected(item.epc)) uncoveredItems.push(item);
+    };
+
+    const steps = new StepRunner(3, options);
+    await steps.runNext(step => forEachInBatches(this.#tags, inspectTag, step));
+    await steps.runNext(step => forEachInBatches(this.#tagIndex.listItems(), inspectItem, step));
+    const isRepeatLikely = await steps.runNext(step => this.#assignConflicts(conflicts, step));
+    return {
+      readPeriod: getReadPeriod(foundTags),
+      missedCount: this.#missingSourcesByTag.size,
+      isRepeatLikely,
+      notedCount: this.#notedTags.size,
+      removedCount,
+      uncoveredItems,
+    };
+  }
+
+  /** Resolves to a `TagRead` for each find, and a tombstone for each that is overruled. */
+  async listReads({ isCountedAgain }, options) {
+    const tagReads = [];
+    const addRead = tag => {
+      const { epc, result, lastReadAt: readAt, earlierRead } = tag;
+      const missingSource = isCountedAgain ? this.#missingSourcesByTag.get(tag) : undefined;
+      if (missingSource || this.#notedTags.has(tag)) {
+        const missedAt = missingSource?.session.finishedAt ?? null;
+        const { foundManually } = result;
+        tagReads.push(createReadTombstone(epc, { readAt, missedAt, foundManually }));
+      } else if (result) {
+        tagReads.push(convertToTagRead(tag));
+      } else if (earlierRead) {
+        tagReads.push(createReadTombstone(epc, earlierRead));
+      }
+    };
+    await forEachInBatches(this.#tags, addRead, options);
+    return tagReads;
+  }
+
+  #isExpected(epc) {
+    return this.#tagIndex.getCategory(epc) === CATEGORY.MISSING;
+  }
+
+  #getTag(epc) {
+    let tag = this.#tagsByEpc.get(epc);
+    if (!tag) {
+      tag = {
+        epc,
+        index: this.#tags.length,
+        isListed: this.#tagIndex.hasItem(epc),
+        // The row with the latest read, and that read's time on this phone's clock.
+        result: null,
+        lastReadAt: -Infinity,
+        // The last source that expected the tag and found it. A stray read makes no finder.
+        finder: null,
+        isMissed: false,
+        isRemoved: false,
+        earlierRead: null,
+      };
+      this.#tags.push(tag);
+      this.#tagsByEpc.set(epc, tag);
+    }
+    return tag;
+  }
+
+  #addResult(source, result) {
+    const { category, earlierRead, epc } = result;
+    const { outcomes, session } = source;
+    const shiftMs = session.clockShiftMs ?? 0;
+    const tag = this.#getTag(epc);
+
+    if (category === CATEGORY.MISSING) {
+      outcomes[tag.index] = OUTCOME.MISSED;
+      tag.isMissed = true;
+      if (earlierRead) tag.earlierRead = shiftEarlierRead(earlierRead, shiftMs);
+    } else if (category !== CATEGORY.UNKNOWN && !tag.isListed) {
+      tag.isRemoved = true;
+    } else {
+      if (category === CATEGORY.MATCHED) {
+        outcomes[tag.index] = OUTCOME.MATCHED;
+        tag.finder = source;
+      }
+      if (result.lastReadAt + shiftMs >= tag.lastReadAt) {
+        tag.result = result;
+        tag.lastReadAt = result.lastReadAt + shiftMs;
+      }
+    }
+  }
+
+  /** Returns the sources that missed `tag` after its last read, oldest first. */
+  #listLaterMisses({ index, finder, lastReadAt }) {
+    if (!finder) return [];
+    // A source before the finder also counts if the finder only carries a read older than it.
+    const isLater = ({ index: sourceIndex, session }) =>
+      sourceIndex > finder.index
+        ? lastReadAt <= session.finishedAt
+        : lastReadAt < getObservationPeriod(session).firstReadAt;
+    return this.#sources.filter(
+      source => source.outcomes[index] === OUTCOME.MISSED && isLater(source)
+    );
+  }
+
+  /**
+   * Chooses the source that decides each conflict, and resolves to whether one is a repeat. Among
+   * several counts of the stock, the parts of one count do not decide against each other.
+   */
+  async #assignConflicts(conflicts, options) {
+    let hasRepeat = false;
+    const assignOtherCount = ({ tag, sources }) => {
+      for (const source of sources) {
+        const relation = getRelation(tag.finder, source);
+        if (relation === SOURCE_RELATION.REPEAT) hasRepeat = true;
+        if (relation !== SOURCE_RELATION.PARTS) this.#missingSourcesByTag.set(tag, source);
+      }
+    };
+    const assignLast = ({ tag, sources }) => this.#missingSourcesByTag.set(tag, sources.at(-1));
+
+    await forEachInBatches(conflicts, assignOtherCount, options);
+    if (this.#missingSourcesByTag.size === 0)
+      await forEachInBatches(conflicts, assignLast, options);
+    return hasRepeat;
+  }
+}
