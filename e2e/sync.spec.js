@@ -21,7 +21,8 @@ import {
 } from './support/lists';
 import { expectResultCounts, exportCsv, getResultRows } from './support/results';
 import { finishCheck, scanTags } from './support/scanning';
-import { reloadWithDamage } from './support/storage';
+import { seedPhone } from './support/seedPhone';
+import { reloadWithDamage, setStorageFaults } from './support/storage';
 
 const LIST_NAME = 'ရွှေဆိုင် showroom';
 const ITEMS = buildItems(3, index => ({ name: `လက်စွပ်, "${index}"` }));
@@ -159,4 +160,18 @@ test('a phone with a damaged page restores its list from the server', async ({ p
 
   await getListRow(page).click();
   await expect(getText(page, ITEMS[2].stockCode)).toBeVisible();
+});
+
+test('a phone with full storage deletes a check', async ({ page, account }) => {
+  await seedPhone({ page, account }, async seeder =>
+    seeder.addFinishedCheck(await seeder.addList(ITEMS), [])
+  );
+  await setStorageFaults(page, { write: true });
+  await openTab(page, 'Sessions');
+
+  await pressButton(page, 'Delete session');
+  await pressButton(getSheet(page), /^Delete/);
+
+  await expect(getButton(page, 'Delete session')).toBeHidden();
+  await expect(getSheet(page)).toBeHidden();
 });

@@ -23,9 +23,9 @@ const API_BASE_URL = 'https://tallywave.invalid';
 const BODIES_BY_RESOURCE = {
   auth: { accountId: 'account-1', email: 'shop@example.com', token: 'token' },
   subscription: buildEntitlement({ serverTime: TEST_TIME }),
-  lists: { nextChunkIndex: null },
+  lists: { nextOffset: null },
   reminders: {},
-  sessions: { nextChunkIndex: null },
+  sessions: { nextOffset: null },
   changes: {
     stockLists: [],
     scanSessions: [],
@@ -35,6 +35,7 @@ const BODIES_BY_RESOURCE = {
     cursor: 0,
     hasMore: false,
     serverTime: TEST_TIME,
+    clockOffsetMs: 0,
   },
 };
 
@@ -127,6 +128,24 @@ it('takes a stock file from sign-in to a shared result, through the real adapter
     [UNLISTED_EPC]: 'unknown',
   });
   expect(consoleError).not.toHaveBeenCalled();
+});
+
+// Android drops the header from a binary body, and both platforms compress a text body that has it.
+it('hands a chunk to the networking module as text to be gzipped', async () => {
+  mockPickedFile(ITEMS);
+  await launchApp({
+    getBodyOverride: path => (/^.(lists|snapshots)/.test(path) ? { nextOffset: 0 } : null),
+  });
+  await signIn();
+
+  await pressButtons('Import', 'Choose file', 'Continue', 'Save 3 items');
+
+  const requests = NativeModules.Networking.sendRequest.mock.calls.map(call =>
+    JSON.stringify(call)
+  );
+  const chunkRequest = requests.find(request => request.includes('/chunks/0'));
+  expect(chunkRequest).toMatch(/"content-encoding".?"gzip"/i);
+  expect(chunkRequest).toContain('"string":"{');
 });
 
 it('stays signed in after a restart, through the keychain library', async () => {

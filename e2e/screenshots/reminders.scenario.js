@@ -66,3 +66,15 @@ test('Reminder form', async ({ page, account }) => {
   await pressButton(page, 'Delete reminder');
   await captureScreen(page, 'reminder-form-delete');
 });
+
+test('Saving a reminder that is switched off', async ({ page, account }) => {
+  await seedPhone({ page, account }, async ({ addList, database }) => {
+    const list = await addList(buildItems(3));
+    await database.saveReminder(buildReminder({ listId: list.id, enabled: false }));
+  });
+  await openTab(page, 'Reminders');
+  await pressButton(page, /^Gold showroom/);
+  await pressButton(page, 'Save reminder');
+  await getButton(page, 'New reminder').waitFor();
+  await captureScreen(page, 'reminders-saved-off', { hasToast: true });
+});

@@ -36,7 +36,10 @@ export const enqueueEdit = (transaction, change, editTimes) => {
   enqueueChange(transaction, { ...entry, ...change, payload, version: (entry?.version ?? 0) + 1 });
 };
 
-/** Enqueues the parts in which `record` is later than `remoteRecord`, unless they are pending. */
+/**
+ * Enqueues `change` if there is no `remoteRecord`, or for the parts in which `record` is later. A
+ * pending part keeps its time.
+ */
 export const restoreEdits = (transaction, change, parts, record, remoteRecord) => {
   const [entry] = listRecordEntries(transaction, change.recordId, change.operation);
   const lostParts = parts.filter(
@@ -44,7 +47,7 @@ export const restoreEdits = (transaction, change, parts, record, remoteRecord) =
       entry?.payload.editTimes[part] === undefined &&
       (!remoteRecord || getEditTime(record, part) > getEditTime(remoteRecord, part))
   );
-  if (lostParts.length === 0) return;
+  if (remoteRecord && lostParts.length === 0) return;
   enqueueEdit(
     transaction,
     change,

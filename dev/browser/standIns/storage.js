@@ -2,7 +2,7 @@ import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 
 const CREDENTIALS_KEY = 'credentials';
 
-/** AsyncStorage on IndexedDB, with switches that make reads or writes fail. */
+/** AsyncStorage on IndexedDB, with switches that make reads or writes fail. Removals work. */
 export const createStorage = () => {
   const storage = createAsyncStorage('tallywave');
   const faults = { read: false, write: false };
@@ -20,8 +20,8 @@ export const createStorage = () => {
     getAllKeys: wrapMethod('getAllKeys', 'read'),
     setItem: wrapMethod('setItem', 'write'),
     setMany: wrapMethod('setMany', 'write'),
-    removeItem: wrapMethod('removeItem', 'write'),
-    removeMany: wrapMethod('removeMany', 'write'),
+    removeItem: wrapMethod('removeItem'),
+    removeMany: wrapMethod('removeMany'),
 
     /** @param {{ read?: boolean, write?: boolean }} patch */
     setFaults: patch => {
