@@ -81,6 +81,20 @@ test('the search resumes when Bluetooth is switched on', async ({ page }) => {
   await expect(getNearbyReader(page)).toBeVisible();
 });
 
+test('a connection that failed for lack of Bluetooth is forgotten once it is on', async ({
+  page,
+}) => {
+  await pressButton(page, 'Connect reader');
+  await getNearbyReader(page).click();
+  await callSimulation(page, 'setBluetoothState', 'PoweredOff');
+  await getHeading(page, 'Bluetooth is off').waitFor();
+
+  await callSimulation(page, 'setBluetoothState', 'PoweredOn');
+
+  await getNearbyReader(page).waitFor();
+  await expect(page.getByRole('alert')).toBeHidden();
+});
+
 test('acceptance 12: in Myanmar, the reader guide and the labels are in Myanmar', async ({
   page,
 }) => {

@@ -1,5 +1,5 @@
 import { EPC_A, EPC_B, EPC_C, ITEMS, UNLISTED_EPC } from '../dev/testing/auditItems';
-import { getButton, getHeading, getSheet, getText, pressButton } from './support/app';
+import { getButton, getHeading, getSheet, getText, pressButton, returnHome } from './support/app';
 import { submitSignIn } from './support/accounts';
 import { expect, test } from './support/fixtures';
 import { chooseFilter, importList, startCheck } from './support/lists';
@@ -66,6 +66,21 @@ test('acceptance 8: switching the reader off pauses, keeps the reads and offers 
   await pressButton(getSheet(page), 'Close');
   await expect(getText(page, /^Paused$/)).toBeVisible();
   await expectCounts(page, { matched: 2, missing: 1 });
+});
+
+test('a long audit label is not cut on the Scan screen', async ({ page }) => {
+  const filter = {
+    group: 'Engagement rings and wedding bands',
+    location: 'Second-floor showroom, wall cabinet 14',
+  };
+  await returnHome(page);
+  await importList(page, { name: 'Annex', items: [{ ...ITEMS[0], ...filter }, ITEMS[1]] });
+  await chooseFilter(page, filter);
+
+  await startCheck(page);
+
+  const label = getText(page, `Filtered: group ${filter.group} / location ${filter.location}`);
+  expect(await label.evaluate(node => node.scrollHeight - node.clientHeight)).toBeLessThan(5);
 });
 
 test('a reload in mid-scan offers Resume, with the counts intact', async ({ page }) => {
