@@ -44,6 +44,10 @@ describe('storage of format 1', () => {
     expect(list).toMatchObject({ name: 'Safe', mapping: { epc: 'EPC', stockCode: 'SKU' } });
   });
 
+  it('gives its list the fields that an import now stores', () => {
+    expect(list).toMatchObject({ skippedRows: [], importOptions: { decimalMark: null } });
+  });
+
   it('keeps its items', async () => {
     expect(await database.readItems(list.snapshotId)).toEqual(ITEMS);
   });

@@ -48,8 +48,9 @@ export const generateRowsWithIssues = (itemCount = 60) => {
     30: { qty: 0 },
     38: { epc: items[29].epc },
   };
+  const totalRow = { name: 'Total', qty: itemCount };
   return convertItemsToRows(
-    items.map((item, index) => ({ ...item, ...overridesByIndex[index] })),
+    [...items.map((item, index) => ({ ...item, ...overridesByIndex[index] })), totalRow],
     { ...SHOWROOM_HEADERS, qty: 'Qty' }
   );
 };

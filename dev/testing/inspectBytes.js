@@ -2,6 +2,7 @@ import { AppError } from '../../src/domain/AppError';
 import {
   checkHasItems,
   findDefaultTable,
+  getCellText,
   guessMapping,
   listHeaders,
   readSheets,
@@ -9,6 +10,11 @@ import {
 } from '../../src/importer';
 
 const summarizeIssue = ({ rowNumber, reason }) => ({ rowNumber, reason });
+
+const describeRefusal = error => {
+  if (!(error instanceof AppError)) throw error;
+  return { error: error.code, message: error.message };
+};
 
 const importBytes = async (bytes, manualMapping) => {
   const table = findDefaultTable(await readSheets(bytes));
@@ -36,7 +42,17 @@ const importBytes = async (bytes, manualMapping) => {
  * importer's `fixtures/expected.json`; a refusal is `{ error, message }`.
  */
 export const inspectBytes = (bytes, manualMapping = {}) =>
-  importBytes(bytes, manualMapping).catch(error => {
-    if (!(error instanceof AppError)) throw error;
-    return { error: error.code, message: error.message };
-  });
+  importBytes(bytes, manualMapping).catch(describeRefusal);
+
+const describeSheet = ({ name, rows, error }) => ({
+  name,
+  rows: (error ? [] : rows).map(({ rowNumber, cells }) => ({
+    rowNumber,
+    cells: Array.from(cells, getCellText),
+  })),
+  ...(error && describeRefusal(error)),
+});
+
+/** Resolves to the text of each cell that the importer reads from `bytes`, or to a refusal. */
+export const inspectCells = bytes =>
+  readSheets(bytes).then(sheets => ({ sheets: sheets.map(describeSheet) }), describeRefusal);

@@ -3,9 +3,9 @@ import path from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { ITEM_FIELDS, listFieldNames } from '../../src/domain/fields';
-import { inspectBytes } from '../testing/inspectBytes';
+import { inspectBytes, inspectCells } from '../testing/inspectBytes';
 
-const USAGE = 'Usage: npm run inspect:import -- [--map field=header]... FILE...';
+const USAGE = 'Usage: npm run inspect:import -- [--cells] [--map field=header]... FILE...';
 
 const parseMappingEntry = entry => {
   const [, field, header] = entry.match(/^(\w+)=(.+)$/s) ?? [];
@@ -18,23 +18,24 @@ const parseMappingEntry = entry => {
   return [field, header];
 };
 
-const inspectFile = (filePath, mapping) =>
+const inspectFile = (filePath, inspectContent) =>
   // npm runs scripts in the project root, and keeps the caller's directory in INIT_CWD.
   readFile(path.resolve(process.env.INIT_CWD ?? '', filePath)).then(
-    content => inspectBytes(new Uint8Array(content), mapping),
+    content => inspectContent(new Uint8Array(content)),
     error => ({ error: 'file_unreadable', message: error.message })
   );
 
 const inspectFiles = async () => {
   const { values, positionals: filePaths } = parseArgs({
     allowPositionals: true,
-    options: { map: { type: 'string', multiple: true, default: [] } },
+    options: { cells: { type: 'boolean' }, map: { type: 'string', multiple: true, default: [] } },
   });
   if (filePaths.length === 0) throw new Error(USAGE);
 
   const mapping = Object.fromEntries(values.map.map(parseMappingEntry));
+  const inspectContent = values.cells ? inspectCells : bytes => inspectBytes(bytes, mapping);
   for (const filePath of filePaths) {
-    const result = await inspectFile(filePath, mapping);
+    const result = await inspectFile(filePath, inspectContent);
     console.log(JSON.stringify({ file: path.basename(filePath), ...result }));
     if (result.error) process.exitCode = 1;
   }

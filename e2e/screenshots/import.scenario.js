@@ -24,6 +24,12 @@ test('Import sources', async ({ page }) => {
   await page.getByRole('alert').waitFor();
   await captureScreen(page, 'import-link-private');
 
+  await loadLink(page, `${getSheetLink('deleted-tab')}#gid=7`);
+  await captureWithText(page, 'no longer exists', 'import-link-tab-missing');
+
+  await loadLink(page, getSheetLink('no-download'));
+  await captureWithText(page, 'Downloads are switched off', 'import-link-no-download');
+
   await loadLink(page, getSheetLink('slow'));
   await captureScreen(page, 'import-loading');
   await pressButton(page, 'Cancel');
@@ -91,6 +97,25 @@ test('Import with problem rows', async ({ page }) => {
 
   await openTab(page, '2 warnings');
   await captureScreen(page, 'problem-rows-warnings');
+});
+
+test('Import with an ambiguous number', async ({ page }) => {
+  const [item] = SAMPLES.watches.getItems();
+  await openMapping(page, { items: [{ ...item, qty: '1.200' }] });
+  await openTab(page, '1200');
+  await captureWithText(page, '1 item ready', 'mapping-decimal-mark');
+});
+
+test('Import of a workbook with a sheet that is too large', async ({ page }) => {
+  const bytes = serializeWorkbook({
+    Stock: SAMPLES.watches.getRows(),
+    'Daily sales': [Array(600).fill(1)],
+  });
+  await pressButton(page, 'Import');
+  await chooseFile(page, { fileName: 'Watches.xlsx', bytes });
+  await pressButton(page, 'Sheet: Stock');
+  await chooseOption(page, /Daily sales/);
+  await captureWithText(page, 'This sheet is too large', 'import-preview-too-large');
 });
 
 test('Import without usable rows', async ({ page }) => {

@@ -1,7 +1,13 @@
-import { convertItemsToRows, SAMPLES } from '../../dev/samples';
+import {
+  convertItemsToRows,
+  generateRowsWithIssues,
+  SAMPLES,
+  serializeWorkbook,
+} from '../../dev/samples';
 import { getHeading, openTab, pressButton } from '../support/app';
 import { test } from '../support/fixtures';
 import {
+  chooseFile,
   chooseFilter,
   chooseListCommand,
   deleteList,
@@ -99,6 +105,34 @@ test('List refresh', async ({ page, server }) => {
 
   await sheet.delete();
   await captureRefresh(page, 'The list was not refreshed', 'refresh-error');
+});
+
+test('List refresh with problem rows', async ({ page, server }) => {
+  const rows = generateRowsWithIssues();
+  const sheet = await publishSheet(server, { title: 'Gold showroom', rows });
+  await importSheet(page, { link: sheet.link, name: 'Gold showroom' });
+  await pressButton(page, 'See why');
+  await captureWithText(page, 'were left out when', 'list-skipped-rows');
+  await pressButton(page, 'Back');
+  await captureRefresh(page, 'No changes', 'refresh-unchanged-issues');
+
+  await sheet.update({ rows: rows.with(2, rows[2].with(0, '3.03426E+23')) });
+  await captureRefresh(page, 'Update this list?', 'refresh-issues');
+
+  await sheet.update({ rows: rows.with(2, rows[2].with(-1, '1.200')) });
+  await captureRefresh(page, 'A number is unclear', 'refresh-number-unclear');
+});
+
+test('List refresh from a wrong file', async ({ page }) => {
+  const rows = SAMPLES.watches.getRows();
+  const buildFile = sheets => ({ fileName: 'Watches.xlsx', bytes: serializeWorkbook(sheets) });
+  await importList(page, { name: 'Watches', ...buildFile({ Yangon: rows, Mandalay: rows }) });
+  await pressButton(page, 'Refresh');
+  await chooseFile(page, buildFile({ Mandalay: rows }));
+  await captureWithText(page, 'The sheet is missing', 'refresh-sheet-missing');
+
+  await chooseFile(page, { fileName: 'invoice.xlsx', bytes: '%PDF-1.7' }, 'Choose another file');
+  await captureWithText(page, 'The list was not refreshed', 'refresh-wrong-file');
 });
 
 test('List detail after its items or the list itself are gone', async ({

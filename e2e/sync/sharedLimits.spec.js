@@ -15,6 +15,8 @@ const FILE_ROWS = [
   [buildEpc(0), LONG_TEXT, LONG_TEXT, LONG_TEXT, IRREGULAR_TEXT, limits.maxQty, 1, 2],
   ['AB'.repeat(limits.minEpcLength / 2), '\\.', '\\N', LONG_TEXT, '', 0, 1, 2],
   ['CD'.repeat(limits.maxEpcLength / 2), IRREGULAR_TEXT, '', '', '', '', 1, 2],
+  // Left out: the EPC is invalid, and in a CSV the cells are shifted too.
+  [LONG_TEXT, LONG_TEXT, '', '', '', '', 1, 2, 3],
 ];
 // The shortest and the longest EPC of the air protocol, and the extremes of the readers' RSSI.
 const TAG_READS = [
@@ -28,9 +30,9 @@ const importFile = async (phone, name) => {
   const file = { name, size: bytes.length, reference: null, readBytes: async () => bytes };
   const source = await phone.services.sourceReader.readFile(file);
   const table = findDefaultTable(source.sheets);
-  const options = { mapping: guessMapping(listHeaders(table)), skipZeroQty: false };
-  const result = await validateTable(table, options);
-  return phone.services.listRepository.createList(name, { source, table, ...options, result });
+  const choices = { mapping: guessMapping(listHeaders(table)), skipZeroQty: false };
+  const result = await validateTable(table, choices);
+  return phone.services.listRepository.createList(name, { source, table, choices, result });
 };
 
 const runScanSession = async ({ database, services }, list) => {

@@ -23,11 +23,15 @@ SIGN_IN_PAGE = "<!DOCTYPE html><html><body>Sign in to continue</body></html>"
 STATUS_CODES_BY_SHEET_ID = {
     "sign-in": 200,
     "private": 401,
+    "no-download": 401,
+    "deleted-tab": 400,
     "forbidden": 403,
     "deleted": 410,
     "unavailable": 503,
 }
 SLOW_SHEET_ID = "slow"
+# Its export is refused, but it answers a viewer's query.
+VIEW_ONLY_SHEET_ID = "no-download"
 
 
 class Sheet(ApiModel):
@@ -58,6 +62,8 @@ def create_sheet_router() -> APIRouter:
         sheet_id = "".join(match.groups("")) if match else ""
         if sheet_id == SLOW_SHEET_ID:
             await asyncio.sleep(SLOW_RESPONSE_DELAY_SECONDS)
+        if sheet_id == VIEW_ONLY_SHEET_ID and "/gviz/tq" in url:
+            return Response(media_type="text/csv")
         if sheet_id in sheets_by_id:
             return export_sheet(sheets_by_id[sheet_id])
         return HTMLResponse(SIGN_IN_PAGE, STATUS_CODES_BY_SHEET_ID.get(sheet_id, 404))

@@ -628,6 +628,8 @@ export interface components {
       headers: string[];
       /** Skipzeroqty */
       skipZeroQty: boolean;
+      /** Decimalmark */
+      decimalMark?: ('.' | ',') | null;
     };
     /** ItemChunk */
     ItemChunk: {
@@ -1069,6 +1071,17 @@ export interface components {
       /** Password */
       password: string;
     };
+    /** SkippedRow */
+    SkippedRow: {
+      /** Rownumber */
+      rowNumber: number;
+      /** Reason */
+      reason: string;
+      /** Value */
+      value: string;
+      /** Firstrownumber */
+      firstRowNumber: number | null;
+    };
     /** SourceSession */
     SourceSession: {
       /**
@@ -1107,6 +1120,8 @@ export interface components {
       rowCount: number;
       /** Skippedrowcount */
       skippedRowCount: number;
+      /** Skippedrows */
+      skippedRows: components['schemas']['SkippedRow'][];
       /** Lastrefreshedat */
       lastRefreshedAt: number;
       /** Createdat */
@@ -1139,6 +1154,8 @@ export interface components {
       rowCount: number;
       /** Skippedrowcount */
       skippedRowCount: number;
+      /** Skippedrows */
+      skippedRows: components['schemas']['SkippedRow'][];
       /** Lastrefreshedat */
       lastRefreshedAt: number;
       /** Createdat */
@@ -1234,6 +1251,7 @@ export type SessionClock = components['schemas']['SessionClock'];
 export type SessionSaveBody = components['schemas']['SessionSaveBody'];
 export type SignInBody = components['schemas']['SignInBody'];
 export type SignUpBody = components['schemas']['SignUpBody'];
+export type SkippedRow = components['schemas']['SkippedRow'];
 export type SourceSession = components['schemas']['SourceSession'];
 export type StockListFields = components['schemas']['StockListFields'];
 export type StockListRecord = components['schemas']['StockListRecord'];

@@ -11,6 +11,7 @@
  * @property {number} headerRowNumber
  * @property {string[]} headers
  * @property {boolean} skipZeroQty
+ * @property {?string} decimalMark The user's answer for numbers whose file does not show it.
  */
 
 /**
@@ -24,7 +25,9 @@
  * @property {string} snapshotId Identifies the immutable items of this version.
  * @property {number} version
  * @property {number} rowCount
- * @property {number} skippedRowCount Source rows that did not become items.
+ * @property {number} skippedRowCount Source rows that stand for an item, but did not become one.
+ * @property {import('../importer/rowIssues').RowIssue[]} skippedRows The first of them. A list of
+ *   format 1 has none until it is refreshed.
  * @property {number} lastRefreshedAt When the source was read.
  * @property {number} createdAt
  * @property {Object<string, number>} editTimes Set by the database, for merging edits.

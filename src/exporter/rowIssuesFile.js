@@ -1,3 +1,4 @@
+import { describeIssue } from '../importer';
 import { forEachInBatches } from '../tasks';
 import { serializeCsv } from './csv';
 import { sanitizeFileName } from './fileNames';
@@ -12,13 +13,10 @@ export const buildRowIssuesFile = async ({ sourceName, issueGroups, t }, options
   const rows = [
     ['row', 'value', 'reason', 'remedy'].map(name => t(`import:issues.columns.${name}`)),
   ];
-  const appendIssue = issue =>
-    rows.push([
-      issue.rowNumber,
-      issue.value,
-      t(`import:reasons.${issue.reason}`, { replace: issue }),
-      t(`import:remedies.${issue.reason}`, { replace: issue }),
-    ]);
+  const appendIssue = issue => {
+    const { reason, remedy } = describeIssue(issue, t);
+    rows.push([issue.rowNumber, issue.value, reason, remedy]);
+  };
   await forEachInBatches(issues, appendIssue, options);
 
   return {

@@ -5,14 +5,23 @@ import { createContext, useContext, useMemo, useState } from 'react';
  *   for Redux or route parameters. The Import page releases it when it closes.
  * @property {import('../lists/SourceReader').Source} source
  * @property {import('../importer/table').Table} table
- * @property {object[]} [issueGroups] For the problem-row list.
+ */
+
+/**
+ * @typedef {object} IssueReport What the Problem rows page shows, and releases when it closes.
+ * @property {string} sourceName
+ * @property {{ kind: string, issues: object[], omittedCount?: number }[]} issueGroups
  */
 
 const ImportDraftContext = createContext(null);
 
 export const ImportDraftProvider = ({ children }) => {
   const [draft, setDraft] = useState(null);
-  const value = useMemo(() => ({ draft, setDraft }), [draft]);
+  const [issueReport, setIssueReport] = useState(null);
+  const value = useMemo(
+    () => ({ draft, setDraft, issueReport, setIssueReport }),
+    [draft, issueReport]
+  );
   return <ImportDraftContext value={value}>{children}</ImportDraftContext>;
 };
 

@@ -1,47 +1,61 @@
 import { FIELD_TYPE } from '../domain/fields';
 import limits from '../domain/limits.json';
 import { memoize } from '../domain/memoize';
-import { cleanText, truncateText } from './cellText';
-import { createQuantityParser } from './parseQuantity';
-import { listSampleRows } from './table';
+import { readCell, truncateText } from './cellText';
+import { createEpcParser } from './epcCells';
+import { resolveNumber } from './parseNumber';
+
+/**
+ * @callback CellParser Returns the value of a field, and adds what is wrong with it to `issues`.
+ * @param {import('./cellText').Cell | undefined} cell
+ * @param {{ reason: string, value: string, isError?: boolean }[]} issues An error leaves the row out.
+ */
+
+/**
+ * @typedef {object} MappedColumn
+ * @property {import('../domain/fields').Field} field
+ * @property {number} index
+ * @property {import('./cellText').Cell[]} sampleCells
+ * @property {import('./numberColumns').NumberColumn} [numbers] For the `NUMBER_TYPES`.
+ */
+
+export const NUMBER_TYPES = [FIELD_TYPE.QUANTITY];
 
 const DEFAULT_QTY = 1;
-const FORMULA_GUARD_PATTERN = /^="([^"]*)"$/;
 
-export const readCell = cell => {
-  const text = cleanText(cell);
-  return text[0] === '=' ? text.replace(FORMULA_GUARD_PATTERN, '$1').trim() : text;
-};
-
-const createTextParser = readText => (cell, warnings) => {
+const createTextParser = readText => (cell, issues) => {
   const text = readText(cell);
   if (text.length <= limits.maxTextLength) return text || null;
   const value = truncateText(text);
-  warnings.push({ reason: 'text_truncated', value });
+  issues.push({ reason: 'text_truncated', value });
   return value;
 };
 
-const createQuantityCellParser = ({ rows }, index) => {
-  const sampleTexts = listSampleRows(rows).map(({ cells }) => readCell(cells[index]));
-  const parseQuantity = createQuantityParser(sampleTexts);
+const createQuantityParser = ({ numbers }) => {
   const readQuantity = memoize(cell => {
-    const text = readCell(cell);
-    return text ? parseQuantity(text) : DEFAULT_QTY;
+    const number = numbers?.numbersByCell.get(cell);
+    if (!number) return readCell(cell) ? null : DEFAULT_QTY;
+    const value = resolveNumber(number, numbers.decimalMark);
+    const isValid = !number.unit && /^\d+$/.test(value) && Number(value) <= limits.maxQty;
+    return isValid ? Number(value) : null;
   });
-  return (cell, warnings) => {
+  return (cell, issues) => {
     const qty = readQuantity(cell);
-    if (qty === null) warnings.push({ reason: 'qty_invalid', value: truncateText(readCell(cell)) });
+    if (qty === null) issues.push({ reason: 'qty_invalid', value: truncateText(readCell(cell)) });
     return qty ?? DEFAULT_QTY;
   };
 };
 
 const FACTORIES_BY_TYPE = {
+  [FIELD_TYPE.EPC]: createEpcParser,
   [FIELD_TYPE.TEXT]: () => createTextParser(readCell),
   // The cache also makes the items share one string for each value.
   [FIELD_TYPE.LABEL]: () => createTextParser(memoize(readCell)),
-  [FIELD_TYPE.QUANTITY]: createQuantityCellParser,
+  [FIELD_TYPE.QUANTITY]: createQuantityParser,
 };
 
-/** Returns `(cell, warnings) => value` for the column of `table` at `index`, which holds `field`. */
-export const createCellParser = (field, table, index) =>
-  FACTORIES_BY_TYPE[field.type](table, index);
+/**
+ * @param {MappedColumn} column
+ * @returns {CellParser}
+ */
+export const createCellParser = column => FACTORIES_BY_TYPE[column.field.type](column);

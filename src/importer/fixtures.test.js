@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { inspectBytes } from '../../dev/testing/inspectBytes';
+import faultFixtures from './fixtures/faults/expected.json';
 import fixtures from './fixtures/expected.json';
 
 const inspectFixture = ({ file, mapping, manualFields = [] }) =>
@@ -25,3 +26,13 @@ it.each(fixtures.filter(getExpectedError))('refuses $file', async fixture => {
 
   expect(result.error).toBe(getExpectedError(fixture));
 });
+
+// These name only the fields that show their fault.
+it.each(faultFixtures)(
+  '$file: $description',
+  async ({ file, description, manualFields, ...expected }) => {
+    const result = await inspectFixture({ ...expected, file: `faults/${file}`, manualFields });
+
+    expect(result).toMatchObject(expected);
+  }
+);

@@ -19,7 +19,8 @@ const HEADER_PATTERNS = {
     `${ITEM}?sku${CODE}?`,
     `${ITEM}(?:code|ကုဒ်|ကုတ်)(?:${CODE}|sku)?`,
     `(?:internal|${ITEM})?ref(?:erence)?${CODE}?`,
-    `(?:${ITEM}|style|model|design)${CODE}`,
+    `${ITEM}${CODE}|assettag${CODE}?`,
+    `(?:style|model|design)${CODE}`,
     `(?:code|plu|ကုဒ်|ကုတ်)${CODE}?`,
     `${ITEM}?(?:barcode|ean|upc|gtin|ဘားကုဒ်)`,
   ],
@@ -91,15 +92,18 @@ export const guessMapping = headers => {
   return mapping;
 };
 
-/** Keeps the entries of `savedMapping` that `headers` still has, and guesses those that it lost. */
-export const restoreMapping = (savedMapping, headers) => {
-  const savedHeaders = Object.values(savedMapping);
-  const guessedMapping = guessMapping(headers.filter(header => !savedHeaders.includes(header)));
-  return Object.fromEntries(
-    Object.entries(savedMapping)
-      .map(([field, header]) => [field, headers.includes(header) ? header : guessedMapping[field]])
-      .filter(([, header]) => header)
+/**
+ * Keeps the entries of a list's mapping that `headers` still has. Guesses a field that lost its
+ * column, and any other field only among the columns that are new since the last import.
+ */
+export const restoreMapping = ({ mapping, importOptions }, headers) => {
+  const unusedHeaders = headers.filter(header => !Object.values(mapping).includes(header));
+  const newHeaders = unusedHeaders.filter(header => !importOptions.headers.includes(header));
+  const keptEntries = Object.entries(mapping).filter(([, header]) => headers.includes(header));
+  const replacementEntries = Object.entries(guessMapping(unusedHeaders)).filter(
+    ([field]) => field in mapping
   );
+  return { ...guessMapping(newHeaders), ...Object.fromEntries([...replacementEntries, ...keptEntries]) };
 };
 
 export const listUnmappedFields = mapping =>

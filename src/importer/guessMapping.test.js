@@ -4,6 +4,7 @@ it.each([
   ['RFID Tag ID', 'epc'],
   ['UHF tag no.', 'epc'],
   ['Item #', 'stockCode'],
+  ['Asset Tag', 'stockCode'],
   ['Variant SKU', 'stockCode'],
   ['ＳＫＵ', 'stockCode'],
   ['Product type', 'group'],
@@ -30,16 +31,24 @@ it('prefers the more specific of two headers, wherever it is', () => {
 
 describe('restoreMapping', () => {
   const savedMapping = { epc: 'EPC', stockCode: 'Barcode' };
+  const list = { mapping: savedMapping, importOptions: { headers: ['EPC', 'Barcode', 'Qty'] } };
 
   it('keeps a saved choice over a better guess', () => {
-    expect(restoreMapping(savedMapping, ['EPC', 'SKU', 'Barcode'])).toEqual(savedMapping);
+    expect(restoreMapping(list, ['EPC', 'SKU', 'Barcode'])).toEqual(savedMapping);
   });
 
   it('guesses a field whose column was renamed', () => {
-    expect(restoreMapping(savedMapping, ['RFID', 'Barcode']).epc).toBe('RFID');
+    expect(restoreMapping(list, ['RFID', 'Barcode']).epc).toBe('RFID');
+  });
+
+  it('guesses a field whose column is new', () => {
+    expect(restoreMapping(list, ['EPC', 'Barcode', 'Qty', 'Tray'])).toEqual({
+      ...savedMapping,
+      location: 'Tray',
+    });
   });
 
   it('leaves a field unmapped that the user did not use', () => {
-    expect(restoreMapping(savedMapping, ['EPC', 'Barcode', 'Qty'])).toEqual(savedMapping);
+    expect(restoreMapping(list, ['EPC', 'Barcode', 'Qty'])).toEqual(savedMapping);
   });
 });

@@ -1,4 +1,4 @@
-export { cleanText, truncateText } from './cellText';
+export { cleanText, getCellText, truncateText } from './cellText';
 export { diffItems } from './diffItems';
 export { guessMapping, listUnmappedFields, restoreMapping } from './guessMapping';
 export { HEADER_SEARCH_ROW_COUNT, NO_HEADER_ROW } from './headerRow';
@@ -9,9 +9,11 @@ export {
   makeListNameUnique,
   removeExtension,
 } from './listName';
-export { readSheets } from './readSheets';
+export { DECIMAL_MARK } from './parseNumber';
+export { readSheets } from './formats/readSheets';
+export { describeIssue, findItemIssue, groupRowIssues } from './rowIssues';
 export { findSavedTable, getImportOptions } from './savedTable';
 export { createSheetClient } from './sheetClient';
 export { checkFileSize, STATED_LIMITS } from './sizeLimits';
 export { createTable, findDefaultTable, listHeaders } from './table';
-export { checkHasItems, groupRowIssues, validateTable } from './validateTable';
+export { checkHasItems, validateTable } from './validateTable';

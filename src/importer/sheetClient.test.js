@@ -76,6 +76,36 @@ it.each([
   });
 });
 
+it('reports a deleted tab', async () => {
+  const handlers = [respondWith({ status: 400 }), respondWith({ status: 404 })];
+
+  const { outcome } = startDownload(handlers, { link: `${LINK}#gid=7` });
+
+  expect(await outcome).toMatchObject({ code: 'sheet_tab_missing' });
+});
+
+it.each([
+  [401, 'sheet_download_disabled'],
+  [403, 'sheet_not_public'],
+  [404, 'sheet_not_public'],
+])('reports status %d for a sheet that can be viewed as %s', async (status, code) => {
+  const answerRequest = config =>
+    respondWith(config.url.includes('/gviz/') ? {} : { status })(config);
+
+  expect(await startDownload([answerRequest]).outcome).toMatchObject({ code });
+});
+
+it('reports a Drive file that viewers may not download', async () => {
+  const body =
+    '<!DOCTYPE html><p>Sorry, the owner hasn&#39;t given you permission to download this file.';
+
+  const { outcome } = startDownload([respondWith({ body })], {
+    link: 'https://drive.google.com/file/d/abc/view',
+  });
+
+  expect(await outcome).toMatchObject({ code: 'sheet_download_disabled' });
+});
+
 it('accepts an HTML table that is served as an Excel file', async () => {
   const headers = { 'content-type': 'application/vnd.ms-excel' };
 

@@ -36,6 +36,16 @@ it.each([
     [`${PUBLISHED_URL}&gid=0&single=true`],
   ],
   ['https://drive.google.com/file/d/1aB_c-D/view?usp=sharing', [DRIVE_URL]],
+  ['https://docs.google.com/file/d/1aB_c-D/edit', [DRIVE_URL]],
+  ['https://docs.google.com/uc?id=1aB_c-D', [DRIVE_URL, EXPORT_URL]],
+  [
+    'https://drive.google.com/file/d/1aB_c-D/view?resourcekey=0-x_Y',
+    [`${DRIVE_URL}&resourcekey=0-x_Y`],
+  ],
+  [
+    `${SHEETS}/d/1aB_c-D/edit?usp=sharing&resourcekey=0-x#gid=7`,
+    [`${EXPORT_URL}&gid=7&resourcekey=0-x`, `${DRIVE_URL}&resourcekey=0-x`],
+  ],
   ['https://drive.google.com/open?id=1aB_c-D', [DRIVE_URL, EXPORT_URL]],
   ['https://drive.google.com/uc?export=download&id=1aB_c-D', [DRIVE_URL, EXPORT_URL]],
   ['https://example.com/a/b/stock.xlsx?key=1#top', ['https://example.com/a/b/stock.xlsx?key=1']],

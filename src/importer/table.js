@@ -1,6 +1,6 @@
 import { utils } from 'xlsx';
 
-import { cleanText, makeTextUnique } from './cellText';
+import { getCellText, makeTextUnique } from './cellText';
 import { guessMapping } from './guessMapping';
 import { findHeaderRowNumber } from './headerRow';
 
@@ -16,11 +16,11 @@ const SAMPLE_ROW_COUNT = 200;
 
 /**
  * @typedef {object} Table A sheet, split at its header row.
- * @property {import('./sheetRows').Sheet} sheet
+ * @property {import('./formats/SheetBuilder').Sheet} sheet
  * @property {number} headerRowNumber
  * @property {string[]} headerCells
  * @property {Column[]} columns
- * @property {import('./sheetRows').Row[]} rows The rows below the header.
+ * @property {import('./formats/SheetBuilder').Row[]} rows The rows below the header.
  */
 
 /** Returns the rows that stand for a whole table when its layout is guessed. */
@@ -30,14 +30,14 @@ const listColumns = (headerCells, rows) => {
   const samples = [];
   for (const { cells } of listSampleRows(rows)) {
     cells.forEach((cell, index) => {
-      samples[index] ||= cleanText(cell);
+      samples[index] ||= getCellText(cell);
     });
   }
 
   const columns = [];
   const isTaken = header => columns.some(column => column.header === header);
   for (let index = 0; index < Math.max(headerCells.length, samples.length); index += 1) {
-    const name = cleanText(headerCells[index]);
+    const name = getCellText(headerCells[index]);
     const sample = samples[index] ?? '';
     if (!name && !sample) continue;
     const header = makeTextUnique(name || `[${utils.encode_col(index)}]`, isTaken);
@@ -54,16 +54,25 @@ export const createTable = (sheet, headerRowNumber = findHeaderRowNumber(sheet.r
   return { sheet, headerRowNumber, headerCells, columns: listColumns(headerCells, rows), rows };
 };
 
+export const listRowsAboveHeader = ({ sheet, rows }) =>
+  sheet.rows.slice(0, sheet.rows.length - rows.length).slice(0, -1);
+
+export const findColumnIndex = (table, header) =>
+  table.columns.find(column => column.header === header)?.index;
+
 export const listHeaders = table => table.columns.map(column => column.header);
 
 export const listNamedHeaders = table =>
   table.columns.filter(column => column.isNamed).map(column => column.header);
 
+export const hasEpcHeader = table => 'epc' in guessMapping(listHeaders(table));
+
 /** Returns the table of the first sheet with data under an EPC header, else of the first sheet. */
 export const findDefaultTable = sheets => {
   for (const sheet of sheets) {
     const table = createTable(sheet);
-    if (table.rows.length > 0 && guessMapping(listHeaders(table)).epc) return table;
+    const hasRows = table.rows.length > 0 || sheet.error;
+    if (hasRows && hasEpcHeader(table)) return table;
   }
   return createTable(sheets[0]);
 };

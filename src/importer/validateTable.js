@@ -1,110 +1,148 @@
 import { AppError } from '../domain/AppError';
 import { forEachInBatches } from '../tasks';
 import { listUnmappedFields } from './guessMapping';
-import { createRowParser } from './parseRow';
+import { prepareRowParser } from './parseRow';
+import { compareRowNumbers } from './rowIssues';
+import { createItemRowPredicate } from './rowKinds';
+import { listRowsAboveHeader } from './table';
 
 const UNPADDED_NUMBER_PATTERN = /^[1-9]\d*$/;
 
 /**
- * @typedef {object} RowIssue
- * @property {number} rowNumber
- * @property {string} reason
- * @property {string} value The cell at fault, or the one that identifies the row.
- * @property {number} [firstRowNumber] Of a duplicate: the row that is kept.
- * @property {number} [expectedLength] Of a short EPC: the length that most EPCs have.
+ * @typedef {object} ImportChoices What the user sets in Match columns.
+ * @property {Object<string, string>} mapping
+ * @property {boolean} [skipZeroQty]
+ * @property {?string} [decimalMark] For numbers whose file does not show it.
  */
+
+/** @typedef {import('./rowIssues').RowIssue} RowIssue */
 
 /**
  * @typedef {object} ValidationResult
  * @property {import('../domain/records').StockItem[]} items
  * @property {RowIssue[]} invalidRows Left out.
  * @property {RowIssue[]} duplicateRows Left out.
+ * @property {RowIssue[]} skippedRows Every left-out row that stands for an item, in order.
  * @property {RowIssue[]} warnings Kept.
  * @property {RowIssue[]} shortEpcRows Valid or not, these probably lost their leading zeros.
  * @property {number} zeroQtyCount Valid rows with quantity 0, whether kept or left out.
- * @property {number} skippedRowCount
+ * @property {?import('./numberColumns').AmbiguousNumber} ambiguousNumber
  */
 
-const findShortEpcRows = (numericEpcRows, countsByEpcLength, itemCount) => {
-  const expectedLength = countsByEpcLength.findIndex(count => count > itemCount / 2);
-  return numericEpcRows
-    .filter(({ value }) => value.length < expectedLength)
-    .map(row => ({ ...row, reason: 'epc_zeros_lost', expectedLength }));
-};
+/** Sorts parsed rows into items and issues. */
+class RowCollector {
+  items = [];
+  invalidRows = [];
+  duplicateRows = [];
+  zeroQtyRows = [];
+  warnings = [];
+  zeroQtyCount = 0;
+  #skipZeroQty;
+  #rowNumbersByEpc = new Map();
+  #countsByEpcLength = [];
+  #numericEpcRows = [];
+
+  constructor(skipZeroQty) {
+    this.#skipZeroQty = skipZeroQty;
+  }
+
+  addRow({ rowNumber, cells }, { item, issues }) {
+    const { epc } = item;
+    if (UNPADDED_NUMBER_PATTERN.test(epc)) this.#numericEpcRows.push({ rowNumber, value: epc });
+    const error = issues.length > 0 && issues.find(issue => issue.isError);
+    if (error) {
+      // The stock code or the name identifies a row that has no EPC.
+      const value = error.value || (item.stockCode ?? item.name ?? '');
+      this.invalidRows.push({ rowNumber, reason: error.reason, value, item, cells });
+      return;
+    }
+
+    if (item.qty === 0) this.zeroQtyCount += 1;
+    if (item.qty === 0 && this.#skipZeroQty) {
+      this.zeroQtyRows.push({ rowNumber, reason: 'qty_zero', value: item.stockCode, item });
+      return;
+    }
+
+    const firstRowNumber = this.#rowNumbersByEpc.get(epc);
+    if (firstRowNumber) {
+      this.duplicateRows.push({
+        rowNumber,
+        reason: 'epc_duplicate',
+        value: epc,
+        item,
+        firstRowNumber,
+      });
+      return;
+    }
+
+    this.#rowNumbersByEpc.set(epc, rowNumber);
+    this.#countsByEpcLength[epc.length] = (this.#countsByEpcLength[epc.length] ?? 0) + 1;
+    this.items.push(item);
+    if (issues.length > 0) this.warnings.push(...issues.map(issue => ({ rowNumber, ...issue })));
+  }
+
+  /** Counts a row above the header as invalid if it has a valid EPC. */
+  addRowAboveHeader({ rowNumber, cells }, { item, issues }) {
+    if (issues.some(({ reason }) => reason.startsWith('epc_'))) return;
+    this.invalidRows.push({ rowNumber, reason: 'row_above_header', value: item.epc, item, cells });
+  }
+
+  listShortEpcRows() {
+    const expectedLength = this.#countsByEpcLength.findIndex(
+      count => count > this.items.length / 2
+    );
+    return this.#numericEpcRows
+      .filter(({ value }) => value.length < expectedLength)
+      .map(row => ({ ...row, reason: 'epc_zeros_lost', expectedLength }));
+  }
+}
 
 /**
  * Turns the rows of `table` into items, and reports each row that it leaves out or alters.
  *
  * @param {import('./table').Table} table
- * @param {{ mapping: Object<string, string>, skipZeroQty?: boolean }} options
+ * @param {ImportChoices} choices
  * @returns {Promise<ValidationResult>}
  */
-export const validateTable = async (table, { mapping, skipZeroQty = false }, options) => {
-  const unmappedFields = listUnmappedFields(mapping);
+export const validateTable = async (table, choices, options) => {
+  if (table.sheet.error) throw table.sheet.error;
+  const unmappedFields = listUnmappedFields(choices.mapping);
   if (unmappedFields.length > 0) {
     throw new AppError('mapping_incomplete', `mapping has no column for ${unmappedFields}`);
   }
 
-  const parseRow = createRowParser(table, mapping);
-  const result = { items: [], invalidRows: [], duplicateRows: [], warnings: [], zeroQtyCount: 0 };
-  const rowNumbersByEpc = new Map();
-  const countsByEpcLength = [];
-  const numericEpcRows = [];
+  const cancellation = { signal: options?.signal };
+  const { parseRow, ...findings } = await prepareRowParser(table, choices, cancellation);
+  const collector = new RowCollector(choices.skipZeroQty);
+  listRowsAboveHeader(table).forEach(row => collector.addRowAboveHeader(row, parseRow(row.cells)));
+  await forEachInBatches(table.rows, row => collector.addRow(row, parseRow(row.cells)), options);
 
-  const addRow = ({ rowNumber, cells }) => {
-    const { error, item, warnings } = parseRow(cells);
-    const value = error ? error.value : item.epc;
-    if (error?.reason !== 'epc_empty' && UNPADDED_NUMBER_PATTERN.test(value)) {
-      numericEpcRows.push({ rowNumber, value });
-    }
-    if (error) {
-      result.invalidRows.push({ rowNumber, ...error });
-      return;
-    }
-
-    if (item.qty === 0) result.zeroQtyCount += 1;
-    if (item.qty === 0 && skipZeroQty) return;
-
-    const firstRowNumber = rowNumbersByEpc.get(item.epc);
-    if (firstRowNumber) {
-      result.duplicateRows.push({ rowNumber, reason: 'epc_duplicate', value, firstRowNumber });
-      return;
-    }
-
-    rowNumbersByEpc.set(item.epc, rowNumber);
-    countsByEpcLength[item.epc.length] = (countsByEpcLength[item.epc.length] ?? 0) + 1;
-    result.items.push(item);
-    warnings.forEach(warning => result.warnings.push({ rowNumber, ...warning }));
-  };
-  await forEachInBatches(table.rows, addRow, options);
+  const { items, duplicateRows, zeroQtyRows, warnings, zeroQtyCount } = collector;
+  const isItemRow = createItemRowPredicate(table, choices.mapping, items);
+  const invalidRows = [];
+  const addInvalidRow = ({ cells, ...issue }) =>
+    invalidRows.push({ ...issue, isItem: isItemRow(cells) });
+  await forEachInBatches(collector.invalidRows, addInvalidRow, cancellation);
+  const invalidItemRows = invalidRows.filter(({ isItem }) => isItem);
 
   return {
-    ...result,
-    shortEpcRows: findShortEpcRows(numericEpcRows, countsByEpcLength, result.items.length),
-    skippedRowCount: table.rows.length - result.items.length,
+    ...findings,
+    items,
+    invalidRows,
+    duplicateRows,
+    skippedRows: [...invalidItemRows, ...duplicateRows, ...zeroQtyRows].sort(compareRowNumbers),
+    warnings,
+    shortEpcRows: collector.listShortEpcRows(),
+    zeroQtyCount,
   };
 };
 
 /** A list needs at least one item. */
-export const checkHasItems = ({ items, skippedRowCount }) => {
+export const checkHasItems = ({ items, invalidRows }) => {
   if (items.length === 0) {
-    throw new AppError('no_valid_rows', `None of the ${skippedRowCount} data rows is valid`);
+    throw new AppError(
+      'no_valid_rows',
+      `No row gives an item, and ${invalidRows.length} are invalid`
+    );
   }
 };
-
-/**
- * Returns the kinds of issue that a `ValidationResult` has, each with its rows in order.
- *
- * @returns {{ kind: 'invalid' | 'duplicate' | 'warning', issues: RowIssue[] }[]}
- */
-export const groupRowIssues = ({ invalidRows, duplicateRows, warnings, shortEpcRows }) =>
-  [
-    { kind: 'invalid', issues: invalidRows },
-    { kind: 'duplicate', issues: duplicateRows },
-    {
-      kind: 'warning',
-      issues: [...warnings, ...shortEpcRows].sort(
-        (first, second) => first.rowNumber - second.rowNumber
-      ),
-    },
-  ].filter(({ issues }) => issues.length > 0);

@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 
 import { createFilterPredicate } from '../domain/filter';
+import limits from '../domain/limits.json';
 import { RECORD_TYPE } from '../domain/records';
 import {
   checkHasItems,
@@ -9,6 +10,7 @@ import {
   findSavedTable,
   getImportOptions,
   makeListNameUnique,
+  truncateText,
   validateTable,
 } from '../importer';
 import { StepRunner, forEachInBatches } from '../tasks';
@@ -17,8 +19,7 @@ import { StepRunner, forEachInBatches } from '../tasks';
  * @typedef {object} ListVersion Validated items that are not saved yet, and where they came from.
  * @property {import('./SourceReader').Source} source
  * @property {import('../importer/table').Table} table
- * @property {Object<string, string>} mapping
- * @property {boolean} skipZeroQty
+ * @property {import('../importer/validateTable').ImportChoices} choices
  * @property {import('../importer/validateTable').ValidationResult} result
  */
 
@@ -29,12 +30,21 @@ import { StepRunner, forEachInBatches } from '../tasks';
  * @property {boolean} hasChanges
  */
 
-const getListFields = ({ source, table, mapping, skipZeroQty, result }) => ({
+// A list record is small state, so it keeps only so much of the rows that were left out.
+const summarizeSkippedRow = ({ rowNumber, reason, value, firstRowNumber = null }) => ({
+  rowNumber,
+  reason,
+  value: truncateText(value, limits.maxEpcLength),
+  firstRowNumber,
+});
+
+const getListFields = ({ source, table, choices, result }) => ({
   sourceType: source.sourceType,
   sourceRef: source.sourceRef,
-  mapping,
-  importOptions: getImportOptions(table, skipZeroQty),
-  skippedRowCount: result.skippedRowCount,
+  mapping: choices.mapping,
+  importOptions: getImportOptions(table, choices),
+  skippedRowCount: result.skippedRows.length,
+  skippedRows: result.skippedRows.slice(0, limits.maxSkippedRowCount).map(summarizeSkippedRow),
   lastRefreshedAt: source.readAt,
 });
 
@@ -94,24 +104,29 @@ export class ListRepository {
     const diff = await steps.runNext(step => diffItems(currentItems, result.items, step));
     const hasChanges =
       diff.added.length + diff.removed.length + diff.changed.length > 0 ||
-      result.skippedRowCount !== list.skippedRowCount ||
+      result.skippedRows.length !== list.skippedRowCount ||
       version.source.sourceRef !== list.sourceRef;
     return { version, diff, hasChanges };
   }
 
   /**
-   * Applies the saved mapping of `list` to `source`, and leaves the items as they are. Resolves to
-   * `{ update }`, or to `{ layoutChange }` when the mapping no longer applies. An update without
+   * Applies the saved choices of `list` to `source`, and leaves the items as they are. Resolves to
+   * `{ update }`, or to `{ layoutChange }` when they no longer suffice. An update without
    * changes needs no confirmation, so it is recorded here as the list's latest refresh.
    */
   async planRefresh(list, source, options) {
     const { table, layoutChange } = findSavedTable(source.sheets, list);
     if (layoutChange) return { layoutChange };
 
-    const settings = { mapping: list.mapping, skipZeroQty: list.importOptions.skipZeroQty };
+    const { skipZeroQty, decimalMark } = list.importOptions;
+    const choices = { mapping: list.mapping, skipZeroQty, decimalMark };
     const steps = new StepRunner(2, options);
-    const result = await steps.runNext(step => validateTable(table, settings, step));
-    const version = { source, table, ...settings, result };
+    const result = await steps.runNext(step => validateTable(table, choices, step));
+    if (result.ambiguousNumber && !decimalMark) {
+      return { layoutChange: { kind: 'number', numberText: result.ambiguousNumber.text } };
+    }
+
+    const version = { source, table, choices, result };
     const update = await steps.runNext(step => this.planUpdate(list, version, step));
     if (!update.hasChanges) {
       await this.#database.confirmStockListItems(list.id, list.snapshotId, getListFields(version));

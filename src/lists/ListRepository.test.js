@@ -3,6 +3,7 @@ import { buildItems } from '../../dev/testing/builders';
 import { buildPickedFile } from '../../dev/testing/buildPickedFile';
 import { createTestStore } from '../../dev/testing/testStore';
 import { openDatabase } from '../database';
+import limits from '../domain/limits.json';
 import { RECORD_TYPE } from '../domain/records';
 import { findDefaultTable, guessMapping, listHeaders, validateTable } from '../importer';
 
@@ -19,12 +20,12 @@ beforeEach(async () => {
 
 const readSource = content => services.sourceReader.readFile(buildPickedFile(content));
 
-const importList = async ({ skipZeroQty = false, content = { items } } = {}) => {
+const importList = async ({ content = { items }, ...otherChoices } = {}) => {
   const source = await readSource(content);
   const table = findDefaultTable(source.sheets);
-  const options = { mapping: guessMapping(listHeaders(table)), skipZeroQty };
-  const result = await validateTable(table, options);
-  return services.listRepository.createList('Gold', { source, table, ...options, result });
+  const choices = { mapping: guessMapping(listHeaders(table)), ...otherChoices };
+  const result = await validateTable(table, choices);
+  return services.listRepository.createList('Gold', { source, table, choices, result });
 };
 
 const planRefreshFrom = async (list, content) =>
@@ -41,10 +42,34 @@ const readStoredList = async listId => {
 };
 
 describe('createList', () => {
-  it('saves the items and the count of rows that were left out', async () => {
+  it('saves the items and the rows that were left out', async () => {
     const list = await importList({ content: { items: [...items, items[0]] } });
 
-    expect(await readStoredList(list.id)).toMatchObject({ items, version: 1, skippedRowCount: 1 });
+    expect(await readStoredList(list.id)).toMatchObject({
+      items,
+      version: 1,
+      skippedRowCount: 1,
+      skippedRows: [
+        { rowNumber: 6, reason: 'epc_duplicate', value: items[0].epc, firstRowNumber: 2 },
+      ],
+    });
+  });
+
+  it('does not count a total as left out', async () => {
+    const list = await importList({ content: { items: [...items, { epc: 'Total', qty: 6 }] } });
+
+    expect(list.skippedRowCount).toBe(0);
+  });
+
+  it('counts more left-out rows than it keeps', async () => {
+    const duplicates = Array(limits.maxSkippedRowCount + 1).fill(items[0]);
+
+    const list = await importList({ content: { items: [...items, ...duplicates] } });
+
+    expect([list.skippedRowCount, list.skippedRows.length]).toEqual([
+      duplicates.length,
+      limits.maxSkippedRowCount,
+    ]);
   });
 
   it('numbers a name that is taken', async () => {
@@ -130,6 +155,32 @@ describe('planRefresh', () => {
     const content = { items: [...items, { stockCode: 'RG-9' }] };
 
     expect((await planRefreshFrom(await importList(), content)).update.hasChanges).toBe(true);
+  });
+
+  it('updates the left-out rows although no item changes', async () => {
+    const list = await importList({ content: { items: [...items, { stockCode: 'RG-9' }] } });
+
+    await planRefreshFrom(list, { items: [...items, items[0]] });
+
+    expect((await readStoredList(list.id)).skippedRows).toMatchObject([
+      { reason: 'epc_duplicate' },
+    ]);
+  });
+
+  describe('with a number that can be read in two ways', () => {
+    const content = { items: [{ ...items[0], qty: '1.200' }] };
+
+    it('applies the saved answer', async () => {
+      const { update } = await planRefreshFrom(await importList({ decimalMark: ',' }), content);
+
+      expect(update.version.result.items).toMatchObject([{ qty: 1200 }]);
+    });
+
+    it('offers no update if the user was never asked', async () => {
+      expect(await planRefreshFrom(await importList(), content)).toEqual({
+        layoutChange: { kind: 'number', numberText: '1.200' },
+      });
+    });
   });
 
   it('offers no update after a header change', async () => {

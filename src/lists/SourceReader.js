@@ -8,7 +8,7 @@ import { checkFileSize, cleanText, readSheets, truncateText } from '../importer'
  * @property {string} fileName
  * @property {unknown} fileReference Reopens a picked file on this phone, or `null`.
  * @property {number} readAt
- * @property {import('../importer/sheetRows').Sheet[]} sheets
+ * @property {import('../importer/formats/SheetBuilder').Sheet[]} sheets
  */
 
 const getFileName = file => truncateText(cleanText(file.name));

@@ -9,7 +9,16 @@ const SAMPLE_FILES = [
 ];
 
 const DEMO_SHEET_ID = 'demo';
-const FAILING_SHEET_IDS = ['private', 'sign-in', 'forbidden', 'deleted', 'unavailable', 'slow'];
+const FAILING_SHEET_IDS = [
+  'private',
+  'sign-in',
+  'forbidden',
+  'deleted',
+  'deleted-tab',
+  'no-download',
+  'unavailable',
+  'slow',
+];
 const REMOVED_ROW_COUNT = 5;
 
 export const SamplesSection = ({ standIns: { devApi, files } }) => {

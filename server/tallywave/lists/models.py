@@ -27,5 +27,6 @@ class StockList(EditedRow):
     version: Mapped[int]
     row_count: Mapped[int]
     skipped_row_count: Mapped[int]
+    skipped_rows: Mapped[list[dict[str, Any]]] = mapped_column(JSON)
     last_refreshed_at: Mapped[MillisecondsColumn]
     created_at: Mapped[MillisecondsColumn]

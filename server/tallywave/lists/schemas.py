@@ -52,6 +52,14 @@ class ImportOptions(ApiModel):
     header_row_number: Count
     headers: list[CellText] = Field(max_length=limits.MAX_COLUMN_COUNT)
     skip_zero_qty: bool
+    decimal_mark: Literal[".", ","] | None = None
+
+
+class SkippedRow(ApiModel):
+    row_number: Count
+    reason: str = Field(pattern=r"^[a-z_]{1,40}$")
+    value: StoredText = Field(max_length=limits.MAX_EPC_LENGTH)
+    first_row_number: Count | None
 
 
 class StockListFields(ApiModel):
@@ -64,6 +72,7 @@ class StockListFields(ApiModel):
     version: Count
     row_count: int = Field(ge=1, le=limits.MAX_ITEM_COUNT)
     skipped_row_count: Count
+    skipped_rows: list[SkippedRow] = Field(max_length=limits.MAX_SKIPPED_ROW_COUNT)
     last_refreshed_at: EpochMilliseconds
     created_at: EpochMilliseconds
 

@@ -23,6 +23,23 @@ def test_uploaded_list_is_returned_unchanged(phone):
     assert phone.get_json("/lists") == [stock_list]
 
 
+SKIPPED_ROW = {"rowNumber": 3, "reason": "epc_duplicate", "value": "A1B2", "firstRowNumber": 2}
+
+
+def test_refresh_replaces_skipped_rows(phone):
+    stock_list = phone.upload_list()
+
+    phone.upload_list(build_refresh(stock_list, skippedRows=[SKIPPED_ROW]), stock_list)
+
+    assert phone.get_json("/lists")[0]["skippedRows"] == [SKIPPED_ROW]
+
+
+def test_refuses_too_many_skipped_rows(phone):
+    stock_list = build_list(skippedRows=[SKIPPED_ROW] * (limits.MAX_SKIPPED_ROW_COUNT + 1))
+
+    assert phone.put_list(stock_list).json()["code"] == "request_invalid"
+
+
 def test_accepts_values_at_every_shared_limit(phone):
     text = "က\n" * (limits.MAX_TEXT_LENGTH // 2)
     stock_list = build_list(

@@ -44,11 +44,17 @@ const upgradeSessionEntry = (entry, store) => {
   };
 };
 
+const upgradeList = list => ({
+  ...list,
+  importOptions: { ...list.importOptions, decimalMark: null },
+  skippedRows: [],
+});
+
 const upgradeListPayload = ({ stockList, baseSnapshotId }) => {
   const time = stockList.lastRefreshedAt;
   const isUnchanged = stockList.snapshotId === baseSnapshotId;
   const editTimes = isUnchanged ? { source: time } : { items: time, source: time };
-  return { stockList, editTimes, isNew: baseSnapshotId === null };
+  return { stockList: upgradeList(stockList), editTimes, isNew: baseSnapshotId === null };
 };
 
 const PAYLOAD_UPGRADES_BY_OPERATION = {
@@ -70,6 +76,7 @@ const UPGRADES_BY_COLLECTION = {
   outbox: upgradeEntry,
   reminder: reminder => ({ ...reminder, editTimes: getReminderEditTimes(reminder) }),
   scanSession: upgradeSession,
+  stockList: upgradeList,
 };
 
 /** A plain cursor does not say which history it is from, so the first sync compares everything. */

@@ -25,14 +25,15 @@ import {
   ProgressSheet,
   TextField,
 } from '../../widgets';
-import { ListUpdateSheet } from '../../widgets/lists';
+import { ListUpdateSheet, useIssuesPage, ValidationSummary } from '../../widgets/lists';
+import { DecimalMarkQuestion } from './DecimalMarkQuestion';
 import { MappingFields } from './MappingFields';
 import { useMappingForm } from './useMappingForm';
-import { ValidationSummary } from './ValidationSummary';
 
-const ValidationStatus = ({ form }) => {
+const ValidationStatus = ({ form, sourceName }) => {
   const { t } = useTranslation('import');
-  const [unmappedField] = listUnmappedFields(form.mapping);
+  const openIssues = useIssuesPage(sourceName);
+  const [unmappedField] = listUnmappedFields(form.choices.mapping);
 
   if (unmappedField) return <Banner message={t(`mapping.unmapped.${unmappedField}`)} />;
   if (form.error) return <ErrorBanner error={form.error} />;
@@ -42,8 +43,9 @@ const ValidationStatus = ({ form }) => {
   return (
     <ValidationSummary
       result={form.result}
-      skipZeroQty={form.skipZeroQty}
-      onChangeSkipZeroQty={form.setSkipZeroQty}
+      skipZeroQty={form.choices.skipZeroQty}
+      onChangeSkipZeroQty={skipZeroQty => form.changeChoices({ skipZeroQty })}
+      onOpenIssues={openIssues}
     />
   );
 };
@@ -106,8 +108,15 @@ export const ColumnMappingPage = ({ navigation, route }) => {
         />
       }
     >
-      <MappingFields table={table} mapping={form.mapping} onChange={form.mapField} />
-      <ValidationStatus form={form} />
+      <MappingFields table={table} mapping={form.choices.mapping} onChange={form.mapField} />
+      {form.result?.ambiguousNumber ? (
+        <DecimalMarkQuestion
+          number={form.result.ambiguousNumber}
+          decimalMark={form.choices.decimalMark}
+          onChange={decimalMark => form.changeChoices({ decimalMark })}
+        />
+      ) : null}
+      <ValidationStatus form={form} sourceName={source.fileName} />
       {list ? (
         <ListUpdateSheet
           list={list}

@@ -1,8 +1,8 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { buildRowIssuesFile } from '../../exporter';
-import { useAsyncAction, useFormatters, useInitialImportDraft, useServices } from '../../hooks';
+import { useAsyncAction, useFormatters, useImportDraft, useServices } from '../../hooks';
 import { removeExtension } from '../../importer';
 import {
   Button,
@@ -26,25 +26,29 @@ export const ImportIssuesPage = ({ route }) => {
   const { formatNumber } = useFormatters();
   const { share } = useServices();
   const sharing = useAsyncAction();
-  const { source, issueGroups } = useInitialImportDraft();
+  const { issueReport, setIssueReport } = useImportDraft();
+  const [{ sourceName, issueGroups }] = useState(issueReport);
   const [selectedKind, setSelectedKind] = useState(route.params.kind);
+  const selectedGroup = issueGroups.find(({ kind }) => kind === selectedKind);
+
+  useEffect(() => () => setIssueReport(null), [setIssueReport]);
 
   const shareIssues = async options => {
-    const sourceName = removeExtension(source.fileName);
-    await share.shareFile(await buildRowIssuesFile({ sourceName, issueGroups, t }, options));
+    const report = { sourceName: removeExtension(sourceName), issueGroups, t };
+    await share.shareFile(await buildRowIssuesFile(report, options));
   };
 
-  const tabs = issueGroups.map(({ kind, issues }) => ({
+  const buildTab = ({ kind, issues }) => ({
     value: kind,
     label: t(`issues.${kind}.tab`),
     accessibilityLabel: t(`summary.${kind}`, { count: issues.length }),
     header: <Typography variant="heading">{formatNumber(issues.length)}</Typography>,
-  }));
+  });
 
   return (
     <Page
       isScrollable={false}
-      header={<PageHeader title={t('issues.title')} subtitle={source.fileName} />}
+      header={<PageHeader title={t('issues.title')} subtitle={sourceName} />}
       primaryAction={
         <Button
           icon="share-variant"
@@ -54,10 +58,10 @@ export const ImportIssuesPage = ({ route }) => {
         />
       }
     >
-      {tabs.length > 1 ? (
+      {issueGroups.length > 1 ? (
         <SegmentedControl
           label={t('issues.title')}
-          options={tabs}
+          options={issueGroups.map(buildTab)}
           value={selectedKind}
           onChange={setSelectedKind}
         />
@@ -65,12 +69,15 @@ export const ImportIssuesPage = ({ route }) => {
       <ErrorBanner error={sharing.error} />
       <ItemTable
         key={selectedKind}
-        rows={issueGroups.find(({ kind }) => kind === selectedKind).issues}
+        rows={selectedGroup.issues}
         renderRow={renderIssue}
         getRowKey={getIssueKey}
         header={
           <Typography variant="caption" color="textMuted">
             {t(`issues.${selectedKind}.hint`)}
+            {selectedGroup.omittedCount > 0
+              ? ` ${t('issues.omitted', { count: selectedGroup.omittedCount })}`
+              : null}
           </Typography>
         }
       />

@@ -1,7 +1,9 @@
 import { useEffect, useState } from 'react';
+import { useSelector } from 'react-redux';
 
 import { useDiscardGuard, useImportDraft, useSourceReader } from '../../hooks';
-import { findDefaultTable } from '../../importer';
+import { findDefaultTable, findSavedTable } from '../../importer';
+import { selectStockList } from '../../selectors/recordSelectors';
 import { DiscardChangesSheet } from '../../widgets';
 import { PreviewStep } from './PreviewStep';
 import { SourceStep } from './SourceStep';
@@ -9,6 +11,7 @@ import { SourceStep } from './SourceStep';
 /** With `route.params.listId`, the import replaces the items of that list. */
 export const ImportPage = ({ route }) => {
   const listId = route.params?.listId;
+  const list = useSelector(state => selectStockList(state, listId));
   const { draft, setDraft } = useImportDraft();
   const [link, setLink] = useState('');
   const reading = useSourceReader();
@@ -16,6 +19,14 @@ export const ImportPage = ({ route }) => {
   const discardGuard = useDiscardGuard(link.trim() !== '' && !reading.error);
 
   useEffect(() => () => setDraft(null), [setDraft]);
+
+  const openSource = source => {
+    const { sheets } = source;
+    setDraft({
+      source,
+      table: list ? findSavedTable(sheets, list).table : findDefaultTable(sheets),
+    });
+  };
 
   return (
     <>
@@ -33,7 +44,7 @@ export const ImportPage = ({ route }) => {
           reading={reading}
           link={link}
           onChangeLink={setLink}
-          onRead={source => setDraft({ source, table: findDefaultTable(source.sheets) })}
+          onRead={openSource}
         />
       )}
       <DiscardChangesSheet {...discardGuard.sheetProps} />

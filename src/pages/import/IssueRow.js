@@ -1,17 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { describeIssue } from '../../importer';
 import { createStylesHook } from '../../theme';
 import { Typography } from '../../widgets';
 
 export const IssueRow = ({ issue }) => {
   const { t } = useTranslation('import');
   const styles = useStyles();
+  const { reason, remedy } = describeIssue(issue, t);
   return (
     <View style={styles.row}>
       <View style={styles.titleLine}>
         <Typography variant="bodyStrong" style={styles.reason}>
-          {t(`reasons.${issue.reason}`, { replace: issue })}
+          {reason}
         </Typography>
         <Typography variant="captionStrong" color="textMuted">
           {t('row', { rowNumber: issue.rowNumber })}
@@ -25,7 +27,7 @@ export const IssueRow = ({ issue }) => {
         </View>
       ) : null}
       <Typography variant="caption" color="textMuted">
-        {t(`remedies.${issue.reason}`, { replace: issue })}
+        {remedy}
       </Typography>
     </View>
   );

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { useFormatters } from '../../hooks';
-import { cleanText } from '../../importer';
+import { getCellText } from '../../importer';
 import { createStylesHook, PAGE_MARGIN } from '../../theme';
 import { Card, SectionHeader, Typography } from '../../widgets';
 
@@ -47,7 +47,7 @@ export const PreviewGrid = ({ table }) => {
     .slice(0, PREVIEW_ROW_COUNT)
     .map(({ rowNumber, cells }) => [
       formatNumber(rowNumber),
-      ...columns.map(column => cleanText(cells[column.index])),
+      ...columns.map(column => getCellText(cells[column.index])),
     ]);
   const widths = headerTexts.map((header, index) => {
     const characterCount = Math.max(header.length, ...rowTexts.map(texts => texts[index].length));

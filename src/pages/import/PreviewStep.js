@@ -2,11 +2,22 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { SOURCE_TYPE } from '../../domain/records';
-import { cleanText, createTable, HEADER_SEARCH_ROW_COUNT, NO_HEADER_ROW } from '../../importer';
+import { createTable, getCellText, HEADER_SEARCH_ROW_COUNT, NO_HEADER_ROW } from '../../importer';
 import { ROUTE } from '../../navigation/routes';
 import { Banner, Button, Card, IconTile, ListRow, Page, PageHeader } from '../../widgets';
 import { DropdownRow } from './DropdownRow';
 import { PreviewGrid } from './PreviewGrid';
+
+const TableContent = ({ table }) => {
+  const { t } = useTranslation('import');
+  const { error } = table.sheet;
+  if (error)
+    return (
+      <Banner tone="missing" message={t('preview.sheetTooLarge', { replace: error.details })} />
+    );
+  if (table.rows.length > 0) return <PreviewGrid table={table} />;
+  return <Banner title={t('preview.noRows.title')} message={t('preview.noRows.message')} />;
+};
 
 export const PreviewStep = ({ listId, source, table, onChangeTable, onChangeSource }) => {
   const { t } = useTranslation('import');
@@ -16,16 +27,19 @@ export const PreviewStep = ({ listId, source, table, onChangeTable, onChangeSour
   const otherSheetNames = sheets.filter(other => other !== sheet).map(({ name }) => `“${name}”`);
   const isLink = source.sourceType === SOURCE_TYPE.SHEET;
 
-  const sheetOptions = sheets.map(({ name, rows }, index) => ({
+  const describeSize = (rows, error) =>
+    error ? t('preview.tooLarge') : t('preview.rowCount', { count: rows.length });
+
+  const sheetOptions = sheets.map(({ name, rows, error }, index) => ({
     value: index,
     label: name,
-    description: t('preview.rowCount', { count: rows.length }),
+    description: describeSize(rows, error),
   }));
   const headerRowOptions = [
     ...sheet.rows.slice(0, HEADER_SEARCH_ROW_COUNT).map(({ rowNumber, cells }) => ({
       value: rowNumber,
       label: t('row', { rowNumber }),
-      description: cells.map(cleanText).filter(Boolean).join(' · '),
+      description: cells.map(getCellText).filter(Boolean).join(' · '),
     })),
     { value: NO_HEADER_ROW, label: t('preview.noHeaderRow') },
   ];
@@ -36,7 +50,7 @@ export const PreviewStep = ({ listId, source, table, onChangeTable, onChangeSour
       primaryAction={
         <Button
           label={t('common:actions.continue')}
-          isDisabled={table.rows.length === 0}
+          isDisabled={table.rows.length === 0 || Boolean(sheet.error)}
           onPress={() => navigation.navigate(ROUTE.COLUMN_MAPPING, { listId })}
         />
       }
@@ -45,7 +59,7 @@ export const PreviewStep = ({ listId, source, table, onChangeTable, onChangeSour
         <ListRow
           leading={<IconTile name={isLink ? 'link-variant' : 'file-table-outline'} tone="accent" />}
           title={source.fileName}
-          subtitle={t('preview.rowCount', { count: table.rows.length })}
+          subtitle={describeSize(table.rows, sheet.error)}
           trailing={
             <Button isCompact variant="text" label={t('preview.change')} onPress={onChangeSource} />
           }
@@ -59,13 +73,15 @@ export const PreviewStep = ({ listId, source, table, onChangeTable, onChangeSour
             onChange={index => onChangeTable(createTable(sheets[index]))}
           />
         ) : null}
-        <DropdownRow
-          label={t('preview.headerRow')}
-          hint={t('preview.columnCount', { count: table.columns.length })}
-          options={headerRowOptions}
-          value={table.headerRowNumber}
-          onChange={rowNumber => onChangeTable(createTable(sheet, rowNumber))}
-        />
+        {sheet.error ? null : (
+          <DropdownRow
+            label={t('preview.headerRow')}
+            hint={t('preview.columnCount', { count: table.columns.length })}
+            options={headerRowOptions}
+            value={table.headerRowNumber}
+            onChange={rowNumber => onChangeTable(createTable(sheet, rowNumber))}
+          />
+        )}
       </Card>
       {otherSheetNames.length > 0 ? (
         <Banner
@@ -76,11 +92,7 @@ export const PreviewStep = ({ listId, source, table, onChangeTable, onChangeSour
           })}
         />
       ) : null}
-      {table.rows.length > 0 ? (
-        <PreviewGrid table={table} />
-      ) : (
-        <Banner title={t('preview.noRows.title')} message={t('preview.noRows.message')} />
-      )}
+      <TableContent table={table} />
     </Page>
   );
 };

@@ -2,6 +2,7 @@ import { useCallback, useState } from 'react';
 
 import { useAsyncData } from '../../hooks';
 import {
+  DECIMAL_MARK,
   guessMapping,
   listHeaders,
   listUnmappedFields,
@@ -10,44 +11,51 @@ import {
 } from '../../importer';
 
 /**
- * Holds the choices of the Column mapping page, and validates `table` after each change. They start
- * from those of `list`, if there is one. `version` is `null` until the choices can be saved.
+ * Holds the `choices` of the Column mapping page, and validates `table` after each change. They
+ * start from those of `list`, if there is one. `version` is `null` until they can be saved.
  */
 export const useMappingForm = ({ source, table }, list) => {
-  const [initialOptions] = useState(() => {
+  const [initialChoices] = useState(() => {
     const headers = listHeaders(table);
     return {
-      mapping: list ? restoreMapping(list.mapping, headers) : guessMapping(headers),
+      mapping: list ? restoreMapping(list, headers) : guessMapping(headers),
       skipZeroQty: list?.importOptions.skipZeroQty ?? false,
+      decimalMark: list?.importOptions.decimalMark ?? null,
     };
   });
-  const [options, setOptions] = useState(initialOptions);
+  const [editedChoices, setChoices] = useState(initialChoices);
 
   const validation = useAsyncData(
     useCallback(
-      async taskOptions =>
-        listUnmappedFields(options.mapping).length === 0
-          ? { options, result: await validateTable(table, options, taskOptions) }
+      async options =>
+        listUnmappedFields(editedChoices.mapping).length === 0
+          ? { editedChoices, result: await validateTable(table, editedChoices, options) }
           : null,
-      [table, options]
+      [table, editedChoices]
     )
   );
   const result = validation.data?.result ?? null;
-  const canSave = validation.data?.options === options && result.items.length > 0;
+  const canSave = validation.data?.editedChoices === editedChoices && result.items.length > 0;
+
+  // The preselection counts as an answer only if the user was asked.
+  const preselectedMark = result?.ambiguousNumber ? DECIMAL_MARK.POINT : null;
+  const choices = { ...editedChoices, decimalMark: editedChoices.decimalMark ?? preselectedMark };
+
+  const changeChoices = changes => setChoices({ ...editedChoices, ...changes });
 
   const mapField = (field, header) => {
-    const entries = Object.entries({ ...options.mapping, [field]: header });
-    setOptions({ ...options, mapping: Object.fromEntries(entries.filter(([, value]) => value)) });
+    const entries = Object.entries({ ...choices.mapping, [field]: header });
+    changeChoices({ mapping: Object.fromEntries(entries.filter(([, value]) => value)) });
   };
 
   return {
-    ...options,
+    choices,
     result,
-    hasChanges: options !== initialOptions,
+    hasChanges: editedChoices !== initialChoices,
     error: validation.error,
     progress: validation.isLoading ? validation.progress : null,
-    version: canSave ? { source, table, ...options, result } : null,
+    version: canSave ? { source, table, choices, result } : null,
+    changeChoices,
     mapField,
-    setSkipZeroQty: skipZeroQty => setOptions({ ...options, skipZeroQty }),
   };
 };

@@ -16,7 +16,7 @@ import {
   Page,
   PageHeader,
 } from '../../widgets';
-import { useListSummary } from '../../widgets/lists';
+import { useIssuesPage, useListSummary } from '../../widgets/lists';
 import { ItemBrowser } from './ItemBrowser';
 import { ListMenu } from './ListMenu';
 import { RefreshSheets } from './RefreshSheets';
@@ -41,6 +41,7 @@ const ListDetail = ({ list }) => {
   const navigation = useNavigation();
   const menu = useDisclosure();
   const refresh = useListRefresh(list);
+  const openIssues = useIssuesPage(list.name);
   const [filter, setFilter] = useState(WHOLE_FILE_FILTER);
 
   const { data: items, ...loading } = useAsyncData(
@@ -54,6 +55,17 @@ const ListDetail = ({ list }) => {
     [items, filter]
   );
 
+  const reviewSkippedRows = () => {
+    const { skippedRows: issues, skippedRowCount } = list;
+    // A list that version 1.0 imported has only their count.
+    if (issues.length === 0) refresh.remapList();
+    else
+      openIssues(
+        [{ kind: 'skipped', issues, omittedCount: skippedRowCount - issues.length }],
+        'skipped'
+      );
+  };
+
   const renderContent = () => {
     if (loading.error) return <ErrorState error={loading.error} onRetry={loading.reload} />;
     if (!items) return <LoadingState progress={loading.progress} />;
@@ -64,7 +76,7 @@ const ListDetail = ({ list }) => {
         filteredItems={filteredItems}
         filter={filter}
         onChangeFilter={setFilter}
-        onReviewSkippedRows={refresh.remapList}
+        onReviewSkippedRows={reviewSkippedRows}
       />
     );
   };

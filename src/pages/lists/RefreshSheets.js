@@ -11,19 +11,22 @@ import {
   ProgressSheet,
   Typography,
 } from '../../widgets';
-import { ListUpdateSheet } from '../../widgets/lists';
+import { ListUpdateSheet, useIssuesPage, ValidationSummary } from '../../widgets/lists';
 
 const LayoutChangeSummary = ({ list, layoutChange }) => {
   const { t } = useTranslation('lists');
-  const { isSheetMissing, removedHeaders, addedHeaders } = layoutChange;
+  const { kind, removedHeaders, addedHeaders, numberText } = layoutChange;
+  const sheetName = list.importOptions.sheetName ?? list.sourceRef;
+  const message = (
+    <Typography color="textMuted">
+      {t(`layout.${kind}.message`, { sheetName, numberText })}
+    </Typography>
+  );
 
-  if (isSheetMissing) {
-    const sheetName = list.importOptions.sheetName ?? list.sourceRef;
-    return <Typography color="textMuted">{t('layout.sheetMissing', { sheetName })}</Typography>;
-  }
+  if (kind !== 'headers') return message;
   return (
     <>
-      <Typography color="textMuted">{t('layout.message')}</Typography>
+      {message}
       <Card hasRows>
         {removedHeaders.length > 0 ? (
           <ListRow
@@ -49,8 +52,9 @@ const LayoutChangeSummary = ({ list, layoutChange }) => {
 /** One sheet for each outcome of `useListRefresh`. */
 export const RefreshSheets = ({ list, refresh }) => {
   const { t } = useTranslation('lists');
-  const { action, clearOutcome, pickFile } = refresh;
+  const { action, clearOutcome, isFilePicked, pickFile } = refresh;
   const { isFileNeeded, source, update, layoutChange } = refresh.outcome;
+  const openIssues = useIssuesPage(source?.fileName);
 
   const otherFileButton =
     list.sourceType === SOURCE_TYPE.FILE ? (
@@ -85,8 +89,11 @@ export const RefreshSheets = ({ list, refresh }) => {
         title={t('refresh.failedTitle')}
         footer={
           <>
-            <Button label={t('common:actions.retry')} onPress={refresh.readSavedSource} />
-            {otherFileButton}
+            <Button
+              label={t(isFilePicked ? 'refresh.otherFile' : 'common:actions.retry')}
+              onPress={refresh.retryAttempt}
+            />
+            {isFilePicked ? null : otherFileButton}
           </>
         }
       >
@@ -98,8 +105,13 @@ export const RefreshSheets = ({ list, refresh }) => {
         onClose={clearOutcome}
         icon="table-alert"
         tone="warning"
-        title={t('layout.title')}
-        footer={<Button label={t('remap.action')} onPress={() => refresh.openMapping(source)} />}
+        title={t(`layout.${layoutChange?.kind ?? 'headers'}.title`)}
+        footer={
+          <>
+            <Button label={t('remap.action')} onPress={() => refresh.openMapping(source)} />
+            {otherFileButton}
+          </>
+        }
       >
         {layoutChange ? <LayoutChangeSummary list={list} layoutChange={layoutChange} /> : null}
       </BottomSheet>
@@ -119,6 +131,13 @@ export const RefreshSheets = ({ list, refresh }) => {
         <Typography color="textMuted">
           {t('unchanged.message', { fileName: source?.fileName })}
         </Typography>
+        {update ? (
+          <ValidationSummary
+            result={update.version.result}
+            skipZeroQty={update.version.choices.skipZeroQty}
+            onOpenIssues={openIssues}
+          />
+        ) : null}
       </BottomSheet>
       <ListUpdateSheet
         list={list}

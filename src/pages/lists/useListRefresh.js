@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 
 import { useImportDraft, useServices, useSourceReader } from '../../hooks';
 import { findSavedTable } from '../../importer';
@@ -15,7 +15,7 @@ export const useListRefresh = list => {
   const { setDraft } = useImportDraft();
   const action = useSourceReader();
   const [outcome, setOutcome] = useState({});
-  const isRemappingRef = useRef(false);
+  const [attempt, setAttempt] = useState({ isRemapping: false, isFilePicked: false });
 
   const clearOutcome = () => {
     setOutcome({});
@@ -31,38 +31,38 @@ export const useListRefresh = list => {
     setDraft({ source, table });
     navigation.navigate(ROUTE.IMPORT, { listId: list.id });
     // Without its sheet, the user first chooses another one in the preview.
-    if (!layoutChange?.isSheetMissing)
+    if (layoutChange?.kind !== 'sheet' && !table.sheet.error) {
       navigation.navigate(ROUTE.COLUMN_MAPPING, { listId: list.id });
+    }
   };
 
-  const handleSource = (source, options) =>
-    isRemappingRef.current ? openMapping(source) : compareSource(source, options);
+  const remapSource = source => {
+    const { layoutChange } = findSavedTable(source.sheets, list);
+    if (layoutChange?.kind === 'sheet') setOutcome({ source, layoutChange });
+    else openMapping(source);
+  };
 
-  const readSavedSource = () =>
-    action.run(async options => {
+  const startAttempt = ({ isRemapping, isFilePicked = false }) => {
+    const handleSource = isRemapping ? remapSource : compareSource;
+    setAttempt({ isRemapping, isFilePicked });
+    clearOutcome();
+    if (isFilePicked) return action.runWithPickedFile(handleSource);
+    return action.run(async options => {
       const source = await sourceReader.readListSource(list, options);
       if (source) await handleSource(source, options);
       else setOutcome({ isFileNeeded: true });
     });
-
-  const startReading = ({ isRemapping }) => {
-    isRemappingRef.current = isRemapping;
-    readSavedSource();
-  };
-
-  const pickFile = () => {
-    clearOutcome();
-    action.runWithPickedFile(handleSource);
   };
 
   return {
     action,
     outcome,
+    isFilePicked: attempt.isFilePicked,
     clearOutcome,
     openMapping,
-    pickFile,
-    readSavedSource,
-    refreshList: () => startReading({ isRemapping: false }),
-    remapList: () => startReading({ isRemapping: true }),
+    pickFile: () => startAttempt({ ...attempt, isFilePicked: true }),
+    retryAttempt: () => startAttempt(attempt),
+    refreshList: () => startAttempt({ isRemapping: false }),
+    remapList: () => startAttempt({ isRemapping: true }),
   };
 };

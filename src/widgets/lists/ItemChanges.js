@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormatters } from '../../hooks';
+import { describeIssue, findItemIssue } from '../../importer';
 import { SegmentedControl } from '../controls/SegmentedControl';
 import { Typography } from '../display/Typography';
 import { Card } from '../layout/Card';
@@ -12,7 +13,7 @@ const COLORS_BY_KIND = { added: 'matched', removed: 'missing', changed: 'extra' 
 const KINDS_BY_IMPORTANCE = ['removed', 'added', 'changed'];
 const MAX_ROW_COUNT = 30;
 
-const ChangeRow = ({ item, previousItem, fields = [] }) => {
+const ChangeRow = ({ item, previousItem, fields = [], issue }) => {
   const { t } = useTranslation('lists');
   return (
     <View style={styles.row}>
@@ -26,13 +27,24 @@ const ChangeRow = ({ item, previousItem, fields = [] }) => {
             })}
           </Typography>
         ))}
+        {issue ? (
+          <Typography variant="caption" color="missing">
+            {t('import:summary.firstIssue', {
+              rowNumber: issue.rowNumber,
+              reason: describeIssue(issue, t).reason,
+            })}
+          </Typography>
+        ) : null}
       </ItemSummary>
     </View>
   );
 };
 
-/** The counts of an `ItemDiff` as tabs, above the first items of the selected kind. */
-export const ItemChanges = ({ diff }) => {
+/**
+ * The counts of an `ItemDiff` as tabs, above the first items of the selected kind. An item that goes
+ * because its row is among `skippedRows` has the reason.
+ */
+export const ItemChanges = ({ diff, skippedRows }) => {
   const { t } = useTranslation('lists');
   const { formatNumber } = useFormatters();
   const [kind, setKind] = useState(KINDS_BY_IMPORTANCE.find(name => diff[name].length > 0));
@@ -49,9 +61,12 @@ export const ItemChanges = ({ diff }) => {
       </Typography>
     ),
   }));
-  const changes = diff[kind]
-    .slice(0, MAX_ROW_COUNT)
-    .map(entry => (kind === 'changed' ? entry : { item: entry }));
+  const describeChange = {
+    added: item => ({ item }),
+    removed: item => ({ item, issue: findItemIssue(skippedRows, item) }),
+    changed: change => change,
+  }[kind];
+  const changes = diff[kind].slice(0, MAX_ROW_COUNT).map(describeChange);
   const hiddenCount = diff[kind].length - changes.length;
 
   return (

@@ -8,10 +8,14 @@ import { Banner } from '../feedback/Banner';
 import { ErrorBanner } from '../feedback/ErrorBanner';
 import { BottomSheet } from '../sheets/BottomSheet';
 import { ItemChanges } from './ItemChanges';
+import { useIssuesPage } from './useIssuesPage';
+import { ValidationSummary } from './ValidationSummary';
 
-const UpdateSummary = ({ list, update: { diff, version } }) => {
+const UpdateSummary = ({ list, update: { diff, version }, onOpenIssues }) => {
   const { t } = useTranslation('lists');
-  const { items, skippedRowCount } = version.result;
+  const { source, table, choices, result } = version;
+  const sheetName = table.sheet.name;
+  const isOtherSheet = sheetName && sheetName !== list.importOptions.sheetName;
   return (
     <>
       {diff.isLargeRemoval ? (
@@ -24,10 +28,17 @@ const UpdateSummary = ({ list, update: { diff, version } }) => {
         />
       ) : null}
       <Typography color="textMuted">
-        {t('update.summary', { count: items.length })}
-        {skippedRowCount > 0 ? ` ${t('update.skipped', { count: skippedRowCount })}` : null}
+        {t('update.summary', { count: result.items.length })}
+        {isOtherSheet
+          ? ` ${t('update.otherSheet', { sheetName, fileName: source.fileName })}`
+          : null}
       </Typography>
-      <ItemChanges diff={diff} />
+      <ValidationSummary
+        result={result}
+        skipZeroQty={choices.skipZeroQty}
+        onOpenIssues={onOpenIssues}
+      />
+      <ItemChanges diff={diff} skippedRows={result.skippedRows} />
     </>
   );
 };
@@ -41,6 +52,7 @@ export const ListUpdateSheet = ({ list, update, onClose, onUpdated }) => {
   const { listRepository } = useServices();
   const showToast = useToast();
   const saving = useAsyncAction();
+  const openIssues = useIssuesPage(update?.version.source.fileName);
   const isLargeRemoval = update?.diff.isLargeRemoval;
 
   const closeSheet = () => {
@@ -86,7 +98,7 @@ export const ListUpdateSheet = ({ list, update, onClose, onUpdated }) => {
       title={t(isLargeRemoval ? 'update.largeRemovalTitle' : 'update.title')}
       footer={footer}
     >
-      {update ? <UpdateSummary list={list} update={update} /> : null}
+      {update ? <UpdateSummary list={list} update={update} onOpenIssues={openIssues} /> : null}
     </BottomSheet>
   );
 };

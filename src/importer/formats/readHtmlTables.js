@@ -1,7 +1,8 @@
 import { Parser } from 'htmlparser2';
 
-import { AppError } from '../domain/AppError';
-import { createYieldFunction } from '../tasks';
+import { AppError } from '../../domain/AppError';
+import { createYieldFunction } from '../../tasks';
+import { SizeBudget } from '../sizeLimits';
 import { createTableBuilder } from './htmlTable';
 
 const CHUNK_LENGTH = 32 * 1024;
@@ -15,12 +16,13 @@ const isOneDimensional = rows => rows.length <= 1 || rows.every(row => row.cells
 
 /** Returns the handlers of parser events, which add each table to `tables` in document order. */
 const createTableCollector = () => {
+  const budget = new SizeBudget();
   const tables = [];
   const openTables = [];
   let isRendered = true;
 
   const openTable = () => {
-    const table = createTableBuilder();
+    const table = createTableBuilder(budget);
     tables.push(table);
     openTables.push(table);
   };
@@ -61,7 +63,7 @@ const createTableCollector = () => {
  * Returns one sheet for each table of an HTML page. SheetJS matches tags with regular expressions,
  * which joins words, and shifts the cells after a nested table or an omitted closing tag.
  *
- * @returns {Promise<import('./sheetRows').Sheet[]>}
+ * @returns {Promise<import('./SheetBuilder').Sheet[]>}
  */
 export const readHtmlTables = async (html, options) => {
   const yieldIfDue = createYieldFunction(options);

@@ -1,9 +1,10 @@
 import Papa from 'papaparse';
 
-import { AppError } from '../domain/AppError';
-import { createYieldFunction } from '../tasks';
-import { containsEpc, HEADER_SEARCH_ROW_COUNT, scoreHeaderCells } from './headerRow';
-import { appendRow } from './sheetRows';
+import { AppError } from '../../domain/AppError';
+import { createYieldFunction } from '../../tasks';
+import { containsEpc, HEADER_SEARCH_ROW_COUNT, scoreHeaderCells } from '../headerRow';
+import { SizeBudget } from '../sizeLimits';
+import { SheetBuilder } from './SheetBuilder';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const SEPARATOR_LINE_PATTERN = /^"?sep=(.)"?[,;\t|]*\n/i;
@@ -32,6 +33,17 @@ const findUnclosedQuote = ({ data, errors, meta }) => {
   return errors.find(({ code, row }) => code === 'MissingQuotes' || data[row]?.some(isJoinedCell));
 };
 
+/** Quotes each field that only starts with a quoted word, such as `"Lucky" ring`. */
+const quoteLiteralFields = (text, delimiter) => {
+  const end = `${delimiter.replace(/[\\\]^-]/, '\\$&')}\\n`;
+  const quotedField = `"[^"]*(?:""[^"]*)*"`;
+  const literalField = `"[^"${end}]+"(?!")[^${end}]*[^"${end}]`;
+  return text.replace(
+    new RegExp(`(^|[${end}])(?:${quotedField} *|(${literalField}))(?=[${end}]|$)`, 'g'),
+    (match, start, field) => (field ? `${start}"${field.replaceAll('"', '""')}"` : match)
+  );
+};
+
 const parseInChunks = (text, delimiter, handleChunk) =>
   new Promise((resolve, reject) => {
     Papa.parse(text, {
@@ -46,16 +58,11 @@ const parseInChunks = (text, delimiter, handleChunk) =>
     });
   });
 
-/** @returns {Promise<import('./sheetRows').Sheet>} */
-export const readDelimitedText = async (fileText, options) => {
-  const normalizedText = fileText.replace(/\r\r\n|\r\n?/g, '\n');
-  const [separatorLine = '', separator] = normalizedText.match(SEPARATOR_LINE_PATTERN) ?? [];
-  const text = normalizedText.slice(separatorLine.length);
-
+const readRows = async (text, delimiter, options) => {
   const yieldIfDue = createYieldFunction(options);
-  const rows = [];
+  const builder = new SheetBuilder(new SizeBudget());
   let recordCount = 0;
-  await parseInChunks(text, separator ?? guessDelimiter(text), async chunk => {
+  await parseInChunks(text, delimiter, async chunk => {
     const quoteError = findUnclosedQuote(chunk);
     if (quoteError) {
       const rowNumber = recordCount + quoteError.row + 1;
@@ -63,9 +70,24 @@ export const readDelimitedText = async (fileText, options) => {
         details: { context: 'quote', rowNumber },
       });
     }
-    chunk.data.forEach((cells, index) => appendRow(rows, recordCount + index + 1, cells));
+    chunk.data.forEach((cells, index) => builder.appendRow(recordCount + index + 1, cells));
     recordCount += chunk.data.length;
     await yieldIfDue(chunk.meta.cursor / text.length);
+  });
+  return builder.rows;
+};
+
+/** @returns {Promise<import('./SheetBuilder').Sheet>} */
+export const readDelimitedText = async (fileText, options) => {
+  const normalizedText = fileText.replace(/\r\r\n|\r\n?/g, '\n');
+  const [separatorLine = '', separator] = normalizedText.match(SEPARATOR_LINE_PATTERN) ?? [];
+  const text = normalizedText.slice(separatorLine.length);
+  const delimiter = separator ?? guessDelimiter(text);
+
+  // The repair is slow, and few files need it.
+  const rows = await readRows(text, delimiter, options).catch(error => {
+    if (error.code !== 'file_corrupt') throw error;
+    return readRows(quoteLiteralFields(text, delimiter), delimiter, options);
   });
   return { name: null, rows, isDelimited: true };
 };

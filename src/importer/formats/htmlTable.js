@@ -1,4 +1,4 @@
-import { appendRow } from './sheetRows';
+import { SheetBuilder } from './SheetBuilder';
 
 // The limit of the HTML standard.
 const MAX_COLUMN_SPAN = 1000;
@@ -6,8 +6,8 @@ const MAX_COLUMN_SPAN = 1000;
 const parseSpan = attribute => Math.max(parseInt(attribute, 10) || 1, 1);
 
 /** Returns a builder of one table's rows. HTML can omit any `tr` tag and any closing tag. */
-export const createTableBuilder = () => {
-  const rows = [];
+export const createTableBuilder = budget => {
+  const sheet = new SheetBuilder(budget);
   /** @type {{ index: number, text: string, lastRowNumber: number }[]} */
   let spanningCells = [];
   let rowNumber = 0;
@@ -25,12 +25,13 @@ export const createTableBuilder = () => {
       if (cell.rowSpan > 1) spanningCells.push({ index, text, lastRowNumber });
     }
     row.nextIndex += cell.columnSpan;
+    budget.addCells(cell.columnSpan - 1);
     cell = null;
   };
 
   const closeRow = () => {
     closeCell();
-    if (row?.nextIndex > 0) appendRow(rows, rowNumber, row.cells);
+    if (row?.nextIndex > 0) sheet.appendRow(rowNumber, row.cells);
     row = null;
   };
 
@@ -53,5 +54,5 @@ export const createTableBuilder = () => {
     if (cell) cell.text += text;
   };
 
-  return { rows, openRow, closeRow, openCell, closeCell, appendText };
+  return { rows: sheet.rows, openRow, closeRow, openCell, closeCell, appendText };
 };

@@ -1,7 +1,7 @@
 import { Buffer } from 'buffer';
 import { CFB } from 'xlsx';
 
-import { AppError } from '../domain/AppError';
+import { AppError } from '../../domain/AppError';
 import { checkCompoundLinks } from './compoundLinks';
 
 // [MS-XLS]: a record starts with its 16-bit type and the 16-bit length of its data.

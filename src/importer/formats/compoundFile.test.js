@@ -1,6 +1,6 @@
 import { CFB } from 'xlsx';
 
-import { convertItemsToRows, generateItems, serializeFile } from '../../dev/samples';
+import { convertItemsToRows, generateItems, serializeFile } from '../../../dev/samples';
 import { readSheets } from './readSheets';
 
 const SECTOR_BYTES = 512;

@@ -1,6 +1,6 @@
 import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding-lite.js';
 
-import { AppError } from '../domain/AppError';
+import { AppError } from '../../domain/AppError';
 
 const SIGNATURE_LENGTH = 32;
 // eslint-disable-next-line no-control-regex -- Images and archives start with control bytes.
