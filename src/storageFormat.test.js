@@ -45,7 +45,11 @@ describe('storage of format 1', () => {
   });
 
   it('gives its list the fields that an import now stores', () => {
-    expect(list).toMatchObject({ skippedRows: [], importOptions: { decimalMark: null } });
+    expect(list).toMatchObject({
+      amountUnits: {},
+      skippedRows: [],
+      importOptions: { decimalMark: null },
+    });
   });
 
   it('keeps its items', async () => {

@@ -36,7 +36,16 @@ export const generateItems = ({ itemCount, seed = 1, shop = JEWELLERY_SHOP }) =>
       for (let tagIndex = 0; tagIndex < tagCount; tagIndex += 1) {
         const epc = shop.epcPrefix + serialNumber.toString(16).toUpperCase().padStart(8, '0');
         const location = drawElement(shop.locations);
-        items.push({ epc, stockCode: `${code}-${codeNumber}`, name, group, location, qty: 1 });
+        items.push({
+          epc,
+          stockCode: `${code}-${codeNumber}`,
+          name,
+          group,
+          location,
+          qty: 1,
+          value: null,
+          weight: null,
+        });
         serialNumber += 1 + drawInteger(2000);
       }
     }

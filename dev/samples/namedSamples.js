@@ -9,6 +9,8 @@ const SHOWROOM_HEADERS = {
   location: 'Counter',
 };
 
+const AMOUNT_HEADERS = { value: 'Price (Ks)', weight: 'Weight (g)' };
+
 const MYANMAR_HEADERS = {
   epc: 'RFID နံပါတ်',
   stockCode: 'ပစ္စည်းကုဒ်',
@@ -16,17 +18,40 @@ const MYANMAR_HEADERS = {
   group: 'အမျိုးအစား',
   location: 'တည်နေရာ',
   qty: 'အရေအတွက်',
+  value: 'ဈေးနှုန်း (ကျပ်)',
+  weight: 'အလေးချိန် (ဂရမ်)',
 };
 
-const defineSample = (fileName, generatorOptions, headersByField) => ({
-  fileName,
-  itemCount: generatorOptions.itemCount,
-  getItems: () => generateItems(generatorOptions),
-  getRows: () => convertItemsToRows(generateItems(generatorOptions), headersByField),
-});
+const KYAT_PER_CENTIGRAM = 3900;
+const UNPRICED_ITEM_INTERVAL = 97;
+
+/** Gives a piece 1.5 to 25.49 g by its serial number, and the price of that much gold. */
+const addAmounts = (item, index) => {
+  const centigrams = 150 + (parseInt(item.epc.slice(-6), 16) % 2400);
+  const isPriced = (index + 1) % UNPRICED_ITEM_INTERVAL > 0;
+  const value = isPriced ? String(centigrams * KYAT_PER_CENTIGRAM) : null;
+  return { ...item, value, weight: String(centigrams / 100) };
+};
+
+const defineSample = (fileName, generatorOptions, headersByField) => {
+  const getItems = () => {
+    const items = generateItems(generatorOptions);
+    return headersByField?.value ? items.map(addAmounts) : items;
+  };
+  return {
+    fileName,
+    itemCount: generatorOptions.itemCount,
+    getItems,
+    getRows: () => convertItemsToRows(getItems(), headersByField),
+  };
+};
 
 export const SAMPLES = {
-  goldShowroom: defineSample('Gold showroom.xlsx', { itemCount: 3214 }, SHOWROOM_HEADERS),
+  goldShowroom: defineSample(
+    'Gold showroom.xlsx',
+    { itemCount: 3214 },
+    { ...SHOWROOM_HEADERS, ...AMOUNT_HEADERS }
+  ),
   watches: defineSample('Watches.csv', { itemCount: 412, shop: WATCH_SHOP }),
   myanmarGold: defineSample(
     'ရွှေဆိုင်.xlsx',

@@ -40,6 +40,7 @@ export const buildStockList = overrides => ({
     skipZeroQty: false,
     decimalMark: null,
   },
+  amountUnits: {},
   snapshotId: createUuid(),
   version: 1,
   rowCount: 1,

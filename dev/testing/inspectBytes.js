@@ -30,6 +30,7 @@ const importBytes = async (bytes, manualMapping) => {
   return {
     ...(table.sheet.name && { sheetName: table.sheet.name }),
     mapping,
+    amountUnits: result.amountUnits,
     items: result.items,
     invalidRows: result.invalidRows.map(summarizeIssue),
     duplicateRows: result.duplicateRows.map(row => row.rowNumber),

@@ -123,6 +123,17 @@ test('List refresh with problem rows', async ({ page, server }) => {
   await captureRefresh(page, 'A number is unclear', 'refresh-number-unclear');
 });
 
+test('List refresh with new prices', async ({ page, server }) => {
+  const [headers, ...rows] = SAMPLES.goldShowroom.getRows().slice(0, 20);
+  const sheet = await publishSheet(server, { rows: [headers, ...rows] });
+  await importSheet(page, { link: sheet.link, name: 'Gold showroom' });
+
+  await sheet.update({
+    rows: [headers, ...rows.with(0, rows[0].with(-2, '12,500,000').with(-1, '2 kg'))],
+  });
+  await captureRefresh(page, 'Update this list?', 'refresh-amounts');
+});
+
 test('List refresh from a wrong file', async ({ page }) => {
   const rows = SAMPLES.watches.getRows();
   const buildFile = sheets => ({ fileName: 'Watches.xlsx', bytes: serializeWorkbook(sheets) });

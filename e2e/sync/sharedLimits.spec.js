@@ -11,12 +11,22 @@ import { readAccountData } from './readAccountData';
 const IRREGULAR_TEXT = 'လက်\u0000\t\r\n\u001B\u007F\u0085\u2028\uFFFF\\N"\uD83D 💍';
 const LONG_TEXT = IRREGULAR_TEXT.repeat(limits.maxTextLength / 10);
 const FILE_ROWS = [
-  ['EPC', 'SKU', 'Name', 'Group', 'Location', 'Qty', LONG_TEXT, LONG_TEXT],
-  [buildEpc(0), LONG_TEXT, LONG_TEXT, LONG_TEXT, IRREGULAR_TEXT, limits.maxQty, 1, 2],
+  ['EPC', 'SKU', 'Name', 'Group', 'Location', 'Qty', LONG_TEXT, LONG_TEXT, 'Price (Ks)'],
+  [
+    buildEpc(0),
+    LONG_TEXT,
+    LONG_TEXT,
+    LONG_TEXT,
+    IRREGULAR_TEXT,
+    limits.maxQty,
+    1,
+    2,
+    '9999999999999.9999994',
+  ],
   ['AB'.repeat(limits.minEpcLength / 2), '\\.', '\\N', LONG_TEXT, '', 0, 1, 2],
   ['CD'.repeat(limits.maxEpcLength / 2), IRREGULAR_TEXT, '', '', '', '', 1, 2],
   // Left out: the EPC is invalid, and in a CSV the cells are shifted too.
-  [LONG_TEXT, LONG_TEXT, '', '', '', '', 1, 2, 3],
+  [LONG_TEXT, LONG_TEXT, '', '', '', '', 1, 2, 3, 4],
 ];
 // The shortest and the longest EPC of the air protocol, and the extremes of the readers' RSSI.
 const TAG_READS = [

@@ -643,6 +643,10 @@ export interface components {
       group?: (string | null)[] | null;
       /** Location */
       location?: (string | null)[] | null;
+      /** Value */
+      value?: (string | null)[] | null;
+      /** Weight */
+      weight?: (string | null)[] | null;
       /** Epc */
       epc: string[];
       /** Stockcode */
@@ -913,6 +917,10 @@ export interface components {
       group?: (string | null)[] | null;
       /** Location */
       location?: (string | null)[] | null;
+      /** Value */
+      value?: (string | null)[] | null;
+      /** Weight */
+      weight?: (string | null)[] | null;
       /** Epc */
       epc: string[];
       /** Stockcode */
@@ -1109,6 +1117,10 @@ export interface components {
         [key: string]: string | null;
       };
       importOptions: components['schemas']['ImportOptions'];
+      /** Amountunits */
+      amountUnits: {
+        [key: string]: string;
+      };
       /**
        * Snapshotid
        * Format: uuid
@@ -1143,6 +1155,10 @@ export interface components {
         [key: string]: string | null;
       };
       importOptions: components['schemas']['ImportOptions'];
+      /** Amountunits */
+      amountUnits: {
+        [key: string]: string;
+      };
       /**
        * Snapshotid
        * Format: uuid

@@ -13,6 +13,8 @@ export const FIELD_TYPE = {
   /** Text that many items share. */
   LABEL: 'label',
   QUANTITY: 'quantity',
+  /** An exact decimal, as `amounts.js` describes it. Its unit is stored with the list. */
+  AMOUNT: 'amount',
 };
 
 /** @type {Field[]} In the order of Match columns. */
@@ -25,6 +27,9 @@ export const ITEM_FIELDS = [
   { name: 'location', type: FIELD_TYPE.LABEL, columnWidth: 20 },
   // The units that the tag stands for.
   { name: 'qty', type: FIELD_TYPE.QUANTITY, columnWidth: 16 },
+  // Each of these is for one unit.
+  { name: 'value', type: FIELD_TYPE.AMOUNT, columnWidth: 18 },
+  { name: 'weight', type: FIELD_TYPE.AMOUNT, columnWidth: 14 },
 ];
 
 /** @type {Field[]} What a result copies from the read of its tag. */
@@ -53,6 +58,10 @@ export const TAG_READ_FIELDS = [
 export const TAG_NOTE_FIELDS = [{ name: 'epc' }, { name: 'note' }, { name: 'changedAt' }];
 
 export const listFieldNames = fields => fields.map(({ name }) => name);
+
+export const AMOUNT_FIELD_NAMES = listFieldNames(
+  ITEM_FIELDS.filter(({ type }) => type === FIELD_TYPE.AMOUNT)
+);
 
 export const buildEmptyRow = fields =>
   Object.fromEntries(fields.map(({ name, emptyValue = null }) => [name, emptyValue]));

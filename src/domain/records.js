@@ -22,6 +22,7 @@
  * @property {string} sourceRef File name or link.
  * @property {Object<string, string>} mapping Header text by `StockItem` field name.
  * @property {ImportOptions} importOptions
+ * @property {{ value?: string, weight?: string }} amountUnits Those that the source gives.
  * @property {string} snapshotId Identifies the immutable items of this version.
  * @property {number} version
  * @property {number} rowCount

@@ -51,8 +51,9 @@ export const listCategoryColumns = (category, t) => {
   const reasonLabels = t('results:notes.reasons', { returnObjects: true });
   const yesLabel = t('results:report.yes');
 
-  const [epc, ...otherColumns] = ITEM_FIELDS.map(({ name, type, columnWidth }) =>
-    type === FIELD_TYPE.QUANTITY ? buildNumberColumn(name) : buildTextColumn(name, columnWidth)
+  const [epc, ...otherColumns] = ITEM_FIELDS.filter(({ type }) => type !== FIELD_TYPE.AMOUNT).map(
+    ({ name, type, columnWidth }) =>
+      type === FIELD_TYPE.QUANTITY ? buildNumberColumn(name) : buildTextColumn(name, columnWidth)
   );
   // People read the EPC least, so it follows the other text.
   const item = [

@@ -3,11 +3,11 @@ import { NUMBER_STYLE, TEXT_STYLE } from './cellStyles';
 import { MIME_TYPE } from './mimeTypes';
 import { writeWorkbook } from './workbook';
 
-// A number format would round a mistyped fraction when the list is saved as CSV.
-const QUANTITY_STYLE = { ...NUMBER_STYLE, format: undefined };
+// A number format would round a fraction when the list is saved as CSV.
+const PLAIN_NUMBER_STYLE = { ...NUMBER_STYLE, format: undefined };
 
 /**
- * Returns an empty XLSX stock list. All its columns but the quantity are formatted as text, so a
+ * Returns an empty XLSX stock list. All its columns but the numbers are formatted as text, so a
  * spreadsheet program keeps every digit and leading zero.
  *
  * @param {import('i18next').TFunction} t
@@ -16,7 +16,9 @@ export const buildTemplateFile = async t => {
   const columns = ITEM_FIELDS.map(({ name, type, columnWidth }) => ({
     title: t(`import:fields.${name}`),
     width: columnWidth,
-    style: type === FIELD_TYPE.QUANTITY ? QUANTITY_STYLE : TEXT_STYLE,
+    style: [FIELD_TYPE.QUANTITY, FIELD_TYPE.AMOUNT].includes(type)
+      ? PLAIN_NUMBER_STYLE
+      : TEXT_STYLE,
   }));
   const table = { name: t('import:template.sheetName'), columns, records: [] };
   return {

@@ -1,3 +1,4 @@
+import { createAmount } from '../domain/amounts';
 import { FIELD_TYPE } from '../domain/fields';
 import limits from '../domain/limits.json';
 import { memoize } from '../domain/memoize';
@@ -14,14 +15,17 @@ import { resolveNumber } from './parseNumber';
 /**
  * @typedef {object} MappedColumn
  * @property {import('../domain/fields').Field} field
+ * @property {string} header
  * @property {number} index
  * @property {import('./cellText').Cell[]} sampleCells
  * @property {import('./numberColumns').NumberColumn} [numbers] For the `NUMBER_TYPES`.
+ * @property {(cell: import('./cellText').Cell) => boolean} [hasUnit] For an amount.
  */
 
-export const NUMBER_TYPES = [FIELD_TYPE.QUANTITY];
+export const NUMBER_TYPES = [FIELD_TYPE.QUANTITY, FIELD_TYPE.AMOUNT];
 
 const DEFAULT_QTY = 1;
+const NO_AMOUNT_PATTERN = /^[-–—]?$/;
 
 const createTextParser = readText => (cell, issues) => {
   const text = readText(cell);
@@ -46,12 +50,29 @@ const createQuantityParser = ({ numbers }) => {
   };
 };
 
+const createAmountParser =
+  ({ field, numbers, hasUnit }) =>
+  (cell, issues) => {
+    const number = numbers?.numbersByCell.get(cell);
+    const amount = number ? createAmount(resolveNumber(number, numbers.decimalMark)) : null;
+    // Nothing is converted, so an amount in another unit would make every total wrong.
+    if (amount !== null && hasUnit(cell)) return amount;
+
+    const text = readCell(cell);
+    if (!NO_AMOUNT_PATTERN.test(text)) {
+      const reason = amount === null ? `${field.name}_invalid` : 'amount_unit_differs';
+      issues.push({ reason, value: truncateText(text) });
+    }
+    return null;
+  };
+
 const FACTORIES_BY_TYPE = {
   [FIELD_TYPE.EPC]: createEpcParser,
   [FIELD_TYPE.TEXT]: () => createTextParser(readCell),
   // The cache also makes the items share one string for each value.
   [FIELD_TYPE.LABEL]: () => createTextParser(memoize(readCell)),
   [FIELD_TYPE.QUANTITY]: createQuantityParser,
+  [FIELD_TYPE.AMOUNT]: createAmountParser,
 };
 
 /**

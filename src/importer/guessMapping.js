@@ -1,10 +1,19 @@
 import { ITEM_FIELDS, listFieldNames } from '../domain/fields';
+import { HEADER_UNITS } from './amountUnits';
 
 const ITEM = '(?:item|product|stock|article|goods|variant|asset|part|ကုန်ပစ္စည်း|ပစ္စည်း|ကုန်)';
 const CODE = '(?:code|no|nr|num|number|id|ကုဒ်|ကုတ်|နံပါတ်|အမှတ်)';
 const NAME = '(?:name|အမည်|နာမည်)';
 const TAG = '(?:tags?|label|chip|uhf|တဂ်)';
 const TAG_SUFFIX = `(?:${TAG}|${CODE}|rfid|hex|value|data|96)*`;
+
+// A header key has no `$`.
+const listUnits = field => HEADER_UNITS[field].map(word => word.replace('$', '')).filter(Boolean);
+const VALUE_SUFFIX = `(?:perunit|each|in|(?:in|ex)cl?(?:vat|tax)|${listUnits('value').join('|')}){0,3}`;
+const WEIGHT_SUFFIX = `(?:perunit|each|in|${listUnits('weight').join('|')}){0,3}`;
+// Keyboards produce two spellings of the letter.
+const PRICE = '(?:ဈေး|စျေး)';
+const WEIGHT = '(?:weight|wt|အလေးချိန်)';
 
 // Each pattern matches a whole header key. Within a field, an earlier pattern wins.
 const HEADER_PATTERNS = {
@@ -50,6 +59,18 @@ const HEADER_PATTERNS = {
     '(?:qty|quantity)(?:instock|available)|(?:available|(?:variant)?inventory)(?:qty|quantity)',
     'pcs|pieces|units|(?:current|closing)?stock|(?:stock)?balance|(?:ကုန်|စတော့)?လက်ကျန်|ခုရေ',
   ],
+  // These are for one unit, so "Total value" and "Stock value" do not match.
+  value: [
+    `(?:unit|retail|sales?|selling|list|tag|${ITEM})?price${VALUE_SUFFIX}`,
+    `(?:mrp|rrp|(?:ရောင်း|ကုန်)?${PRICE}(?:နှုန်း)?)${VALUE_SUFFIX}`,
+    `(?:(?:unit|purchase|${ITEM})?cost(?:price|peritem)?|purchaseprice|ဝယ်${PRICE}|အရင်း(?:${PRICE})?)${VALUE_SUFFIX}`,
+    `(?:unit|item|asset|purchase|book)?(?:value|တန်ဖိုး)${VALUE_SUFFIX}`,
+  ],
+  weight: [
+    `(?:unit|${ITEM})?${WEIGHT}${WEIGHT_SUFFIX}`,
+    `(?:gross|grs?|g)${WEIGHT}${WEIGHT_SUFFIX}`,
+    `(?:(?:nett?|n|gold|ရွှေ|အသားတင်)${WEIGHT}|ရွှေချိန်)${WEIGHT_SUFFIX}`,
+  ],
 };
 
 const HEADER_RULES = Object.entries(HEADER_PATTERNS).flatMap(([field, sources]) =>
@@ -59,7 +80,8 @@ const HEADER_RULES = Object.entries(HEADER_PATTERNS).flatMap(([field, sources]) 
 // Spaces, ASCII punctuation, general punctuation and the Myanmar section marks.
 const IGNORED_PATTERN = /[\s!-/:-@[-`{-~\u2000-\u206F\u104A\u104B]/g;
 
-const REMARK_PATTERN = /\((?:required|optional)\)/;
+// Point-of-sale exports add the name of the store in brackets.
+const REMARK_PATTERN = /\((?:required|optional)\)|(?!^)\[.*\]$/;
 const MYANMAR_PATTERN = /[\u1000-\u109F]/;
 const TRANSLATION_SEPARATOR_PATTERN = /[()（）/\n]| - /;
 
@@ -103,7 +125,10 @@ export const restoreMapping = ({ mapping, importOptions }, headers) => {
   const replacementEntries = Object.entries(guessMapping(unusedHeaders)).filter(
     ([field]) => field in mapping
   );
-  return { ...guessMapping(newHeaders), ...Object.fromEntries([...replacementEntries, ...keptEntries]) };
+  return {
+    ...guessMapping(newHeaders),
+    ...Object.fromEntries([...replacementEntries, ...keptEntries]),
+  };
 };
 
 export const listUnmappedFields = mapping =>

@@ -10,6 +10,15 @@ it.each([
   ['Product type', 'group'],
   ['Storage Location', 'location'],
   ['Qty on hand', 'qty'],
+  ['Unit price', 'value'],
+  ['Price [Main Shop]', 'value'],
+  ['Cost (US$)', 'value'],
+  ['Value in MMK', 'value'],
+  ['စျေးနှုန်း (ကျပ်)', 'value'],
+  ['Weight, g', 'weight'],
+  ['Gross Wt', 'weight'],
+  ['N.Wt (gms)', 'weight'],
+  ['အလေးချိန် (ကျပ်သား)', 'weight'],
   ['EPC (required)', 'epc'],
   ['Stock Code (ပစ္စည်းကုဒ်)', 'stockCode'],
   ['နေရာ / Location', 'location'],
@@ -18,12 +27,19 @@ it.each([
   expect(guessMapping([header])).toEqual({ [field]: header });
 });
 
-it.each(['Supplier name', 'Price', 'Read count', 'TID', 'Qty / box', 'Supplier အမည်'])(
-  'leaves "%s" unmapped',
-  header => {
-    expect(guessMapping([header])).toEqual({});
-  }
-);
+it.each([
+  'Supplier name',
+  'Total value',
+  'Price / g',
+  'Sold by weight',
+  'Option1 Value',
+  'Read count',
+  'TID',
+  'Qty / box',
+  'Supplier အမည်',
+])('leaves "%s" unmapped', header => {
+  expect(guessMapping([header])).toEqual({});
+});
 
 it('prefers the more specific of two headers, wherever it is', () => {
   expect(guessMapping(['Tags', 'Barcode', 'SKU', 'EPC'])).toEqual({ epc: 'EPC', stockCode: 'SKU' });

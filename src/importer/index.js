@@ -9,7 +9,7 @@ export {
   makeListNameUnique,
   removeExtension,
 } from './listName';
-export { DECIMAL_MARK } from './parseNumber';
+export { DECIMAL_MARK, parseNumber } from './parseNumber';
 export { readSheets } from './formats/readSheets';
 export { describeIssue, findItemIssue, groupRowIssues } from './rowIssues';
 export { findSavedTable, getImportOptions } from './savedTable';

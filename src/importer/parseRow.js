@@ -1,5 +1,6 @@
 import { isScientificNotation } from '../domain/epc';
-import { ITEM_FIELDS } from '../domain/fields';
+import { FIELD_TYPE, ITEM_FIELDS } from '../domain/fields';
+import { findColumnUnit } from './amountUnits';
 import { createCellParser, NUMBER_TYPES } from './cellParsers';
 import { getCellText, truncateText } from './cellText';
 import { readNumberColumns } from './numberColumns';
@@ -41,16 +42,17 @@ const createRowParser = (columns, isShifted) => {
 };
 
 /**
- * Studies the mapped columns of `table`. Resolves to `parseRow`, and to the `ambiguousNumber` that
- * `decimalMark` decides, if there is one.
+ * Studies the mapped columns of `table`. Resolves to `parseRow`, the `amountUnits`, and the
+ * `ambiguousNumber` that `decimalMark` decides, if there is one.
  *
  * @param {import('./validateTable').ImportChoices} choices
  */
 export const prepareRowParser = async (table, { mapping, decimalMark }, options) => {
   const sampleRows = listSampleRows(table.rows);
   const columns = ITEM_FIELDS.map(field => {
-    const index = findColumnIndex(table, mapping[field.name]);
-    return { field, index, sampleCells: sampleRows.map(({ cells }) => cells[index]) };
+    const header = mapping[field.name];
+    const index = findColumnIndex(table, header);
+    return { field, header, index, sampleCells: sampleRows.map(({ cells }) => cells[index]) };
   });
 
   const numberIndexes = columns
@@ -63,9 +65,15 @@ export const prepareRowParser = async (table, { mapping, decimalMark }, options)
     options
   );
 
-  const parseRow = createRowParser(
-    columns.map(column => ({ ...column, numbers: columnsByIndex.get(column.index) })),
-    createShiftDetector(table, mapping)
-  );
-  return { parseRow, ambiguousNumber };
+  const amountUnits = {};
+  for (const column of columns) {
+    column.numbers = columnsByIndex.get(column.index);
+    if (column.field.type !== FIELD_TYPE.AMOUNT || !column.numbers) continue;
+    const { unit, hasUnit } = await findColumnUnit(column, options);
+    column.hasUnit = hasUnit;
+    if (unit) amountUnits[column.field.name] = unit;
+  }
+
+  const parseRow = createRowParser(columns, createShiftDetector(table, mapping));
+  return { parseRow, amountUnits, ambiguousNumber };
 };

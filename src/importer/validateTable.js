@@ -26,6 +26,7 @@ const UNPADDED_NUMBER_PATTERN = /^[1-9]\d*$/;
  * @property {RowIssue[]} warnings Kept.
  * @property {RowIssue[]} shortEpcRows Valid or not, these probably lost their leading zeros.
  * @property {number} zeroQtyCount Valid rows with quantity 0, whether kept or left out.
+ * @property {Object<string, string>} amountUnits By field name, where the file gives one.
  * @property {?import('./numberColumns').AmbiguousNumber} ambiguousNumber
  */
 

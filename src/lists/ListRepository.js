@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 
 import { createFilterPredicate } from '../domain/filter';
+import { AMOUNT_FIELD_NAMES } from '../domain/fields';
 import limits from '../domain/limits.json';
 import { RECORD_TYPE } from '../domain/records';
 import {
@@ -43,6 +44,7 @@ const getListFields = ({ source, table, choices, result }) => ({
   sourceRef: source.sourceRef,
   mapping: choices.mapping,
   importOptions: getImportOptions(table, choices),
+  amountUnits: result.amountUnits,
   skippedRowCount: result.skippedRows.length,
   skippedRows: result.skippedRows.slice(0, limits.maxSkippedRowCount).map(summarizeSkippedRow),
   lastRefreshedAt: source.readAt,
@@ -105,6 +107,7 @@ export class ListRepository {
     const hasChanges =
       diff.added.length + diff.removed.length + diff.changed.length > 0 ||
       result.skippedRows.length !== list.skippedRowCount ||
+      AMOUNT_FIELD_NAMES.some(name => result.amountUnits[name] !== list.amountUnits[name]) ||
       version.source.sourceRef !== list.sourceRef;
     return { version, diff, hasChanges };
   }

@@ -4,6 +4,7 @@ import { isSameMinute } from 'date-fns/isSameMinute';
 import { isSameYear } from 'date-fns/isSameYear';
 import { lightFormat } from 'date-fns/lightFormat';
 
+import { formatAmount } from '../domain/amounts';
 import { formatAuditLabel, formatFilterValue } from './auditLabel';
 import { NAMESPACES } from './i18n';
 import { formatNumber, localizeDigits } from './numbers';
@@ -52,6 +53,9 @@ export const createFormatters = ({ i18n, language, clock }) => {
     formatAuditLabel: filter => formatAuditLabel(filter, t),
     formatFilterValue: value => formatFilterValue(value, t),
     formatNumber: value => formatNumber(value, language),
+
+    /** "$58,701.70" or "45.01 g" */
+    formatAmount: (amount, unit) => localizeDigits(formatAmount(amount, unit), language),
 
     /** "Read today 9:20 to 16:20", or "No reads" for `null`. */
     formatReadPeriod: period => {

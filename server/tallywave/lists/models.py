@@ -21,6 +21,7 @@ class StockList(EditedRow):
     source_ref: Mapped[str]
     mapping: Mapped[dict[str, str | None]] = mapped_column(JSON)
     import_options: Mapped[dict[str, Any]] = mapped_column(JSON)
+    amount_units: Mapped[dict[str, str]] = mapped_column(JSON)
     snapshot_id: Mapped[UUID] = mapped_column(
         ForeignKey("row_sets.id", ondelete="CASCADE"), unique=True
     )

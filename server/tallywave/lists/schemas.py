@@ -10,6 +10,17 @@ from tallywave.schemas import ApiModel, StoredText
 from tallywave.sync.schemas import CellText, Count, EditBody, EpochMilliseconds, ListName
 
 Qty = Annotated[int, Field(ge=0, le=limits.MAX_QTY)]
+# An exact decimal, which a JSON number is not.
+Amount = Annotated[
+    str,
+    StringConstraints(
+        pattern=rf"^[0-9]{{1,{limits.MAX_AMOUNT_WHOLE_LENGTH}}}"
+        rf"(?:\.[0-9]{{1,{limits.MAX_AMOUNT_FRACTION_LENGTH}}})?$"
+    ),
+]
+AmountUnits = dict[
+    Literal["value", "weight"], Annotated[StoredText, Field(max_length=limits.MAX_UNIT_LENGTH)]
+]
 ItemEpc = Annotated[
     str,
     StringConstraints(
@@ -26,6 +37,8 @@ class OptionalItemColumns(Columns):
     name: OptionalColumn[CellText] = None
     group: OptionalColumn[CellText] = None
     location: OptionalColumn[CellText] = None
+    value: OptionalColumn[Amount] = None
+    weight: OptionalColumn[Amount] = None
 
 
 class ItemColumns(OptionalItemColumns):
@@ -68,6 +81,7 @@ class StockListFields(ApiModel):
     source_ref: StoredText = Field(max_length=limits.MAX_SOURCE_REF_LENGTH)
     mapping: dict[ItemField, CellText | None]
     import_options: ImportOptions
+    amount_units: AmountUnits
     snapshot_id: UUID
     version: Count
     row_count: int = Field(ge=1, le=limits.MAX_ITEM_COUNT)

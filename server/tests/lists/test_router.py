@@ -46,6 +46,7 @@ def test_accepts_values_at_every_shared_limit(phone):
         name="က" * limits.MAX_LIST_NAME_LENGTH,
         sourceRef="က" * limits.MAX_SOURCE_REF_LENGTH,
         rowCount=2,
+        amountUnits={"value": "က" * limits.MAX_UNIT_LENGTH, "weight": "g"},
     )
     stock_list["importOptions"]["headers"] = [text] * limits.MAX_COLUMN_COUNT
     rows = [
@@ -56,6 +57,8 @@ def test_accepts_values_at_every_shared_limit(phone):
             group=text,
             location=text,
             qty=limits.MAX_QTY,
+            value="9" * limits.MAX_AMOUNT_WHOLE_LENGTH,
+            weight="0." + "9" * limits.MAX_AMOUNT_FRACTION_LENGTH,
         ),
         build_item_row(
             epc="A" * limits.MIN_EPC_LENGTH,
@@ -81,6 +84,9 @@ def test_accepts_values_at_every_shared_limit(phone):
         build_item_row(name="nul\x00"),
         build_item_row(qty=limits.MAX_QTY + 1),
         build_item_row(qty=None),
+        build_item_row(value=12.5),
+        build_item_row(value="-1"),
+        build_item_row(weight="၁"),
         build_item_row(colour="red"),
     ],
 )

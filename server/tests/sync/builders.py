@@ -68,6 +68,7 @@ def build_list(**overrides):
             "skipZeroQty": False,
             "decimalMark": None,
         },
+        "amountUnits": {},
         "snapshotId": str(uuid4()),
         "version": 1,
         "rowCount": 1,

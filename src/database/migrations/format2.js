@@ -47,6 +47,7 @@ const upgradeSessionEntry = (entry, store) => {
 const upgradeList = list => ({
   ...list,
   importOptions: { ...list.importOptions, decimalMark: null },
+  amountUnits: {},
   skippedRows: [],
 });
 

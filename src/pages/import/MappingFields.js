@@ -1,8 +1,22 @@
 import { useTranslation } from 'react-i18next';
 
-import { ITEM_FIELDS } from '../../domain/fields';
+import { FIELD_TYPE, ITEM_FIELDS } from '../../domain/fields';
+import { guessMapping, parseNumber } from '../../importer';
 import { Card } from '../../widgets';
 import { DropdownRow } from './DropdownRow';
+
+/** An amount is offered only when it is mapped, or a column that no field uses could hold it. */
+const listOfferedFields = (table, mapping) => {
+  const spareColumns = table.columns.filter(
+    ({ header }) => !Object.values(mapping).includes(header)
+  );
+  const guessedMapping = guessMapping(spareColumns.map(column => column.header));
+  const hasSpareNumbers = spareColumns.some(column => parseNumber(column.sample));
+  return ITEM_FIELDS.filter(
+    ({ name, type }) =>
+      type !== FIELD_TYPE.AMOUNT || mapping[name] || guessedMapping[name] || hasSpareNumbers
+  );
+};
 
 export const MappingFields = ({ table, mapping, onChange }) => {
   const { t } = useTranslation('import');
@@ -32,5 +46,5 @@ export const MappingFields = ({ table, mapping, onChange }) => {
     );
   };
 
-  return <Card hasRows>{ITEM_FIELDS.map(renderField)}</Card>;
+  return <Card hasRows>{listOfferedFields(table, mapping).map(renderField)}</Card>;
 };

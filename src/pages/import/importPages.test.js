@@ -71,6 +71,17 @@ describe('on Match columns', () => {
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });
 
+  it('does not offer value and weight for a file without a spare number column', () => {
+    expect(screen.queryByText(/^(Value|Weight)$/)).toBeNull();
+  });
+
+  it('offers value and weight once a number column is spare', async () => {
+    await pressButton('Quantity: Qty');
+    await pressControl('radio', 'Not used');
+
+    expect(screen.getAllByText(/^(Value|Weight)$/)).toHaveLength(2);
+  });
+
   it('disables Save while no row is valid', async () => {
     await pressButton('EPC: EPC');
     await pressControl('radio', 'Name');

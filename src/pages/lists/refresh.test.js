@@ -119,3 +119,27 @@ it('asks for a file again after a wrong one', async () => {
 
   expect(screen.getByText('Update this list?')).toBeOnTheScreen();
 });
+
+describe('with prices', () => {
+  const buildPricedFile = price =>
+    buildPickedFile({
+      rows: [
+        ['EPC', 'SKU', 'Price'],
+        [ITEMS[0].epc, 'RG-1', price],
+      ],
+    });
+
+  beforeEach(() => importFile(buildPricedFile('1500000 Ks')));
+
+  it('shows a changed value with its unit', async () => {
+    await refreshFrom(buildPricedFile('1,750,000 Ks'));
+
+    expect(screen.getByText('Value: 1,500,000 Ks → 1,750,000 Ks')).toBeOnTheScreen();
+  });
+
+  it('asks before it changes only the unit', async () => {
+    await refreshFrom(buildPricedFile('$1500000'));
+
+    expect(screen.getByText(/changes its unit: Ks → \$/)).toBeOnTheScreen();
+  });
+});

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { AMOUNT_FIELD_NAMES } from '../../domain/fields';
 import { useFormatters } from '../../hooks';
 import { describeIssue, findItemIssue } from '../../importer';
 import { SegmentedControl } from '../controls/SegmentedControl';
@@ -13,8 +14,14 @@ const COLORS_BY_KIND = { added: 'matched', removed: 'missing', changed: 'extra' 
 const KINDS_BY_IMPORTANCE = ['removed', 'added', 'changed'];
 const MAX_ROW_COUNT = 30;
 
-const ChangeRow = ({ item, previousItem, fields = [], issue }) => {
+const ChangeRow = ({ item, previousItem, fields = [], issue, units, previousUnits }) => {
   const { t } = useTranslation('lists');
+  const { formatAmount } = useFormatters();
+  const formatField = (field, value, amountUnits) => {
+    if (value === null) return t('common:filter.noValue');
+    return AMOUNT_FIELD_NAMES.includes(field) ? formatAmount(value, amountUnits[field]) : value;
+  };
+
   return (
     <View style={styles.row}>
       <ItemSummary item={item}>
@@ -22,8 +29,8 @@ const ChangeRow = ({ item, previousItem, fields = [], issue }) => {
           <Typography key={field} variant="caption" color="extra" numberOfLines={3}>
             {t('update.fieldChange', {
               field: t(`import:fields.${field}`),
-              previousValue: previousItem[field] ?? t('common:filter.noValue'),
-              value: item[field] ?? t('common:filter.noValue'),
+              previousValue: formatField(field, previousItem[field], previousUnits),
+              value: formatField(field, item[field], units),
             })}
           </Typography>
         ))}
@@ -44,7 +51,7 @@ const ChangeRow = ({ item, previousItem, fields = [], issue }) => {
  * The counts of an `ItemDiff` as tabs, above the first items of the selected kind. An item that goes
  * because its row is among `skippedRows` has the reason.
  */
-export const ItemChanges = ({ diff, skippedRows }) => {
+export const ItemChanges = ({ diff, skippedRows, units, previousUnits }) => {
   const { t } = useTranslation('lists');
   const { formatNumber } = useFormatters();
   const [kind, setKind] = useState(KINDS_BY_IMPORTANCE.find(name => diff[name].length > 0));
@@ -74,7 +81,12 @@ export const ItemChanges = ({ diff, skippedRows }) => {
       <SegmentedControl label={t('update.title')} options={tabs} value={kind} onChange={setKind} />
       <Card hasRows>
         {changes.map(change => (
-          <ChangeRow key={change.item.epc} {...change} />
+          <ChangeRow
+            key={change.item.epc}
+            {...change}
+            units={units}
+            previousUnits={previousUnits}
+          />
         ))}
         {changes.length === 0 || hiddenCount > 0 ? (
           <View style={styles.row}>

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { AMOUNT_FIELD_NAMES } from '../../domain/fields';
 import { useAsyncAction, useServices, useToast } from '../../hooks';
 import { Button } from '../controls/Button';
 import { ProgressBar } from '../display/ProgressBar';
@@ -15,6 +16,12 @@ const UpdateSummary = ({ list, update: { diff, version }, onOpenIssues }) => {
   const { t } = useTranslation('lists');
   const { source, table, choices, result } = version;
   const sheetName = table.sheet.name;
+  const changedUnitFields = AMOUNT_FIELD_NAMES.filter(
+    field =>
+      list.mapping[field] &&
+      choices.mapping[field] &&
+      list.amountUnits[field] !== result.amountUnits[field]
+  );
   const isOtherSheet = sheetName && sheetName !== list.importOptions.sheetName;
   return (
     <>
@@ -33,12 +40,27 @@ const UpdateSummary = ({ list, update: { diff, version }, onOpenIssues }) => {
           ? ` ${t('update.otherSheet', { sheetName, fileName: source.fileName })}`
           : null}
       </Typography>
+      {changedUnitFields.map(field => (
+        <Banner
+          key={field}
+          message={t('update.unitChange', {
+            field: t(`import:fields.${field}`),
+            previousUnit: list.amountUnits[field] ?? t('common:filter.noValue'),
+            unit: result.amountUnits[field] ?? t('common:filter.noValue'),
+          })}
+        />
+      ))}
       <ValidationSummary
         result={result}
         skipZeroQty={choices.skipZeroQty}
         onOpenIssues={onOpenIssues}
       />
-      <ItemChanges diff={diff} skippedRows={result.skippedRows} />
+      <ItemChanges
+        diff={diff}
+        skippedRows={result.skippedRows}
+        units={result.amountUnits}
+        previousUnits={list.amountUnits}
+      />
     </>
   );
 };
