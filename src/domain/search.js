@@ -1,4 +1,9 @@
-import { INVISIBLE_PATTERN, normalizeDigits, normalizeText, removeInvisibleCharacters } from './text';
+import {
+  INVISIBLE_PATTERN,
+  normalizeDigits,
+  normalizeText,
+  removeInvisibleCharacters,
+} from './text';
 
 // Hexadecimal digits, in which a hyphen or colon can follow whole bytes.
 const EPC_QUERY_PATTERN = /^(?:(?:[0-9A-F]{2})+[-:])*[0-9A-F]*$/;

@@ -21,7 +21,11 @@ export const normalizeDigits = text =>
  * Unicode composition.
  */
 export const normalizeText = text =>
-  removeInvisibleCharacters(text ?? '').normalize('NFC').toLowerCase().replace(/\s+/g, ' ').trim();
+  removeInvisibleCharacters(text ?? '')
+    .normalize('NFC')
+    .toLowerCase()
+    .replace(/\s+/g, ' ')
+    .trim();
 
 /** Returns a memoized `normalizeText`, for columns in which few distinct values repeat. */
 export const createTextNormalizer = () => memoize(normalizeText);

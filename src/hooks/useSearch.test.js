@@ -34,8 +34,8 @@ it('ranks an exact stock code above the EPCs that hold it', async () => {
   hook.rerender({ rows, query: '00007' });
   await waitUntilSettled(hook);
 
-    expect(hook.result.current.rows.length).toBeGreaterThan(1);
-    expect(hook.result.current.rows[0]).toBe(rows.at(-1));
+  expect(hook.result.current.rows.length).toBeGreaterThan(1);
+  expect(hook.result.current.rows[0]).toBe(rows.at(-1));
 });
 
 it('ends on the matches of the latest query', async () => {
