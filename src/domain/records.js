@@ -38,7 +38,7 @@
  * @typedef {object} ScanSession
  * @property {string} id
  * @property {string} listId
- * @property {string} listName Copied at the start, because a session outlives its list.
+ * @property {string} listName Copied at the start. Screens show it once the list is deleted.
  * @property {number} listVersion
  * @property {string} snapshotId
  * @property {number} skippedRowCount Copied from the list version.

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { isWholeFile } from '../../domain/filter';
-import { useDisclosure, useFormatters } from '../../hooks';
+import { useDisclosure, useFormatters, useListName } from '../../hooks';
 import { selectScanSession } from '../../selectors/recordSelectors';
 import { Button, EmptyState, IconButton, MenuSheet, Page, PageHeader } from '../../widgets';
 import { DeleteSessionSheet } from '../../widgets/scanning';
@@ -44,7 +44,8 @@ export const ResultsPage = ({ route }) => {
   const storedSession = useSelector(state => selectScanSession(state, sessionId));
   const [initialSession] = useState(storedSession);
   const session = storedSession ?? initialSession;
-  const { filter, listName } = session;
+  const { filter } = session;
+  const listName = useListName(session);
 
   const menuButton = (
     <IconButton icon="dots-vertical" label={t('common:actions.more')} onPress={menu.open} />

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAsyncAction, useErrorToast, useServices, useToast } from '../../hooks';
+import { useAsyncAction, useErrorToast, useListName, useServices, useToast } from '../../hooks';
 
 /**
  * Returns `shareFile(buildFile)`, which builds a file of the session and opens the share sheet,
@@ -10,6 +10,7 @@ import { useAsyncAction, useErrorToast, useServices, useToast } from '../../hook
 export const useResultExport = (session, results) => {
   const { t } = useTranslation('results');
   const { share } = useServices();
+  const listName = useListName(session);
   const showToast = useToast();
   const showError = useErrorToast();
   const action = useAsyncAction();
@@ -24,7 +25,7 @@ export const useResultExport = (session, results) => {
 
   const shareFile = buildFile =>
     action.run(async options => {
-      const source = { session, results, t };
+      const source = { session: { ...session, listName }, results, t };
       setIsWriting(true);
       const file = await buildFile(source, options).finally(() => setIsWriting(false));
       if (await share.shareFile(file)) showToast(t('export.done'));

@@ -3,7 +3,7 @@ import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CATEGORY } from '../../domain/classification';
-import { useServices } from '../../hooks';
+import { useListName, useServices } from '../../hooks';
 import { ROUTE } from '../../navigation/routes';
 import {
   CATEGORY_ICONS,
@@ -54,7 +54,8 @@ const LiveTagsView = ({ snapshot, initialCategory }) => {
   const [category, setCategory] = useState(initialCategory);
   const [query, setQuery] = useState('');
   const { readRate } = snapshot;
-  const { id: sessionId, counts, listName, status } = snapshot.session;
+  const { id: sessionId, counts, status } = snapshot.session;
+  const listName = useListName(snapshot.session);
   const count = counts[category];
   const rows = useLiveRows(sessionId, { category, count, query });
 

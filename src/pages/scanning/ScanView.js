@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { isWholeFile } from '../../domain/filter';
 import { hasSeveralLocations, listExpectedLocations } from '../../domain/locationProgress';
-import { useFormatters } from '../../hooks';
+import { useFormatters, useListName } from '../../hooks';
 import { ROUTE } from '../../navigation/routes';
 import { AuditLabel, Button, ItemTable, Page, PageHeader, SectionHeader } from '../../widgets';
 import { ReaderChip } from '../../widgets/reader';
@@ -38,7 +38,8 @@ export const ScanView = memo(({ snapshot: { session, recentResults, locations, r
   const navigation = useNavigation();
   const { formatAuditLabel } = useFormatters();
   const [isByLocation, setIsByLocation] = useState(false);
-  const { id: sessionId, counts, filter, listName } = session;
+  const { id: sessionId, counts, filter } = session;
+  const listName = useListName(session);
   useReaderControl();
 
   const openLiveTags = useCallback(

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useFormatters, useServices, useToast } from '../../hooks';
+import { useFormatters, useListName, useServices, useToast } from '../../hooks';
 import { ConfirmSheet } from '../sheets/ConfirmSheet';
 
 /** Confirms and deletes a finished session. `session` may be absent while the sheet is closed. */
@@ -9,6 +9,7 @@ export const DeleteSessionSheet = ({ session, isOpen, onClose, onDeleted }) => {
   const { resultRepository } = useServices();
   const showToast = useToast();
   const { formatAuditLabel, formatDateTime } = useFormatters();
+  const listName = useListName(session);
 
   const deleteSession = async () => {
     await resultRepository.deleteSession(session.id);
@@ -19,7 +20,7 @@ export const DeleteSessionSheet = ({ session, isOpen, onClose, onDeleted }) => {
   const message =
     session &&
     t('delete.message', {
-      listName: session.listName,
+      listName,
       label: formatAuditLabel(session.filter),
       time: formatDateTime(session.finishedAt, { isInline: true }),
     });

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { countReadTags } from '../../domain/classification';
 import { isScanning } from '../../domain/sessions';
-import { useScanSnapshot } from '../../hooks';
+import { useListName, useScanSnapshot } from '../../hooks';
 import { ConfirmSheet } from '../sheets/ConfirmSheet';
 
 /** Asks before `onConfirm` discards the open session, which must be paused by then. */
@@ -11,6 +11,7 @@ export const DiscardSessionSheet = sheetProps => {
   const session = useScanSnapshot(snapshot =>
     isScanning(snapshot.session) ? null : snapshot.session
   );
+  const listName = useListName(session);
   const count = session ? countReadTags(session.counts) : 0;
 
   return (
@@ -20,7 +21,7 @@ export const DiscardSessionSheet = sheetProps => {
       title={t('discard.title')}
       message={t(count > 0 ? 'discard.message' : 'discard.messageWithoutTags', {
         count,
-        listName: session?.listName,
+        listName,
       })}
       confirmLabel={t('discard.confirm')}
       {...sheetProps}

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { getExpectedCount } from '../../domain/classification';
-import { useFormatters } from '../../hooks';
+import { useFormatters, useListName } from '../../hooks';
 import { Typography } from '../display/Typography';
 import { SessionRow } from '../stock/SessionRow';
 
@@ -9,7 +9,8 @@ import { SessionRow } from '../stock/SessionRow';
 export const OpenSessionRow = ({ session }) => {
   const { t } = useTranslation('scanning');
   const { formatAuditLabel, formatDateTime } = useFormatters();
-  const { counts, filter, listName, startedAt } = session;
+  const { counts, filter, startedAt } = session;
+  const listName = useListName(session);
 
   return (
     <SessionRow

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { getFoundPercent } from '../../domain/classification';
-import { useFormatters, useIsNarrowScreen } from '../../hooks';
+import { useFormatters, useIsNarrowScreen, useListName } from '../../hooks';
 import { Icon } from '../display/Icon';
 import { ProgressRing } from '../display/ProgressRing';
 import { Typography } from '../display/Typography';
@@ -12,7 +12,8 @@ import { ListRow } from '../layout/ListRow';
 export const SessionRow = ({ session, children, ...rowProps }) => {
   const { t } = useTranslation();
   const { formatAuditLabel, formatDateTime } = useFormatters();
-  const { listName, sourceSessions } = session;
+  const { sourceSessions } = session;
+  const listName = useListName(session);
   const titleKey = sourceSessions.length === 1 ? 'recountTitle' : 'combinedTitle';
   const percent = getFoundPercent(session.counts);
   const isComplete = session.counts.missing === 0;
