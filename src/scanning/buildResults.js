@@ -1,6 +1,6 @@
 import { CATEGORY } from '../domain/classification';
 import { buildEmptyRow, copyFields, READ_FIELDS, RESULT_FIELDS } from '../domain/fields';
-import { createSearchPredicate } from '../domain/search';
+import { createExactCodePredicate, createSearchPredicate } from '../domain/search';
 import { listNoteReasons } from '../domain/tagNotes';
 import { orderForReview } from '../queries/resultOrder';
 import { forEachInBatches } from '../tasks';
@@ -52,13 +52,16 @@ export const listCategoryRows = async (tagIndex, notesByEpc, search, options) =>
   const candidates =
     category === CATEGORY.UNKNOWN ? listUnknownRows(tagIndex) : tagIndex.listItems();
   const isMatch = createSearchPredicate(query);
-  const rows = [];
+  const hasExactCode = createExactCodePredicate(query);
+  const exactRows = [];
+  const otherRows = [];
   const collectRow = row => {
     if (tagIndex.getCategory(row.epc) !== category || !isMatch(row)) return;
     const note = findNote(notesByEpc, row.epc, category);
     const foundManually = tagIndex.getRead(row.epc)?.foundManually;
+    const rows = query && hasExactCode(row) ? exactRows : otherRows;
     rows.push(note || foundManually ? { ...row, note, foundManually } : row);
   };
   await forEachInBatches(candidates, collectRow, options);
-  return orderForReview(rows);
+  return orderForReview(exactRows).concat(orderForReview(otherRows));
 };

@@ -123,6 +123,15 @@ describe('listRows', () => {
 
     expect(listEpcs(rows)).toEqual([EPC_B]);
   });
+
+  it('ranks an exact stock code first', async () => {
+    const items = buildItems(2, index => ({ stockCode: ['RG-10', 'RG-1'][index] }));
+    const { scanner, sessionId } = await createScanningFixture({ items });
+
+    const rows = await scanner.listRows(sessionId, { category: CATEGORY.MISSING, query: 'rg-1' });
+
+    expect(rows.map(row => row.stockCode)).toEqual(['RG-1', 'RG-10']);
+  });
 });
 
 describe('locations', () => {

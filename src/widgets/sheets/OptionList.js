@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
-import { normalizeText } from '../../domain/text';
+import { getSearchKey } from '../../domain/search';
 import { PAGE_MARGIN } from '../../theme';
 import { RadioRow } from '../controls/RadioRow';
 import { SearchField } from '../controls/SearchField';
@@ -19,9 +19,9 @@ export const OptionList = ({
   const [query, setQuery] = useState('');
 
   const matchingOptions = useMemo(() => {
-    const searchKey = normalizeText(query);
+    const searchKey = getSearchKey(query);
     return searchKey
-      ? options.filter(({ label }) => normalizeText(label).includes(searchKey))
+      ? options.filter(({ label }) => getSearchKey(label).includes(searchKey))
       : options;
   }, [options, query]);
 
