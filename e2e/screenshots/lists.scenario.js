@@ -54,7 +54,7 @@ test('List detail', async ({ page }) => {
 test('List detail with long names and skipped rows', async ({ page }) => {
   const [firstItem, ...otherItems] = SAMPLES.myanmarGold.getItems();
   const longItem = {
-    epc: firstItem.epc.repeat(2),
+    epc: firstItem.epc.padEnd(48, 'A5'),
     stockCode: 'BRIDAL-SET-2027-000418',
     name: 'Bridal set with necklace, earrings and two bangles in 22K gold',
     group: 'Wedding and engagement sets',

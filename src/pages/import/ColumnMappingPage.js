@@ -108,7 +108,7 @@ export const ColumnMappingPage = ({ navigation, route }) => {
         />
       }
     >
-      <MappingFields table={table} mapping={form.choices.mapping} onChange={form.mapField} />
+      {/* Above the fields, so that a small phone shows it without a scroll. */}
       {form.result?.ambiguousNumber ? (
         <DecimalMarkQuestion
           number={form.result.ambiguousNumber}
@@ -116,6 +116,7 @@ export const ColumnMappingPage = ({ navigation, route }) => {
           onChange={decimalMark => form.changeChoices({ decimalMark })}
         />
       ) : null}
+      <MappingFields table={table} mapping={form.choices.mapping} onChange={form.mapField} />
       <ValidationStatus form={form} sourceName={source.fileName} />
       {list ? (
         <ListUpdateSheet
