@@ -50,8 +50,8 @@ SYNC_ORDERS.forEach(syncOrder => {
 
     test('the later rename wins', async () => {
       await editOffline(
-        ({ database }) => database.renameStockList(list.id, 'Earlier', Date.now()),
-        ({ database }) => database.renameStockList(list.id, 'Later', Date.now())
+        ({ services }) => services.listRepository.renameList(list.id, 'Earlier'),
+        ({ services }) => services.listRepository.renameList(list.id, 'Later')
       );
 
       expect(selectFromPhones(state => state.stockLists[list.id].name)).toEqual(['Later', 'Later']);

@@ -1,5 +1,6 @@
 import { Mutex } from 'async-mutex';
 
+import { catchDamage } from '../database';
 import { createFilterPredicate } from '../domain/filter';
 import { AMOUNT_FIELD_NAMES } from '../domain/fields';
 import limits from '../domain/limits.json';
@@ -22,6 +23,7 @@ import { StepRunner, forEachInBatches } from '../tasks';
  * @property {import('../importer/table').Table} table
  * @property {import('../importer/validateTable').ImportChoices} choices
  * @property {import('../importer/validateTable').ValidationResult} result
+ * @property {?string} [equalSnapshotId] The list's snapshot, if it has the same items.
  */
 
 /**
@@ -102,14 +104,19 @@ export class ListRepository {
     const { result } = version;
     checkHasItems(result);
     const steps = new StepRunner(2, options);
-    const currentItems = await steps.runNext(step => this.loadItems(list.snapshotId, step));
+    // A refresh is the remedy for damaged items that the server does not have.
+    const currentItems = await steps.runNext(step =>
+      catchDamage(this.loadItems(list.snapshotId, step), () => [])
+    );
     const diff = await steps.runNext(step => diffItems(currentItems, result.items, step));
+    const hasItemChanges = diff.added.length + diff.removed.length + diff.changed.length > 0;
     const hasChanges =
-      diff.added.length + diff.removed.length + diff.changed.length > 0 ||
+      hasItemChanges ||
       result.skippedRows.length !== list.skippedRowCount ||
       AMOUNT_FIELD_NAMES.some(name => result.amountUnits[name] !== list.amountUnits[name]) ||
       version.source.sourceRef !== list.sourceRef;
-    return { version, diff, hasChanges };
+    const equalSnapshotId = hasItemChanges ? null : list.snapshotId;
+    return { version: { ...version, equalSnapshotId }, diff, hasChanges };
   }
 
   /**
@@ -131,21 +138,22 @@ export class ListRepository {
 
     const version = { source, table, choices, result };
     const update = await steps.runNext(step => this.planUpdate(list, version, step));
-    if (!update.hasChanges) {
-      await this.#database.confirmStockListItems(list.id, list.snapshotId, getListFields(version));
-      await this.#saveFileReference(list.id, source);
-    }
+    if (!update.hasChanges) await this.updateList(list.id, update.version);
     return { update };
   }
 
+  /** Equal items keep their snapshot, so that they never replace another phone's newer items. */
   async updateList(listId, version, options) {
-    const { items } = version.result;
-    await this.#database.replaceStockListItems(listId, getListFields(version), items, options);
+    const { equalSnapshotId, result } = version;
+    const fields = getListFields(version);
+    await (equalSnapshotId
+      ? this.#database.confirmStockListItems(listId, equalSnapshotId, fields)
+      : this.#database.replaceStockListItems(listId, fields, result.items, options));
     await this.#saveFileReference(listId, version.source);
   }
 
   renameList(listId, name) {
-    return this.#database.renameStockList(listId, cleanListName(name));
+    return this.#database.renameStockList(listId, cleanListName(name), this.#clock.getTime());
   }
 
   deleteList(listId) {

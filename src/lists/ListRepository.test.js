@@ -1,6 +1,7 @@
 import { convertItemsToRows } from '../../dev/samples';
 import { buildItems } from '../../dev/testing/builders';
 import { buildPickedFile } from '../../dev/testing/buildPickedFile';
+import { truncateChunks } from '../../dev/testing/storageInspection';
 import { createTestStore } from '../../dev/testing/testStore';
 import { openDatabase } from '../database';
 import limits from '../domain/limits.json';
@@ -142,7 +143,30 @@ describe('planRefresh', () => {
       ...list,
       items,
       lastRefreshedAt: list.lastRefreshedAt + 1,
+      editTimes: expect.objectContaining({ items: list.editTimes.items }),
     });
+  });
+
+  it('keeps the snapshot when another file has the same items', async () => {
+    const list = await importList();
+    const { update } = await planLaterRefresh(list, { name: 'copy.csv', items });
+
+    await services.listRepository.updateList(list.id, update.version);
+
+    expect(await readStoredList(list.id)).toMatchObject({
+      snapshotId: list.snapshotId,
+      sourceRef: 'copy.csv',
+    });
+  });
+
+  it('replaces damaged items that have not synced', async () => {
+    const list = await importList();
+    await services.storage.setMany(truncateChunks(services.storage));
+    const { update } = await planLaterRefresh(list, { items });
+
+    await services.listRepository.updateList(list.id, update.version);
+
+    expect((await readStoredList(list.id)).items).toEqual(items);
   });
 
   it('applies the saved choice to leave out quantity 0', async () => {
