@@ -48,8 +48,14 @@ describe('storage of format 1', () => {
     expect(list).toMatchObject({
       amountUnits: {},
       skippedRows: [],
-      importOptions: { decimalMark: null },
+      importOptions: { decimalMark: null, tagEncoding: 'hex' },
     });
+  });
+
+  it('counts tags in each of its sessions', () => {
+    const sessions = database.getRecords(RECORD_TYPE.SCAN_SESSION);
+
+    expect(new Set(sessions.map(({ tagEncoding }) => tagEncoding))).toEqual(new Set(['hex']));
   });
 
   it('keeps its items', async () => {

@@ -4,6 +4,7 @@ import { CATEGORY } from '../../src/domain/classification';
 import { buildEmptyRow, ITEM_FIELDS, RESULT_FIELDS } from '../../src/domain/fields';
 import { WHOLE_FILE_FILTER } from '../../src/domain/filter';
 import { REPEAT, SESSION_STATUS, SOURCE_TYPE } from '../../src/domain/records';
+import { TAG_ENCODING } from '../../src/domain/tagEncoding';
 
 /** Sunday 10 January 2027, 09:00 in the local time zone. */
 export const TEST_TIME = new Date(2027, 0, 10, 9, 0).getTime();
@@ -39,11 +40,13 @@ export const buildStockList = overrides => ({
     headers: ['EPC', 'SKU'],
     skipZeroQty: false,
     decimalMark: null,
+    tagEncoding: TAG_ENCODING.HEX,
   },
   amountUnits: {},
   snapshotId: createUuid(),
   version: 1,
   rowCount: 1,
+  productTotals: null,
   skippedRowCount: 0,
   skippedRows: [],
   lastRefreshedAt: TEST_TIME,
@@ -57,6 +60,7 @@ export const buildScanSession = overrides => ({
   listName: 'Gold showroom',
   listVersion: 1,
   snapshotId: createUuid(),
+  tagEncoding: TAG_ENCODING.HEX,
   skippedRowCount: 0,
   filter: WHOLE_FILE_FILTER,
   status: SESSION_STATUS.FINISHED,

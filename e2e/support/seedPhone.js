@@ -17,6 +17,7 @@ const buildSession = (list, { filter = WHOLE_FILE_FILTER, ageMs = 0, sourceSessi
     listId: list.id,
     listName: list.name,
     snapshotId: list.snapshotId,
+    tagEncoding: list.importOptions.tagEncoding,
     skippedRowCount: list.skippedRowCount,
     startedAt: Date.now() - ageMs - CHECK_DURATION_MS,
     finishedAt: Date.now() - ageMs,

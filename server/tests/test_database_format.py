@@ -65,6 +65,7 @@ def test_keeps_rows_in_every_table(client):
         ("stockLists", {"name": "Gold showroom", "mapping": {"epc": "EPC", "stockCode": "SKU"}}),
         ("scanSessions", {"filter": {"group": "Rings", "location": ""}, "finishedAt": 2000}),
         ("scanSessions", {"readPeriod": {"firstReadAt": 500, "lastReadAt": 2000}}),
+        ("scanSessions", {"tagEncoding": "hex"}),
         ("reminders", {"date": "2027-02-01", "time": "09:30"}),
         ("tagNotes", {"note": build_note("other", text="On display"), "changedAt": 1000}),
         ("deletions", {"recordType": "stockList"}),
@@ -93,6 +94,12 @@ def test_copies_the_filter_of_a_source(settings, source_id, expected_filter):
             [(sources,)] = connection.execute("SELECT source_sessions FROM scan_sessions")
 
     assert sources == [{"id": source_id, "finishedAt": 500, "filter": expected_filter}]
+
+
+def test_reads_its_list_as_hexadecimal(phone):
+    [stock_list] = phone.get_json("/lists")
+
+    assert stock_list["importOptions"]["tagEncoding"] == "hex"
 
 
 def test_keeps_its_items(phone):

@@ -630,6 +630,12 @@ export interface components {
       skipZeroQty: boolean;
       /** Decimalmark */
       decimalMark?: ('.' | ',') | null;
+      /**
+       * Tagencoding
+       * @default hex
+       * @enum {string}
+       */
+      tagEncoding?: 'hex' | 'number' | 'text' | 'barcode';
     };
     /** ItemChunk */
     ItemChunk: {
@@ -769,6 +775,13 @@ export interface components {
      * @enum {string}
      */
     Plan: 'monthly' | 'yearly';
+    /** ProductTotals */
+    ProductTotals: {
+      /** Productcount */
+      productCount: number;
+      /** Unitcount */
+      unitCount: number;
+    };
     /** PurchaseSubmission */
     PurchaseSubmission: {
       store: components['schemas']['Store'];
@@ -976,6 +989,11 @@ export interface components {
        * Format: uuid
        */
       snapshotId: string;
+      /**
+       * Tagencoding
+       * @enum {string}
+       */
+      tagEncoding: 'hex' | 'number' | 'text' | 'barcode';
       /** Skippedrowcount */
       skippedRowCount: number;
       filter: components['schemas']['Filter'];
@@ -1013,6 +1031,11 @@ export interface components {
        * Format: uuid
        */
       snapshotId: string;
+      /**
+       * Tagencoding
+       * @enum {string}
+       */
+      tagEncoding: 'hex' | 'number' | 'text' | 'barcode';
       /** Skippedrowcount */
       skippedRowCount: number;
       filter: components['schemas']['Filter'];
@@ -1130,6 +1153,7 @@ export interface components {
       version: number;
       /** Rowcount */
       rowCount: number;
+      productTotals: components['schemas']['ProductTotals'] | null;
       /** Skippedrowcount */
       skippedRowCount: number;
       /** Skippedrows */
@@ -1168,6 +1192,7 @@ export interface components {
       version: number;
       /** Rowcount */
       rowCount: number;
+      productTotals: components['schemas']['ProductTotals'] | null;
       /** Skippedrowcount */
       skippedRowCount: number;
       /** Skippedrows */
@@ -1249,6 +1274,7 @@ export type NoteSaveBody = components['schemas']['NoteSaveBody'];
 export type PendingPurchaseReport = components['schemas']['PendingPurchaseReport'];
 export type PendingReset = components['schemas']['PendingReset'];
 export type Plan = components['schemas']['Plan'];
+export type ProductTotals = components['schemas']['ProductTotals'];
 export type PurchaseSubmission = components['schemas']['PurchaseSubmission'];
 export type ReadPeriod = components['schemas']['ReadPeriod'];
 export type ReminderFields = components['schemas']['ReminderFields'];

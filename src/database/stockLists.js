@@ -1,6 +1,8 @@
 import { v4 as createUuid } from 'uuid';
 
+import { calculateProductTotals } from '../domain/products';
 import { RECORD_TYPE } from '../domain/records';
+import { countsProducts } from '../domain/tagEncoding';
 import { catchDamage, createDamageError } from './accountStorage';
 import { writeChunks } from './chunks';
 import { deleteRecord, releaseSnapshot } from './deletion';
@@ -53,10 +55,20 @@ const putRefresh = (transaction, previousList, fields, parts) => {
   );
 };
 
-const putListVersion = (transaction, previousList, fields, { chunkIds, rowCount }) => {
-  const { id, version } = previousList;
+const putListVersion = (transaction, previousList, fields, { chunkIds, items }) => {
+  const { id, version, importOptions } = previousList;
+  const rowCount = items.length;
+  const isBarcodeList = countsProducts(fields.importOptions ?? importOptions);
+  const productTotals = isBarcodeList ? calculateProductTotals(items) : null;
   const snapshotId = createUuid();
-  const versionFields = { ...fields, id, snapshotId, rowCount, version: version + 1 };
+  const versionFields = {
+    ...fields,
+    id,
+    snapshotId,
+    rowCount,
+    productTotals,
+    version: version + 1,
+  };
   transaction.put(COLLECTION.ITEMS, { id: snapshotId, chunkIds, rowCount });
   const list = putRefresh(transaction, previousList, versionFields, REFRESH_PARTS);
   releaseSnapshot(transaction, previousList.snapshotId);
@@ -98,9 +110,8 @@ export const createListOperations = store => {
   const saveListVersion = (getPreviousList, fields, items, options) =>
     store.runBulkWrite(async writer => {
       const chunkIds = await writeChunks(writer, items, ITEM_CODEC, options);
-      const snapshot = { chunkIds, rowCount: items.length };
       return writer.runTransaction(transaction =>
-        putListVersion(transaction, getPreviousList(transaction), fields, snapshot)
+        putListVersion(transaction, getPreviousList(transaction), fields, { chunkIds, items })
       );
     });
 

@@ -12,6 +12,7 @@
  * @property {string[]} headers
  * @property {boolean} skipZeroQty
  * @property {?string} decimalMark The user's answer for numbers whose file does not show it.
+ * @property {string} tagEncoding A `TAG_ENCODING` value.
  */
 
 /**
@@ -26,6 +27,7 @@
  * @property {string} snapshotId Identifies the immutable items of this version.
  * @property {number} version
  * @property {number} rowCount
+ * @property {?import('./products').ProductTotals} productTotals Of a barcode list.
  * @property {number} skippedRowCount Source rows that stand for an item, but did not become one.
  * @property {import('../importer/rowIssues').RowIssue[]} skippedRows The first of them. A list of
  *   format 1 has none until it is refreshed.
@@ -41,6 +43,7 @@
  * @property {string} listName Copied at the start. Screens show it once the list is deleted.
  * @property {number} listVersion
  * @property {string} snapshotId
+ * @property {string} tagEncoding Copied from the list version.
  * @property {number} skippedRowCount Copied from the list version.
  * @property {import('./filter').Filter} filter
  * @property {string} status A `SESSION_STATUS` value.

@@ -1,3 +1,4 @@
+import { TAG_ENCODING } from '../domain/tagEncoding';
 import { normalizeDigits, normalizeText } from '../domain/text';
 import { containsEpc, HEADER_SEARCH_ROW_COUNT } from './headerRow';
 import {
@@ -20,12 +21,16 @@ const DATE_PATTERN = new RegExp(
  * @param {import('./validateTable').ImportChoices} choices
  * @returns {import('../domain/records').ImportOptions}
  */
-export const getImportOptions = (table, { skipZeroQty = false, decimalMark = null }) => ({
+export const getImportOptions = (
+  table,
+  { skipZeroQty = false, decimalMark = null, tagEncoding = TAG_ENCODING.HEX }
+) => ({
   sheetName: table.sheet.name,
   headerRowNumber: table.headerRowNumber,
   headers: listNamedHeaders(table),
   skipZeroQty,
   decimalMark,
+  tagEncoding,
 });
 
 const removeDates = name =>

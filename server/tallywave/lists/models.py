@@ -27,6 +27,7 @@ class StockList(EditedRow):
     )
     version: Mapped[int]
     row_count: Mapped[int]
+    product_totals: Mapped[dict[str, int] | None] = mapped_column(JSON(none_as_null=True))
     skipped_row_count: Mapped[int]
     skipped_rows: Mapped[list[dict[str, Any]]] = mapped_column(JSON)
     last_refreshed_at: Mapped[MillisecondsColumn]

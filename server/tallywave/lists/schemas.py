@@ -9,7 +9,9 @@ from tallywave.row_sets.schemas import Column, Columns, OptionalColumn
 from tallywave.schemas import ApiModel, StoredText
 from tallywave.sync.schemas import CellText, Count, EditBody, EpochMilliseconds, ListName
 
+TagEncoding = Literal["hex", "number", "text", "barcode"]
 Qty = Annotated[int, Field(ge=0, le=limits.MAX_QTY)]
+UnitCount = Annotated[int, Field(ge=0, le=limits.MAX_QTY * limits.MAX_ITEM_COUNT)]
 # An exact decimal, which a JSON number is not.
 Amount = Annotated[
     str,
@@ -66,6 +68,12 @@ class ImportOptions(ApiModel):
     headers: list[CellText] = Field(max_length=limits.MAX_COLUMN_COUNT)
     skip_zero_qty: bool
     decimal_mark: Literal[".", ","] | None = None
+    tag_encoding: TagEncoding = "hex"
+
+
+class ProductTotals(ApiModel):
+    product_count: Count
+    unit_count: UnitCount
 
 
 class SkippedRow(ApiModel):
@@ -85,6 +93,7 @@ class StockListFields(ApiModel):
     snapshot_id: UUID
     version: Count
     row_count: int = Field(ge=1, le=limits.MAX_ITEM_COUNT)
+    product_totals: ProductTotals | None
     skipped_row_count: Count
     skipped_rows: list[SkippedRow] = Field(max_length=limits.MAX_SKIPPED_ROW_COUNT)
     last_refreshed_at: EpochMilliseconds

@@ -28,6 +28,7 @@ class ScanSession(FilterColumns, SyncedRow):
     list_name: Mapped[str]
     list_version: Mapped[int]
     snapshot_id: Mapped[UUID]
+    tag_encoding: Mapped[str]
     skipped_row_count: Mapped[int]
     status: Mapped[str]
     started_at: Mapped[MillisecondsColumn]

@@ -6,7 +6,7 @@ from pydantic import Field, model_validator
 from typing_extensions import TypedDict
 
 from tallywave import limits
-from tallywave.lists.schemas import OptionalItemColumns, Qty
+from tallywave.lists.schemas import OptionalItemColumns, TagEncoding, UnitCount
 from tallywave.row_sets.schemas import Column, OptionalColumn, RowOffset
 from tallywave.schemas import ApiModel
 from tallywave.sync.schemas import (
@@ -36,7 +36,7 @@ class EarlierRead(TypedDict):
 class ResultColumns(OptionalItemColumns):
     epc: Column[ReadEpc]
     stock_code: OptionalColumn[CellText] = None
-    qty: OptionalColumn[Qty] = None
+    qty: OptionalColumn[UnitCount] = None
     category: Column[Category]
     read_count: OptionalColumn[Count] = None
     last_rssi: OptionalColumn[Rssi] = None
@@ -51,8 +51,8 @@ class ResultChunk(ApiModel):
 
 
 class CategoryCounts(ApiModel):
-    matched: Count
-    missing: Count
+    matched: UnitCount
+    missing: UnitCount
     extra: Count
     unknown: Count
 
@@ -73,6 +73,7 @@ class ScanSessionFields(ApiModel):
     list_name: ListName
     list_version: Count
     snapshot_id: UUID
+    tag_encoding: TagEncoding
     skipped_row_count: Count
     filter: Filter
     status: Literal["finished"]

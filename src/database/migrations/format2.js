@@ -10,6 +10,7 @@ const addSessionFields = (session, store) => {
   const firstReadAt = Math.min(startedAt, ...sourceSessions.map(source => source.finishedAt));
   return {
     ...session,
+    tagEncoding: 'hex',
     rowCount: readTagCount + counts.missing,
     readPeriod: finishedAt && readTagCount > 0 ? { firstReadAt, lastReadAt: finishedAt } : null,
     sourceSessions: sourceSessions.map(source => ({
@@ -46,7 +47,8 @@ const upgradeSessionEntry = (entry, store) => {
 
 const upgradeList = list => ({
   ...list,
-  importOptions: { ...list.importOptions, decimalMark: null },
+  importOptions: { ...list.importOptions, decimalMark: null, tagEncoding: 'hex' },
+  productTotals: null,
   amountUnits: {},
   skippedRows: [],
 });
