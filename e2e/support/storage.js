@@ -10,11 +10,15 @@ export const stallStorage = (page, methodNames) =>
 
 /** Stores the entries that `damageValues(storage)` returns for a copy of storage, and reloads. */
 export const reloadWithDamage = async (page, damageValues) => {
+  // The running app would otherwise write its intact pages over the damage.
+  await stallStorage(page, ['setMany', 'removeMany']);
   const entries = await page.evaluate(async () => {
     const { storage } = window.standIns;
     return storage.getMany(await storage.getAllKeys());
   });
   const damagedEntries = damageValues({ getEntries: () => entries });
-  await page.evaluate(values => window.standIns.storage.setMany(values), damagedEntries);
+  for (const entry of Object.entries(damagedEntries)) {
+    await page.evaluate(([key, text]) => window.standIns.storage.setItem(key, text), entry);
+  }
   await page.reload();
 };
