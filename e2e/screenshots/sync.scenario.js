@@ -130,6 +130,8 @@ test('Sync with a damaged list', async ({ page, account, server }) => {
 });
 
 test('Launch with a damaged page and unsynced work', async ({ page, account, server }) => {
+  // The first sync's write would replace the seeded list of unsynced work.
+  await waitUntilSynced(page);
   await failUploads(server);
   await seedPhone({ page, account }, async seeder => {
     const list = await addShowroom(seeder);

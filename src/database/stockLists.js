@@ -130,9 +130,7 @@ export const createListOperations = store => {
     confirmStockListItems: (id, snapshotId, fields) =>
       store.runTransaction(transaction => {
         const list = requireDocument(transaction, recordType, id);
-        if (list.snapshotId !== snapshotId) return;
-        putRefresh(transaction, list, fields, ['source']);
-        transaction.put(recordType, { ...list, ...fields });
+        if (list.snapshotId === snapshotId) putRefresh(transaction, list, fields, ['source']);
       }),
 
     /** Without `renamedAt`, any other phone's rename wins. */
