@@ -28,10 +28,10 @@ export const waitForTimeout = delayMs =>
  *
  * @param {TaskOptions} [options]
  */
-export const createYieldFunction = ({ signal, onProgress } = {}) => {
+export const createYieldFunction = ({ signal, onProgress } = {}, timeSliceMs = TIME_SLICE_MS) => {
   let sliceStartedAt = performance.now();
   return async fraction => {
-    if (performance.now() - sliceStartedAt >= TIME_SLICE_MS) {
+    if (performance.now() - sliceStartedAt >= timeSliceMs) {
       onProgress?.(fraction);
       await waitForTimeout(0);
       sliceStartedAt = performance.now();

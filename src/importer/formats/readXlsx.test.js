@@ -36,6 +36,7 @@ describe('cells', () => {
     ['a shared formula', '<c><f t="shared" si="0"/><v>7</v></c>', '7'],
     ['a formula without a cached value', '<c><f>A2</f><v/></c>', ''],
     ['no value', '<c t="s"/>', ''],
+    ['a blank index', '<c t="s"><v> </v></c>', ''],
     ['an error', '<c t="e"><v>#SPILL!</v></c>', ''],
     ['a boolean', '<c t="b"><v>0</v></c>', 'FALSE'],
     ['an ISO date', '<c t="d"><v>2026-11-02T09:15:00</v></c>', '2026-11-02'],

@@ -13,7 +13,7 @@ const CELL_PATTERN = new RegExp(
     '([^<>]*)>\\s*',
     '(?:<f\\b[^<>]*>(?:[^<]*</f\\s*>)?\\s*)?',
     // Groups 5 and 6: the value and the inline string.
-    '(?:<v\\b[^<>]*>([^<]*)(?:</[^<>]*>\\s*)?)?',
+    '(?:<v\\b[^<>]*>\\s*([^<]*)(?:</[^<>]*>\\s*)?)?',
     '(?:<is\\s*>([^<]*(?:<(?!/is\\b)[^<]*)*))?',
   ].join(''),
   'g'
@@ -35,6 +35,10 @@ const decodeString = xml => {
 
 /** Returns the text of a shared or inline string, with all of its formatted runs. */
 export const readStringItem = itemXml => {
+  const isPlain =
+    itemXml.startsWith('<t>') && itemXml.indexOf('<', 1) === itemXml.length - '</t>'.length;
+  if (isPlain) return decodeString(itemXml.slice('<t>'.length, -'</t>'.length));
+
   // Phonetic guides follow the runs, and have text elements of their own.
   const guideOffset = itemXml.indexOf('<rPh');
   const xml = guideOffset === -1 ? itemXml : itemXml.slice(0, guideOffset);
@@ -46,8 +50,6 @@ export const readStringItem = itemXml => {
 };
 
 // Without a JIT compiler, an index into `match` is several times faster than destructuring it.
-const getColumnLetters = match =>
-  match[1] || (match[4] && readReference(match[4])?.replace(/\d+/, ''));
 const getStyleIndex = match => Number(match[2] || (match[4] && readStyle(match[4])) || 0);
 const getType = match => match[3] || (match[4] && readType(match[4])) || 'n';
 
@@ -80,6 +82,7 @@ const readCell = (match, { strings, formats, date1904 }) => {
  */
 export const createWorksheetHandlers = (builder, lookups) => {
   const getColumnIndex = memoize(letters => utils.decode_col(letters.toUpperCase()));
+  const { strings } = lookups;
   let rowNumber = 0;
 
   const addRow = (attributes, xml) => {
@@ -87,9 +90,10 @@ export const createWorksheetHandlers = (builder, lookups) => {
     let index = -1;
     CELL_PATTERN.lastIndex = 0;
     for (let match = CELL_PATTERN.exec(xml); match; match = CELL_PATTERN.exec(xml)) {
-      const letters = getColumnLetters(match);
+      const letters = match[1] || (match[4] && readReference(match[4])?.replace(/\d+/, ''));
       index = letters ? getColumnIndex(letters) : index + 1;
-      const cell = readCell(match, lookups);
+      // Most cells are shared strings, which need no further call.
+      const cell = (match[3] === 's' && match[5] && strings[+match[5]]) || readCell(match, lookups);
       if (cell) cells[index] = cell;
     }
     // Before anything walks over the holes of the array.

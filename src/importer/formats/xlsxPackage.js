@@ -5,6 +5,8 @@ import { createAttributeReader, XmlScanner } from './xmlScanner';
 import { expandZipEntry, listZipEntries } from './zipArchive';
 
 const SCAN_CHUNK_BYTES = 64 * 1024;
+// Each yield waits for a timer, and only Cancel can be pressed while a file is read.
+const TIME_SLICE_MS = 80;
 
 const [readId, readType, readTarget] = ['Id', 'Type', 'Target'].map(createAttributeReader);
 
@@ -34,7 +36,7 @@ export class XlsxPackage {
     }));
     this.#partsByName = new Map(parts.map(part => [part.name, part]));
     this.#budget = budget;
-    this.#yieldIfDue = createYieldFunction(options);
+    this.#yieldIfDue = createYieldFunction(options, TIME_SLICE_MS);
     for (const { name, size } of parts) this.#totalByteCount += name.endsWith('.xml') ? size : 0;
   }
 
