@@ -10,6 +10,7 @@ import {
   parseHex,
 } from './encoding';
 import { assertProtocol } from './faults';
+import { readMasks } from './selects';
 
 const ABORT_COMMAND = '4003000000000000';
 const ABORT_REPLY = parseHex('4003 BFFC BFFC BFFC');
@@ -85,19 +86,26 @@ export const createCs108Interpreter = ({ firmwareVersion = '2.6.45', variant }) 
 
   const getRegister = address => registers.get(getKey(address)) ?? 0;
 
-  const getMask = () => {
-    const isSelectIssued = getRegister(0x0901) & (1 << 14) && getRegister(0x0801) === 0x09;
-    const isSelRequired = ((getRegister(0x0900) >> 7) & 3) === 3;
-    assertProtocol(isSelectIssued || !isSelRequired, 'the query requires SL without a Select');
-    if (!isSelRequired) return null;
+  const readSelect = index => {
+    const getValue = address => registers.get(`${formatWord(address)}/${index}`) ?? 0;
+    const words = Array.from({ length: 8 }, (_, wordIndex) => getValue(0x0805 + wordIndex));
+    return {
+      isEnabled: (getValue(0x0801) & 1) === 1,
+      target: (getValue(0x0801) >> 1) & 7,
+      action: (getValue(0x0801) >> 4) & 7,
+      bank: getValue(0x0802),
+      bitOffset: getValue(0x0803),
+      bitCount: getValue(0x0804),
+      bytes: words.flatMap(word => encodeLittleEndian(word, 4)),
+    };
+  };
 
-    assertProtocol(
-      getRegister(0x0802) === 1 && getRegister(0x0803) === 32,
-      'mask is not on the EPC'
-    );
-    const words = Array.from({ length: 8 }, (_, index) => getRegister(0x0805 + index));
-    const bytes = words.flatMap(word => encodeLittleEndian(word, 4));
-    return formatHex(bytes.slice(0, getRegister(0x0804) / 8));
+  const getMasks = () => {
+    if (((getRegister(0x0900) >> 7) & 3) !== 3) return null;
+    const selects = Array.from({ length: 8 }, (_, index) => readSelect(index));
+    const isSelectIssued = getRegister(0x0901) & (1 << 14) && selects[0].isEnabled;
+    assertProtocol(isSelectIssued, 'the query requires SL without a Select');
+    return readMasks(selects.filter(select => select.isEnabled));
   };
 
   const runOperation = operation => {
@@ -106,7 +114,7 @@ export const createCs108Interpreter = ({ firmwareVersion = '2.6.45', variant }) 
       assertProtocol(hasLinkProfile, 'inventory before the link profile is applied');
       assertProtocol(getRegister(0x0700) === 0xffff, 'inventory is not continuous');
       assertProtocol(registers.has(`0903/${getRegister(0x0901) & 0x3f}`), 'algorithm has no Q');
-      return { action: 'start', mask: getMask(), packets: [begin] };
+      return { action: 'start', masks: getMasks(), packets: [begin] };
     }
     if (operation === 0x03) {
       const address = getRegister(0x0500);

@@ -9,6 +9,7 @@ import {
   packRecords,
 } from './encoding';
 import { assertProtocol } from './faults';
+import { readMasks } from './selects';
 
 const CODE = { WRITE: 0x9a06, READ: 0x1471, START: 0x10a2, START_SELECT: 0x10a6, STOP: 0x10ae };
 const MAX_RECORDS_LENGTH = 225;
@@ -57,15 +58,25 @@ export const createCs710sInterpreter = ({ firmwareVersion = '2.1.2', variant }) 
   const encodeCompletion = status =>
     encodeReport(0x3008, [...encodeBigEndian(startCode, 2), ...encodeBigEndian(status, 2)]);
 
-  const getMask = () => {
-    const isSelectIssued = startCode === CODE.START_SELECT && memory[0x3140] === 1;
-    const isSelRequired = ((memory.readUInt32BE(0x3035) >> 21) & 3) === 3;
-    assertProtocol(isSelectIssued || !isSelRequired, 'the query requires SL without a Select');
-    if (!isSelRequired) return null;
+  const readSelect = index => {
+    const block = memory.slice(0x3140 + 42 * index);
+    return {
+      isEnabled: block[0] === 1,
+      bank: block[1],
+      bitOffset: block.readUInt32BE(2),
+      bitCount: block[6],
+      bytes: block.slice(7, 39),
+      target: block[39],
+      action: block[40],
+    };
+  };
 
-    const isOnEpc = memory[0x3141] === 1 && memory.readUInt32BE(0x3142) === 32;
-    assertProtocol(isOnEpc && memory[0x3167] === 4, 'the Select does not set SL from the EPC');
-    return formatHex(memory.slice(0x3147, 0x3147 + memory[0x3146] / 8));
+  const getMasks = () => {
+    if (((memory.readUInt32BE(0x3035) >> 21) & 3) !== 3) return null;
+    const selects = Array.from({ length: 7 }, (_, index) => readSelect(index));
+    const isSelectIssued = startCode === CODE.START_SELECT && selects[0].isEnabled;
+    assertProtocol(isSelectIssued, 'the query requires SL without a Select');
+    return readMasks(selects.filter(select => select.isEnabled));
   };
 
   const accessRegister = (code, payload) => {
@@ -103,7 +114,7 @@ export const createCs710sInterpreter = ({ firmwareVersion = '2.1.2', variant }) 
     const fitsBand = variant.number !== 1 || ETSI_RF_MODES.includes(rfMode);
     assertProtocol(fitsBand, `inventory in RF mode ${rfMode} on variant -1`);
     startCode = code;
-    return { action: 'start', mask: getMask(), packets: [encodeReply()] };
+    return { action: 'start', masks: getMasks(), packets: [encodeReply()] };
   };
 
   return {

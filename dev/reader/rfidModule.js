@@ -12,7 +12,7 @@ const LATE_STOP_REPORT_DELAY_MS = 300;
 /**
  * @typedef {object} CommandInterpreter The registers and packets of one model.
  * @property {(command: Buffer, state: { isRunning: boolean, idleTimeMs: number }) =>
- *   { packets: number[][], action?: 'start' | 'stop', mask?: ?string }} interpretCommand
+ *   { packets: number[][], action?: 'start' | 'stop', masks?: ?import('./selects').Mask[] }} interpretCommand
  * @property {(reads: { epc: string, rssi: number }[]) => number[][]} encodeReports
  * @property {() => number[]} encodeKeepAlive
  * @property {(isAntennaError: boolean) => number[]} encodeFailure
@@ -58,10 +58,11 @@ export const createRfidModule = (
     interpreter.encodeReports(reads).forEach(sendReport);
   };
 
-  const startOperation = mask => {
+  const startOperation = masks => {
     let tickCount = 0;
     let previousTickAt = performance.now();
-    if (mask === null) tagField.loadShop();
+    const readSelectedTags = masks && tagField.startSearch(masks);
+    if (masks === null) tagField.loadShop();
 
     const handleTick = () => {
       const isAntennaError = consumeFault(FAULT.ANTENNA_ERROR);
@@ -74,12 +75,12 @@ export const createRfidModule = (
       previousTickAt = performance.now();
       tickCount += 1;
 
-      if (mask === null) reportReads(tagField.readTags(elapsedMs));
+      if (masks === null) reportReads(tagField.readTags(elapsedMs));
       else if (consumeFault(FAULT.OTHER_EPC_DURING_SEARCH)) reportReads([tagField.readStrayTag()]);
-      else reportReads(tagField.readSelectedTags(mask));
+      else reportReads(readSelectedTags());
       if (tickCount % KEEP_ALIVE_TICK_COUNT === 0) sendPacket(interpreter.encodeKeepAlive());
     };
-    reportTimer = setInterval(handleTick, mask ? SEARCH_REPORT_INTERVAL_MS : REPORT_INTERVAL_MS);
+    reportTimer = setInterval(handleTick, masks ? SEARCH_REPORT_INTERVAL_MS : REPORT_INTERVAL_MS);
   };
 
   const handleStop = ([reply]) => {
@@ -94,7 +95,7 @@ export const createRfidModule = (
   };
 
   const handleCommand = command => {
-    const { action, mask, packets } = interpreter.interpretCommand(command, {
+    const { action, masks, packets } = interpreter.interpretCommand(command, {
       isRunning: isRunning(),
       idleTimeMs: performance.now() - stoppedAt,
     });
@@ -103,7 +104,7 @@ export const createRfidModule = (
       return;
     }
     if (action === 'start') {
-      startOperation(mask);
+      startOperation(masks);
       if (consumeFault(FAULT.LOST_START_REPLY)) return;
     }
     packets.forEach(sendPacket);

@@ -1,3 +1,4 @@
+import { convertBitsToEpc, isSelected } from './selects';
 import { listShopEpcs } from './simulatedShop';
 
 export const DEFAULT_READ_RATE = 220;
@@ -5,9 +6,20 @@ export const MAX_READ_RATE = 1300;
 export const DEFAULT_TARGET_RSSI = -58;
 
 const STRAY_READ = { epc: 'E28068940000400C55F0A913', rssi: -32 };
+// The header and the filter value of a retail item.
+const SGTIN_96_START_BITS = '00110000001';
+const SERIAL_BIT_COUNT = 38;
 
 /** Spreads the tags over -39 to -69 dBm, the same way in every run. */
 const getRssi = index => -39 - ((index * 13 + 5) % 31);
+
+/** Returns the tag that `masks` name or, for a product, an SGTIN-96 that no search has found yet. */
+const buildTargetEpc = ([{ startBit, bits }]) => {
+  if (startBit === 0) return convertBitsToEpc(bits);
+  return convertBitsToEpc(
+    SGTIN_96_START_BITS + bits + Date.now().toString(2).slice(-SERIAL_BIT_COUNT)
+  );
+};
 
 /** The tags in range of the antenna: a scripted set, or the shop of the open check. */
 export const createTagField = loadOpenSession => {
@@ -53,9 +65,15 @@ export const createTagField = loadOpenSession => {
       return reads;
     },
 
-    readSelectedTags: mask => {
-      const reads = (scriptedTags ?? []).map(toRead).filter(({ epc }) => epc.startsWith(mask));
-      return targetRssi === null ? reads : [{ epc: reads[0]?.epc ?? mask, rssi: targetRssi }];
+    /** Returns a function that gives the reads of a search with `masks`. */
+    startSearch: masks => {
+      const targetEpc = buildTargetEpc(masks);
+      return () => {
+        const reads = (scriptedTags ?? []).map(toRead).filter(({ epc }) => isSelected(epc, masks));
+        return targetRssi === null
+          ? reads
+          : [{ epc: reads[0]?.epc ?? targetEpc, rssi: targetRssi }];
+      };
     },
 
     readStrayTag: () => STRAY_READ,

@@ -1,4 +1,5 @@
 export { convertItemsToRows, generateItems } from './generateItems';
+export { buildGtin, generateProducts, listProductEpcs } from './generateProducts';
 export { generateRowsWithIssues, SAMPLES } from './namedSamples';
 export { serializeFile, serializeWorkbook } from './serializeFile';
 export { getSheetLink } from './sheetLinks';

@@ -1,4 +1,6 @@
+import { formatGtin } from '../../src/domain/gtin';
 import { convertItemsToRows, generateItems } from './generateItems';
+import { generateProducts } from './generateProducts';
 import { CLOTHING_SHOP, MYANMAR_GOLD_SHOP, WATCH_SHOP } from './shops';
 
 const SHOWROOM_HEADERS = {
@@ -46,6 +48,27 @@ const defineSample = (fileName, generatorOptions, headersByField) => {
   };
 };
 
+const TILL_HEADERS = {
+  stockCode: 'SKU',
+  name: 'Name',
+  group: 'Category',
+  epc: 'Barcode',
+  value: 'Price',
+  qty: 'Quantity',
+};
+
+/** A till's export: barcodes and quantities, and no EPCs. */
+const defineProductSample = (fileName, itemCount) => ({
+  fileName,
+  itemCount,
+  getItems: () => generateProducts(itemCount),
+  getRows: () =>
+    convertItemsToRows(
+      generateProducts(itemCount).map(item => ({ ...item, epc: formatGtin(item.epc) })),
+      TILL_HEADERS
+    ),
+});
+
 export const SAMPLES = {
   goldShowroom: defineSample(
     'Gold showroom.xlsx',
@@ -58,6 +81,7 @@ export const SAMPLES = {
     { itemCount: 180, shop: MYANMAR_GOLD_SHOP },
     MYANMAR_HEADERS
   ),
+  clothingShop: defineProductSample('Clothing shop.csv', 480),
   warehouse: defineSample('Clothing warehouse.csv', { itemCount: 100000, shop: CLOTHING_SHOP }),
 };
 

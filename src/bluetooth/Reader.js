@@ -8,6 +8,7 @@ import { ignoreError, openConnection } from './connection';
 import { createDiscovery } from './discovery';
 import { convertBleError, READER_ERROR } from './errors';
 import { openLink } from './link';
+import { createProductSearch, createTagSearch } from './searches';
 import { waitForDelay } from './waitForEvent';
 
 const RECONNECT_DELAY_MS = 2000;
@@ -96,12 +97,17 @@ export class Reader {
   }
 
   startInventory() {
-    return this.#requestState({ operation: { targetEpc: null } });
+    return this.#requestState({ operation: { search: null } });
   }
 
   /** `powerDbm` applies to this search only. */
   startTagSearch(epc, powerDbm = this.#powerDbm) {
-    return this.#requestState({ operation: { targetEpc: epc }, powerDbm });
+    return this.#requestState({ operation: { search: createTagSearch(epc) }, powerDbm });
+  }
+
+  /** Like `startTagSearch`, for every tag of a product. */
+  startProductSearch(gtin, powerDbm = this.#powerDbm) {
+    return this.#requestState({ operation: { search: createProductSearch(gtin) }, powerDbm });
   }
 
   /** Also ends a search. It never rejects, because a reader that cannot stop is disconnected. */

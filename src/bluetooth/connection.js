@@ -69,9 +69,9 @@ export const openConnection = async (link, { events, signal, onUnresponsive }) =
   const handleTag = read => {
     const operation = operations.getRunningOperation();
     if (operation === null) return;
-    if (operation.targetEpc === null) events.tag.emit(read);
+    if (operation.search === null) events.tag.emit(read);
     // The reader's Select filter also lets other tags through.
-    else if (read.epc === operation.targetEpc) events.searchRead.emit(read);
+    else if (operation.search.isTarget(read.epc)) events.searchRead.emit(read);
   };
 
   const handleOperationEnd = status => {

@@ -1,16 +1,13 @@
-import { Buffer } from 'buffer';
-
 /* The parts of the EPC Gen2 air protocol that both command sets expose. */
 
 const WORD_LENGTH = 2;
 const PC_XPC_FLAG = 0x02;
 const XPC_EXTENSION_FLAG = 0x80;
-const MAX_MASK_BYTES = 31;
 
-export const SELECT = { EPC_BANK: 1, EPC_BIT_OFFSET: 32, TARGET_SL_FLAG: 4, SET_ON_MATCH: 0 };
+export const SELECT = { EPC_BANK: 1, EPC_BIT_OFFSET: 32, TARGET_SL_FLAG: 4 };
 
-/** Returns the bytes of a Select mask for `epc`. Its bit count must fit in one byte. */
-export const getSelectMask = epc => Buffer.from(epc, 'hex').slice(0, MAX_MASK_BYTES);
+/** Action 0 sets the flag of a matching tag and clears the others'. Action 1 leaves the others'. */
+export const getSelectAction = selectIndex => (selectIndex === 0 ? 0 : 1);
 
 /** Returns the length of the PC word at `offset` plus that of the words which it announces. */
 export const getTagIdLength = (bytes, offset) => WORD_LENGTH * (1 + (bytes[offset] >> 3));

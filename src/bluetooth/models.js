@@ -17,7 +17,7 @@ import { READER_ERROR } from './errors';
  * @property {() => Promise<ReaderIdentity>} initialize
  * @property {(powerDbm: number) => Promise} setPower
  * @property {() => Promise} configureInventory
- * @property {(epc: string) => Promise} configureSearch
+ * @property {(search: import('./searches').Search) => Promise} configureSearch
  * @property {() => Promise} startOperation Starts the configured operation, in one attempt.
  * @property {() => Promise} stopOperation
  */

@@ -2,9 +2,10 @@ import { Mutex } from 'async-mutex';
 
 import { COMMAND_ATTEMPT_COUNT } from './commandQueue';
 
-/** @typedef {{ targetEpc: ?string }} Operation A tag search, or with no target an inventory. */
+/** @typedef {{ search: ?import('./searches').Search }} Operation Without a search, an inventory. */
 
-const isSameOperation = (first, second) => first?.targetEpc === second?.targetEpc;
+const isSameOperation = (first, second) =>
+  Boolean(first) === Boolean(second) && first?.search?.key === second?.search?.key;
 
 /**
  * Brings the RFID module to the requested power and operation. Requests are queued, and each one
@@ -46,7 +47,7 @@ export const createOperationController = (commands, { onStopFailure }) => {
 
   const configureOperation = async operation => {
     configured.operation = null;
-    if (operation.targetEpc) await commands.configureSearch(operation.targetEpc);
+    if (operation.search) await commands.configureSearch(operation.search);
     else await commands.configureInventory();
     configured.operation = operation;
   };

@@ -1,10 +1,12 @@
 import { FAULT } from '../../dev/reader';
+import { buildGtin, listProductEpcs } from '../../dev/samples';
 import { buildEpc } from '../../dev/testing/builders';
 import {
   advanceUntilSettled,
   connectSimulatedReader,
   recordEvents,
 } from '../../dev/testing/simulatedReader';
+import { listSgtins } from '../domain/gtin';
 import { READER_ERROR } from './errors';
 
 const EPCS = Array.from({ length: 30 }, (_, index) => buildEpc(index));
@@ -160,6 +162,36 @@ describe.each(['cs108', 'cs710s'])('%s', modelId => {
       await advanceUntilSettled(new Promise(reader.onFault).then(() => reader.startInventory()));
 
       expect(simulation.isReading()).toBe(true);
+    });
+  });
+
+  describe('startProductSearch', () => {
+    const GTIN = '70614141123451';
+    const SGTIN_198 = '3674257BF6B7A659B2C2BF100000000000000000000000000000';
+    const PRODUCT_EPCS = [
+      ...listSgtins(GTIN).map((sgtin, index) => sgtin.setFilter(index).setSerial(9).toHexString()),
+      SGTIN_198,
+    ];
+
+    beforeEach(() =>
+      simulation.setTagsInRange([...PRODUCT_EPCS, ...EPCS, ...listProductEpcs(buildGtin(1), 2)])
+    );
+
+    it('finds the tags of a product in every partition, filter value and scheme', async () => {
+      await advanceUntilSettled(reader.startProductSearch(GTIN));
+
+      const epcs = listDistinctEpcs(await collectEvents(reader.onSearchRead));
+      expect(epcs).toEqual([...PRODUCT_EPCS].sort());
+    });
+
+    it('leaves no Select behind for a later tag search', async () => {
+      await advanceUntilSettled(reader.startProductSearch(GTIN));
+      // The first tag that the Select lets through answers.
+      simulation.setTargetRssi(-40);
+
+      await advanceUntilSettled(reader.startTagSearch(EPCS[3]));
+
+      expect(listDistinctEpcs(await collectEvents(reader.onSearchRead))).toEqual([EPCS[3]]);
     });
   });
 

@@ -49,3 +49,7 @@ export const createGtinDecoder = () => {
     return decodePrefix(epc.slice(0, PRODUCT_DIGIT_COUNT) + productDigit.toString(16));
   };
 };
+
+/** Returns an SGTIN-96 of `gtin` for each partition, because a barcode does not tell its own. */
+export const listSgtins = gtin =>
+  Sgtin96.PARTITIONS.map((_, partition) => new Sgtin96().setPartition(partition).setGtin(gtin));

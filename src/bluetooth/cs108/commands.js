@@ -3,8 +3,9 @@ import { Buffer } from 'buffer';
 import { AppError } from '../../domain/AppError';
 import { STOP_ATTEMPT_COUNT } from '../commandQueue';
 import { createFaultError, READER_ERROR } from '../errors';
-import { getSelectMask, SELECT } from '../gen2';
+import { getSelectAction, SELECT } from '../gen2';
 import { MESSAGE } from '../messages';
+import { SelectUsage } from '../searches';
 import { formatVariant } from '../variant';
 
 // Every register that the driver addresses. None of them holds a channel or region setting.
@@ -54,45 +55,62 @@ const CONTINUOUS_SETTINGS = [
   [REGISTER.DWELL_TIME, 0],
 ];
 
-const INVENTORY_SETTINGS = [
-  ...CONTINUOUS_SETTINGS,
-  [REGISTER.SELECT_INDEX, 0],
-  [REGISTER.SELECT_CONFIGURATION, 0],
-  [REGISTER.QUERY, 0],
+const DYNAMIC_Q_SETTINGS = [
   [REGISTER.ALGORITHM_INDEX, ALGORITHM.DYNAMIC_Q],
   [REGISTER.Q_PARAMETERS, DYNAMIC_Q_PARAMETERS],
   [REGISTER.ROUND_OPTIONS, ROUND_FLAG.TOGGLE_TARGET],
-  [
-    REGISTER.INVENTORY_CONFIGURATION,
-    ALGORITHM.DYNAMIC_Q | INVENTORY_FLAG.CRC_ERROR_READS | INVENTORY_FLAG.COMPACT,
-  ],
 ];
 
-const getSearchSettings = epc => {
-  const mask = getSelectMask(epc);
-  const paddedMask = Buffer.from([...mask, 0, 0, 0]);
+const FIXED_Q_SETTINGS = [
+  [REGISTER.ALGORITHM_INDEX, ALGORITHM.FIXED_Q],
+  [REGISTER.Q_PARAMETERS, 0],
+  [REGISTER.QUERY_RETRY_COUNT, 5],
+  [REGISTER.ROUND_OPTIONS, ROUND_FLAG.TOGGLE_TARGET | ROUND_FLAG.REPEAT_UNTIL_EMPTY],
+];
+
+const MANY_TAGS_CONFIGURATION =
+  ALGORITHM.DYNAMIC_Q | INVENTORY_FLAG.CRC_ERROR_READS | INVENTORY_FLAG.COMPACT;
+const ONE_TAG_CONFIGURATION = ALGORITHM.FIXED_Q | (SEARCH_TAG_DELAY_MS << 20);
+
+const getDisabledSelectSettings = index => [
+  [REGISTER.SELECT_INDEX, index],
+  [REGISTER.SELECT_CONFIGURATION, 0],
+];
+
+const INVENTORY_SETTINGS = [
+  ...CONTINUOUS_SETTINGS,
+  ...getDisabledSelectSettings(0),
+  [REGISTER.QUERY, 0],
+  ...DYNAMIC_Q_SETTINGS,
+  [REGISTER.INVENTORY_CONFIGURATION, MANY_TAGS_CONFIGURATION],
+];
+
+const getSelectSettings = ({ bitOffset, bitCount, bytes }, index) => {
+  const paddedMask = Buffer.from([...bytes, 0, 0, 0]);
+  const action = getSelectAction(index);
   return [
-    ...CONTINUOUS_SETTINGS,
-    [REGISTER.QUERY, QUERY_SELECTED_TAGS],
-    [REGISTER.ALGORITHM_INDEX, ALGORITHM.FIXED_Q],
-    [REGISTER.Q_PARAMETERS, 0],
-    [REGISTER.QUERY_RETRY_COUNT, 5],
-    [REGISTER.ROUND_OPTIONS, ROUND_FLAG.TOGGLE_TARGET | ROUND_FLAG.REPEAT_UNTIL_EMPTY],
-    [REGISTER.SELECT_INDEX, 0],
-    [REGISTER.SELECT_CONFIGURATION, 1 | (SELECT.TARGET_SL_FLAG << 1) | (SELECT.SET_ON_MATCH << 4)],
+    [REGISTER.SELECT_INDEX, index],
+    [REGISTER.SELECT_CONFIGURATION, 1 | (SELECT.TARGET_SL_FLAG << 1) | (action << 4)],
     [REGISTER.MASK_BANK, SELECT.EPC_BANK],
-    [REGISTER.MASK_BIT_OFFSET, SELECT.EPC_BIT_OFFSET],
-    [REGISTER.MASK_BIT_COUNT, mask.length * 8],
-    ...Array.from({ length: Math.ceil(mask.length / 4) }, (_, index) => [
-      REGISTER.MASK + index,
-      paddedMask.readUInt32LE(index * 4),
+    [REGISTER.MASK_BIT_OFFSET, bitOffset],
+    [REGISTER.MASK_BIT_COUNT, bitCount],
+    ...Array.from({ length: Math.ceil(bytes.length / 4) }, (_, wordIndex) => [
+      REGISTER.MASK + wordIndex,
+      paddedMask.readUInt32LE(wordIndex * 4),
     ]),
-    [
-      REGISTER.INVENTORY_CONFIGURATION,
-      ALGORITHM.FIXED_Q | INVENTORY_FLAG.ISSUE_SELECT | (SEARCH_TAG_DELAY_MS << 20),
-    ],
   ];
 };
+
+const getSearchSettings = ({ masks, hasOneTag }) => [
+  ...CONTINUOUS_SETTINGS,
+  [REGISTER.QUERY, QUERY_SELECTED_TAGS],
+  ...(hasOneTag ? FIXED_Q_SETTINGS : DYNAMIC_Q_SETTINGS),
+  ...masks.flatMap(getSelectSettings),
+  [
+    REGISTER.INVENTORY_CONFIGURATION,
+    INVENTORY_FLAG.ISSUE_SELECT | (hasOneTag ? ONE_TAG_CONFIGURATION : MANY_TAGS_CONFIGURATION),
+  ],
+];
 
 const encodeAccess = (access, address, value = 0) => {
   const command = Buffer.from([0x70, access, 0, 0, 0, 0, 0, 0]);
@@ -106,6 +124,7 @@ const matchType = type => message => message.type === type;
 /** @returns {import('../models').CommandSet} */
 export const createCs108Commands = ({ sendCommand, waitForDelay }) => {
   let stoppedAt = -Infinity;
+  const selects = new SelectUsage();
 
   const writeRegisters = async settings => {
     await waitForDelay(stoppedAt + REGISTER_DELAY_AFTER_STOP_MS - performance.now());
@@ -171,7 +190,11 @@ export const createCs108Commands = ({ sendCommand, waitForDelay }) => {
     },
     setPower: powerDbm => writeRegisters([[REGISTER.POWER, Math.round(powerDbm * 10)]]),
     configureInventory: () => writeRegisters(INVENTORY_SETTINGS),
-    configureSearch: epc => writeRegisters(getSearchSettings(epc)),
+    configureSearch: search =>
+      writeRegisters([
+        ...selects.listStaleIndexes(search).flatMap(getDisabledSelectSettings),
+        ...getSearchSettings(search),
+      ]),
     startOperation: () =>
       sendCommand({
         data: encodeAccess(ACCESS.WRITE, REGISTER.OPERATION, OPERATION.INVENTORY),

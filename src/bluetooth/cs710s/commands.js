@@ -1,8 +1,9 @@
 import { STOP_ATTEMPT_COUNT } from '../commandQueue';
 import { createFaultError } from '../errors';
 import { encodeBigEndian } from '../frames';
-import { getSelectMask, SELECT } from '../gen2';
+import { getSelectAction, SELECT } from '../gen2';
 import { MESSAGE } from '../messages';
+import { SelectUsage } from '../searches';
 import { formatVariant } from '../variant';
 
 // Every register that the driver addresses. It only reads the first four; the rest are volatile.
@@ -41,7 +42,7 @@ const COMMAND = {
 
 const SELECT_BLOCK_LENGTH = 42;
 const BANK_READ_BLOCK_LENGTH = 7;
-const UNUSED_SELECT_INDEXES = [1, 2, 3, 4, 5, 6];
+const LATER_SELECT_INDEXES = [1, 2, 3, 4, 5, 6];
 const BANK_READ_INDEXES = [0, 1, 2];
 const FIRMWARE_VERSION_LENGTH = 32;
 const MASK_LENGTH = 32;
@@ -72,38 +73,42 @@ const getRfMode = (firmwareVersion, variantNumber) => {
   return hasNewNumbers ? 343 : 244;
 };
 
+const getDisabledSelectSetting = index => [
+  REGISTER.SELECT_ENABLED + index * SELECT_BLOCK_LENGTH,
+  [0],
+];
+
 const INITIAL_SETTINGS = [
   [REGISTER.ANTENNA_ENABLED, [1]],
   [REGISTER.DWELL_TIME, encodeBigEndian(DWELL_TIME_MS, 2)],
   [REGISTER.DUPLICATE_SUPPRESSION, [0]],
   [REGISTER.ENABLED_EVENTS, encodeBigEndian(KEEP_ALIVE_AND_TAG_RATE_EVENTS, 2)],
   [REGISTER.PACKET_DELAY, [PACKET_DELAY_MS]],
-  ...UNUSED_SELECT_INDEXES.map(index => [
-    REGISTER.SELECT_ENABLED + index * SELECT_BLOCK_LENGTH,
-    [0],
-  ]),
+  ...LATER_SELECT_INDEXES.map(getDisabledSelectSetting),
   ...BANK_READ_INDEXES.map(index => [
     REGISTER.BANK_READ_ENABLED + index * BANK_READ_BLOCK_LENGTH,
     [0],
   ]),
 ];
 
-const INVENTORY_SETTINGS = [[REGISTER.SELECT_ENABLED, [0]], getRoundSetting(DYNAMIC_Q_CONTROL)];
+const INVENTORY_SETTINGS = [getDisabledSelectSetting(0), getRoundSetting(DYNAMIC_Q_CONTROL)];
 
-const getSearchSettings = epc => {
-  const mask = getSelectMask(epc);
-  return [
-    getRoundSetting(DYNAMIC_Q_CONTROL | QUERY_SELECTED_TAGS),
+const getSelectSettings = ({ bitOffset, bitCount, bytes }, index) =>
+  [
     [REGISTER.MASK_BANK, [SELECT.EPC_BANK]],
-    [REGISTER.MASK_BIT_OFFSET, encodeBigEndian(SELECT.EPC_BIT_OFFSET, 4)],
-    [REGISTER.MASK_BIT_COUNT, [mask.length * 8]],
-    [REGISTER.MASK, Array.from({ length: MASK_LENGTH }, (_, index) => mask[index] ?? 0)],
+    [REGISTER.MASK_BIT_OFFSET, encodeBigEndian(bitOffset, 4)],
+    [REGISTER.MASK_BIT_COUNT, [bitCount]],
+    [REGISTER.MASK, Array.from({ length: MASK_LENGTH }, (_, byteIndex) => bytes[byteIndex] ?? 0)],
     [REGISTER.SELECT_TARGET, [SELECT.TARGET_SL_FLAG]],
-    [REGISTER.SELECT_ACTION, [SELECT.SET_ON_MATCH]],
+    [REGISTER.SELECT_ACTION, [getSelectAction(index)]],
     [REGISTER.SELECT_DELAY, [0]],
     [REGISTER.SELECT_ENABLED, [1]],
-  ];
-};
+  ].map(([address, value]) => [address + index * SELECT_BLOCK_LENGTH, value]);
+
+const getSearchSettings = ({ masks }) => [
+  getRoundSetting(DYNAMIC_Q_CONTROL | QUERY_SELECTED_TAGS),
+  ...masks.flatMap(getSelectSettings),
+];
 
 const isOperationEnd = message => message.type === MESSAGE.OPERATION_END;
 
@@ -111,6 +116,7 @@ const isOperationEnd = message => message.type === MESSAGE.OPERATION_END;
 export const createCs710sCommands = ({ sendCommand, waitForMessage }) => {
   let lastSequenceNumber = 0;
   let startCode = COMMAND.START_INVENTORY;
+  const selects = new SelectUsage();
 
   const buildCommand = (code, payload = []) => {
     const sequenceNumber = (lastSequenceNumber + 1) & 0xff;
@@ -161,9 +167,12 @@ export const createCs710sCommands = ({ sendCommand, waitForMessage }) => {
       startCode = COMMAND.START_INVENTORY;
       return writeRegisters(INVENTORY_SETTINGS);
     },
-    configureSearch: epc => {
+    configureSearch: search => {
       startCode = COMMAND.START_INVENTORY_WITH_SELECT;
-      return writeRegisters(getSearchSettings(epc));
+      return writeRegisters([
+        ...selects.listStaleIndexes(search).map(getDisabledSelectSetting),
+        ...getSearchSettings(search),
+      ]);
     },
     startOperation: () => sendCommand({ ...buildCommand(startCode), attemptCount: 1 }),
     stopOperation: async () => {
