@@ -1,3 +1,5 @@
+import { decodeGtin } from '../../src/domain/gtin';
+import { generateProducts } from '../samples';
 import { buildItems, buildScanSession } from '../testing/builders';
 import { listShopEpcs } from './simulatedShop';
 
@@ -20,4 +22,13 @@ it('lets a recount find half of the missing tags', () => {
   const session = buildScanSession({ filter: FILTER, sourceSessions: [{ id: 'first' }] });
 
   expect(countByLocation(listShopEpcs({ session, items: ITEMS })).Safe).toBe(278);
+});
+
+it('answers for a barcode list with a few units short and over', () => {
+  const items = generateProducts(53).map(item => ({ ...item, qty: 1 }));
+
+  const epcs = listShopEpcs({ session: buildScanSession({ tagEncoding: 'barcode' }), items });
+
+  const tagCounts = items.map(item => epcs.filter(epc => decodeGtin(epc) === item.epc).length);
+  expect(tagCounts).toEqual([1, 1, 0, ...Array(49).fill(1), 2]);
 });

@@ -13,6 +13,7 @@ export const buildTagRead = (index, readCount = 1) => ({
   readCount,
   foundManually: false,
   earlierRead: null,
+  note: null,
 });
 
 export const buildNote = overrides => ({

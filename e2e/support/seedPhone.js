@@ -34,7 +34,7 @@ const classifyReads = (items, readEpcs, { filter, finishedAt }) => {
   const unlistedEpcs = new Set(readEpcs);
   const itemResults = items.map(item => {
     const isRead = unlistedEpcs.delete(item.epc);
-    const category = classifyTag({ isListed: true, isInFilter: isInFilter(item), isRead });
+    const category = classifyTag({ isListed: true, isExpected: isInFilter(item), isRead });
     return buildResult({ ...item, category, ...(isRead ? { lastReadAt: finishedAt } : NO_READ) });
   });
   return [

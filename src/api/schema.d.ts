@@ -709,7 +709,19 @@ export interface components {
       stockList: components['schemas']['StockListFields'];
     };
     /** Note */
-    Note: {
+    'Note-Input': {
+      /**
+       * Reason
+       * @enum {string}
+       */
+      reason: 'sold' | 'repair' | 'loan' | 'other' | 'notStock';
+      /** Text */
+      text: string | null;
+      /** Notedat */
+      notedAt: number;
+    };
+    /** Note */
+    'Note-Output': {
       /**
        * Reason
        * @enum {string}
@@ -725,7 +737,7 @@ export interface components {
       /** Epc */
       epc: string[];
       /** Note */
-      note?: (components['schemas']['Note'] | null)[] | null;
+      note?: (components['schemas']['Note-Input'] | null)[] | null;
       /** Changedat */
       changedAt?: (number | null)[] | null;
     };
@@ -940,8 +952,10 @@ export interface components {
       stockCode?: (string | null)[] | null;
       /** Qty */
       qty?: (number | null)[] | null;
+      /** Gtin */
+      gtin?: (string | null)[] | null;
       /** Category */
-      category: ('matched' | 'missing' | 'extra' | 'unknown')[];
+      category?: (('matched' | 'missing' | 'extra' | 'unknown') | null)[] | null;
       /** Readcount */
       readCount?: (number | null)[] | null;
       /** Lastrssi */
@@ -951,9 +965,26 @@ export interface components {
       /** Foundmanually */
       foundManually?: (boolean | null)[] | null;
       /** Note */
-      note?: (components['schemas']['Note'] | null)[] | null;
+      note?: (components['schemas']['ResultNote'] | null)[] | null;
       /** Earlierread */
       earlierRead?: (components['schemas']['EarlierRead'] | null)[] | null;
+    };
+    /**
+     * ResultNote
+     * @description A note on a product explains a number of its missing units.
+     */
+    ResultNote: {
+      /**
+       * Reason
+       * @enum {string}
+       */
+      reason: 'sold' | 'repair' | 'loan' | 'other' | 'notStock';
+      /** Text */
+      text: string | null;
+      /** Notedat */
+      notedAt: number;
+      /** Unitcount */
+      unitCount?: number;
     };
     /**
      * ResultUpdateBody
@@ -1233,7 +1264,7 @@ export interface components {
       listId: string;
       /** Epc */
       epc: string;
-      note: components['schemas']['Note'] | null;
+      note: components['schemas']['Note-Output'] | null;
       /** Changedat */
       changedAt: number;
     };
@@ -1268,7 +1299,8 @@ export type ItemChunk = components['schemas']['ItemChunk'];
 export type ItemColumns = components['schemas']['ItemColumns'];
 export type ListRenameBody = components['schemas']['ListRenameBody'];
 export type ListSaveBody = components['schemas']['ListSaveBody'];
-export type Note = components['schemas']['Note'];
+export type NoteInput = components['schemas']['Note-Input'];
+export type NoteOutput = components['schemas']['Note-Output'];
 export type NoteColumns = components['schemas']['NoteColumns'];
 export type NoteSaveBody = components['schemas']['NoteSaveBody'];
 export type PendingPurchaseReport = components['schemas']['PendingPurchaseReport'];
@@ -1286,6 +1318,7 @@ export type ResetConfirmationBody = components['schemas']['ResetConfirmationBody
 export type ResetRequestBody = components['schemas']['ResetRequestBody'];
 export type ResultChunk = components['schemas']['ResultChunk'];
 export type ResultColumns = components['schemas']['ResultColumns'];
+export type ResultNote = components['schemas']['ResultNote'];
 export type ResultUpdateBody = components['schemas']['ResultUpdateBody'];
 export type ScanSessionFields = components['schemas']['ScanSessionFields'];
 export type ScanSessionRecord = components['schemas']['ScanSessionRecord'];

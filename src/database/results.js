@@ -1,4 +1,5 @@
 import { AppError } from '../domain/AppError';
+import { CATEGORIES, countCategories } from '../domain/classification';
 import { RECORD_TYPE } from '../domain/records';
 import { isFinished } from '../domain/sessions';
 import { catchDamage } from './accountStorage';
@@ -59,34 +60,39 @@ export const restoreSession = (transaction, session, remoteSession) => {
   transaction.put(COLLECTION.LOSS, { id, kind: LOSS_KIND.RESULTS, listName, finishedAt, revision });
 };
 
-/** Writes the chunks in which `changesByEpc` replaces rows. */
-const replaceRows = async (writer, session, rowsByChunkId, changesByEpc) => {
-  const counts = { ...session.counts };
-  const unusedEpcs = new Set(changesByEpc.keys());
+/** Writes the chunks in which `changedRows` replace the rows with their EPCs, or follow the last. */
+const replaceRows = async (writer, session, rowsByChunkId, changedRows) => {
+  const unusedRowsByEpc = new Map(changedRows.map(row => [row.epc, row]));
+  const replacedRows = [];
   const rowsByIndex = new Map();
-  let chunkOffset = 0;
+  const chunkIds = [];
+  let rowCount = 0;
   const replaceRow = (row, index) => {
-    if (!unusedEpcs.delete(row.epc)) return row;
-    const changedRow = changesByEpc.get(row.epc);
-    counts[row.category] -= 1;
-    counts[changedRow.category] += 1;
-    rowsByIndex.set(chunkOffset + index, changedRow);
+    const changedRow = unusedRowsByEpc.get(row.epc);
+    if (!unusedRowsByEpc.delete(row.epc)) return row;
+    replacedRows.push(row);
+    rowsByIndex.set(rowCount + index, changedRow);
     return changedRow;
   };
 
-  const chunkIds = [];
   for (const [chunkId, rows] of rowsByChunkId) {
-    if (rows.some(row => unusedEpcs.has(row.epc))) {
+    if (rows.some(row => unusedRowsByEpc.has(row.epc))) {
       chunkIds.push(...(await writeChunks(writer, rows.map(replaceRow), RESULT_CODEC)));
     } else {
       chunkIds.push(chunkId);
     }
-    chunkOffset += rows.length;
+    rowCount += rows.length;
   }
-  if (unusedEpcs.size > 0) {
-    throw new RangeError(`Session ${session.id} has no result for EPC ${[...unusedEpcs][0]}`);
-  }
-  return { counts, chunkIds, rowsByIndex };
+  const addedRows = [...unusedRowsByEpc.values()];
+  chunkIds.push(...(await writeChunks(writer, addedRows, RESULT_CODEC)));
+  addedRows.forEach((row, index) => rowsByIndex.set(rowCount + index, row));
+
+  const gains = countCategories(rowsByIndex.values());
+  const losses = countCategories(replacedRows);
+  const counts = Object.fromEntries(
+    CATEGORIES.map(name => [name, session.counts[name] + gains[name] - losses[name]])
+  );
+  return { counts, chunkIds, rowsByIndex, rowCount: rowCount + addedRows.length };
 };
 
 export const createResultOperations = (store, tagNotes) => {
@@ -102,8 +108,8 @@ export const createResultOperations = (store, tagNotes) => {
   };
 
   /**
-   * Replaces the rows with the EPCs of `changedResults`. The same write stores `noteChange` in the
-   * list, or without one ends the list's notes that the rows have read since.
+   * Replaces or adds the rows with the EPCs of `changedResults`. The same write stores `noteChange`
+   * in the list, or without one ends the list's notes that the rows have read since.
    *
    * @param {{ entries: [epc: string, note: ?object][], changedAt: number }} [noteChange]
    */
@@ -117,12 +123,11 @@ export const createResultOperations = (store, tagNotes) => {
         throw new AppError(NOT_FOUND_CODE, `Session ${sessionId} has no results`);
       }
       const { document, rowsByChunkId } = await readRows(getResultDocument(store, sessionId));
-      const changesByEpc = new Map(changedResults.map(row => [row.epc, row]));
-      const { counts, chunkIds, rowsByIndex } = await replaceRows(
+      const { counts, chunkIds, rowsByIndex, rowCount } = await replaceRows(
         writer,
         session,
         rowsByChunkId,
-        changesByEpc
+        changedResults
       );
       const changeChunkIds = await writeChunks(writer, [...rowsByIndex.values()], RESULT_CODEC);
       const putNotes = await (noteChange
@@ -138,10 +143,11 @@ export const createResultOperations = (store, tagNotes) => {
         const record = transaction.put(recordType, {
           ...session,
           counts,
+          rowCount,
           revision,
           deviceClock: null,
         });
-        transaction.put(COLLECTION.RESULTS, { ...document, chunkIds });
+        transaction.put(COLLECTION.RESULTS, { ...document, chunkIds, rowCount });
         // The server takes an edit in one request, which holds one chunk.
         if (changeChunkIds.length > 1) {
           enqueueAllResults(transaction, sessionId);

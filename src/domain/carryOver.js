@@ -20,6 +20,9 @@ export const listCombinableSessions = (sessions, now) => {
   );
 };
 
+/** What a source found of a tag that it covered. */
+export const OUTCOME = { MATCHED: 1, MISSED: 2 };
+
 export const SOURCE_RELATION = { REPEAT: 'repeat', PARTS: 'parts', UNCLEAR: 'unclear' };
 
 /**

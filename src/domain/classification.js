@@ -1,3 +1,5 @@
+import { getRowCount } from './products';
+
 export const CATEGORY = {
   MATCHED: 'matched',
   MISSING: 'missing',
@@ -9,18 +11,21 @@ export const CATEGORIES = Object.values(CATEGORY);
 
 /**
  * Returns the category of one tag, or `null` for an unread tag that the check does not expect.
+ * A tag is expected when its item is inside the filter, and it is no surplus of a product.
  *
- * @param {{ isListed: boolean, isInFilter: boolean, isRead: boolean }} tag
+ * @param {{ isListed: boolean, isExpected: boolean, isRead: boolean }} tag
  */
-export const classifyTag = ({ isListed, isInFilter, isRead }) => {
-  if (isInFilter) return isRead ? CATEGORY.MATCHED : CATEGORY.MISSING;
+export const classifyTag = ({ isListed, isExpected, isRead }) => {
+  if (isExpected) return isRead ? CATEGORY.MATCHED : CATEGORY.MISSING;
   if (!isRead) return null;
   return isListed ? CATEGORY.EXTRA : CATEGORY.UNKNOWN;
 };
 
 export const countCategories = results => {
   const counts = { matched: 0, missing: 0, extra: 0, unknown: 0 };
-  for (const { category } of results) counts[category] += 1;
+  for (const result of results) {
+    if (result.category !== null) counts[result.category] += getRowCount(result);
+  }
   return counts;
 };
 

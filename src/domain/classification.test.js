@@ -1,17 +1,18 @@
+import { buildResult } from '../../dev/testing/builders';
 import { CATEGORY, classifyTag, countCategories, getFoundPercent } from './classification';
 
 it.each([
-  [{ isListed: true, isInFilter: true, isRead: true }, CATEGORY.MATCHED],
-  [{ isListed: true, isInFilter: true, isRead: false }, CATEGORY.MISSING],
-  [{ isListed: true, isInFilter: false, isRead: true }, CATEGORY.EXTRA],
-  [{ isListed: false, isInFilter: false, isRead: true }, CATEGORY.UNKNOWN],
-  [{ isListed: true, isInFilter: false, isRead: false }, null],
+  [{ isListed: true, isExpected: true, isRead: true }, CATEGORY.MATCHED],
+  [{ isListed: true, isExpected: true, isRead: false }, CATEGORY.MISSING],
+  [{ isListed: true, isExpected: false, isRead: true }, CATEGORY.EXTRA],
+  [{ isListed: false, isExpected: false, isRead: true }, CATEGORY.UNKNOWN],
+  [{ isListed: true, isExpected: false, isRead: false }, null],
 ])('classifies %j as %s', (tag, expectedCategory) => {
   expect(classifyTag(tag)).toBe(expectedCategory);
 });
 
 it('counts the results of each category', () => {
-  const results = ['matched', 'matched', 'unknown'].map(category => ({ category }));
+  const results = ['matched', 'matched', 'unknown'].map(category => buildResult({ category }));
 
   expect(countCategories(results)).toEqual({ matched: 2, missing: 0, extra: 0, unknown: 1 });
 });

@@ -42,6 +42,7 @@ export const READ_FIELDS = [
 
 export const RESULT_FIELDS = [
   ...ITEM_FIELDS,
+  { name: 'gtin' },
   { name: 'category' },
   ...READ_FIELDS,
   { name: 'note' },
@@ -53,6 +54,7 @@ export const TAG_READ_FIELDS = [
   { name: 'firstSeen' },
   ...READ_FIELDS,
   { name: 'earlierRead' },
+  { name: 'note' },
 ];
 
 export const TAG_NOTE_FIELDS = [{ name: 'epc' }, { name: 'note' }, { name: 'changedAt' }];

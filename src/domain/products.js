@@ -1,3 +1,24 @@
+/*
+ * A check of a barcode list has two kinds of result. A tag's row stands for one unit. Each product
+ * inside the filter also has a product row, with its GTIN in `epc` and its shortfall in `qty`. That
+ * row is missing while the product is short, and otherwise has no category.
+ */
+
+export const isProductRow = row => row.gtin === row.epc;
+
+/** Returns what `row` adds to the count of its category. */
+export const getRowCount = row => (row.gtin === row.epc ? row.qty : 1);
+
+/** Returns the EPC that a file shows for `row`. */
+export const getTagEpc = row => (isProductRow(row) ? null : row.epc);
+
+/**
+ * Returns the highest of the `epcs` of a product that is matched. The lowest `expectedCount` are, so
+ * that its surplus is the same in any order of reads and on every phone.
+ */
+export const findLastMatchedEpc = (epcs, expectedCount) =>
+  [...epcs].sort().slice(0, expectedCount).at(-1) ?? '';
+
 /**
  * @typedef {object} ProductTotals
  * @property {number} productCount

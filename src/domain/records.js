@@ -3,7 +3,7 @@
  * `null`.
  */
 
-/** @typedef {object} StockItem Has the `ITEM_FIELDS`. Its EPC identifies it in an item snapshot. */
+/** @typedef {object} StockItem Has the `ITEM_FIELDS`. Except in a barcode list, its EPC is unique. */
 
 /**
  * @typedef {object} ImportOptions What a refresh needs, besides the mapping, to repeat an import.
@@ -81,6 +81,7 @@
  * @property {number} readCount
  * @property {boolean} foundManually
  * @property {?EarlierRead} [earlierRead] Of a tombstone.
+ * @property {?TagNote} [note] Of the tombstone of a product: the note that a source had on it.
  */
 
 /**
@@ -95,12 +96,14 @@
  * @property {string} reason A `NOTE_REASON` value.
  * @property {?string} text
  * @property {number} notedAt
+ * @property {number} [unitCount] Of a note on a product, which only its session stores.
  */
 
 /**
  * @typedef {object} SessionResult Also has the fields of its item, which are `null` for an unknown
  *   tag, and the `READ_FIELDS` of its tag.
- * @property {string} category A `CATEGORY` value.
+ * @property {?string} gtin In a check of a barcode list. `products.js` describes those rows.
+ * @property {?string} category A `CATEGORY` value, or `null` for a row that counts nothing.
  * @property {?TagNote} note The session's own copy.
  * @property {?EarlierRead} earlierRead
  */

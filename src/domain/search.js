@@ -40,7 +40,8 @@ const combinePredicates = (first, second) => row => first(row) && second(row);
 
 /**
  * Returns a predicate that accepts a row when its stock code and name hold every word of `query`,
- * or its EPC holds the whole query. It needs no index, so the first search is as fast as the rest.
+ * or its EPC or barcode holds the whole query. It needs no index, so the first search is as fast as
+ * the rest.
  */
 export const createSearchPredicate = query => {
   const searchKey = getSearchKey(query);
@@ -48,7 +49,7 @@ export const createSearchPredicate = query => {
   const epcQuery = searchKey.replaceAll(' ', '').toUpperCase();
   const epcFragment = epcQuery.replace(/[-:]/g, '');
   return EPC_QUERY_PATTERN.test(epcQuery)
-    ? row => row.epc?.includes(epcFragment) || hasTerms(row)
+    ? row => row.epc?.includes(epcFragment) || row.gtin?.includes(epcFragment) || hasTerms(row)
     : hasTerms;
 };
 

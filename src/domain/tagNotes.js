@@ -1,6 +1,7 @@
 import { AppError } from './AppError';
 import { CATEGORY } from './classification';
 import limits from './limits.json';
+import { getRowCount } from './products';
 import { NOTE_REASON } from './records';
 
 const REASONS_BY_CATEGORY = {
@@ -11,6 +12,12 @@ const REASONS_BY_CATEGORY = {
 export const listNoteReasons = category => REASONS_BY_CATEGORY[category] ?? [];
 
 export const canHoldNote = category => category in REASONS_BY_CATEGORY;
+
+/** Returns how much of the count of `row` its note explains. A find can lower a product's. */
+export const getNotedCount = row =>
+  row.note ? Math.min(row.note.unitCount ?? 1, getRowCount(row)) : 0;
+
+export const isExplained = row => Boolean(row.note) && getNotedCount(row) === getRowCount(row);
 
 /**
  * Tells whether a read at `readAt` ends `note`. Both times are on one clock. A read does not
@@ -24,8 +31,9 @@ export const isNoteExpired = (note, readAt) =>
  *
  * @returns {import('./records').TagNote}
  */
-export const createTagNote = ({ reason, text }, notedAt) => {
-  if (reason !== NOTE_REASON.OTHER) return { reason, text: null, notedAt };
+export const createTagNote = ({ reason, text, unitCount }, notedAt) => {
+  const note = { reason, text: null, notedAt, ...(unitCount && { unitCount }) };
+  if (reason !== NOTE_REASON.OTHER) return note;
 
   if (text.length === 0 || text.length > limits.maxNoteLength) {
     throw new AppError(
@@ -33,5 +41,5 @@ export const createTagNote = ({ reason, text }, notedAt) => {
       `text must have 1 to ${limits.maxNoteLength} characters, received ${text.length}`
     );
   }
-  return { reason, text, notedAt };
+  return { ...note, text };
 };

@@ -1,6 +1,7 @@
 import { Buffer } from 'buffer';
 
 import { CATEGORIES } from '../domain/classification';
+import { getTagEpc } from '../domain/products';
 import { listCategoryResults } from '../queries/resultOrder';
 import { encodeUtf8 } from '../domain/text';
 import { createYieldFunction } from '../tasks';
@@ -20,7 +21,8 @@ const COLUMNS = [
   'lastRssi',
 ];
 
-const buildRow = result => COLUMNS.map(column => result[column]);
+const buildRow = result =>
+  COLUMNS.map(column => (column === 'epc' ? getTagEpc(result) : result[column]));
 
 /**
  * Returns a session's CSV. Its bytes depend on neither the locale nor the order of `results`.

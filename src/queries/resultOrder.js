@@ -1,3 +1,4 @@
+import { isExplained } from '../domain/tagNotes';
 import { sortItems } from './itemOrder';
 
 const RESULT_ORDER = { field: 'stockCode', isDescending: false };
@@ -10,10 +11,10 @@ export const listCategoryResults = (results, category, options) =>
     options
   );
 
-/** Moves manual finds to the front and noted results to the end, and keeps the order otherwise. */
+/** Moves manual finds to the front and explained results to the end, and keeps the order otherwise. */
 export const orderForReview = results =>
   [].concat(
     results.filter(result => result.foundManually),
-    results.filter(result => !result.foundManually && !result.note),
-    results.filter(result => !result.foundManually && result.note)
+    results.filter(result => !result.foundManually && !isExplained(result)),
+    results.filter(result => !result.foundManually && isExplained(result))
   );

@@ -1,15 +1,26 @@
 import { forEachInBatches } from '../tasks';
 import { CATEGORY } from '../domain/classification';
+import { getRowCount } from '../domain/products';
 import { getReadPeriod } from '../domain/readPeriod';
+import { getNotedCount } from '../domain/tagNotes';
+import { countProducts } from './productCounts';
 
 /**
  * @typedef {object} ResultTotals
- * @property {Object<string, number>} counts Tags by category.
+ * @property {Object<string, number>} counts Tags by category, or units for a barcode list.
  * @property {Object<string, number>} units Units by category. Unknown tags have none.
- * @property {number} unexplainedCount Missing tags without a note.
+ * @property {number} unexplainedCount The part of `counts.missing` without a note.
  * @property {number} manualFindCount
  * @property {?import('../domain/readPeriod').ReadPeriod} readPeriod On the clock of the rows.
+ * @property {?{ productCount: number, agreeingCount: number, surplusCount: number }} products Of
+ *   a barcode list. The surplus is in units, and leaves out the products outside the filter.
  */
+
+const summarizeProducts = products => ({
+  productCount: products.length,
+  agreeingCount: products.filter(({ difference }) => difference === 0).length,
+  surplusCount: products.reduce((sum, { difference }) => sum + Math.max(0, difference), 0),
+});
 
 /**
  * Returns the totals that the Results screen and the report both show.
@@ -23,12 +34,16 @@ export const calculateResultTotals = async (results, options) => {
     unexplainedCount: 0,
     manualFindCount: 0,
     readPeriod: getReadPeriod(results),
+    products: results[0]?.gtin ? summarizeProducts(await countProducts(results, options)) : null,
   };
-  const addResult = ({ category, qty, note, foundManually }) => {
-    totals.counts[category] += 1;
-    totals.units[category] += qty ?? 0;
-    if (category === CATEGORY.MISSING && !note) totals.unexplainedCount += 1;
-    if (foundManually) totals.manualFindCount += 1;
+  const addResult = result => {
+    const { category } = result;
+    if (category === null) return;
+    const count = getRowCount(result);
+    totals.counts[category] += count;
+    totals.units[category] += result.qty ?? 0;
+    if (category === CATEGORY.MISSING) totals.unexplainedCount += count - getNotedCount(result);
+    if (result.foundManually) totals.manualFindCount += 1;
   };
   await forEachInBatches(results, addResult, options);
   return totals;

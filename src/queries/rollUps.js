@@ -1,5 +1,7 @@
 import { forEachInBatches, StepRunner } from '../tasks';
 import { CATEGORY } from '../domain/classification';
+import { FILTER_FIELDS } from '../domain/filter';
+import { getRowCount } from '../domain/products';
 import { compareText, sortInBatches } from './sorting';
 import { createTextNormalizer } from '../domain/text';
 
@@ -25,10 +27,10 @@ export const ROLL_UP_FIELDS = ['stockCode', 'group', 'location'];
 
 /**
  * Returns a function that gives a result's roll-up key. Groups and locations match as they do in
- * a filter. A stock code is an identifier, so it matches exactly.
+ * a filter. A stock code or a GTIN is an identifier, so it matches exactly.
  */
 export const createRollUpKeyGetter = field => {
-  if (field === 'stockCode') return result => result.stockCode;
+  if (!FILTER_FIELDS.includes(field)) return result => result[field];
   const getKey = createTextNormalizer();
   return result => getKey(result[field]);
 };
@@ -74,7 +76,7 @@ export const rollUpResults = async (results, field, options) => {
       rollUp.foundTagCount += 1;
       rollUp.foundUnitCount += result.qty;
     } else {
-      rollUp.missingTagCount += 1;
+      rollUp.missingTagCount += getRowCount(result);
       rollUp.missingUnitCount += result.qty;
     }
   };

@@ -1,5 +1,6 @@
-import { CATEGORY, classifyTag } from '../domain/classification';
-import { buildEmptyRow, copyFields, READ_FIELDS } from '../domain/fields';
+import { CATEGORY } from '../domain/classification';
+import { buildEmptyRow, READ_FIELDS } from '../domain/fields';
+import { isProductRow } from '../domain/products';
 import { RECORD_TYPE } from '../domain/records';
 import { listAlignedSessions } from '../domain/sessions';
 import { canHoldNote, createTagNote } from '../domain/tagNotes';
@@ -7,6 +8,7 @@ import { createManualRead } from '../domain/tagReads';
 import { cleanText } from '../importer';
 import { listCategoryResults, orderForReview } from '../queries/resultOrder';
 import { forEachInBatches } from '../tasks';
+import { findItemRow, listChangedRows } from './manualFinds';
 
 /**
  * @typedef {object} NoteChange Notes to store, by EPC. `null` removes a note.
@@ -17,11 +19,11 @@ import { forEachInBatches } from '../tasks';
 
 const NO_READ = buildEmptyRow(READ_FIELDS);
 
-// The row keeps its note, so that an undo can restore it.
-const applyManualRead = (result, tagRead) => {
-  const category = classifyTag({ isListed: true, isInFilter: true, isRead: tagRead.foundManually });
-  return copyFields({ ...result, category }, tagRead, READ_FIELDS);
-};
+/** A note on a product is for some of its missing units, and by default for all. */
+const fitNote = (note, row) =>
+  note && isProductRow(row)
+    ? { ...note, unitCount: Math.min(note.unitCount ?? row.qty, row.qty) }
+    : note;
 
 /** Reads and changes the results of finished sessions, and the notes on their tags. */
 export class ResultRepository {
@@ -74,28 +76,36 @@ export class ResultRepository {
     return orderForReview(await listCategoryResults(results, CATEGORY.MISSING));
   }
 
-  /** Moves a missing item to matched. `find` is `{ epc, rssi, readCount }`. */
+  async listReadEpcs(sessionId) {
+    const results = await this.loadResults(sessionId);
+    return results.filter(row => row.lastReadAt !== null).map(row => row.epc);
+  }
+
+  /** Moves a missing item, or one unit of a product, to matched. `find` is `{ epc, rssi, readCount }`. */
   async markFound(sessionId, find) {
-    const result = await this.#loadResult(sessionId, find.epc);
-    if (result.category !== CATEGORY.MISSING) return;
+    const results = await this.loadResults(sessionId);
+    const isRead = results.some(row => row.epc === find.epc && row.lastReadAt !== null);
+    if (isRead || findItemRow(results, find.epc).category !== CATEGORY.MISSING) return;
     const manualRead = createManualRead(find, this.#clock.getTime());
-    await this.#database.updateResults(sessionId, [applyManualRead(result, manualRead)]);
+    await this.#database.updateResults(sessionId, listChangedRows(results, find.epc, manualRead));
   }
 
   async undoFound(sessionId, epc) {
-    const result = await this.#loadResult(sessionId, epc);
+    const results = await this.loadResults(sessionId);
+    const result = results.find(row => row.epc === epc);
     if (!result.foundManually) return;
     // Marking the item as found ended the list's note on it.
     const entries = result.note ? [[epc, result.note]] : [];
-    await this.#updateResults(sessionId, [applyManualRead(result, NO_READ)], entries);
+    await this.#updateResults(sessionId, listChangedRows(results, epc, NO_READ), entries);
   }
 
   /**
-   * Gives the tags `epcs` one note, or removes their notes if `reason` is `null`. Resolves to the
-   * `NoteChange` that undoes it.
+   * Gives the rows `epcs` one note, or removes their notes if `reason` is `null`. `unitCount` is for
+   * products. Resolves to the `NoteChange` that undoes it.
    */
-  async setNotes(session, { epcs, reason, text }) {
-    const note = reason && createTagNote({ reason, text: cleanText(text) }, this.#clock.getTime());
+  async setNotes(session, { epcs, reason, text, unitCount }) {
+    const fields = { reason, text: cleanText(text), unitCount };
+    const note = reason && createTagNote(fields, this.#clock.getTime());
     const notes = new Map(epcs.map(epc => [epc, note]));
     return this.applyNoteChange({ session, sessionNotes: notes, listNotes: notes });
   }
@@ -109,22 +119,19 @@ export class ResultRepository {
     await forEachInBatches(await this.loadResults(session.id), row => {
       const { epc, category, note } = row;
       if (!sessionNotes.has(epc) || !canHoldNote(category)) return;
-      changedRows.push({ ...row, note: sessionNotes.get(epc) });
+      changedRows.push({ ...row, note: fitNote(sessionNotes.get(epc), row) });
       reverseChange.sessionNotes.set(epc, note);
       reverseChange.listNotes.set(epc, previousListNotes.get(epc) ?? null);
     });
 
-    const entries = changedRows.map(({ epc }) => [epc, listNotes.get(epc)]);
+    const tagRows = changedRows.filter(row => !isProductRow(row));
+    const entries = tagRows.map(({ epc }) => [epc, listNotes.get(epc)]);
     await this.#updateResults(session.id, changedRows, entries);
     return reverseChange;
   }
 
   deleteSession(sessionId) {
     return this.#database.deleteScanSession(sessionId);
-  }
-
-  async #loadResult(sessionId, epc) {
-    return (await this.loadResults(sessionId)).find(result => result.epc === epc);
   }
 
   #updateResults(sessionId, rows, entries) {

@@ -1,20 +1,23 @@
 import { listEarlierSessions } from '../domain/sessionHistory';
 import { CATEGORY } from '../domain/classification';
 import { createFilterPredicate } from '../domain/filter';
+import { createGtinDecoder } from '../domain/gtin';
 import { RECORD_TYPE } from '../domain/records';
+import { countsProducts } from '../domain/tagEncoding';
 import { forEachInBatches } from '../tasks';
 
 /**
  * @typedef {object} PreviousOutcome What the previous session that covered an item found.
- * @property {'missing' | 'read' | 'manual'} kind
- * @property {number} time Of the read, also a carried one, or for a miss of the session's Finish.
+ * @property {'missing' | 'complete' | 'read' | 'manual'} kind A product is complete or missing.
+ * @property {number} time Of the read, also a carried one, or else of the session's Finish.
  */
 
 /** @returns {PreviousOutcome} */
-const getOutcome = ({ category, foundManually, lastReadAt }, { finishedAt, clockShiftMs = 0 }) =>
-  category === CATEGORY.MISSING
-    ? { kind: 'missing', time: finishedAt }
-    : { kind: foundManually ? 'manual' : 'read', time: lastReadAt + clockShiftMs };
+const getOutcome = ({ category, foundManually, lastReadAt }, { finishedAt, clockShiftMs = 0 }) => {
+  if (category === CATEGORY.MISSING) return { kind: 'missing', time: finishedAt };
+  if (category === null) return { kind: 'complete', time: finishedAt };
+  return { kind: foundManually ? 'manual' : 'read', time: lastReadAt + clockShiftMs };
+};
 
 /** Resolves to no rows for results that are neither on this device nor reachable. */
 const loadAvailableResults = async (resultRepository, sessionId, options) => {
@@ -68,13 +71,19 @@ export const loadOtherListNames = async ({ database }, { session, results }, opt
     .getRecords(RECORD_TYPE.STOCK_LIST)
     .filter(({ id }) => id !== session.listId)
     .sort((first, second) => second.lastRefreshedAt - first.lastRefreshedAt);
+  const decodeGtin = createGtinDecoder();
 
-  for (const { name, snapshotId } of otherLists) {
+  for (const { name, snapshotId, importOptions } of otherLists) {
     if (unresolvedEpcs.size === 0) break;
-    const resolveEpc = ({ epc }) => {
-      if (unresolvedEpcs.delete(epc)) listNamesByEpc.set(epc, name);
+    const itemEpcs = new Set();
+    const resolveEpc = epc => {
+      if (!itemEpcs.has(countsProducts(importOptions) ? decodeGtin(epc) : epc)) return;
+      unresolvedEpcs.delete(epc);
+      listNamesByEpc.set(epc, name);
     };
-    await forEachInBatches(await database.readItems(snapshotId, options), resolveEpc, options);
+    const items = await database.readItems(snapshotId, options);
+    await forEachInBatches(items, ({ epc }) => itemEpcs.add(epc), options);
+    await forEachInBatches([...unresolvedEpcs], resolveEpc, options);
   }
   return listNamesByEpc;
 };

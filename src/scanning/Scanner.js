@@ -173,6 +173,10 @@ export class Scanner {
     return this.listRows(sessionId, { category: CATEGORY.MISSING });
   }
 
+  async listReadEpcs(sessionId) {
+    return this.#getTags(sessionId).tagIndex.listReadEpcs();
+  }
+
   /** Moves a missing item to matched. `find` is `{ epc, rssi, readCount }`. */
   async markFound(sessionId, find) {
     const { tagIndex } = this.#getTags(sessionId);
@@ -186,7 +190,7 @@ export class Scanner {
   async undoFound(sessionId, epc) {
     const { tagIndex, journal } = this.#getTags(sessionId);
     if (tagIndex.getRead(epc)?.foundManually) {
-      journal.addRead(createReadTombstone(epc, tagIndex.getEarlierRead(epc)));
+      journal.addRead(createReadTombstone(epc, tagIndex.getTombstone(epc)?.earlierRead));
       tagIndex.deleteItemRead(epc);
     }
     await this.#flushOrThrow();

@@ -1,14 +1,14 @@
-import { getSourceRelation, SOURCE_RELATION } from '../domain/carryOver';
+import { getSourceRelation, OUTCOME, SOURCE_RELATION } from '../domain/carryOver';
 import { CATEGORY } from '../domain/classification';
 import { copyFields, READ_FIELDS } from '../domain/fields';
+import { createFilterPredicate } from '../domain/filter';
+import { isProductRow } from '../domain/products';
 import { getReadPeriod } from '../domain/readPeriod';
 import { getObservationPeriod } from '../domain/sessionHistory';
 import { isNoteExpired, listNoteReasons } from '../domain/tagNotes';
 import { createReadTombstone } from '../domain/tagReads';
 import { forEachInBatches, StepRunner } from '../tasks';
-
-// A source that did not cover a tag has neither.
-const OUTCOME = { MATCHED: 1, MISSED: 2 };
+import { ProductMerger } from './ProductMerger';
 
 /**
  * @typedef {object} MergeSummary
@@ -18,6 +18,7 @@ const OUTCOME = { MATCHED: 1, MISSED: 2 };
  * @property {number} notedCount Items with a note that is newer than their last read.
  * @property {number} removedCount Found items that have left the list.
  * @property {object[]} uncoveredItems Expected items that no source looked for or read.
+ * @property {number} uncoveredCount Their number or, for a barcode list, their units.
  */
 
 const convertToTagRead = ({ result, lastReadAt }) => {
@@ -61,6 +62,7 @@ const getRelation = (finder, source) => {
  */
 export class SourceMerger {
   #tagIndex;
+  #products;
   #sources = [];
   #tags = [];
   #tagsByEpc = new Map();
@@ -71,6 +73,7 @@ export class SourceMerger {
   /** @param {import('./TagIndex').TagIndex} tagIndex The new session's items, without reads. */
   constructor(tagIndex) {
     this.#tagIndex = tagIndex;
+    this.#products = new ProductMerger(tagIndex);
   }
 
   /** `session` must be aligned. */
@@ -78,7 +81,8 @@ export class SourceMerger {
     const source = {
       index: this.#sources.length,
       session,
-      // By the index of a tag.
+      isInFilter: createFilterPredicate(session.filter),
+      // By the index of a tag. It is 0 where the source did not cover the tag.
       outcomes: new Uint8Array(this.#tags.length + results.length),
       relations: new Map(),
     };
@@ -94,6 +98,7 @@ export class SourceMerger {
     const foundTags = [];
     const conflicts = [];
     const uncoveredItems = [];
+    let uncoveredCount = 0;
     let removedCount = 0;
 
     const inspectTag = tag => {
@@ -110,13 +115,21 @@ export class SourceMerger {
       const sources = this.#listLaterMisses(tag);
       if (sources.length > 0) conflicts.push({ tag, sources });
     };
-    const inspectItem = item => {
-      if (!this.#tagsByEpc.has(item.epc) && this.#isExpected(item.epc)) uncoveredItems.push(item);
+    const inspectItem = epc => {
+      if (this.#tagsByEpc.has(epc) || !this.#isExpected(epc)) return;
+      const item = this.#tagIndex.getItem(epc);
+      const { rows, count } = isProductRow(item)
+        ? this.#products.findUncoveredRows(item)
+        : { rows: [item], count: 1 };
+      uncoveredItems.push(...rows);
+      uncoveredCount += count;
     };
 
-    const steps = new StepRunner(3, options);
+    const steps = new StepRunner(4, options);
+    const notedProductTags = await steps.runNext(step => this.#products.resolve(this.#tags, step));
+    this.#notedTags = new Set(notedProductTags);
     await steps.runNext(step => forEachInBatches(this.#tags, inspectTag, step));
-    await steps.runNext(step => forEachInBatches(this.#tagIndex.listItems(), inspectItem, step));
+    await steps.runNext(step => forEachInBatches(this.#tagIndex.listEpcs(), inspectItem, step));
     const isRepeatLikely = await steps.runNext(step => this.#assignConflicts(conflicts, step));
     return {
       readPeriod: getReadPeriod(foundTags),
@@ -125,6 +138,7 @@ export class SourceMerger {
       notedCount: this.#notedTags.size,
       removedCount,
       uncoveredItems,
+      uncoveredCount,
     };
   }
 
@@ -145,7 +159,7 @@ export class SourceMerger {
       }
     };
     await forEachInBatches(this.#tags, addRead, options);
-    return tagReads;
+    return this.#products.addTombstones(tagReads, options);
   }
 
   #isExpected(epc) {
@@ -158,7 +172,7 @@ export class SourceMerger {
       tag = {
         epc,
         index: this.#tags.length,
-        isListed: this.#tagIndex.hasItem(epc),
+        isListed: this.#tagIndex.getItem(epc) !== undefined,
         // The row with the latest read, and that read's time on this phone's clock.
         result: null,
         lastReadAt: -Infinity,
@@ -178,6 +192,11 @@ export class SourceMerger {
     const { category, earlierRead, epc } = result;
     const { outcomes, session } = source;
     const shiftMs = session.clockShiftMs ?? 0;
+    if (isProductRow(result)) {
+      this.#products.addRow(source, result, earlierRead && shiftEarlierRead(earlierRead, shiftMs));
+      return;
+    }
+    if (category === null) return;
     const tag = this.#getTag(epc);
 
     if (category === CATEGORY.MISSING) {
@@ -187,7 +206,8 @@ export class SourceMerger {
     } else if (category !== CATEGORY.UNKNOWN && !tag.isListed) {
       tag.isRemoved = true;
     } else {
-      if (category === CATEGORY.MATCHED) {
+      const isSurplus = category === CATEGORY.EXTRA && source.isInFilter(result);
+      if (category === CATEGORY.MATCHED || isSurplus) {
         outcomes[tag.index] = OUTCOME.MATCHED;
         tag.finder = source;
       }

@@ -1,29 +1,54 @@
 import { classifyTag } from '../domain/classification';
 import { createFilterPredicate } from '../domain/filter';
+import { countsProducts } from '../domain/tagEncoding';
 import { isReadTombstone } from '../domain/tagReads';
+import { forEachInBatches, StepRunner } from '../tasks';
 import { CategoryCounter } from './CategoryCounter';
+import { EpcMatcher } from './EpcMatcher';
+import { ProductMatcher } from './ProductMatcher';
 
 const RECENT_TAG_COUNT = 50;
+
+/**
+ * @typedef {object} Matcher Relates tags to the items of one kind of list.
+ * @property {(item: object) => void} addItem All items are added before the first lookup.
+ * @property {() => string[]} listItemEpcs In source order.
+ * @property {(epc: string) => object | undefined} getItem
+ * @property {(epc: string) => object} getRow The item fields of the result of `epc`.
+ * @property {(item: object) => number} countVacancies How many unread tags would be matched.
+ * @property {(item: object, epc: string) => boolean} isMatched Of a tag that is read.
+ * @property {(item: object, epc: string) => void} [addTag] For items that have several tags.
+ * @property {(item: object, epc: string) => void} [deleteTag]
+ */
 
 /** The items and reads of one session by EPC. Every change takes constant time. */
 export class TagIndex {
   counter = new CategoryCounter();
-  #itemsByEpc = new Map();
+  /** @type {Matcher} */
+  matcher;
+  isInFilter;
   #readsByEpc = new Map();
-  #earlierReadsByEpc = new Map();
-  #unknownEpcs = [];
+  #tombstonesByEpc = new Map();
+  #unlistedEpcs = new Set();
   #recentEpcs = [];
-  #isInFilter;
 
-  /** @param {import('../domain/filter').Filter} filter */
-  constructor(filter) {
-    this.#isInFilter = createFilterPredicate(filter);
+  constructor(session) {
+    this.isInFilter = createFilterPredicate(session.filter);
+    this.matcher = new (countsProducts(session) ? ProductMatcher : EpcMatcher)(this.isInFilter);
   }
 
-  /** All items must be added before the first read. */
-  addItem(item) {
-    this.#itemsByEpc.set(item.epc, item);
-    this.counter.addCount(this.#classifyItem(item, false), item, 1);
+  /** Resolves to an index of `items` without reads, for the `filter` and `tagEncoding` of `session`. */
+  static async create(session, items, options) {
+    const tagIndex = new TagIndex(session);
+    const { counter, matcher } = tagIndex;
+    const countItem = epc => {
+      const item = matcher.getItem(epc);
+      counter.addCount(tagIndex.#classifyTag(item, epc, false), item, matcher.countVacancies(item));
+    };
+    const steps = new StepRunner(2, options);
+    await steps.runNext(step => forEachInBatches(items, item => matcher.addItem(item), step));
+    await steps.runNext(step => forEachInBatches(matcher.listItemEpcs(), countItem, step));
+    return tagIndex;
   }
 
   /** Stores a read that has just happened. A repeat read changes neither counts nor order. */
@@ -35,7 +60,7 @@ export class TagIndex {
   /** Stores the past read or the tombstone of a tag that has none yet, in any order. */
   restoreRead(tagRead) {
     if (isReadTombstone(tagRead)) {
-      this.#earlierReadsByEpc.set(tagRead.epc, tagRead.earlierRead);
+      this.#tombstonesByEpc.set(tagRead.epc, tagRead);
       return;
     }
     const isNewer = epc => this.getRead(epc).firstSeen >= tagRead.firstSeen;
@@ -44,43 +69,41 @@ export class TagIndex {
     this.#readsByEpc.set(tagRead.epc, tagRead);
   }
 
-  /** `epc` must belong to an item that has a read. */
+  /** `epc` must belong to an item and have a read. */
   deleteItemRead(epc) {
+    const item = this.getItem(epc);
     this.#readsByEpc.delete(epc);
+    this.#unlistedEpcs.delete(epc);
     this.#recentEpcs = this.#recentEpcs.filter(recentEpc => recentEpc !== epc);
-    this.#moveCount(epc, -1);
-  }
-
-  hasItem(epc) {
-    return this.#itemsByEpc.has(epc);
+    this.matcher.deleteTag?.(item, epc);
+    this.#moveCount(item, -1);
   }
 
   getItem(epc) {
-    return this.#itemsByEpc.get(epc);
+    return this.matcher.getItem(epc);
   }
 
   getRead(epc) {
     return this.#readsByEpc.get(epc);
   }
 
-  /** @returns {?import('../domain/records').EarlierRead} */
-  getEarlierRead(epc) {
-    return this.#earlierReadsByEpc.get(epc) ?? null;
+  /** Returns what the sources left for an unread tag or a product, if anything. */
+  getTombstone(epc) {
+    return this.#tombstonesByEpc.get(epc);
   }
 
   /** Returns the category of `epc`, or `null` for an unread tag that the check does not expect. */
   getCategory(epc) {
-    return this.#classifyItem(this.getItem(epc), this.#readsByEpc.has(epc));
+    return this.#classifyTag(this.getItem(epc), epc, this.#readsByEpc.has(epc));
   }
 
-  /** In source order. */
-  listItems() {
-    return [...this.#itemsByEpc.values()];
+  /** Returns the EPC of each item in source order, and then of each other tag that was read. */
+  listEpcs() {
+    return this.matcher.listItemEpcs().concat([...this.#unlistedEpcs]);
   }
 
-  /** Returns the EPCs that were read and belong to no item. */
-  listUnknownEpcs() {
-    return [...this.#unknownEpcs];
+  listReadEpcs() {
+    return [...this.#readsByEpc.keys()];
   }
 
   /** Returns the distinct EPCs that were found last, newest first. */
@@ -89,21 +112,27 @@ export class TagIndex {
   }
 
   #addTag(epc, recentIndex) {
-    this.#moveCount(epc, 1);
-    if (!this.hasItem(epc)) this.#unknownEpcs.push(epc);
+    const item = this.getItem(epc);
+    this.#moveCount(item, 1);
+    if (item) this.matcher.addTag?.(item, epc);
+    if (item?.epc !== epc) this.#unlistedEpcs.add(epc);
     this.#recentEpcs.splice(recentIndex, 0, epc);
     if (this.#recentEpcs.length > RECENT_TAG_COUNT) this.#recentEpcs.pop();
   }
 
-  #classifyItem(item, isRead) {
+  #classifyTag(item, epc, isRead) {
     const isListed = item !== undefined;
-    return classifyTag({ isListed, isInFilter: isListed && this.#isInFilter(item), isRead });
+    const isExpected =
+      isListed &&
+      (isRead ? this.matcher.isMatched(item, epc) : this.matcher.countVacancies(item) > 0);
+    return classifyTag({ isListed, isExpected, isRead });
   }
 
-  // Moves `delta` from the category that the tag has when unread to the one that it has when read.
-  #moveCount(epc, delta) {
-    const item = this.getItem(epc);
-    this.counter.addCount(this.#classifyItem(item, false), item, -delta);
-    this.counter.addCount(this.#classifyItem(item, true), item, delta);
+  // Moves `delta` from the category of an unread tag of `item` to the one that a read adds to.
+  #moveCount(item, delta) {
+    const isListed = item !== undefined;
+    const isExpected = isListed && this.matcher.countVacancies(item) > 0;
+    this.counter.addCount(classifyTag({ isListed, isExpected, isRead: false }), item, -delta);
+    this.counter.addCount(classifyTag({ isListed, isExpected, isRead: true }), item, delta);
   }
 }

@@ -9,8 +9,7 @@ import { SourceMerger } from './SourceMerger';
  * @typedef {object} CarryOverReview What the user must know before a Recount or Combine starts. It
  *   also has the counts, `isRepeatLikely` and `readPeriod` of a `MergeSummary`.
  * @property {import('../domain/records').ScanSession} session The draft.
- * @property {number} uncoveredCount
- * @property {string[]} uncoveredNames The locations, or else groups, that hold those items.
+ * @property {string[]} uncoveredNames The locations, or else groups, of the uncovered items.
  * @property {boolean} isStale The oldest read is over a day old.
  * @property {boolean} isSuperseded A later session covers the same items.
  */
@@ -38,17 +37,16 @@ const listUncoveredNames = (items, { filter, sourceSessions }) => {
 
 /** @returns {?CarryOverReview} `null` if there is nothing to tell or ask. */
 const buildReview = ({ uncoveredItems, ...summary }, session, finishedSessions) => {
-  const { readPeriod, missedCount, notedCount, removedCount } = summary;
+  const { readPeriod, missedCount, notedCount, removedCount, uncoveredCount } = summary;
   const hasReads = readPeriod !== null;
   const isStale = hasReads && isReadStale(readPeriod.firstReadAt, session.startedAt);
   const isSuperseded =
     hasReads && Boolean(findSupersedingSession({ ...session, readPeriod }, finishedSessions));
-  const uncoveredCount = uncoveredItems.length;
   const itemCount = missedCount + notedCount + removedCount + uncoveredCount;
   if (itemCount === 0 && !isStale && !isSuperseded) return null;
 
   const uncoveredNames = listUncoveredNames(uncoveredItems, session);
-  return { ...summary, session, uncoveredCount, uncoveredNames, isStale, isSuperseded };
+  return { ...summary, session, uncoveredNames, isStale, isSuperseded };
 };
 
 /**

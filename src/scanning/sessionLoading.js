@@ -1,7 +1,6 @@
 import { v4 as createUuid } from 'uuid';
 
 import { AppError } from '../domain/AppError';
-import { getExpectedCount } from '../domain/classification';
 import { getSharedFilter } from '../domain/filter';
 import { RECORD_TYPE, SESSION_STATUS } from '../domain/records';
 import { isScanning } from '../domain/sessions';
@@ -10,14 +9,6 @@ import { carrySourcesOver, getSourceSessions } from './carrySourcesOver';
 import { TagIndex } from './TagIndex';
 
 const CARRIED_READS_PER_WRITE = 2000;
-
-/** Takes two of `steps`. */
-const indexItems = async (database, { snapshotId, filter }, steps) => {
-  const items = await steps.runNext(step => database.readItems(snapshotId, step));
-  const tagIndex = new TagIndex(filter);
-  await steps.runNext(step => forEachInBatches(items, item => tagIndex.addItem(item), step));
-  return tagIndex;
-};
 
 const restoreReads = (tagIndex, tagReads, options) =>
   forEachInBatches(tagReads, read => tagIndex.restoreRead(read), options);
@@ -38,8 +29,12 @@ export const buildDraft = async ({ clock, database, resultRepository }, request,
   if (!list) throw new AppError('scan_list_deleted', `List ${listId} does not exist`);
 
   const steps = new StepRunner(4, options);
-  const tagIndex = await indexItems(database, { snapshotId: list.snapshotId, filter }, steps);
-  if (getExpectedCount(tagIndex.counter.getCounts()) === 0) {
+  const { tagEncoding } = list.importOptions;
+  const items = await steps.runNext(step => database.readItems(list.snapshotId, step));
+  const tagIndex = await steps.runNext(step =>
+    TagIndex.create({ filter, tagEncoding }, items, step)
+  );
+  if (!items.some(tagIndex.isInFilter)) {
     const message = `No item of list ${listId} matches filter ${JSON.stringify(filter)}`;
     throw new AppError('scan_filter_empty', message, { details: { listId } });
   }
@@ -50,7 +45,7 @@ export const buildDraft = async ({ clock, database, resultRepository }, request,
     listName: list.name,
     listVersion: list.version,
     snapshotId: list.snapshotId,
-    tagEncoding: list.importOptions.tagEncoding,
+    tagEncoding,
     skippedRowCount: list.skippedRowCount,
     filter,
     status: SESSION_STATUS.DRAFT,
@@ -100,7 +95,8 @@ export const restoreSession = session => ({
 /** Rebuilds the tags of the stored `session` from its item snapshot and journal. */
 export const loadSessionTags = async (database, session, options) => {
   const steps = new StepRunner(4, options);
-  const tagIndex = await indexItems(database, session, steps);
+  const items = await steps.runNext(step => database.readItems(session.snapshotId, step));
+  const tagIndex = await steps.runNext(step => TagIndex.create(session, items, step));
   const journal = await steps.runNext(step => database.openJournal(session.id, step));
   await steps.runNext(step => restoreReads(tagIndex, journal.listStoredReads(), step));
   return { tagIndex, journal };

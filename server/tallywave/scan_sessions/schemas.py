@@ -1,8 +1,8 @@
 from itertools import pairwise
-from typing import Annotated, Literal, Self
+from typing import Annotated, Literal, NotRequired, Self
 from uuid import UUID
 
-from pydantic import Field, model_validator
+from pydantic import Field, StringConstraints, model_validator
 from typing_extensions import TypedDict
 
 from tallywave import limits
@@ -22,6 +22,7 @@ from tallywave.sync.schemas import (
 from tallywave.tag_notes.schemas import Note
 
 Category = Literal["matched", "missing", "extra", "unknown"]
+Gtin = Annotated[str, StringConstraints(pattern=r"^[0-9]{14}$")]
 Rssi = Annotated[int, Field(ge=-32768, le=32767)]
 
 
@@ -33,16 +34,23 @@ class EarlierRead(TypedDict):
     foundManually: bool
 
 
+class ResultNote(Note):
+    """A note on a product explains a number of its missing units."""
+
+    unitCount: NotRequired[UnitCount]
+
+
 class ResultColumns(OptionalItemColumns):
     epc: Column[ReadEpc]
     stock_code: OptionalColumn[CellText] = None
     qty: OptionalColumn[UnitCount] = None
-    category: Column[Category]
+    gtin: OptionalColumn[Gtin] = None
+    category: OptionalColumn[Category] = None
     read_count: OptionalColumn[Count] = None
     last_rssi: OptionalColumn[Rssi] = None
     last_read_at: OptionalColumn[EpochMilliseconds] = None
     found_manually: OptionalColumn[bool] = None
-    note: OptionalColumn[Note] = None
+    note: OptionalColumn[ResultNote] = None
     earlier_read: OptionalColumn[EarlierRead] = None
 
 

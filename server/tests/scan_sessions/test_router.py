@@ -44,6 +44,19 @@ def test_results_keep_their_values_and_order(phone):
     assert phone.download_results(scan_session) == rows
 
 
+def test_results_keep_the_rows_of_products(phone):
+    product = {"epc": "09521234000006", "gtin": "09521234000006", "stockCode": "TS-1"}
+    note = build_note() | {"unitCount": 2}
+    rows = [
+        product | {"category": "missing", "qty": 3 * limits.MAX_QTY, "note": note},
+        product | {"qty": 0},
+    ]
+
+    scan_session = phone.upload_session(rows, tagEncoding="barcode")
+
+    assert phone.download_results(scan_session) == rows
+
+
 def test_session_without_results_needs_no_chunk(phone):
     assert phone.put_session(build_session([])).json() == {"nextOffset": None}
 

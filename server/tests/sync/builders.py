@@ -89,7 +89,7 @@ def build_refresh(stock_list, **overrides):
 
 
 def build_session(rows, **overrides):
-    categories = [row["category"] for row in rows]
+    categories = [row.get("category") for row in rows]
     return {
         "id": str(uuid4()),
         "listId": str(uuid4()),
