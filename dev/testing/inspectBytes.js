@@ -11,12 +11,13 @@ import {
 
 const summarizeIssue = ({ rowNumber, reason }) => ({ rowNumber, reason });
 
-const describeRefusal = error => {
+export const describeRefusal = error => {
   if (!(error instanceof AppError)) throw error;
   return { error: error.code, message: error.message };
 };
 
-const importBytes = async (bytes, manualMapping) => {
+/** Resolves to the `table`, `choices` and `result` of an import. `overrides` replace the guesses. */
+export const validateBytes = async (bytes, { mapping: manualMapping = {}, ...overrides }) => {
   const table = findDefaultTable(await readSheets(bytes));
   const headers = listHeaders(table);
   const unknownHeader = Object.values(manualMapping).find(header => !headers.includes(header));
@@ -24,12 +25,17 @@ const importBytes = async (bytes, manualMapping) => {
     throw new AppError('header_not_found', `"${unknownHeader}" is not in: ${headers.join(', ')}`);
   }
 
-  const mapping = { ...guessMapping(headers), ...manualMapping };
-  const result = await validateTable(table, { mapping });
+  const choices = { ...overrides, mapping: { ...guessMapping(headers), ...manualMapping } };
+  const result = await validateTable(table, choices);
   checkHasItems(result);
+  return { table, choices, result };
+};
+
+const importBytes = async (bytes, mapping) => {
+  const { table, choices, result } = await validateBytes(bytes, { mapping });
   return {
     ...(table.sheet.name && { sheetName: table.sheet.name }),
-    mapping,
+    mapping: choices.mapping,
     amountUnits: result.amountUnits,
     items: result.items,
     invalidRows: result.invalidRows.map(summarizeIssue),
