@@ -34,7 +34,7 @@ class EarlierRead(TypedDict):
     foundManually: bool
 
 
-class ResultNote(Note):
+class ResultNote(Note, TypedDict):
     """A note on a product explains a number of its missing units."""
 
     unitCount: NotRequired[UnitCount]
