@@ -20,6 +20,7 @@ export const createReaderStub = () => {
     startInventory: jest.fn(async () => {}),
     stopInventory: jest.fn(async () => {}),
     startTagSearch: jest.fn(async () => {}),
+    startProductSearch: jest.fn(async () => {}),
     setPower: jest.fn(async () => {}),
     isTriggerPressed: () => false,
     waitForConnection: async () => true,

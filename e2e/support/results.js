@@ -19,7 +19,7 @@ const shareFile = async (page, buttonName) => {
 
 /** Opens the most recent session from Home, and waits for its rows to load. */
 export const openLatestResults = async page => {
-  await getButton(page, /(missing|All found)$/)
+  await getButton(page, /(missing|extra|All found)$/)
     .first()
     .click();
   await getButton(page, 'Export CSV').waitFor();
@@ -39,6 +39,10 @@ export const expectResultCounts = async (page, counts) => {
 /** Returns the tag rows of the open tab, or only those that contain `text`. */
 export const getResultRows = (page, text) =>
   page.getByTestId('result-row').filter({ visible: true, hasText: text });
+
+/** Returns the rows of By product, or only those that contain `text`. */
+export const getProductRows = (page, text) =>
+  page.getByTestId('product-row').filter({ visible: true, hasText: text });
 
 /** Gives the row that contains `text` the note `reasonLabel`, such as "At repair". */
 export const noteResult = async (page, text, reasonLabel) => {

@@ -1,16 +1,16 @@
 import { openDatabase } from '../../src/database';
-import { classifyTag, countCategories } from '../../src/domain/classification';
-import { buildEmptyRow, ITEM_FIELDS } from '../../src/domain/fields';
-import { createFilterPredicate, WHOLE_FILE_FILTER } from '../../src/domain/filter';
+import { countCategories } from '../../src/domain/classification';
+import { WHOLE_FILE_FILTER } from '../../src/domain/filter';
 import { SESSION_STATUS } from '../../src/domain/records';
+import { addInventoryRead } from '../../src/domain/tagReads';
+import { buildResults } from '../../src/scanning/buildResults';
+import { TagIndex } from '../../src/scanning/TagIndex';
 import { createMemoryStorage } from '../../dev/standIns/memoryStorage';
-import { buildResult, buildScanSession, buildStockList } from '../../dev/testing/builders';
+import { buildScanSession, buildStockList } from '../../dev/testing/builders';
 import { appendReads } from '../../dev/testing/databaseFixture';
 import { getHeading } from './app';
 
 const CHECK_DURATION_MS = 360000;
-const NO_READ = { readCount: 0, lastRssi: null, lastReadAt: null };
-const UNKNOWN_FIELDS = buildEmptyRow(ITEM_FIELDS);
 
 const buildSession = (list, { filter = WHOLE_FILE_FILTER, ageMs = 0, sourceSessions = [] }) =>
   buildScanSession({
@@ -29,20 +29,13 @@ const buildSession = (list, { filter = WHOLE_FILE_FILTER, ageMs = 0, sourceSessi
     })),
   });
 
-const classifyReads = (items, readEpcs, { filter, finishedAt }) => {
-  const isInFilter = createFilterPredicate(filter);
-  const unlistedEpcs = new Set(readEpcs);
-  const itemResults = items.map(item => {
-    const isRead = unlistedEpcs.delete(item.epc);
-    const category = classifyTag({ isListed: true, isExpected: isInFilter(item), isRead });
-    return buildResult({ ...item, category, ...(isRead ? { lastReadAt: finishedAt } : NO_READ) });
-  });
-  return [
-    ...itemResults.filter(result => result.category),
-    ...[...unlistedEpcs].map(epc =>
-      buildResult({ ...UNKNOWN_FIELDS, epc, category: 'unknown', lastReadAt: finishedAt })
-    ),
-  ];
+const buildReads = (epcs, readAt) =>
+  epcs.map(epc => addInventoryRead(undefined, { epc, rssi: -50 }, readAt));
+
+const classifyReads = async (database, session, tagReads) => {
+  const tagIndex = await TagIndex.create(session, await database.readItems(session.snapshotId));
+  tagReads.forEach(tagRead => tagIndex.setRead(tagRead));
+  return buildResults(tagIndex, new Map());
 };
 
 export const createSeeder = database => ({
@@ -55,26 +48,25 @@ export const createSeeder = database => ({
 
   addFinishedCheck: async (list, readEpcs, options = {}) => {
     const session = buildSession(list, options);
-    const items = await database.readItems(list.snapshotId);
-    return database.finishScanSession(session, classifyReads(items, readEpcs, session));
+    const results = await classifyReads(
+      database,
+      session,
+      buildReads(readEpcs, session.finishedAt)
+    );
+    return database.finishScanSession(session, results);
   },
 
   addPausedCheck: async (list, readEpcs, options = {}) => {
     const check = buildSession(list, options);
-    const items = await database.readItems(list.snapshotId);
+    const tagReads = buildReads(readEpcs, Date.now());
     const session = {
       ...check,
-      counts: countCategories(classifyReads(items, readEpcs, check)),
+      counts: countCategories(await classifyReads(database, check, tagReads)),
       status: SESSION_STATUS.PAUSED,
       finishedAt: null,
     };
-    const read = { firstSeen: Date.now(), lastReadAt: Date.now(), lastRssi: -50, readCount: 1 };
     await database.saveOpenSession(session);
-    await appendReads(
-      await database.openJournal(session.id),
-      readEpcs.map(epc => ({ ...read, epc, foundManually: false })),
-      session
-    );
+    await appendReads(await database.openJournal(session.id), tagReads, session);
   },
 });
 

@@ -44,14 +44,14 @@ export const createFilterPredicate = ({ group, location }) => {
  *
  * @returns {{ value: string, itemCount: number }[]}
  */
-export const listFilterValues = (items, field) => {
+export const listFilterValues = (items, field, countItem = () => 1) => {
   const getKey = createTextNormalizer();
   const entriesByKey = new Map();
   for (const item of items) {
     const key = getKey(item[field]);
     const entry = entriesByKey.get(key);
-    if (entry) entry.itemCount += 1;
-    else entriesByKey.set(key, { value: item[field] ?? '', itemCount: 1 });
+    if (entry) entry.itemCount += countItem(item);
+    else entriesByKey.set(key, { value: item[field] ?? '', itemCount: countItem(item) });
   }
 
   const collator = new Intl.Collator('en', { numeric: true });

@@ -6,3 +6,14 @@ export const TAG_ENCODING = { HEX: 'hex', NUMBER: 'number', TEXT: 'text', BARCOD
  * such a list has a GTIN-14 in `epc` and its expected units in `qty`, and a GTIN can repeat.
  */
 export const countsProducts = ({ tagEncoding }) => tagEncoding === TAG_ENCODING.BARCODE;
+
+/** Returns the i18next context that selects the wording for products, where a string has one. */
+export const getTextContext = options => (countsProducts(options) ? 'product' : undefined);
+
+/** Returns a function that gives what an item adds to the expected count of a check. */
+export const createItemCounter = options => (countsProducts(options) ? item => item.qty : () => 1);
+
+export const countExpected = (items, options) => {
+  const countItem = createItemCounter(options);
+  return items.reduce((sum, item) => sum + countItem(item), 0);
+};

@@ -1,5 +1,6 @@
 import { CATEGORIES, CATEGORY, getExpectedCount, getFoundPercent } from '../domain/classification';
 import { shiftReadPeriod } from '../domain/readPeriod';
+import { countsProducts, getTextContext } from '../domain/tagEncoding';
 import { formatAuditLabel } from '../localization';
 import { LIGHT_COLORS } from '../theme/colors';
 import { buildHeaderCell, getRowHeight, LABEL_STYLE, NUMBER_STYLE, TEXT_STYLE } from './cellStyles';
@@ -34,13 +35,13 @@ const buildCountRow = ({ title, titleStyle, tagCount, unitCount, explanation }) 
   { ...TEXT_STYLE, ...MUTED_STYLE, value: explanation },
 ];
 
-const buildCategoryRow = (category, { counts, units }, t) =>
+const buildCategoryRow = (category, { counts, units }, t, context) =>
   buildCountRow({
     title: t(`common:category.${category}`),
     titleStyle: { fontWeight: 'bold', textColor: LIGHT_COLORS[category] },
     tagCount: counts[category],
-    unitCount: category === CATEGORY.UNKNOWN ? null : units[category],
-    explanation: t(`results:explanations.${category}`),
+    unitCount: units && category !== CATEGORY.UNKNOWN ? units[category] : null,
+    explanation: t(`results:explanations.${category}`, { context }),
   });
 
 const formatPeriod = ({ firstReadAt, lastReadAt }) =>
@@ -54,7 +55,9 @@ const formatPeriod = ({ firstReadAt, lastReadAt }) =>
  * @param {import('../queries/resultTotals').ResultTotals} report.totals
  */
 export const buildSummarySheet = ({ session, totals, t }) => {
-  const { counts, units, unexplainedCount, manualFindCount } = totals;
+  const { counts, unexplainedCount, manualFindCount } = totals;
+  // The counts of a barcode list are units already.
+  const units = countsProducts(session) ? null : totals.units;
   const getText = key => t(`results:report.summary.${key}`);
   const readPeriod = shiftReadPeriod(totals.readPeriod, session.clockShiftMs);
   const formatSource = ({ finishedAt, filter }) =>
@@ -89,16 +92,18 @@ export const buildSummarySheet = ({ session, totals, t }) => {
       [],
       [
         buildHeaderCell(getText('category'), TEXT_STYLE),
-        buildHeaderCell(getText('tags'), NUMBER_STYLE),
-        buildHeaderCell(getText('units'), NUMBER_STYLE),
+        buildHeaderCell(getText(units ? 'tags' : 'units'), NUMBER_STYLE),
+        buildHeaderCell(units && getText('units'), NUMBER_STYLE),
         buildHeaderCell(null, TEXT_STYLE),
       ],
       buildCountRow({
         title: getText('expected'),
         tagCount: expectedCount,
-        unitCount: getExpectedCount(units),
+        unitCount: units && getExpectedCount(units),
       }),
-      ...CATEGORIES.map(category => buildCategoryRow(category, totals, t)),
+      ...CATEGORIES.map(category =>
+        buildCategoryRow(category, { counts, units }, t, getTextContext(session))
+      ),
       [],
       buildCountRow({ title: getText('explained'), tagCount: counts.missing - unexplainedCount }),
       buildCountRow({ title: getText('unexplained'), tagCount: unexplainedCount }),

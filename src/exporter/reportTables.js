@@ -2,6 +2,9 @@ import { lightFormat } from 'date-fns/lightFormat';
 
 import { CATEGORY } from '../domain/classification';
 import { FIELD_TYPE, ITEM_FIELDS } from '../domain/fields';
+import { formatGtin } from '../domain/gtin';
+import { countsProducts } from '../domain/tagEncoding';
+import { getNotedCount } from '../domain/tagNotes';
 import { LIGHT_COLORS } from '../theme/colors';
 import { NUMBER_STYLE, TEXT_STYLE } from './cellStyles';
 
@@ -45,8 +48,24 @@ export const listStockCodeColumns = t => {
   ];
 };
 
+const buildBarcodeColumn = t =>
+  createColumnBuilders(t).buildTextColumn('gtin', 18, ({ gtin }) => gtin && formatGtin(gtin));
+
+/** Returns the columns of the sheet by product, whose records are product counts. */
+export const listProductColumns = t => {
+  const { buildTextColumn, buildNumberColumn } = createColumnBuilders(t);
+  return [
+    buildTextColumn('stockCode', 18),
+    buildTextColumn('name', 34),
+    buildBarcodeColumn(t),
+    buildNumberColumn('expectedCount'),
+    buildNumberColumn('countedCount'),
+    buildNumberColumn('difference'),
+  ];
+};
+
 /** Returns the columns of the sheet of `category`, whose records are session results. */
-export const listCategoryColumns = (category, t) => {
+export const listCategoryColumns = (category, session, t) => {
   const { buildTextColumn, buildNumberColumn } = createColumnBuilders(t);
   const reasonLabels = t('results:notes.reasons', { returnObjects: true });
   const yesLabel = t('results:report.yes');
@@ -55,10 +74,15 @@ export const listCategoryColumns = (category, t) => {
     ({ name, type, columnWidth }) =>
       type === FIELD_TYPE.QUANTITY ? buildNumberColumn(name) : buildTextColumn(name, columnWidth)
   );
+  const isProductCheck = countsProducts(session);
+  const hasProductRows = isProductCheck && category === CATEGORY.MISSING;
+  const identifiers = [isProductCheck && buildBarcodeColumn(t), !hasProductRows && epc].filter(
+    Boolean
+  );
   // People read the EPC least, so it follows the other text.
   const item = [
     ...otherColumns.filter(({ style }) => style === TEXT_STYLE),
-    epc,
+    ...identifiers,
     ...otherColumns.filter(({ style }) => style !== TEXT_STYLE),
   ];
   const reads = [buildNumberColumn('readCount'), buildNumberColumn('lastRssi')];
@@ -67,6 +91,7 @@ export const listCategoryColumns = (category, t) => {
   );
   const notes = [
     buildTextColumn('noteReason', 18, ({ note }) => note && reasonLabels[note.reason]),
+    ...(hasProductRows ? [buildNumberColumn('notedCount', row => getNotedCount(row) || null)] : []),
     buildTextColumn('noteText', 30, ({ note }) => note && note.text),
     buildTextColumn('notedAt', 18, ({ note }) => note && formatReportTime(note.notedAt)),
   ];
@@ -75,6 +100,6 @@ export const listCategoryColumns = (category, t) => {
     [CATEGORY.MATCHED]: [...item, ...reads, manualFind],
     [CATEGORY.MISSING]: [...item, ...notes],
     [CATEGORY.EXTRA]: [...item, ...reads, manualFind],
-    [CATEGORY.UNKNOWN]: [epc, ...reads, ...notes],
+    [CATEGORY.UNKNOWN]: [...identifiers, ...reads, ...notes],
   }[category];
 };

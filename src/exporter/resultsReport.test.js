@@ -237,3 +237,29 @@ describe('the tables', () => {
     ]);
   });
 });
+
+describe('a check of a barcode list', () => {
+  const gtin = '00036000291452';
+  const note = { reason: NOTE_REASON.SOLD, text: null, notedAt: TEST_TIME, unitCount: 1 };
+  const results = [buildMissing({ epc: gtin, gtin, qty: 3, note }), buildResult({ gtin })];
+  const options = { session: buildScanSession({ tagEncoding: 'barcode' }) };
+
+  it.each([
+    ['By product', { Barcode: '036000291452', Expected: 4, Counted: 1, Difference: -3 }],
+    ['Missing', { Barcode: '036000291452', Quantity: 3, 'Units noted': 1 }],
+  ])('gives the units of a product under %s', async (sheetName, expectedRecord) => {
+    const { Sheets } = await writeReport(results, options);
+
+    expect(utils.sheet_to_json(Sheets[sheetName])).toMatchObject([expectedRecord]);
+  });
+
+  it('counts units on the summary', async () => {
+    expect(await readSummaryRows(results, options)).toEqual(
+      expect.arrayContaining([
+        ['Result', 'Units'],
+        ['Expected', 4],
+        ['Missing, unexplained', 2],
+      ])
+    );
+  });
+});

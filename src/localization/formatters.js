@@ -54,6 +54,12 @@ export const createFormatters = ({ i18n, language, clock }) => {
     formatFilterValue: value => formatFilterValue(value, t),
     formatNumber: value => formatNumber(value, language),
 
+    /** "3,214 items" or "480 products" */
+    formatListSize: ({ rowCount, productTotals }) =>
+      productTotals
+        ? t('productCount', { count: productTotals.productCount })
+        : t('itemCount', { count: rowCount }),
+
     /** "$58,701.70" or "45.01 g" */
     formatAmount: (amount, unit) => localizeDigits(formatAmount(amount, unit), language),
 

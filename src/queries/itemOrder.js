@@ -8,8 +8,8 @@ const getSortKey = text =>
   (text ?? '').toLowerCase().replace(/\d+/g, digits => digits.padStart(NUMBER_WIDTH, '0'));
 
 /**
- * Returns a copy of `items`, sorted by one text field and then by EPC. The EPC is unique, so the
- * order never depends on the order of the input.
+ * Returns a copy of `items`, sorted by one text field and then by EPC. The EPC of a result is unique,
+ * so their order never depends on the order of the input.
  *
  * @param {{ field: string, isDescending: boolean }} order
  */

@@ -3,6 +3,9 @@ import { isProductRow } from '../domain/products';
 import { forEachInBatches, StepRunner } from '../tasks';
 import { compareText, sortInBatches } from './sorting';
 
+/** The field by which the view of products groups results. */
+export const PRODUCT_FIELD = 'gtin';
+
 /**
  * @typedef {object} ProductCount A product row, with its units.
  * @property {number} expectedCount

@@ -1,5 +1,6 @@
 import { buildEpc, buildItem, buildResult } from '../../dev/testing/builders';
 import { setUpFinishedSessions } from '../../dev/testing/finishedSessions';
+import { BARCODE_LIST_FIELDS, buildProduct, listTags } from '../../dev/testing/products';
 import { CATEGORY } from '../domain/classification';
 import { loadOtherListNames, loadPreviousOutcomes } from './resultHints';
 
@@ -68,6 +69,14 @@ describe('loadOtherListNames', () => {
     const names = await loadNames(context, [buildEpc(50), buildEpc(51)]);
 
     expect(names).toEqual([[buildEpc(50), 'Silver stock']]);
+  });
+
+  it("names a barcode list that has the tag's product", async () => {
+    const context = await setUpFinishedSessions();
+    await context.createList([buildProduct(1, 0)], BARCODE_LIST_FIELDS);
+    const [epc] = listTags(1, 1);
+
+    expect(await loadNames(context, [epc])).toEqual([[epc, 'Clothing']]);
   });
 
   it('prefers the most recently refreshed of two lists', async () => {

@@ -2,6 +2,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { isWholeFile, WHOLE_FILE_FILTER } from '../../domain/filter';
+import { countsProducts, getTextContext } from '../../domain/tagEncoding';
 import { useSearch } from '../../hooks';
 import {
   Banner,
@@ -18,7 +19,12 @@ import { ColumnHeader } from './ColumnHeader';
 import { ItemRow } from './ItemRow';
 import { useSortedItems } from './useSortedItems';
 
-const renderItem = item => <ItemRow item={item} />;
+const TAG_ROW_PROPS = { renderRow: item => <ItemRow item={item} /> };
+const PRODUCT_ROW_PROPS = {
+  renderRow: item => <ItemRow item={{ ...item, gtin: item.epc }} />,
+  // A product can have several rows.
+  getRowKey: (item, index) => `${item.epc}:${index}`,
+};
 
 // A refresh can remove the last item of the selected group or location.
 const EmptyFilterState = ({ onClear }) => {
@@ -49,6 +55,7 @@ export const ItemBrowser = ({
   const [order, setOrder] = useState(null);
   const { sortedItems, isSorting } = useSortedItems(filteredItems, order);
   const { rows, isSearching } = useSearch(sortedItems, query);
+  const { importOptions } = list;
   const hasQuery = query.trim() !== '';
 
   const changeQuery = text => {
@@ -79,15 +86,24 @@ export const ItemBrowser = ({
 
   return (
     <>
-      <SearchField value={query} onChangeText={changeQuery} placeholder={t('searchPlaceholder')} />
+      <SearchField
+        value={query}
+        onChangeText={changeQuery}
+        placeholder={t('searchPlaceholder', { context: getTextContext(importOptions) })}
+      />
       <ItemTable
         ref={tableRef}
         isStriped
         rows={rows}
-        renderRow={renderItem}
+        {...(countsProducts(importOptions) ? PRODUCT_ROW_PROPS : TAG_ROW_PROPS)}
         header={
           <>
-            <FilterChips items={items} filter={filter} onChange={onChangeFilter} />
+            <FilterChips
+              items={items}
+              importOptions={importOptions}
+              filter={filter}
+              onChange={onChangeFilter}
+            />
             {hasQuery ? null : notices}
           </>
         }

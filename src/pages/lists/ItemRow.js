@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { isProductRow } from '../../domain/products';
 import { useIsNarrowScreen } from '../../hooks';
 import { ROW_LAYOUT } from '../../theme';
 import { ItemSummary, Typography } from '../../widgets';
@@ -8,7 +9,8 @@ import { ItemSummary, Typography } from '../../widgets';
 export const ItemRow = ({ item }) => {
   const { t } = useTranslation('lists');
   const isNarrowScreen = useIsNarrowScreen();
-  const quantityText = item.qty === 1 ? null : t('quantity', { qty: item.qty });
+  const quantityText =
+    item.qty === 1 && !isProductRow(item) ? null : t('quantity', { qty: item.qty });
 
   if (isNarrowScreen) {
     const detail = [quantityText, item.group, item.location].filter(Boolean).join(' · ');

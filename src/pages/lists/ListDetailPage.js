@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { createFilterPredicate, WHOLE_FILE_FILTER } from '../../domain/filter';
+import { countExpected, getTextContext } from '../../domain/tagEncoding';
 import { useAsyncData, useDisclosure, useServices } from '../../hooks';
 import { ROUTE } from '../../navigation/routes';
 import { selectStockList } from '../../selectors/recordSelectors';
@@ -55,6 +56,12 @@ const ListDetail = ({ list }) => {
     [items, filter]
   );
 
+  const { importOptions, productTotals, rowCount } = list;
+  const expectedCount = useMemo(
+    () => filteredItems && countExpected(filteredItems, importOptions),
+    [filteredItems, importOptions]
+  );
+
   const reviewSkippedRows = () => {
     const { skippedRows: issues, skippedRowCount } = list;
     // A list that version 1.0 imported has only their count.
@@ -101,7 +108,10 @@ const ListDetail = ({ list }) => {
       primaryAction={
         <Button
           icon="play"
-          label={t('startCheck', { count: filteredItems?.length ?? list.rowCount })}
+          label={t('startCheck', {
+            count: expectedCount ?? productTotals?.unitCount ?? rowCount,
+            context: getTextContext(importOptions),
+          })}
           isDisabled={!filteredItems?.length}
           onPress={() => navigation.navigate(ROUTE.SCAN_SESSION, { listId: list.id, filter })}
         />

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { getTextContext } from '../../domain/tagEncoding';
 import { useDisclosure, useServices, useToast } from '../../hooks';
 import { ROUTE } from '../../navigation/routes';
 import { ConfirmSheet, MenuSheet } from '../../widgets';
@@ -53,7 +54,10 @@ export const ListMenu = ({ list, isOpen, onClose, onRemap }) => {
         onConfirm={deleteList}
         icon="delete-outline"
         title={t('delete.title', { name: list.name })}
-        message={t('delete.message', { count: list.rowCount })}
+        message={t('delete.message', {
+          count: list.productTotals?.productCount ?? list.rowCount,
+          context: getTextContext(list.importOptions),
+        })}
         confirmLabel={t('delete.confirm')}
       />
     </>

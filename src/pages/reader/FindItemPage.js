@@ -1,8 +1,9 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
 import { connectLastReader } from '../../actions/readerActions';
+import { isProductRow } from '../../domain/products';
 import {
   useAsyncData,
   useFormatters,
@@ -16,15 +17,7 @@ import { Button, EmptyState, ErrorState, LoadingState, Page, PageHeader } from '
 import { ReaderChip } from '../../widgets/reader';
 import { ItemFinder } from './find/ItemFinder';
 import { useSearchPower } from './find/useSearchPower';
-
-/** Returns the first item after `index` that is neither noted nor in `foundEpcs`. It wraps round. */
-const findNextItem = (items, index, foundEpcs) => {
-  for (let offset = 1; offset < items.length; offset += 1) {
-    const item = items[(index + offset) % items.length];
-    if (!item.note && !foundEpcs.includes(item.epc)) return item;
-  }
-  return null;
-};
+import { useSearchQueue } from './find/useSearchQueue';
 
 /** Route parameters: `sessionId`, the first `epc`, and the `scope` of Results that Next keeps to. */
 export const FindItemPage = ({ route, navigation }) => {
@@ -41,24 +34,26 @@ export const FindItemPage = ({ route, navigation }) => {
   const loadItems = useCallback(
     async options => {
       const missingItems = await owner.listMissingItems(sessionId);
-      return orderForSearch(filterByScope(missingItems, scope), firstEpc, options);
+      const items = await orderForSearch(filterByScope(missingItems, scope), firstEpc, options);
+      return {
+        items,
+        readEpcs: items.some(isProductRow) ? await owner.listReadEpcs(sessionId) : [],
+      };
     },
     [firstEpc, owner, scope, sessionId]
   );
-  const { data: items, error, reload } = useAsyncData(loadItems);
-  const [epc, setEpc] = useState(firstEpc);
-  const [foundEpcs, setFoundEpcs] = useState([]);
-  const index = items?.findIndex(item => item.epc === epc) ?? -1;
+  const { data, error, reload } = useAsyncData(loadItems);
+  const queue = useSearchQueue(data, firstEpc);
 
   useEffect(() => {
     if (hasAccess) dispatch(connectLastReader());
   }, [dispatch, hasAccess]);
 
-  if (index === -1) {
+  if (!queue) {
     return (
       <Page header={<PageHeader title={t('title')} />}>
         {error ? <ErrorState error={error} onRetry={reload} /> : null}
-        {items ? (
+        {data ? (
           <EmptyState
             icon="check-circle"
             tone="matched"
@@ -68,41 +63,41 @@ export const FindItemPage = ({ route, navigation }) => {
             <Button label={t('notMissing.action')} onPress={() => navigation.goBack()} />
           </EmptyState>
         ) : null}
-        {error || items ? null : <LoadingState />}
+        {error || data ? null : <LoadingState />}
       </Page>
     );
   }
 
-  const markFound = async readSummary => {
-    await owner.markFound(sessionId, { epc, ...readSummary });
-    setFoundEpcs(current => [...current, epc]);
+  const { step, progress } = queue;
+  const markFound = async find => {
+    await owner.markFound(sessionId, find);
+    queue.setFoundEpc(find.epc);
   };
 
   const undoFound = async () => {
-    await owner.undoFound(sessionId, epc);
-    setFoundEpcs(current => current.filter(foundEpc => foundEpc !== epc));
+    await owner.undoFound(sessionId, step.foundEpc);
+    queue.setFoundEpc(null);
   };
 
-  const progress =
-    foundEpcs.length > 0
-      ? t('progress', {
-          foundCount: foundEpcs.length,
-          missingCount: items.length - foundEpcs.length,
-        })
-      : t('position', { itemNumber: index + 1, itemCount: items.length });
-  const subtitle = scope ? `${progress} · ${formatFilterValue(scope.value)}` : progress;
-  const nextItem = findNextItem(items, index, foundEpcs);
+  const context = queue.countedEpcs ? 'product' : undefined;
+  const status =
+    progress.foundCount > 0
+      ? t('progress', progress)
+      : t('position', { ...queue.position, context });
+  const subtitle = scope ? `${status} · ${formatFilterValue(scope.value)}` : status;
 
   return (
     <ItemFinder
-      key={epc}
+      key={step.number}
       header={<PageHeader title={t('title')} subtitle={subtitle} status={<ReaderChip />} />}
-      item={items[index]}
+      item={queue.item}
+      countedEpcs={queue.countedEpcs}
       power={power}
-      isFound={foundEpcs.includes(epc)}
+      isFound={step.foundEpc !== null}
+      nextLabel={t(queue.isItemNext ? 'nextUnit' : 'nextItem')}
       onMarkFound={markFound}
       onUndo={undoFound}
-      onNext={nextItem ? () => setEpc(nextItem.epc) : null}
+      onNext={queue.moveToNext}
     />
   );
 };

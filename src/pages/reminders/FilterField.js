@@ -2,6 +2,7 @@ import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { createFilterPredicate } from '../../domain/filter';
+import { countExpected, getTextContext } from '../../domain/tagEncoding';
 import { useAsyncData, useFormatters, useServices } from '../../hooks';
 import { FilterChips, FormField } from '../../widgets';
 
@@ -16,8 +17,9 @@ export const FilterField = ({ list, filter, onChange }) => {
       [listRepository, list.snapshotId]
     )
   );
-  const itemCount = useMemo(
-    () => items?.filter(createFilterPredicate(filter)).length,
+  const { importOptions } = list;
+  const filteredItems = useMemo(
+    () => items?.filter(createFilterPredicate(filter)),
     [items, filter]
   );
 
@@ -33,10 +35,18 @@ export const FilterField = ({ list, filter, onChange }) => {
   return (
     <FormField
       label={t('form.filter')}
-      hint={t('form.itemCount', { count: itemCount })}
-      error={itemCount === 0 ? t('form.emptyFilter') : null}
+      hint={t('form.itemCount', {
+        count: countExpected(filteredItems, importOptions),
+        context: getTextContext(importOptions),
+      })}
+      error={filteredItems.length === 0 ? t('form.emptyFilter') : null}
     >
-      <FilterChips items={items} filter={filter} onChange={onChange} />
+      <FilterChips
+        items={items}
+        importOptions={importOptions}
+        filter={filter}
+        onChange={onChange}
+      />
     </FormField>
   );
 };

@@ -36,7 +36,7 @@ import { ScheduleFields } from './ScheduleFields';
 export const ReminderFormPage = ({ navigation, route }) => {
   const { t } = useTranslation('reminders');
   const { clock, database } = useServices();
-  const { formatDateTime } = useFormatters();
+  const { formatDateTime, formatListSize } = useFormatters();
   const dispatch = useDispatch();
   const showToast = useToast();
   const saving = useAsyncAction();
@@ -119,10 +119,10 @@ export const ReminderFormPage = ({ navigation, route }) => {
         <Dropdown
           label={t('form.list')}
           placeholder={t('form.chooseList')}
-          options={lists.map(({ id, name, rowCount }) => ({
-            value: id,
-            label: name,
-            description: t('common:itemCount', { count: rowCount }),
+          options={lists.map(option => ({
+            value: option.id,
+            label: option.name,
+            description: formatListSize(option),
           }))}
           value={form.values.listId}
           onChange={changeList}

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CATEGORIES, CATEGORY, countCategories } from '../../domain/classification';
 import { isWholeFile } from '../../domain/filter';
+import { getTextContext } from '../../domain/tagEncoding';
 import { useSearch } from '../../hooks';
 import { Button, CATEGORY_ICONS, EmptyState, IconTile, NoMatchState } from '../../widgets';
 
@@ -17,12 +18,13 @@ const EMPTY_ICONS = {
 const NoMatchInView = ({ results, query, onOpenCategory }) => {
   const { t } = useTranslation('results');
   const { rows, isSearching } = useSearch(results, query);
-  if (isSearching || rows.length === 0) return <NoMatchState query={query} />;
+  const counts = countCategories(isSearching ? [] : rows);
+  const categories = CATEGORIES.filter(category => counts[category] > 0);
+  if (categories.length === 0) return <NoMatchState query={query} />;
 
-  const counts = countCategories(rows);
   return (
     <EmptyState icon="magnify" title={t('noMatchHere.title')}>
-      {CATEGORIES.filter(category => counts[category] > 0).map(category => (
+      {categories.map(category => (
         <Button
           key={category}
           variant="secondary"
@@ -54,13 +56,14 @@ export const EmptyResults = ({ session, results, view, query, onOpenCategory }) 
     );
   }
 
+  const context = getTextContext(session);
   const key =
     category === CATEGORY.EXTRA && isWholeFile(session.filter) ? 'wholeFileExtra' : category;
   return (
     <EmptyState
       illustration={<IconTile {...EMPTY_ICONS[category]} size={48} />}
-      title={t(`empty.${key}.title`)}
-      message={t(`empty.${key}.message`)}
+      title={t(`empty.${key}.title`, { context })}
+      message={t(`empty.${key}.message`, { context })}
     />
   );
 };

@@ -6,7 +6,7 @@ import { MIN_TOUCH_SIZE } from '../../theme';
 import { Button, Typography } from '../../widgets';
 
 /** The line above the rows: what they are, or how many are selected, and one action. */
-export const ListCaption = ({ view, rows, selection, isEditable }) => {
+export const ListCaption = ({ context, view, rows, selection, isEditable }) => {
   const { t } = useTranslation('results');
   const canSelect =
     isEditable && rows.length > 0 && !view.rollUpField && canHoldNote(view.category);
@@ -27,7 +27,7 @@ export const ListCaption = ({ view, rows, selection, isEditable }) => {
         </Typography>
       ) : (
         <Typography variant="caption" color="textMuted" style={styles.text}>
-          {t(`explanations.${view.rollUpField ? 'rollUp' : view.category}`)}
+          {t(`explanations.${view.rollUpField ? 'rollUp' : view.category}`, { context })}
         </Typography>
       )}
       {canSelect ? <Button isCompact variant="text" {...getAction()} /> : null}

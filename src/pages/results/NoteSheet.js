@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { countCategories } from '../../domain/classification';
 import { NOTE_REASON } from '../../domain/records';
 import { useAsyncAction, useDisclosure, useErrorToast, useServices, useToast } from '../../hooks';
 import { BottomSheet, DiscardChangesSheet, ErrorBanner } from '../../widgets';
@@ -18,13 +19,19 @@ export const NoteSheet = ({ session, rows, onClose, onSaved }) => {
   const action = useAsyncAction();
   const discardSheet = useDisclosure();
   const [step, setStep] = useState(STEP.REASONS);
+  const [choice, setChoice] = useState(null);
 
   const undoChange = change => resultRepository.applyNoteChange(change).catch(showError);
 
-  const saveNote = (reason, text) =>
+  const saveNote = ({ reason, text, unitCount }) =>
     action.run(async () => {
       const epcs = rows.map(row => row.epc);
-      const reverseChange = await resultRepository.setNotes(session, { epcs, reason, text });
+      const reverseChange = await resultRepository.setNotes(session, {
+        epcs,
+        reason,
+        text,
+        unitCount,
+      });
       setStep(STEP.REASONS);
       onSaved();
       showToast(t(reason ? 'notes.saved' : 'notes.removed', { count: epcs.length }), {
@@ -32,8 +39,11 @@ export const NoteSheet = ({ session, rows, onClose, onSaved }) => {
       });
     });
 
-  const chooseReason = reason =>
-    reason === NOTE_REASON.OTHER ? setStep(STEP.TEXT) : saveNote(reason);
+  const chooseReason = newChoice => {
+    setChoice(newChoice);
+    if (newChoice.reason === NOTE_REASON.OTHER) setStep(STEP.TEXT);
+    else saveNote(newChoice);
+  };
 
   const closeSheet = () => {
     action.clearError();
@@ -49,7 +59,7 @@ export const NoteSheet = ({ session, rows, onClose, onSaved }) => {
       <NoteTextForm
         initialText={rows.length === 1 ? rows[0].note?.text : null}
         isSaving={action.isRunning}
-        onSave={text => saveNote(NOTE_REASON.OTHER, text)}
+        onSave={text => saveNote({ ...choice, text })}
         onEdit={() => setStep(STEP.EDITED_TEXT)}
         onCancel={requestClose}
       />
@@ -60,7 +70,13 @@ export const NoteSheet = ({ session, rows, onClose, onSaved }) => {
       <BottomSheet
         isOpen={Boolean(rows)}
         onClose={requestClose}
-        title={rows ? t(`notes.titles.${rows[0].category}`, { count: rows.length }) : null}
+        title={
+          rows
+            ? t(`notes.titles.${rows[0].category}`, {
+                count: countCategories(rows)[rows[0].category],
+              })
+            : null
+        }
       >
         <ErrorBanner error={action.error} />
         {rows ? renderContent() : null}

@@ -5,7 +5,7 @@ import { CATEGORY } from '../../domain/classification';
 import { createFilterPredicate } from '../../domain/filter';
 import { useCurrentTime, useFormatters } from '../../hooks';
 import { RowHint } from '../../widgets';
-import { UserMarks } from '../../widgets/results';
+import { ShortfallHint, UserMarks } from '../../widgets/results';
 
 const PreviousOutcomeHint = ({ outcome: { kind, time } }) => {
   const { t } = useTranslation('results');
@@ -38,9 +38,20 @@ const EarlierReadHint = ({ earlierRead: { readAt, missedAt, foundManually }, shi
   );
 };
 
-/** Names the location of an extra item, or its group if only that is outside the filter. */
+/**
+ * Names the location of an extra item, or its group if only that is outside the filter. A tag inside
+ * the filter is a surplus.
+ */
 const ExtraHint = ({ result, filter }) => {
   const { t } = useTranslation('results');
+  if (createFilterPredicate(filter)(result)) {
+    return (
+      <RowHint icon="plus-circle-outline" color="extra">
+        {t('hints.surplus')}
+      </RowHint>
+    );
+  }
+
   const isInLocation = createFilterPredicate({ ...filter, group: null })(result);
   const field = isInLocation ? 'group' : 'location';
 
@@ -64,6 +75,7 @@ export const ResultHints = ({ result, session, previousOutcome, otherListName })
 
   return (
     <>
+      <ShortfallHint row={result} />
       <UserMarks row={result} />
       {result.category === CATEGORY.MISSING ? renderHistory() : null}
       {result.category === CATEGORY.EXTRA ? (

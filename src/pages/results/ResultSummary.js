@@ -45,6 +45,14 @@ const UnexplainedCount = ({ totals: { counts, unexplainedCount } }) => {
   );
 };
 
+const formatDifferences = ({ counts, products }, t) => {
+  const parts = [
+    counts.missing > 0 && t('rollUp.short', { value: counts.missing }),
+    products.surplusCount > 0 && t('products.over', { value: products.surplusCount }),
+  ].filter(Boolean);
+  return parts.length > 0 ? parts.join(t('products.separator')) : t('products.noDifference');
+};
+
 /** The headline of a session and the notices that qualify it. `totals` needs its loaded rows. */
 export const ResultSummary = ({ session, totals }) => {
   const { t } = useTranslation('results');
@@ -53,6 +61,7 @@ export const ResultSummary = ({ session, totals }) => {
   const navigation = useNavigation();
   const { isEditable, canContinue, canRecount, laterSession } = useResultAccess(session);
   const { counts, skippedRowCount } = session;
+  const products = totals?.products;
   const percent = getFoundPercent(counts);
   const ringSize = isNarrowScreen ? NARROW_RING_SIZE : RING_SIZE;
 
@@ -78,8 +87,18 @@ export const ResultSummary = ({ session, totals }) => {
           </ProgressRing>
           <View style={styles.text}>
             <Typography role="heading" aria-level={2} variant="heading">
-              {t('summary.found', { found: counts.matched, expected: getExpectedCount(counts) })}
+              {products
+                ? formatDifferences(totals, t)
+                : t('summary.found', { found: counts.matched, expected: getExpectedCount(counts) })}
             </Typography>
+            {products ? (
+              <Typography variant="captionStrong">
+                {t('products.agreeing', {
+                  value: products.agreeingCount,
+                  count: products.productCount,
+                })}
+              </Typography>
+            ) : null}
             {totals ? <UnexplainedCount totals={totals} /> : null}
             <Typography variant="caption" color="textMuted">
               {details.join(' · ')}

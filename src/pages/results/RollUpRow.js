@@ -22,7 +22,7 @@ const MeasureLine = ({ measure, found, short }) => {
 };
 
 /** One stock code, group or location: expected, found and short. Pressing it shows its tags. */
-export const RollUpRow = memo(({ row, onPress }) => {
+export const RollUpRow = memo(({ row, measure, onPress }) => {
   const { formatFilterValue } = useFormatters();
   const { value, foundTagCount, missingTagCount, foundUnitCount, missingUnitCount } = row.rollUp;
   const title = formatFilterValue(value);
@@ -41,7 +41,7 @@ export const RollUpRow = memo(({ row, onPress }) => {
             color="matched"
           />
         </View>
-        <MeasureLine measure="tags" found={foundTagCount} short={missingTagCount} />
+        <MeasureLine measure={measure} found={foundTagCount} short={missingTagCount} />
         {hasDistinctUnits ? (
           <MeasureLine measure="units" found={foundUnitCount} short={missingUnitCount} />
         ) : null}

@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { countsProducts } from '../../domain/tagEncoding';
+import { PRODUCT_FIELD } from '../../queries/productCounts';
 import { ROLL_UP_FIELDS } from '../../queries/rollUps';
 import { useFormatters } from '../../hooks';
 import { Chip, Dropdown, SearchField } from '../../widgets';
@@ -8,10 +10,11 @@ import { Chip, Dropdown, SearchField } from '../../widgets';
 const TAG_VIEW = 'tag';
 
 /** The search field, the choice of view, and a chip for the roll-up row that is open. */
-export const ViewControls = ({ view, query, onChangeView, onChangeQuery }) => {
+export const ViewControls = ({ session, view, query, onChangeView, onChangeQuery }) => {
   const { t } = useTranslation('results');
   const { formatFilterValue } = useFormatters();
-  const options = [TAG_VIEW, ...ROLL_UP_FIELDS].map(value => ({
+  const productViews = countsProducts(session) ? [PRODUCT_FIELD] : [];
+  const options = [...productViews, TAG_VIEW, ...ROLL_UP_FIELDS].map(value => ({
     value,
     label: t(`views.${value}`),
   }));
@@ -36,7 +39,7 @@ export const ViewControls = ({ view, query, onChangeView, onChangeQuery }) => {
           isSelected
           label={t(`scope.${view.scope.field}`, { value: formatFilterValue(view.scope.value) })}
           trailingIcon="close"
-          onPress={() => onChangeView({ scope: null })}
+          onPress={() => selectView(view.scope.field === PRODUCT_FIELD ? PRODUCT_FIELD : TAG_VIEW)}
           style={styles.scope}
         />
       ) : null}

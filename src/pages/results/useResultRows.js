@@ -1,6 +1,7 @@
 import { useCallback } from 'react';
 
 import { countCategories } from '../../domain/classification';
+import { listProductCounts, PRODUCT_FIELD } from '../../queries/productCounts';
 import { listCategoryResults, orderForReview } from '../../queries/resultOrder';
 import { filterByScope, rollUpResults } from '../../queries/rollUps';
 import { useAsyncData } from '../../hooks';
@@ -24,6 +25,7 @@ const loadTagView = async (results, { category, scope }, options) => {
 };
 
 const loadRollUpView = async (results, field, options) => {
+  if (field === PRODUCT_FIELD) return { rows: await listProductCounts(results, options) };
   const rows = [];
   // `useSearch` reads `stockCode` and `name`.
   const addRow = rollUp =>
@@ -38,9 +40,9 @@ const loadRollUpView = async (results, field, options) => {
 };
 
 /**
- * Returns the rows of `view`: session results, or objects with a `rollUp`. The previous view's
- * rows stay for one time slice, so that a quick change shows no loading state. A view with a scope
- * also has `scopeCounts`, its tags by category.
+ * Returns the rows of `view`: session results, product counts, or objects with a `rollUp`. The
+ * previous view's rows stay for one time slice, so that a quick change shows no loading state. A
+ * view with a scope also has `scopeCounts`, its counts by category.
  *
  * @param {ResultView} view
  */

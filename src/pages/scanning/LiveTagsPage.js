@@ -3,6 +3,7 @@ import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CATEGORY } from '../../domain/classification';
+import { getTextContext } from '../../domain/tagEncoding';
 import { useListName, useServices } from '../../hooks';
 import { ROUTE } from '../../navigation/routes';
 import {
@@ -22,7 +23,7 @@ import { ScanFaults } from './ScanFaults';
 import { useLiveRows } from './useLiveRows';
 import { useOpenSession } from './useOpenSession';
 
-const NoRowsState = ({ category, count, query, isLoading }) => {
+const NoRowsState = ({ category, context, count, query, isLoading }) => {
   const { t } = useTranslation('scanning');
   if (count > 0) {
     return query && !isLoading ? (
@@ -42,7 +43,7 @@ const NoRowsState = ({ category, count, query, isLoading }) => {
       icon={CATEGORY_ICONS[tone]}
       tone={tone}
       title={t(`live.empty.${category}.title`)}
-      message={t(`live.empty.${category}.message`)}
+      message={t(`live.empty.${category}.message`, { context })}
     />
   );
 };
@@ -56,6 +57,7 @@ const LiveTagsView = ({ snapshot, initialCategory }) => {
   const { readRate } = snapshot;
   const { id: sessionId, counts, status } = snapshot.session;
   const listName = useListName(snapshot.session);
+  const context = getTextContext(snapshot.session);
   const count = counts[category];
   const rows = useLiveRows(sessionId, { category, count, query });
 
@@ -85,7 +87,11 @@ const LiveTagsView = ({ snapshot, initialCategory }) => {
     >
       <ScanFaults />
       <CategoryTabs counts={counts} category={category} onChange={setCategory} />
-      <SearchField value={query} onChangeText={setQuery} placeholder={t('live.search')} />
+      <SearchField
+        value={query}
+        onChangeText={setQuery}
+        placeholder={t('live.search', { context })}
+      />
       <ItemTable
         key={category}
         rows={rows ?? []}
@@ -93,6 +99,7 @@ const LiveTagsView = ({ snapshot, initialCategory }) => {
         emptyState={
           <NoRowsState
             category={category}
+            context={context}
             count={count}
             query={query.trim()}
             isLoading={rows === null}

@@ -1,26 +1,31 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { useTranslation } from 'react-i18next';
 
+import { isProductRow } from '../../domain/products';
+import { getNotedCount } from '../../domain/tagNotes';
 import { useCurrentTime } from '../../hooks';
 import { RowHint } from '../stock/RowHint';
 import { NOTE_ICONS } from './noteIcons';
 
-const NoteHint = ({ note }) => {
+const NoteHint = ({ row }) => {
+  const { note } = row;
   const { t } = useTranslation('results');
   const ageInDays = differenceInCalendarDays(useCurrentTime(), note.notedAt);
   const age = ageInDays > 0 ? t('notes.daysAgo', { count: ageInDays }) : t('notes.today');
+  const units =
+    isProductRow(row) && t('common:itemCount', { count: getNotedCount(row), context: 'product' });
 
   return (
     <RowHint icon={NOTE_ICONS[note.reason]} color="warning">
-      {note.text ?? t(`notes.reasons.${note.reason}`)} · {age}
+      {[note.text ?? t(`notes.reasons.${note.reason}`), units, age].filter(Boolean).join(' · ')}
     </RowHint>
   );
 };
 
 /** What a user said about a row: that it was found, or else its note. */
-export const UserMarks = ({ row: { foundManually, note } }) => {
+export const UserMarks = ({ row }) => {
   const { t } = useTranslation('results');
-  if (!foundManually) return note ? <NoteHint note={note} /> : null;
+  if (!row.foundManually) return getNotedCount(row) > 0 ? <NoteHint row={row} /> : null;
 
   return (
     <RowHint icon="hand-back-right-outline" color="matched">

@@ -1,3 +1,4 @@
 export { FoundShareChart } from './FoundShareChart';
 export { NOTE_ICONS } from './noteIcons';
+export { ShortfallHint } from './ShortfallHint';
 export { UserMarks } from './UserMarks';

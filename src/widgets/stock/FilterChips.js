@@ -3,33 +3,37 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { FILTER_FIELDS, createFilterPredicate, listFilterValues } from '../../domain/filter';
+import { countExpected, createItemCounter, getTextContext } from '../../domain/tagEncoding';
 import { useDisclosure, useFormatters } from '../../hooks';
 import { Chip } from '../controls/Chip';
 import { BottomSheet } from '../sheets/BottomSheet';
 import { OptionList } from '../sheets/OptionList';
 
 /** Offers only values that have items under the other field's filter. */
-const FilterOptions = ({ items, filter, field, onSelect }) => {
+const FilterOptions = ({ items, importOptions, filter, field, onSelect }) => {
   const { t } = useTranslation();
   const { formatFilterValue } = useFormatters();
 
   const options = useMemo(() => {
     const candidates = items.filter(createFilterPredicate({ ...filter, [field]: null }));
-    const valueOptions = listFilterValues(candidates, field).map(({ value, itemCount }) => ({
-      value,
-      label: formatFilterValue(value),
-      itemCount,
-    }));
+    const valueOptions = listFilterValues(candidates, field, createItemCounter(importOptions)).map(
+      ({ value, itemCount }) => ({
+        value,
+        label: formatFilterValue(value),
+        itemCount,
+      })
+    );
     const allOption = {
       value: null,
       label: t(`filter.${field}.all`),
-      itemCount: candidates.length,
+      itemCount: countExpected(candidates, importOptions),
     };
     return [allOption, ...valueOptions];
-  }, [items, filter, field, formatFilterValue, t]);
+  }, [items, importOptions, filter, field, formatFilterValue, t]);
 
   // A list can have thousands of locations, so only the rendered ones are translated.
-  const getDescription = ({ itemCount }) => t('itemCount', { count: itemCount });
+  const getDescription = ({ itemCount }) =>
+    t('itemCount', { count: itemCount, context: getTextContext(importOptions) });
 
   return (
     <OptionList
@@ -41,7 +45,7 @@ const FilterOptions = ({ items, filter, field, onSelect }) => {
   );
 };
 
-const FilterChip = ({ items, filter, field, onChange }) => {
+const FilterChip = ({ items, importOptions, filter, field, onChange }) => {
   const { t } = useTranslation();
   const { formatFilterValue } = useFormatters();
   const sheet = useDisclosure();
@@ -73,17 +77,27 @@ const FilterChip = ({ items, filter, field, onChange }) => {
         title={t(`filter.${field}.title`)}
         isScrollable={false}
       >
-        <FilterOptions items={items} filter={filter} field={field} onSelect={selectValue} />
+        <FilterOptions
+          items={items}
+          importOptions={importOptions}
+          filter={filter}
+          field={field}
+          onSelect={selectValue}
+        />
       </BottomSheet>
     </>
   );
 };
 
-/** The group and location chips. A field that none of `items` fills has no chip. */
-export const FilterChips = ({ items, filter, onChange }) => (
+/**
+ * The group and location chips. A field that none of `items` fills has no chip.
+ *
+ * @param {{ items: object[], importOptions: object, filter: object, onChange: Function }} props
+ */
+export const FilterChips = props => (
   <View style={styles.chips}>
     {FILTER_FIELDS.map(field => (
-      <FilterChip key={field} items={items} filter={filter} field={field} onChange={onChange} />
+      <FilterChip key={field} field={field} {...props} />
     ))}
   </View>
 );

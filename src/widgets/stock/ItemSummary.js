@@ -1,16 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { isProductRow } from '../../domain/products';
 import { Span } from '../display/Span';
 import { Typography } from '../display/Typography';
+import { BarcodeText } from './BarcodeText';
 import { EpcText } from './EpcText';
 
 /**
- * The stock code and name, an optional `detail` line, the EPC, and then `children`. It fills the
- * free width of a row. An `item` without a stock code is an unknown tag.
+ * The stock code and name, an optional `detail` line, the EPC or barcode, and then `children`. It
+ * fills the free width of a row. An `item` without a stock code is an unknown tag.
  */
 export const ItemSummary = ({ item, detail, children }) => {
   const { t } = useTranslation();
+  const isProduct = isProductRow(item);
 
   return (
     <View style={styles.summary}>
@@ -26,7 +29,8 @@ export const ItemSummary = ({ item, detail, children }) => {
           {detail}
         </Typography>
       ) : null}
-      <EpcText epc={item.epc} />
+      {item.gtin && (isProduct || !item.stockCode) ? <BarcodeText gtin={item.gtin} /> : null}
+      {isProduct ? null : <EpcText epc={item.epc} />}
       {children}
     </View>
   );

@@ -2,11 +2,21 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { getFoundPercent } from '../../domain/classification';
+import { countsProducts } from '../../domain/tagEncoding';
 import { useFormatters, useIsNarrowScreen, useListName } from '../../hooks';
 import { Icon } from '../display/Icon';
 import { ProgressRing } from '../display/ProgressRing';
 import { Typography } from '../display/Typography';
 import { ListRow } from '../layout/ListRow';
+
+/** A surplus is as much a difference from a barcode list as a shortfall is. */
+const getOutcome = session => {
+  const { missing, extra } = session.counts;
+  if (missing > 0) return { key: 'missingCount', color: 'missing', value: missing };
+  if (extra > 0 && countsProducts(session))
+    return { key: 'extraCount', color: 'extra', value: extra };
+  return { key: 'allFound', color: 'matched' };
+};
 
 /** A finished session: its share found, list, date, label and missing count. */
 export const SessionRow = ({ session, children, ...rowProps }) => {
@@ -17,17 +27,16 @@ export const SessionRow = ({ session, children, ...rowProps }) => {
   const titleKey = sourceSessions.length === 1 ? 'recountTitle' : 'combinedTitle';
   const percent = getFoundPercent(session.counts);
   const isComplete = session.counts.missing === 0;
+  const { key, color, value } = getOutcome(session);
   const isNarrowScreen = useIsNarrowScreen();
 
   const outcome = (
     <Typography
       variant="captionStrong"
-      color={isComplete ? 'matched' : 'missing'}
+      color={color}
       style={isNarrowScreen ? null : styles.trailingOutcome}
     >
-      {isComplete
-        ? t('session.allFound')
-        : t('session.missingCount', { value: session.counts.missing })}
+      {t(`session.${key}`, { value })}
     </Typography>
   );
 

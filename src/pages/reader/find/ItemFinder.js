@@ -13,6 +13,7 @@ import {
 } from '../../../selectors/readerSelectors';
 import { selectSettings } from '../../../selectors/settingsSelectors';
 import {
+  BottomSheet,
   Button,
   Card,
   CATEGORY_ICONS,
@@ -21,9 +22,10 @@ import {
   IconTile,
   ItemSummary,
   Page,
+  Typography,
 } from '../../../widgets';
 import { LowBatteryBanner, ReconnectSheet } from '../../../widgets/reader';
-import { UserMarks } from '../../../widgets/results';
+import { ShortfallHint, UserMarks } from '../../../widgets/results';
 import { FindControls } from './FindControls';
 import { SignalPanel } from './SignalPanel';
 import { useSignalFeedback } from './useSignalFeedback';
@@ -38,14 +40,44 @@ const TargetCard = ({ item, isFound }) => {
     <Card style={styles.target}>
       {isNarrowScreen ? null : <IconTile name={CATEGORY_ICONS[category]} tone={category} />}
       <ItemSummary item={item} detail={details.filter(Boolean).join(' · ')}>
+        <ShortfallHint row={item} />
         {isFound ? null : <UserMarks row={item} />}
       </ItemSummary>
     </Card>
   );
 };
 
-/** The search for one item. `onNext` is `null` when no other item is left to look for. */
-export const ItemFinder = ({ header, item, power, isFound, onMarkFound, onUndo, onNext }) => {
+/** Without its tag, nothing shows that a unit of a product is not counted already. */
+const NoNewTagSheet = ({ isOpen, onClose }) => {
+  const { t } = useTranslation('find');
+  return (
+    <BottomSheet
+      isOpen={isOpen}
+      onClose={onClose}
+      icon="tag-off-outline"
+      title={t('noNewTag.title')}
+      footer={<Button label={t('noNewTag.action')} onPress={onClose} />}
+    >
+      <Typography>{t('noNewTag.message')}</Typography>
+    </BottomSheet>
+  );
+};
+
+/**
+ * The search for one item or, with `countedEpcs`, for one more unit of a product. `onNext` is `null`
+ * when nothing else is left to look for.
+ */
+export const ItemFinder = ({
+  header,
+  item,
+  countedEpcs,
+  power,
+  isFound,
+  nextLabel,
+  onMarkFound,
+  onUndo,
+  onNext,
+}) => {
   const { t } = useTranslation('find');
   const navigation = useNavigation();
   const isNarrowScreen = useIsNarrowScreen();
@@ -53,7 +85,7 @@ export const ItemFinder = ({ header, item, power, isFound, onMarkFound, onUndo, 
   const isConnecting = useSelector(selectIsReaderConnecting);
   const hasAccess = useHasScanAccess();
   const isEnabled = hasAccess && isConnected && !isFound;
-  const search = useTagSearch({ epc: item.epc, powerDbm: power.valueDbm, isEnabled });
+  const search = useTagSearch({ epc: item.epc, countedEpcs, powerDbm: power.valueDbm, isEnabled });
   const saving = useAsyncAction();
   const confirmation = useDisclosure();
   useSignalFeedback(search.rssi, useSelector(selectSettings));
@@ -68,9 +100,9 @@ export const ItemFinder = ({ header, item, power, isFound, onMarkFound, onUndo, 
   };
   const status = getStatus();
 
-  const markFound = () => onMarkFound(search.getReadSummary());
+  const markFound = () => onMarkFound(search.getFind());
   const markOrConfirm = () =>
-    search.getReadSummary().readCount > 0 ? saving.run(markFound) : confirmation.open();
+    search.getFind().readCount > 0 ? saving.run(markFound) : confirmation.open();
 
   const panelActions = {
     noAccess: {
@@ -93,7 +125,7 @@ export const ItemFinder = ({ header, item, power, isFound, onMarkFound, onUndo, 
   };
   const foundActions = {
     primaryAction: onNext ? (
-      <Button label={t('nextItem')} onPress={onNext} />
+      <Button label={nextLabel} onPress={onNext} />
     ) : (
       <Button label={t('common:actions.done')} onPress={() => navigation.goBack()} />
     ),
@@ -114,13 +146,15 @@ export const ItemFinder = ({ header, item, power, isFound, onMarkFound, onUndo, 
       <TargetCard item={item} isFound={isFound} />
       <SignalPanel
         status={status}
+        context={countedEpcs ? 'product' : undefined}
         rssi={search.rssi}
         error={search.error}
         action={panelActions[status]}
       />
       {hasAccess ? <FindControls power={power} /> : null}
+      <NoNewTagSheet isOpen={confirmation.isOpen && countedEpcs} onClose={confirmation.close} />
       <ConfirmSheet
-        isOpen={confirmation.isOpen}
+        isOpen={confirmation.isOpen && !countedEpcs}
         onClose={confirmation.close}
         onConfirm={markFound}
         icon="tag-off-outline"

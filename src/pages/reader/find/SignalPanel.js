@@ -39,10 +39,11 @@ const MeterReading = ({ status, rssi }) => {
 /**
  * @param {object} props
  * @param {string} props.status A key of `status` in find.json.
+ * @param {string} [props.context] Selects the wording for a product.
  * @param {?Error} props.error The fault behind the status `stopped`.
  * @param {{ label: string, onPress: () => void }} [props.action] Is shown instead of the meter.
  */
-export const SignalPanel = ({ status, rssi, error, action }) => {
+export const SignalPanel = ({ status, context, rssi, error, action }) => {
   const { t } = useTranslation('find');
   const styles = useStyles();
   const { formatError } = useFormatters();
@@ -70,7 +71,7 @@ export const SignalPanel = ({ status, rssi, error, action }) => {
           {t(`status.${status}.title`)}
         </Typography>
         <Typography color="onPanelMuted" align="center" style={styles.hint}>
-          {status === 'stopped' ? formatError(error) : t(`status.${status}.hint`)}
+          {status === 'stopped' ? formatError(error) : t(`status.${status}.hint`, { context })}
         </Typography>
       </View>
       {action ? <Button variant="tonal" style={styles.action} {...action} /> : null}

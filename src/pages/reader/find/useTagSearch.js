@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { createSignalFilter } from '../../../domain/signalStrength';
@@ -8,13 +8,24 @@ import { faultChanged } from '../../../reducers/readerReducer';
 import { selectReaderFault } from '../../../selectors/readerSelectors';
 
 const SAMPLE_INTERVAL_MS = 100;
+const RECENT_READ_PERIOD_MS = 1000;
+
+/** Returns the strongest of the tags that answered last, which is the one that the meter shows. */
+const findNearestTag = tags => {
+  const lastReadAt = Math.max(...tags.map(({ readAt }) => readAt));
+  return tags
+    .filter(({ readAt }) => lastReadAt - readAt <= RECENT_READ_PERIOD_MS)
+    .sort((first, second) => second.rssi - first.rssi)[0];
+};
 
 /**
  * Searches for `epc` while `isEnabled`, the page is focused and the app is in the foreground.
  * `rssi` is the smoothed signal, or `null` without one. A fault ends the search until `restart()`
  * or a new connection.
+ *
+ * With `countedEpcs`, `epc` is a GTIN, and the search is for any other tag of that product.
  */
-export const useTagSearch = ({ epc, powerDbm, isEnabled }) => {
+export const useTagSearch = ({ epc, countedEpcs, powerDbm, isEnabled }) => {
   const dispatch = useDispatch();
   const { keepAwake, reader } = useServices();
   const isFocused = useIsFocused();
@@ -22,7 +33,8 @@ export const useTagSearch = ({ epc, powerDbm, isEnabled }) => {
   const [isSearching, setIsSearching] = useState(false);
   const [rssi, setRssi] = useState(null);
   const error = useSelector(selectReaderFault);
-  const readSummaryRef = useRef({ rssi: null, readCount: 0 });
+  const [tagsByEpc] = useState(() => new Map());
+  const isProduct = Boolean(countedEpcs);
   const shouldSearch = isEnabled && isFocused && isAppActive && !error;
 
   // An earlier fault did not stop this search.
@@ -33,7 +45,10 @@ export const useTagSearch = ({ epc, powerDbm, isEnabled }) => {
   useEffect(() => {
     if (!shouldSearch) return undefined;
     let isCurrent = true;
-    reader.startTagSearch(epc, powerDbm).then(
+    const starting = isProduct
+      ? reader.startProductSearch(epc, powerDbm)
+      : reader.startTagSearch(epc, powerDbm);
+    starting.then(
       () => isCurrent && setIsSearching(true),
       // A failure to start also arrives as a fault or a disconnection.
       () => {}
@@ -44,14 +59,16 @@ export const useTagSearch = ({ epc, powerDbm, isEnabled }) => {
       reader.stopInventory();
       setIsSearching(false);
     };
-  }, [epc, powerDbm, reader, shouldSearch]);
+  }, [epc, isProduct, powerDbm, reader, shouldSearch]);
 
   useEffect(() => {
     if (!isSearching) return undefined;
     const filter = createSignalFilter();
     const unsubscribe = reader.onSearchRead(read => {
+      if (countedEpcs?.has(read.epc)) return;
       filter.addRead(read.rssi);
-      readSummaryRef.current = { rssi: read.rssi, readCount: readSummaryRef.current.readCount + 1 };
+      const readCount = (tagsByEpc.get(read.epc)?.readCount ?? 0) + 1;
+      tagsByEpc.set(read.epc, { ...read, readCount, readAt: performance.now() });
     });
     const timer = setInterval(
       () => setRssi(filter.takeSample(performance.now())),
@@ -65,13 +82,14 @@ export const useTagSearch = ({ epc, powerDbm, isEnabled }) => {
       unsubscribe();
       setRssi(null);
     };
-  }, [isSearching, keepAwake, reader]);
+  }, [countedEpcs, isSearching, keepAwake, reader, tagsByEpc]);
 
   return {
     isSearching,
     rssi,
     error,
     restart: () => dispatch(faultChanged(null)),
-    getReadSummary: () => readSummaryRef.current,
+    /** Returns the `epc`, `rssi` and `readCount` that marking the item as found records. */
+    getFind: () => findNearestTag([...tagsByEpc.values()]) ?? { epc, rssi: null, readCount: 0 },
   };
 };

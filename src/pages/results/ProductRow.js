@@ -1,0 +1,109 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { useFormatters } from '../../hooks';
+import { Touchable, Typography } from '../../widgets';
+import { UserMarks } from '../../widgets/results';
+
+const WIDTHS_BY_COLUMN = { expected: 58, counted: 56, difference: 46 };
+const MAX_NUMBER_FONT_SCALE = 1.3;
+// A number of more characters fits its column only in the smaller size.
+const MAX_FULL_SIZE_LENGTH = 4;
+const LONG_NUMBER_FONT_SIZE = 11;
+
+/** Its width follows the font scale. */
+const NumberCell = ({ column, ...textProps }) => {
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_NUMBER_FONT_SCALE);
+  return (
+    <Typography
+      align="right"
+      maxFontSizeMultiplier={MAX_NUMBER_FONT_SCALE}
+      style={[styles.number, { minWidth: WIDTHS_BY_COLUMN[column] * fontScale }]}
+      {...textProps}
+    />
+  );
+};
+
+export const ProductColumnHeader = () => {
+  const { t } = useTranslation('results');
+
+  return (
+    <View aria-hidden style={styles.row}>
+      <Typography variant="label" color="textMuted" style={styles.product}>
+        {t('products.columns.product')}
+      </Typography>
+      {Object.keys(WIDTHS_BY_COLUMN).map(column => (
+        <NumberCell key={column} column={column} variant="label" color="textMuted">
+          {t(`products.columns.${column}`)}
+        </NumberCell>
+      ))}
+    </View>
+  );
+};
+
+const getDifferenceStyle = difference => {
+  if (difference === 0) return { sign: '', color: 'textMuted' };
+  return difference < 0 ? { sign: '−', color: 'missing' } : { sign: '+', color: 'extra' };
+};
+
+/** A `ProductCount`: expected, counted and their difference. Pressing it shows its tags. */
+export const ProductRow = memo(({ product, onPress }) => {
+  const { t } = useTranslation('results');
+  const { formatNumber } = useFormatters();
+  const { stockCode, name, expectedCount, countedCount, difference } = product;
+  const { sign, color } = getDifferenceStyle(difference);
+  const cells = [
+    { column: 'expected', text: formatNumber(expectedCount) },
+    { column: 'counted', text: formatNumber(countedCount) },
+    {
+      column: 'difference',
+      text: sign + formatNumber(Math.abs(difference)),
+      variant: 'bodyStrong',
+      color,
+    },
+  ];
+  const title = [stockCode, name].filter(Boolean).join(' ');
+
+  return (
+    <Touchable
+      testID="product-row"
+      aria-label={t('products.rowLabel', { title, expectedCount, countedCount })}
+      onPress={() => onPress(product)}
+      style={styles.row}
+    >
+      <View style={styles.product}>
+        <Typography variant="bodyStrong" numberOfLines={2}>
+          {stockCode}
+        </Typography>
+        {name ? (
+          <Typography variant="caption" color="textMuted" numberOfLines={2}>
+            {name}
+          </Typography>
+        ) : null}
+        <UserMarks row={product} />
+      </View>
+      {cells.map(({ text, ...cellProps }) => (
+        <NumberCell
+          key={cellProps.column}
+          size={text.length > MAX_FULL_SIZE_LENGTH ? LONG_NUMBER_FONT_SIZE : undefined}
+          {...cellProps}
+        >
+          {text}
+        </NumberCell>
+      ))}
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    paddingHorizontal: 14,
+    paddingVertical: 10,
+  },
+  product: { flex: 1 },
+  number: { fontVariant: ['tabular-nums'] },
+});
