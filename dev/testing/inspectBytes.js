@@ -3,7 +3,7 @@ import {
   checkHasItems,
   findDefaultTable,
   getCellText,
-  guessMapping,
+  guessChoices,
   listHeaders,
   readSheets,
   validateTable,
@@ -17,25 +17,28 @@ export const describeRefusal = error => {
 };
 
 /** Resolves to the `table`, `choices` and `result` of an import. `overrides` replace the guesses. */
-export const validateBytes = async (bytes, { mapping: manualMapping = {}, ...overrides }) => {
+export const validateBytes = async (bytes, overrides) => {
   const table = findDefaultTable(await readSheets(bytes));
   const headers = listHeaders(table);
-  const unknownHeader = Object.values(manualMapping).find(header => !headers.includes(header));
+  const unknownHeader = Object.values(overrides.mapping ?? {}).find(
+    header => !headers.includes(header)
+  );
   if (unknownHeader !== undefined) {
     throw new AppError('header_not_found', `"${unknownHeader}" is not in: ${headers.join(', ')}`);
   }
 
-  const choices = { ...overrides, mapping: { ...guessMapping(headers), ...manualMapping } };
+  const choices = guessChoices(table, overrides);
   const result = await validateTable(table, choices);
   checkHasItems(result);
   return { table, choices, result };
 };
 
-const importBytes = async (bytes, mapping) => {
-  const { table, choices, result } = await validateBytes(bytes, { mapping });
+const importBytes = async (bytes, overrides) => {
+  const { table, choices, result } = await validateBytes(bytes, overrides);
   return {
     ...(table.sheet.name && { sheetName: table.sheet.name }),
     mapping: choices.mapping,
+    tagEncoding: choices.tagEncoding,
     amountUnits: result.amountUnits,
     items: result.items,
     invalidRows: result.invalidRows.map(summarizeIssue),
@@ -48,8 +51,8 @@ const importBytes = async (bytes, mapping) => {
  * Imports `bytes` with the app's default choices. The result has the shape of an entry in the
  * importer's `fixtures/expected.json`; a refusal is `{ error, message }`.
  */
-export const inspectBytes = (bytes, manualMapping = {}) =>
-  importBytes(bytes, manualMapping).catch(describeRefusal);
+export const inspectBytes = (bytes, mapping, tagEncoding) =>
+  importBytes(bytes, { mapping, tagEncoding }).catch(describeRefusal);
 
 const describeSheet = ({ name, rows, error }) => ({
   name,

@@ -1,36 +1,31 @@
 import { parseArgs } from 'node:util';
 
-import { TAG_ENCODING } from '../../src/domain/tagEncoding';
 import { describeRefusal } from '../testing/inspectBytes';
 import { inspectCheck } from '../testing/inspectCheck';
 import {
-  MAP_OPTION,
-  parseMapping,
+  CHOICE_OPTIONS,
+  CHOICE_USAGE,
+  parseChoices,
   printResult,
   printUsageError,
   readArgumentFile,
 } from './inspection';
 
-const TAG_ENCODINGS = Object.values(TAG_ENCODING);
-const USAGE =
-  'Usage: npm run inspect:check -- LIST READS [--map field=header]... ' +
-  `[--tag-encoding ${TAG_ENCODINGS.join('|')}] [--group GROUP] [--location LOCATION]`;
+const USAGE = `Usage: npm run inspect:check -- LIST READS ${CHOICE_USAGE} [--group GROUP] [--location LOCATION]`;
 
 const inspectFiles = async () => {
   const { values, positionals: filePaths } = parseArgs({
     allowPositionals: true,
     options: {
-      map: MAP_OPTION,
-      'tag-encoding': { type: 'string' },
+      ...CHOICE_OPTIONS,
       group: { type: 'string' },
       location: { type: 'string' },
     },
   });
-  const { map, 'tag-encoding': tagEncoding, group = null, location = null } = values;
-  const isEncodingValid = tagEncoding === undefined || TAG_ENCODINGS.includes(tagEncoding);
-  if (filePaths.length !== 2 || !isEncodingValid) throw new Error(USAGE);
+  if (filePaths.length !== 2) throw new Error(USAGE);
 
-  const options = { filter: { group, location }, mapping: parseMapping(map), tagEncoding };
+  const { group = null, location = null } = values;
+  const options = { filter: { group, location }, ...parseChoices(values) };
   const inspectContents = ([listBytes, readsBytes]) =>
     inspectCheck(listBytes, new TextDecoder().decode(readsBytes), options);
   printResult(

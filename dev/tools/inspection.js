@@ -3,6 +3,9 @@ import path from 'node:path';
 
 import { AppError } from '../../src/domain/AppError';
 import { ITEM_FIELDS, listFieldNames } from '../../src/domain/fields';
+import { TAG_ENCODING } from '../../src/domain/tagEncoding';
+
+const TAG_ENCODINGS = Object.values(TAG_ENCODING);
 
 const parseMappingEntry = entry => {
   const [, field, header] = entry.match(/^(\w+)=(.+)$/s) ?? [];
@@ -15,9 +18,22 @@ const parseMappingEntry = entry => {
   return [field, header];
 };
 
-export const MAP_OPTION = { type: 'string', multiple: true, default: [] };
+export const CHOICE_OPTIONS = {
+  map: { type: 'string', multiple: true, default: [] },
+  'tag-encoding': { type: 'string' },
+};
 
-export const parseMapping = entries => Object.fromEntries(entries.map(parseMappingEntry));
+export const CHOICE_USAGE = `[--map field=header]... [--tag-encoding ${TAG_ENCODINGS.join('|')}]`;
+
+/** Returns the `ImportChoices` that the parsed `CHOICE_OPTIONS` give. */
+export const parseChoices = ({ map, 'tag-encoding': tagEncoding }) => {
+  if (tagEncoding !== undefined && !TAG_ENCODINGS.includes(tagEncoding)) {
+    throw new Error(
+      `--tag-encoding must be one of ${TAG_ENCODINGS.join(', ')}, received ${tagEncoding}`
+    );
+  }
+  return { mapping: Object.fromEntries(map.map(parseMappingEntry)), tagEncoding };
+};
 
 export const readArgumentFile = filePath =>
   // npm runs scripts in the project root, and keeps the caller's directory in INIT_CWD.

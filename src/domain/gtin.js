@@ -6,7 +6,7 @@ import { memoize } from './memoize';
 
 const GTIN_LENGTH = 14;
 // A GTIN-8 can start with a zero, and a UPC-A with several, which a numeric cell loses.
-const BARCODE_PATTERN = /^\d{7,14}$/;
+export const BARCODE_PATTERN = /^\d{7,14}$/;
 // The header, then enough digits for 96 or 198 bits.
 const SGTIN_PATTERN = /^(?:30.{22}|36.{48})/;
 const SGTIN_198_LENGTH = 50;

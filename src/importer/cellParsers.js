@@ -2,6 +2,8 @@ import { createAmount } from '../domain/amounts';
 import { FIELD_TYPE } from '../domain/fields';
 import limits from '../domain/limits.json';
 import { memoize } from '../domain/memoize';
+import { countsProducts } from '../domain/tagEncoding';
+import { parseBarcode } from './barcodeCells';
 import { readCell, truncateText } from './cellText';
 import { createEpcParser } from './epcCells';
 import { resolveNumber } from './parseNumber';
@@ -25,6 +27,8 @@ import { resolveNumber } from './parseNumber';
 export const NUMBER_TYPES = [FIELD_TYPE.QUANTITY, FIELD_TYPE.AMOUNT];
 
 const DEFAULT_QTY = 1;
+// Shopify's quantity for a location that never has the product.
+const NOT_STOCKED_PATTERN = /^not stocked$/i;
 const NO_AMOUNT_PATTERN = /^[-–—]?$/;
 
 const createTextParser = readText => (cell, issues) => {
@@ -35,18 +39,24 @@ const createTextParser = readText => (cell, issues) => {
   return value;
 };
 
-const createQuantityParser = ({ numbers }) => {
+/** The quantity is all that a barcode list knows about a product, so a row cannot do without it. */
+const createQuantityParser = ({ numbers }, choices) => {
+  const isProduct = countsProducts(choices);
   const readQuantity = memoize(cell => {
-    const number = numbers?.numbersByCell.get(cell);
-    if (!number) return readCell(cell) ? null : DEFAULT_QTY;
-    const value = resolveNumber(number, numbers.decimalMark);
-    const isValid = !number.unit && /^\d+$/.test(value) && Number(value) <= limits.maxQty;
-    return isValid ? Number(value) : null;
+    const text = readCell(cell);
+    if (!text) return { qty: DEFAULT_QTY, reason: isProduct && 'qty_empty' };
+
+    const number = numbers.numbersByCell.get(cell);
+    const value = number?.unit === '' ? resolveNumber(number, numbers.decimalMark) : '';
+    if (/^\d+$/.test(value) && Number(value) <= limits.maxQty) return { qty: Number(value) };
+    if (!isProduct) return { qty: DEFAULT_QTY, reason: 'qty_invalid' };
+    const expectsNone = value.startsWith('-') || NOT_STOCKED_PATTERN.test(text);
+    return expectsNone ? { qty: 0 } : { qty: 0, reason: 'qty_unreadable', isError: true };
   });
   return (cell, issues) => {
-    const qty = readQuantity(cell);
-    if (qty === null) issues.push({ reason: 'qty_invalid', value: truncateText(readCell(cell)) });
-    return qty ?? DEFAULT_QTY;
+    const { qty, reason, isError } = readQuantity(cell);
+    if (reason) issues.push({ reason, value: truncateText(readCell(cell)), isError });
+    return qty;
   };
 };
 
@@ -67,7 +77,8 @@ const createAmountParser =
   };
 
 const FACTORIES_BY_TYPE = {
-  [FIELD_TYPE.EPC]: createEpcParser,
+  [FIELD_TYPE.EPC]: (column, choices) =>
+    countsProducts(choices) ? parseBarcode : createEpcParser(column),
   [FIELD_TYPE.TEXT]: () => createTextParser(readCell),
   // The cache also makes the items share one string for each value.
   [FIELD_TYPE.LABEL]: () => createTextParser(memoize(readCell)),
@@ -77,6 +88,8 @@ const FACTORIES_BY_TYPE = {
 
 /**
  * @param {MappedColumn} column
+ * @param {import('./importChoices').ImportChoices} choices
  * @returns {CellParser}
  */
-export const createCellParser = column => FACTORIES_BY_TYPE[column.field.type](column);
+export const createCellParser = (column, choices) =>
+  FACTORIES_BY_TYPE[column.field.type](column, choices);

@@ -7,6 +7,8 @@ const NAME = '(?:name|အမည်|နာမည်)';
 const TAG = '(?:tags?|label|chip|uhf|တဂ်)';
 const TAG_SUFFIX = `(?:${TAG}|${CODE}|rfid|hex|value|data|96)*`;
 
+const BARCODE = `${ITEM}?(?:barcodes?|ean|upca?|gtin|ဘားကုဒ်){1,3}(?:\\d\\d?|${CODE})?`;
+
 // A header key has no `$`.
 const listUnits = field => HEADER_UNITS[field].map(word => word.replace('$', '')).filter(Boolean);
 const VALUE_SUFFIX = `(?:perunit|each|in|(?:in|ex)cl?(?:vat|tax)|${listUnits('value').join('|')}){0,3}`;
@@ -27,11 +29,11 @@ const HEADER_PATTERNS = {
     `stock${CODE}`,
     `${ITEM}?sku${CODE}?`,
     `${ITEM}(?:code|ကုဒ်|ကုတ်)(?:${CODE}|sku)?`,
-    `(?:internal|${ITEM})?ref(?:erence)?${CODE}?`,
+    `${ITEM}?(?:internal)?ref(?:erence)?${CODE}?|defaultcode`,
     `${ITEM}${CODE}|assettag${CODE}?`,
     `(?:style|model|design)${CODE}`,
     `(?:code|plu|ကုဒ်|ကုတ်)${CODE}?`,
-    `${ITEM}?(?:barcode|ean|upc|gtin|ဘားကုဒ်)`,
+    BARCODE,
   ],
   name: [
     `${ITEM}${NAME}`,
@@ -42,7 +44,7 @@ const HEADER_PATTERNS = {
   ],
   group: [
     `${ITEM}?(?:group|အုပ်စု)${NAME}?`,
-    `${ITEM}?(?:category|categories|အမျိုးအစား)${NAME}?`,
+    `${ITEM}?(?:category|categories|အမျိုးအစား)${NAME}?|categid`,
     `department|dept|collection|${ITEM}?(?:type|class|family)|ဌာန|ကဏ္ဍ`,
   ],
   location: [
@@ -77,6 +79,8 @@ const HEADER_RULES = Object.entries(HEADER_PATTERNS).flatMap(([field, sources]) 
   sources.map(source => ({ field, pattern: new RegExp(`^(?:${source})$`) }))
 );
 
+const BARCODE_HEADER_PATTERN = new RegExp(`^${BARCODE}$`);
+
 // Spaces, ASCII punctuation, general punctuation and the Myanmar section marks.
 const IGNORED_PATTERN = /[\s!-/:-@[-`{-~\u2000-\u206F\u104A\u104B]/g;
 
@@ -101,6 +105,9 @@ const listHeaderKeys = header => {
     MYANMAR_PATTERN.test(partKeys[0]) !== MYANMAR_PATTERN.test(partKeys[1]);
   return [getHeaderKey(header), ...(isBilingual ? partKeys : [])];
 };
+
+export const isBarcodeHeader = header =>
+  listHeaderKeys(header).some(key => BARCODE_HEADER_PATTERN.test(key));
 
 /** Returns the header text of each field that one of `headers` names. */
 export const guessMapping = headers => {

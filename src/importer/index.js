@@ -1,7 +1,14 @@
 export { cleanText, getCellText, truncateText } from './cellText';
 export { diffItems } from './diffItems';
-export { guessMapping, listUnmappedFields, restoreMapping } from './guessMapping';
+export { guessMapping, listUnmappedFields } from './guessMapping';
 export { HEADER_SEARCH_ROW_COUNT, NO_HEADER_ROW } from './headerRow';
+export {
+  findBarcodeHeader,
+  getSavedChoices,
+  guessChoices,
+  guessTagEncoding,
+  restoreChoices,
+} from './importChoices';
 export {
   cleanListName,
   getDefaultListName,

@@ -1,15 +1,20 @@
 import { isScientificNotation } from '../domain/epc';
 import { FIELD_TYPE, ITEM_FIELDS } from '../domain/fields';
+import { countsProducts } from '../domain/tagEncoding';
 import { findColumnUnit } from './amountUnits';
 import { createCellParser, NUMBER_TYPES } from './cellParsers';
 import { getCellText, truncateText } from './cellText';
 import { readNumberColumns } from './numberColumns';
 import { createShiftDetector } from './rowKinds';
 import { findColumnIndex, listSampleRows } from './table';
+import { prepareVariantReader } from './variants';
 
 /** Returns a function that turns the cells of a row into `{ item, issues }`. */
-const createRowParser = (columns, isShifted) => {
-  const parsers = columns.map(column => ({ ...column, parseCell: createCellParser(column) }));
+const createRowParser = (columns, choices, isShifted, readVariant) => {
+  const parsers = columns.map(column => ({
+    ...column,
+    parseCell: createCellParser(column, choices),
+  }));
   const mappedParsers = parsers.filter(({ index }) => index !== undefined);
   const emptyItem = {
     ...Object.fromEntries(parsers.map(({ field, parseCell }) => [field.name, parseCell('', [])])),
@@ -32,6 +37,8 @@ const createRowParser = (columns, isShifted) => {
       item[field.name] = parseCell(cells[index], issues);
     }
 
+    if (readVariant) Object.assign(item, readVariant(cells, item));
+
     if (!item.stockCode) {
       issues.push({ reason: 'stock_code_empty', value: item.epc, isError: true });
     } else if (isScientificNotation(item.stockCode)) {
@@ -45,9 +52,10 @@ const createRowParser = (columns, isShifted) => {
  * Studies the mapped columns of `table`. Resolves to `parseRow`, the `amountUnits`, and the
  * `ambiguousNumber` that `decimalMark` decides, if there is one.
  *
- * @param {import('./validateTable').ImportChoices} choices
+ * @param {import('./importChoices').ImportChoices} choices
  */
-export const prepareRowParser = async (table, { mapping, decimalMark }, options) => {
+export const prepareRowParser = async (table, choices, options) => {
+  const { mapping, decimalMark } = choices;
   const sampleRows = listSampleRows(table.rows);
   const columns = ITEM_FIELDS.map(field => {
     const header = mapping[field.name];
@@ -74,6 +82,13 @@ export const prepareRowParser = async (table, { mapping, decimalMark }, options)
     if (unit) amountUnits[column.field.name] = unit;
   }
 
-  const parseRow = createRowParser(columns, createShiftDetector(table, mapping));
+  const readVariant =
+    countsProducts(choices) && (await prepareVariantReader(table, mapping, options));
+  const parseRow = createRowParser(
+    columns,
+    choices,
+    createShiftDetector(table, mapping),
+    readVariant
+  );
   return { parseRow, amountUnits, ambiguousNumber };
 };

@@ -9,6 +9,8 @@
  * @property {number} [expectedLength] Of a short EPC: the length that most EPCs have.
  */
 
+export const isTagIssue = ({ reason }) => /^(?:epc|barcode)_/.test(reason);
+
 export const compareRowNumbers = (first, second) => first.rowNumber - second.rowNumber;
 
 /**
@@ -35,4 +37,4 @@ export const describeIssue = (issue, t) => {
 /** Returns the left-out row that had the EPC of `item`, or else its stock code and a faulty EPC. */
 export const findItemIssue = (skippedRows, { epc, stockCode }) =>
   skippedRows.find(({ item }) => item.epc === epc) ??
-  skippedRows.find(({ item, reason }) => item.stockCode === stockCode && reason.startsWith('epc_'));
+  skippedRows.find(issue => issue.item.stockCode === stockCode && isTagIssue(issue));

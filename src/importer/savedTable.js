@@ -18,7 +18,7 @@ const DATE_PATTERN = new RegExp(
 );
 
 /**
- * @param {import('./validateTable').ImportChoices} choices
+ * @param {import('./importChoices').ImportChoices} choices
  * @returns {import('../domain/records').ImportOptions}
  */
 export const getImportOptions = (

@@ -1,7 +1,7 @@
 import { utils } from 'xlsx';
 
 import { getCellText, makeTextUnique } from './cellText';
-import { guessMapping } from './guessMapping';
+import { guessMapping, isBarcodeHeader } from './guessMapping';
 import { findHeaderRowNumber } from './headerRow';
 
 const SAMPLE_ROW_COUNT = 200;
@@ -25,6 +25,16 @@ const SAMPLE_ROW_COUNT = 200;
 
 /** Returns the rows that stand for a whole table when its layout is guessed. */
 export const listSampleRows = rows => rows.slice(0, SAMPLE_ROW_COUNT);
+
+/** Returns the cells that stand for a column. A column can be empty in all of the sample rows. */
+export const listSampleCells = (rows, index) => {
+  const cells = [];
+  for (let rowIndex = 0; rowIndex < rows.length && cells.length < SAMPLE_ROW_COUNT; rowIndex += 1) {
+    const cell = rows[rowIndex].cells[index];
+    if (cell && getCellText(cell)) cells.push(cell);
+  }
+  return cells;
+};
 
 const listColumns = (headerCells, rows) => {
   const samples = [];
@@ -67,12 +77,13 @@ export const listNamedHeaders = table =>
 
 export const hasEpcHeader = table => 'epc' in guessMapping(listHeaders(table));
 
-/** Returns the table of the first sheet with data under an EPC header, else of the first sheet. */
+/** Returns the table of the first sheet with EPCs, else with barcodes, else of the first sheet. */
 export const findDefaultTable = sheets => {
-  for (const sheet of sheets) {
-    const table = createTable(sheet);
-    const hasRows = table.rows.length > 0 || sheet.error;
-    if (hasRows && hasEpcHeader(table)) return table;
-  }
-  return createTable(sheets[0]);
+  const tables = sheets.map(sheet => createTable(sheet));
+  const filledTables = tables.filter(({ rows, sheet }) => rows.length > 0 || sheet.error);
+  return (
+    filledTables.find(hasEpcHeader) ??
+    filledTables.find(table => listHeaders(table).some(isBarcodeHeader)) ??
+    tables[0]
+  );
 };

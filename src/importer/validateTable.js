@@ -1,19 +1,14 @@
 import { AppError } from '../domain/AppError';
+import { countsProducts } from '../domain/tagEncoding';
 import { forEachInBatches } from '../tasks';
+import { readCell } from './cellText';
 import { listUnmappedFields } from './guessMapping';
 import { prepareRowParser } from './parseRow';
-import { compareRowNumbers } from './rowIssues';
+import { compareRowNumbers, isTagIssue } from './rowIssues';
 import { createItemRowPredicate } from './rowKinds';
-import { listRowsAboveHeader } from './table';
+import { findColumnIndex, listRowsAboveHeader } from './table';
 
 const UNPADDED_NUMBER_PATTERN = /^[1-9]\d*$/;
-
-/**
- * @typedef {object} ImportChoices What the user sets in Match columns.
- * @property {Object<string, string>} mapping
- * @property {boolean} [skipZeroQty]
- * @property {?string} [decimalMark] For numbers whose file does not show it.
- */
 
 /** @typedef {import('./rowIssues').RowIssue} RowIssue */
 
@@ -38,28 +33,35 @@ class RowCollector {
   zeroQtyRows = [];
   warnings = [];
   zeroQtyCount = 0;
-  #skipZeroQty;
+  #choices;
+  #mappedIndexes;
   #rowNumbersByEpc = new Map();
   #countsByEpcLength = [];
   #numericEpcRows = [];
 
-  constructor(skipZeroQty) {
-    this.#skipZeroQty = skipZeroQty;
+  constructor(table, choices) {
+    this.#choices = choices;
+    this.#mappedIndexes = Object.values(choices.mapping).map(header =>
+      findColumnIndex(table, header)
+    );
   }
 
-  addRow({ rowNumber, cells }, { item, issues }) {
+  /** The rows of one product add up, and one with quantity 0 still makes its tags known. */
+  addProductRow(row, { item, issues }) {
+    // Tills give each further image or component of a product a row of its own.
+    const isBlank =
+      issues.length > 0 && !this.#mappedIndexes.some(index => readCell(row.cells[index]));
+    if (!isBlank && !this.#rejectInvalidRow(row, item, issues)) this.#addItem(row, item, issues);
+  }
+
+  addTagRow(row, { item, issues }) {
+    const { rowNumber } = row;
     const { epc } = item;
     if (UNPADDED_NUMBER_PATTERN.test(epc)) this.#numericEpcRows.push({ rowNumber, value: epc });
-    const error = issues.length > 0 && issues.find(issue => issue.isError);
-    if (error) {
-      // The stock code or the name identifies a row that has no EPC.
-      const value = error.value || (item.stockCode ?? item.name ?? '');
-      this.invalidRows.push({ rowNumber, reason: error.reason, value, item, cells });
-      return;
-    }
+    if (this.#rejectInvalidRow(row, item, issues)) return;
 
     if (item.qty === 0) this.zeroQtyCount += 1;
-    if (item.qty === 0 && this.#skipZeroQty) {
+    if (item.qty === 0 && this.#choices.skipZeroQty) {
       this.zeroQtyRows.push({ rowNumber, reason: 'qty_zero', value: item.stockCode, item });
       return;
     }
@@ -78,13 +80,12 @@ class RowCollector {
 
     this.#rowNumbersByEpc.set(epc, rowNumber);
     this.#countsByEpcLength[epc.length] = (this.#countsByEpcLength[epc.length] ?? 0) + 1;
-    this.items.push(item);
-    if (issues.length > 0) this.warnings.push(...issues.map(issue => ({ rowNumber, ...issue })));
+    this.#addItem(row, item, issues);
   }
 
   /** Counts a row above the header as invalid if it has a valid EPC. */
   addRowAboveHeader({ rowNumber, cells }, { item, issues }) {
-    if (issues.some(({ reason }) => reason.startsWith('epc_'))) return;
+    if (issues.some(isTagIssue)) return;
     this.invalidRows.push({ rowNumber, reason: 'row_above_header', value: item.epc, item, cells });
   }
 
@@ -96,13 +97,27 @@ class RowCollector {
       .filter(({ value }) => value.length < expectedLength)
       .map(row => ({ ...row, reason: 'epc_zeros_lost', expectedLength }));
   }
+
+  #rejectInvalidRow({ rowNumber, cells }, item, issues) {
+    const error = issues.length > 0 && issues.find(issue => issue.isError);
+    if (!error) return false;
+    // The stock code or the name identifies a row that has no EPC.
+    const value = error.value || (item.stockCode ?? item.name ?? '');
+    this.invalidRows.push({ rowNumber, reason: error.reason, value, item, cells });
+    return true;
+  }
+
+  #addItem({ rowNumber }, item, issues) {
+    this.items.push(item);
+    if (issues.length > 0) this.warnings.push(...issues.map(issue => ({ rowNumber, ...issue })));
+  }
 }
 
 /**
  * Turns the rows of `table` into items, and reports each row that it leaves out or alters.
  *
  * @param {import('./table').Table} table
- * @param {ImportChoices} choices
+ * @param {import('./importChoices').ImportChoices} choices
  * @returns {Promise<ValidationResult>}
  */
 export const validateTable = async (table, choices, options) => {
@@ -114,9 +129,12 @@ export const validateTable = async (table, choices, options) => {
 
   const cancellation = { signal: options?.signal };
   const { parseRow, ...findings } = await prepareRowParser(table, choices, cancellation);
-  const collector = new RowCollector(choices.skipZeroQty);
+  const collector = new RowCollector(table, choices);
   listRowsAboveHeader(table).forEach(row => collector.addRowAboveHeader(row, parseRow(row.cells)));
-  await forEachInBatches(table.rows, row => collector.addRow(row, parseRow(row.cells)), options);
+  const addRow = countsProducts(choices)
+    ? row => collector.addProductRow(row, parseRow(row.cells))
+    : row => collector.addTagRow(row, parseRow(row.cells));
+  await forEachInBatches(table.rows, addRow, options);
 
   const { items, duplicateRows, zeroQtyRows, warnings, zeroQtyCount } = collector;
   const isItemRow = createItemRowPredicate(table, choices.mapping, items);

@@ -11,6 +11,7 @@ import {
   diffItems,
   findSavedTable,
   getImportOptions,
+  getSavedChoices,
   makeListNameUnique,
   truncateText,
   validateTable,
@@ -21,7 +22,7 @@ import { StepRunner, forEachInBatches } from '../tasks';
  * @typedef {object} ListVersion Validated items that are not saved yet, and where they came from.
  * @property {import('./SourceReader').Source} source
  * @property {import('../importer/table').Table} table
- * @property {import('../importer/validateTable').ImportChoices} choices
+ * @property {import('../importer/importChoices').ImportChoices} choices
  * @property {import('../importer/validateTable').ValidationResult} result
  * @property {?string} [equalSnapshotId] The list's snapshot, if it has the same items.
  */
@@ -101,15 +102,17 @@ export class ListRepository {
 
   /** Resolves to a `ListUpdate`, and writes nothing. */
   async planUpdate(list, version, options) {
-    const { result } = version;
+    const { choices, result } = version;
     checkHasItems(result);
     const steps = new StepRunner(2, options);
     // A refresh is the remedy for damaged items that the server does not have.
     const currentItems = await steps.runNext(step =>
       catchDamage(this.loadItems(list.snapshotId, step), () => [])
     );
-    const diff = await steps.runNext(step => diffItems(currentItems, result.items, step));
-    const hasItemChanges = diff.added.length + diff.removed.length + diff.changed.length > 0;
+    const diff = await steps.runNext(step => diffItems(currentItems, result.items, choices, step));
+    const hasItemChanges =
+      diff.added.length + diff.removed.length + diff.changed.length > 0 ||
+      choices.tagEncoding !== list.importOptions.tagEncoding;
     const hasChanges =
       hasItemChanges ||
       result.skippedRows.length !== list.skippedRowCount ||
@@ -128,11 +131,10 @@ export class ListRepository {
     const { table, layoutChange } = findSavedTable(source.sheets, list);
     if (layoutChange) return { layoutChange };
 
-    const { skipZeroQty, decimalMark } = list.importOptions;
-    const choices = { mapping: list.mapping, skipZeroQty, decimalMark };
+    const choices = getSavedChoices(list);
     const steps = new StepRunner(2, options);
     const result = await steps.runNext(step => validateTable(table, choices, step));
-    if (result.ambiguousNumber && !decimalMark) {
+    if (result.ambiguousNumber && !choices.decimalMark) {
       return { layoutChange: { kind: 'number', numberText: result.ambiguousNumber.text } };
     }
 

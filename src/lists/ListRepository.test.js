@@ -6,7 +6,7 @@ import { createTestStore } from '../../dev/testing/testStore';
 import { openDatabase } from '../database';
 import limits from '../domain/limits.json';
 import { RECORD_TYPE } from '../domain/records';
-import { findDefaultTable, guessMapping, listHeaders, validateTable } from '../importer';
+import { findDefaultTable, guessChoices, validateTable } from '../importer';
 
 const items = buildItems(4, index => ({ qty: index }));
 
@@ -24,7 +24,7 @@ const readSource = content => services.sourceReader.readFile(buildPickedFile(con
 const importList = async ({ content = { items }, ...otherChoices } = {}) => {
   const source = await readSource(content);
   const table = findDefaultTable(source.sheets);
-  const choices = { mapping: guessMapping(listHeaders(table)), ...otherChoices };
+  const choices = guessChoices(table, otherChoices);
   const result = await validateTable(table, choices);
   return services.listRepository.createList('Gold', { source, table, choices, result });
 };

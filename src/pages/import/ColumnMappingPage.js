@@ -35,7 +35,12 @@ const ValidationStatus = ({ form, sourceName }) => {
   const openIssues = useIssuesPage(sourceName);
   const [unmappedField] = listUnmappedFields(form.choices.mapping);
 
-  if (unmappedField) return <Banner message={t(`mapping.unmapped.${unmappedField}`)} />;
+  if (unmappedField)
+    return (
+      <Banner
+        message={t(`mapping.unmapped.${unmappedField}`, { context: form.choices.tagEncoding })}
+      />
+    );
   if (form.error) return <ErrorBanner error={form.error} />;
   if (!form.result || form.progress !== null) {
     return <LoadingState message={t('mapping.checking')} progress={form.progress} />;
@@ -116,7 +121,12 @@ export const ColumnMappingPage = ({ navigation, route }) => {
           onChange={decimalMark => form.changeChoices({ decimalMark })}
         />
       ) : null}
-      <MappingFields table={table} mapping={form.choices.mapping} onChange={form.mapField} />
+      <MappingFields
+        table={table}
+        choices={form.choices}
+        onChange={form.mapField}
+        onChangeTagEncoding={form.changeTagEncoding}
+      />
       <ValidationStatus form={form} sourceName={source.fileName} />
       {list ? (
         <ListUpdateSheet

@@ -4,6 +4,7 @@ import { FIELD_TYPE, ITEM_FIELDS } from '../../domain/fields';
 import { guessMapping, parseNumber } from '../../importer';
 import { Card } from '../../widgets';
 import { DropdownRow } from './DropdownRow';
+import { TagEncodingRow } from './TagEncodingRow';
 
 /** An amount is offered only when it is mapped, or a column that no field uses could hold it. */
 const listOfferedFields = (table, mapping) => {
@@ -18,8 +19,9 @@ const listOfferedFields = (table, mapping) => {
   );
 };
 
-export const MappingFields = ({ table, mapping, onChange }) => {
+export const MappingFields = ({ table, choices, onChange, onChangeTagEncoding }) => {
   const { t } = useTranslation('import');
+  const { mapping, tagEncoding } = choices;
   const columnOptions = table.columns.map(({ header, sample }) => ({
     value: header,
     label: header,
@@ -35,7 +37,7 @@ export const MappingFields = ({ table, mapping, onChange }) => {
     return (
       <DropdownRow
         key={field}
-        label={t(`fields.${field}`)}
+        label={t(`fields.${field}`, { context: tagEncoding })}
         hint={selectedOption?.description ?? unmappedHint}
         placeholder={t('mapping.choose')}
         options={isRequired ? columnOptions : optionalOptions}
@@ -46,5 +48,12 @@ export const MappingFields = ({ table, mapping, onChange }) => {
     );
   };
 
-  return <Card hasRows>{listOfferedFields(table, mapping).map(renderField)}</Card>;
+  const [epcField, ...otherFields] = listOfferedFields(table, mapping);
+  return (
+    <Card hasRows>
+      {renderField(epcField)}
+      <TagEncodingRow tagEncoding={tagEncoding} onChange={onChangeTagEncoding} />
+      {otherFields.map(renderField)}
+    </Card>
+  );
 };

@@ -1,12 +1,14 @@
 import { useCallback, useState } from 'react';
 
+import { countsProducts } from '../../domain/tagEncoding';
 import { useAsyncData } from '../../hooks';
 import {
   DECIMAL_MARK,
-  guessMapping,
-  listHeaders,
+  findBarcodeHeader,
+  guessChoices,
+  guessTagEncoding,
   listUnmappedFields,
-  restoreMapping,
+  restoreChoices,
   validateTable,
 } from '../../importer';
 
@@ -15,15 +17,11 @@ import {
  * start from those of `list`, if there is one. `version` is `null` until they can be saved.
  */
 export const useMappingForm = ({ source, table }, list) => {
-  const [initialChoices] = useState(() => {
-    const headers = listHeaders(table);
-    return {
-      mapping: list ? restoreMapping(list, headers) : guessMapping(headers),
-      skipZeroQty: list?.importOptions.skipZeroQty ?? false,
-      decimalMark: list?.importOptions.decimalMark ?? null,
-    };
-  });
+  const [initialChoices] = useState(() =>
+    list ? restoreChoices(table, list) : guessChoices(table)
+  );
   const [editedChoices, setChoices] = useState(initialChoices);
+  const [isEncodingChosen, setIsEncodingChosen] = useState(Boolean(list));
 
   const validation = useAsyncData(
     useCallback(
@@ -43,9 +41,22 @@ export const useMappingForm = ({ source, table }, list) => {
 
   const changeChoices = changes => setChoices({ ...editedChoices, ...changes });
 
-  const mapField = (field, header) => {
+  const getMappingWith = (field, header) => {
     const entries = Object.entries({ ...choices.mapping, [field]: header });
-    changeChoices({ mapping: Object.fromEntries(entries.filter(([, value]) => value)) });
+    return Object.fromEntries(entries.filter(([, value]) => value));
+  };
+
+  const mapField = (field, header) => {
+    const isGuessed = field === 'epc' && !isEncodingChosen;
+    const tagEncoding = isGuessed ? guessTagEncoding(table, header) : choices.tagEncoding;
+    changeChoices({ mapping: getMappingWith(field, header), tagEncoding });
+  };
+
+  const changeTagEncoding = tagEncoding => {
+    const { epc } = choices.mapping;
+    const header = countsProducts({ tagEncoding }) ? findBarcodeHeader(table, epc) : epc;
+    setIsEncodingChosen(true);
+    changeChoices({ mapping: getMappingWith('epc', header), tagEncoding });
   };
 
   return {
@@ -56,6 +67,7 @@ export const useMappingForm = ({ source, table }, list) => {
     progress: validation.isLoading ? validation.progress : null,
     version: canSave ? { source, table, choices, result } : null,
     changeChoices,
+    changeTagEncoding,
     mapField,
   };
 };

@@ -80,9 +80,10 @@ export const ItemChanges = ({ diff, skippedRows, units, previousUnits }) => {
     <>
       <SegmentedControl label={t('update.title')} options={tabs} value={kind} onChange={setKind} />
       <Card hasRows>
-        {changes.map(change => (
+        {changes.map((change, index) => (
           <ChangeRow
-            key={change.item.epc}
+            // eslint-disable-next-line react/no-array-index-key -- The rows of a product can be equal.
+            key={index}
             {...change}
             units={units}
             previousUnits={previousUnits}
