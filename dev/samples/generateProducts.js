@@ -36,3 +36,15 @@ export const generateProducts = productCount =>
       value: String(19 + (index % 9) * 5),
     })
   );
+
+const MAX_FLOOR_UNIT_COUNT = 3;
+const EMPTY_RAIL_INTERVAL = 23;
+
+/** Returns the rows of a product for the shop floor and, if units remain, the stock room. */
+export const splitByLocation = (item, index) => {
+  const isRailEmpty = (index + 1) % EMPTY_RAIL_INTERVAL === 0;
+  const floorCount = isRailEmpty ? 0 : Math.min(item.qty, MAX_FLOOR_UNIT_COUNT);
+  const floorRow = { ...item, location: 'Shop floor', qty: floorCount };
+  const stockRoomRow = { ...item, location: 'Stock room', qty: item.qty - floorCount };
+  return stockRoomRow.qty > 0 ? [floorRow, stockRoomRow] : [floorRow];
+};

@@ -1,6 +1,7 @@
 import { formatGtin } from '../../src/domain/gtin';
 import { convertItemsToRows, generateItems } from './generateItems';
-import { generateProducts } from './generateProducts';
+import { generateProducts, splitByLocation } from './generateProducts';
+import { buildShortNumber } from './shortNumbers';
 import { CLOTHING_SHOP, MYANMAR_GOLD_SHOP, WATCH_SHOP } from './shops';
 
 const SHOWROOM_HEADERS = {
@@ -35,9 +36,24 @@ const addAmounts = (item, index) => {
   return { ...item, value, weight: String(centigrams / 100) };
 };
 
-const defineSample = (fileName, generatorOptions, headersByField) => {
+const TRAY_COUNT = 60;
+const LOOSE_ITEM_INTERVAL = 4;
+
+/** Moves three in four pieces to trays of equal size, which follow the order of the list. */
+const addTray = (item, index, items) => {
+  if (index % LOOSE_ITEM_INTERVAL === LOOSE_ITEM_INTERVAL - 1) return item;
+  return { ...item, location: `Tray ${1 + Math.floor((index * TRAY_COUNT) / items.length)}` };
+};
+
+const addShortNumber = (item, index) => ({ ...item, epc: buildShortNumber(index) });
+
+const defineSample = (
+  fileName,
+  { mapItem = item => item, ...generatorOptions },
+  headersByField
+) => {
   const getItems = () => {
-    const items = generateItems(generatorOptions);
+    const items = generateItems(generatorOptions).map(mapItem);
     return headersByField?.value ? items.map(addAmounts) : items;
   };
   return {
@@ -53,26 +69,27 @@ const TILL_HEADERS = {
   name: 'Name',
   group: 'Category',
   epc: 'Barcode',
+  location: 'Location',
   value: 'Price',
   qty: 'Quantity',
 };
 
 /** A till's export: barcodes and quantities, and no EPCs. */
-const defineProductSample = (fileName, itemCount) => ({
-  fileName,
-  itemCount,
-  getItems: () => generateProducts(itemCount),
-  getRows: () =>
-    convertItemsToRows(
-      generateProducts(itemCount).map(item => ({ ...item, epc: formatGtin(item.epc) })),
-      TILL_HEADERS
-    ),
-});
+const defineProductSample = (fileName, itemCount) => {
+  const getItems = () => generateProducts(itemCount).flatMap(splitByLocation);
+  const formatBarcode = item => ({ ...item, epc: formatGtin(item.epc) });
+  return {
+    fileName,
+    itemCount,
+    getItems,
+    getRows: () => convertItemsToRows(getItems().map(formatBarcode), TILL_HEADERS),
+  };
+};
 
 export const SAMPLES = {
   goldShowroom: defineSample(
     'Gold showroom.xlsx',
-    { itemCount: 3214 },
+    { itemCount: 3214, mapItem: addTray },
     { ...SHOWROOM_HEADERS, ...AMOUNT_HEADERS }
   ),
   watches: defineSample('Watches.csv', { itemCount: 412, shop: WATCH_SHOP }),
@@ -82,6 +99,11 @@ export const SAMPLES = {
     MYANMAR_HEADERS
   ),
   clothingShop: defineProductSample('Clothing shop.csv', 480),
+  shortNumbers: defineSample(
+    'Short tag numbers.csv',
+    { itemCount: 240, seed: 7, mapItem: addShortNumber },
+    SHOWROOM_HEADERS
+  ),
   warehouse: defineSample('Clothing warehouse.csv', { itemCount: 100000, shop: CLOTHING_SHOP }),
 };
 
