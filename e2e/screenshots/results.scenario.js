@@ -174,6 +174,7 @@ test('results of a very large check', async ({ page, account }) => {
   const devTools = await page.context().newCDPSession(page);
   await devTools.send('Emulation.setCPUThrottlingRate', { rate: 6 });
   await pressButton(page, 'Share');
+  await pressButton(page, 'Full report');
   await getSheet(page).getByRole('progressbar').waitFor();
   await captureScreen(page, 'results-exporting');
 });

@@ -9,7 +9,8 @@ import { getButton, getSheet, pressButton } from './app';
 const getResultsTab = (page, category) =>
   page.getByRole('tab', { name: new RegExp(`^${category}: `, 'i') });
 
-const shareFile = async (page, buttonName) => {
+/** Presses a button that shares a file. Resolves to `{ fileName, bytes }`. */
+export const shareFile = async (page, buttonName) => {
   const [download] = await Promise.all([
     page.waitForEvent('download'),
     pressButton(page, buttonName),
@@ -58,9 +59,10 @@ export const exportCsv = async page => {
   return { ...file, columns: meta.fields, rows: data };
 };
 
-/** Presses Share. `sheets` holds each sheet's rows of cell values, by sheet name. */
+/** Shares the Full report. `sheets` holds each sheet's rows of cell values, by sheet name. */
 export const shareReport = async page => {
-  const file = await shareFile(page, 'Share');
+  await pressButton(page, 'Share');
+  const file = await shareFile(page, 'Full report');
   const entries = Object.entries(read(file.bytes).Sheets).map(([name, sheet]) => [
     name,
     utils.sheet_to_json(sheet, { header: 1 }),

@@ -2,11 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { buildCsvFile, buildReportFile } from '../../exporter';
-import { useIsNarrowScreen } from '../../hooks';
+import { useDisclosure, useIsNarrowScreen } from '../../hooks';
 import { Button, Page, ProgressSheet } from '../../widgets';
 import { NoteSheet } from './NoteSheet';
 import { ResultList } from './ResultList';
 import { ResultSummary } from './ResultSummary';
+import { ShareSheet } from './ShareSheet';
 import { useResultExport } from './useResultExport';
 import { useRowSelection } from './useRowSelection';
 
@@ -15,6 +16,7 @@ export const LoadedResults = ({ session, results, totals, header }) => {
   const { t } = useTranslation('results');
   const { shareFile, writing } = useResultExport(session, results);
   const isNarrowScreen = useIsNarrowScreen();
+  const shareSheet = useDisclosure();
   const selection = useRowSelection();
   const [rowsToNote, setRowsToNote] = useState(null);
 
@@ -25,18 +27,14 @@ export const LoadedResults = ({ session, results, totals, header }) => {
 
   const exportActions = {
     primaryAction: (
-      <Button
-        icon="file-export-outline"
-        label={t('export.csv')}
-        onPress={() => shareFile(buildCsvFile)}
-      />
+      <Button icon="share-variant" label={t('common:actions.share')} onPress={shareSheet.open} />
     ),
     secondaryAction: (
       <Button
         variant="secondary"
-        icon={isNarrowScreen ? null : 'share-variant'}
-        label={t('common:actions.share')}
-        onPress={() => shareFile(buildReportFile)}
+        icon={isNarrowScreen ? null : 'file-export-outline'}
+        label={t('export.csv')}
+        onPress={() => shareFile(buildCsvFile)}
       />
     ),
   };
@@ -73,6 +71,13 @@ export const LoadedResults = ({ session, results, totals, header }) => {
         rows={rowsToNote}
         onClose={() => setRowsToNote(null)}
         onSaved={finishNoting}
+      />
+      <ShareSheet
+        session={session}
+        results={results}
+        isOpen={shareSheet.isOpen}
+        onClose={shareSheet.close}
+        onShareReport={() => shareFile(buildReportFile)}
       />
       <ProgressSheet action={writing} title={t('export.title')} message={t('export.progress')} />
     </Page>
