@@ -17,11 +17,9 @@ import {
   Page,
   PageHeader,
 } from '../../widgets';
-import { useIssuesPage, useListSummary } from '../../widgets/lists';
+import { RefreshSheets, useIssuesPage, useListRefresh, useListSummary } from '../../widgets/lists';
 import { ItemBrowser } from './ItemBrowser';
 import { ListMenu } from './ListMenu';
-import { RefreshSheets } from './RefreshSheets';
-import { useListRefresh } from './useListRefresh';
 
 const DeletedList = () => {
   const { t } = useTranslation('lists');

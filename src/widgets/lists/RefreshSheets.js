@@ -1,17 +1,17 @@
 import { useTranslation } from 'react-i18next';
 
 import { SOURCE_TYPE } from '../../domain/records';
-import {
-  BottomSheet,
-  Button,
-  Card,
-  ErrorBanner,
-  Icon,
-  ListRow,
-  ProgressSheet,
-  Typography,
-} from '../../widgets';
-import { ListUpdateSheet, useIssuesPage, ValidationSummary } from '../../widgets/lists';
+import { Button } from '../controls/Button';
+import { Icon } from '../display/Icon';
+import { Typography } from '../display/Typography';
+import { ErrorBanner } from '../feedback/ErrorBanner';
+import { Card } from '../layout/Card';
+import { ListRow } from '../layout/ListRow';
+import { BottomSheet } from '../sheets/BottomSheet';
+import { ProgressSheet } from '../sheets/ProgressSheet';
+import { ListUpdateSheet } from './ListUpdateSheet';
+import { useIssuesPage } from './useIssuesPage';
+import { ValidationSummary } from './ValidationSummary';
 
 const LayoutChangeSummary = ({ list, layoutChange }) => {
   const { t } = useTranslation('lists');
@@ -49,12 +49,23 @@ const LayoutChangeSummary = ({ list, layoutChange }) => {
   );
 };
 
-/** One sheet for each outcome of `useListRefresh`. */
-export const RefreshSheets = ({ list, refresh }) => {
+/**
+ * One sheet for each outcome of `useListRefresh`.
+ *
+ * @param {object} props
+ * @param {() => void} [props.onUpdated] Runs once the changes are saved.
+ * @param {() => void} [props.onContinue] Offers the next step for a source without changes.
+ */
+export const RefreshSheets = ({ list, refresh, onUpdated, onContinue }) => {
   const { t } = useTranslation('lists');
   const { action, clearOutcome, isFilePicked, pickFile } = refresh;
   const { isFileNeeded, source, update, layoutChange } = refresh.outcome;
   const openIssues = useIssuesPage(source?.fileName);
+
+  const confirmUnchanged = () => {
+    clearOutcome();
+    onContinue?.();
+  };
 
   const otherFileButton =
     list.sourceType === SOURCE_TYPE.FILE ? (
@@ -123,7 +134,10 @@ export const RefreshSheets = ({ list, refresh }) => {
         title={t('unchanged.title')}
         footer={
           <>
-            <Button label={t('common:actions.done')} onPress={clearOutcome} />
+            <Button
+              label={t(onContinue ? 'common:actions.continue' : 'common:actions.done')}
+              onPress={confirmUnchanged}
+            />
             {otherFileButton}
           </>
         }
@@ -143,6 +157,7 @@ export const RefreshSheets = ({ list, refresh }) => {
         list={list}
         update={update?.hasChanges ? update : null}
         onClose={clearOutcome}
+        onUpdated={onUpdated}
       />
     </>
   );
