@@ -62,7 +62,7 @@ export const createRfidModule = (
     let tickCount = 0;
     let previousTickAt = performance.now();
     const readSelectedTags = masks && tagField.startSearch(masks);
-    if (masks === null) tagField.loadShop();
+    if (masks === null) tagField.startInventory(interpreter.getPowerDbm());
 
     const handleTick = () => {
       const isAntennaError = consumeFault(FAULT.ANTENNA_ERROR);

@@ -1,5 +1,6 @@
+import { DEFAULT_POWER_DBM } from '../../src/domain/readerPower';
 import { convertBitsToEpc, isSelected } from './selects';
-import { listShopEpcs } from './simulatedShop';
+import { createLocationSweep, listShopEpcs } from './simulatedShop';
 
 export const DEFAULT_READ_RATE = 220;
 export const MAX_READ_RATE = 1300;
@@ -21,10 +22,24 @@ const buildTargetEpc = ([{ startBit, bits }]) => {
   );
 };
 
+const EMPTY_SHOP = { sessionId: null, listTags: () => [] };
+
+const loadCheckShop = async ({ session, loadItems }) => {
+  const check = { session, items: await loadItems() };
+  const isByLocation = (session.currentLocation ?? null) !== null;
+  const epcs = isByLocation ? null : listShopEpcs(check);
+  return {
+    sessionId: session.id,
+    listTags: isByLocation ? createLocationSweep(check) : () => epcs,
+  };
+};
+
 /** The tags in range of the antenna: a scripted set, or the shop of the open check. */
 export const createTagField = loadOpenSession => {
   let scriptedTags = null;
-  let shop = { sessionId: null, epcs: [] };
+  let shop = EMPTY_SHOP;
+  let shopTags = [];
+  let powerDbm = DEFAULT_POWER_DBM;
   let readRate = DEFAULT_READ_RATE;
   let targetRssi = DEFAULT_TARGET_RSSI;
   let pendingLoadCount = 0;
@@ -40,21 +55,27 @@ export const createTagField = loadOpenSession => {
     pendingLoadCount += 1;
     try {
       const check = await loadOpenSession();
-      if (check?.session.id === shop.sessionId) return;
-      const epcs = check ? listShopEpcs({ ...check, items: await check.loadItems() }) : [];
-      shop = { sessionId: check?.session.id, epcs };
-      readIndex = 0;
+      if (check?.session.id !== shop.sessionId) {
+        shop = check ? await loadCheckShop(check) : EMPTY_SHOP;
+      }
+      const tags = shop.listTags(check?.session.currentLocation, powerDbm);
+      if (tags !== shopTags) readIndex = 0;
+      shopTags = tags;
     } finally {
       pendingLoadCount -= 1;
     }
   };
 
   return {
-    loadShop,
+    /** The app starts a new inventory for each location, and after a change of power. */
+    startInventory: inventoryPowerDbm => {
+      powerDbm = inventoryPowerDbm;
+      loadShop();
+    },
 
     /** Returns the reads of an inventory that has run for another `elapsedMs`. */
     readTags: elapsedMs => {
-      const tags = scriptedTags ?? (pendingLoadCount > 0 ? [] : shop.epcs);
+      const tags = scriptedTags ?? (pendingLoadCount > 0 ? [] : shopTags);
       const reads = [];
       if (tags.length > 0) dueReadCount += (readRate * elapsedMs) / 1000;
       for (; dueReadCount >= 1; dueReadCount -= 1) {
