@@ -12,6 +12,7 @@ export const buildTagRead = (index, readCount = 1) => ({
   lastRssi: -50,
   readCount,
   foundManually: false,
+  foundBy: null,
   earlierRead: null,
   note: null,
 });

@@ -18,6 +18,7 @@ const buildSession = (list, { filter = WHOLE_FILE_FILTER, ageMs = 0, sourceSessi
     listName: list.name,
     snapshotId: list.snapshotId,
     tagEncoding: list.importOptions.tagEncoding,
+    amountUnits: list.amountUnits,
     skippedRowCount: list.skippedRowCount,
     startedAt: Date.now() - ageMs - CHECK_DURATION_MS,
     finishedAt: Date.now() - ageMs,

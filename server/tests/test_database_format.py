@@ -65,7 +65,10 @@ def test_keeps_rows_in_every_table(client):
         ("stockLists", {"name": "Gold showroom", "mapping": {"epc": "EPC", "stockCode": "SKU"}}),
         ("scanSessions", {"filter": {"group": "Rings", "location": ""}, "finishedAt": 2000}),
         ("scanSessions", {"readPeriod": {"firstReadAt": 500, "lastReadAt": 2000}}),
-        ("scanSessions", {"tagEncoding": "hex"}),
+        (
+            "scanSessions",
+            {"tagEncoding": "hex", "amountUnits": {}, "countedBy": None, "summary": None},
+        ),
         ("reminders", {"date": "2027-02-01", "time": "09:30"}),
         ("tagNotes", {"note": build_note("other", text="On display"), "changedAt": 1000}),
         ("deletions", {"recordType": "stockList"}),

@@ -484,6 +484,13 @@ export interface components {
       /** Password */
       password: string;
     };
+    /** AmountTotal */
+    AmountTotal: {
+      /** Amount */
+      amount: string | null;
+      /** Absentcount */
+      absentCount: number;
+    };
     /** CategoryCounts */
     CategoryCounts: {
       /** Matched */
@@ -719,6 +726,8 @@ export interface components {
       text: string | null;
       /** Notedat */
       notedAt: number;
+      /** Notedby */
+      notedBy?: string;
     };
     /** Note */
     'Note-Output': {
@@ -731,6 +740,8 @@ export interface components {
       text: string | null;
       /** Notedat */
       notedAt: number;
+      /** Notedby */
+      notedBy?: string;
     };
     /** NoteColumns */
     NoteColumns: {
@@ -964,10 +975,16 @@ export interface components {
       lastReadAt?: (number | null)[] | null;
       /** Foundmanually */
       foundManually?: (boolean | null)[] | null;
+      /** Foundby */
+      foundBy?: (string | null)[] | null;
       /** Note */
       note?: (components['schemas']['ResultNote'] | null)[] | null;
       /** Earlierread */
       earlierRead?: (components['schemas']['EarlierRead'] | null)[] | null;
+      /** Foundlocation */
+      foundLocation?: (string | null)[] | null;
+      /** Ismisplaced */
+      isMisplaced?: (boolean | null)[] | null;
     };
     /**
      * ResultNote
@@ -983,8 +1000,25 @@ export interface components {
       text: string | null;
       /** Notedat */
       notedAt: number;
+      /** Notedby */
+      notedBy?: string;
       /** Unitcount */
       unitCount?: number;
+    };
+    /** ResultSummary */
+    ResultSummary: {
+      missing: components['schemas']['Total'];
+      unexplained: components['schemas']['Total'];
+      /** Notedcounts */
+      notedCounts: {
+        [key: string]: number;
+      };
+      /** Surpluscount */
+      surplusCount: number;
+      /** Misplacedcount */
+      misplacedCount: number;
+      /** Manualfindcount */
+      manualFindCount: number;
     };
     /**
      * ResultUpdateBody
@@ -1027,6 +1061,12 @@ export interface components {
       tagEncoding: 'hex' | 'number' | 'text' | 'barcode';
       /** Skippedrowcount */
       skippedRowCount: number;
+      /** Amountunits */
+      amountUnits: {
+        [key: string]: string;
+      };
+      /** Countedby */
+      countedBy: string | null;
       filter: components['schemas']['Filter'];
       /**
        * Status
@@ -1040,6 +1080,7 @@ export interface components {
       counts: components['schemas']['CategoryCounts'];
       /** Rowcount */
       rowCount: number;
+      summary: components['schemas']['ResultSummary'] | null;
       readPeriod: components['schemas']['ReadPeriod'] | null;
       /** Sourcesessions */
       sourceSessions: components['schemas']['SourceSession'][];
@@ -1069,6 +1110,12 @@ export interface components {
       tagEncoding: 'hex' | 'number' | 'text' | 'barcode';
       /** Skippedrowcount */
       skippedRowCount: number;
+      /** Amountunits */
+      amountUnits: {
+        [key: string]: string;
+      };
+      /** Countedby */
+      countedBy: string | null;
       filter: components['schemas']['Filter'];
       /**
        * Status
@@ -1082,6 +1129,7 @@ export interface components {
       counts: components['schemas']['CategoryCounts'];
       /** Rowcount */
       rowCount: number;
+      summary: components['schemas']['ResultSummary'] | null;
       readPeriod: components['schemas']['ReadPeriod'] | null;
       /** Sourcesessions */
       sourceSessions: components['schemas']['SourceSession'][];
@@ -1269,6 +1317,16 @@ export interface components {
       changedAt: number;
     };
     /**
+     * Total
+     * @description An amount field that the list lacks is `null`.
+     */
+    Total: {
+      /** Count */
+      count: number;
+      value: components['schemas']['AmountTotal'] | null;
+      weight: components['schemas']['AmountTotal'] | null;
+    };
+    /**
      * UploadState
      * @description Upload the rows from `nextOffset` on. `null` means that the server needs no more.
      */
@@ -1284,6 +1342,7 @@ export interface components {
   pathItems: never;
 }
 export type AccountDeletionBody = components['schemas']['AccountDeletionBody'];
+export type AmountTotal = components['schemas']['AmountTotal'];
 export type CategoryCounts = components['schemas']['CategoryCounts'];
 export type ChangePage = components['schemas']['ChangePage'];
 export type Credentials = components['schemas']['Credentials'];
@@ -1319,6 +1378,7 @@ export type ResetRequestBody = components['schemas']['ResetRequestBody'];
 export type ResultChunk = components['schemas']['ResultChunk'];
 export type ResultColumns = components['schemas']['ResultColumns'];
 export type ResultNote = components['schemas']['ResultNote'];
+export type ResultSummary = components['schemas']['ResultSummary'];
 export type ResultUpdateBody = components['schemas']['ResultUpdateBody'];
 export type ScanSessionFields = components['schemas']['ScanSessionFields'];
 export type ScanSessionRecord = components['schemas']['ScanSessionRecord'];
@@ -1333,6 +1393,7 @@ export type StockListRecord = components['schemas']['StockListRecord'];
 export type Store = components['schemas']['Store'];
 export type SubscriptionStatus = components['schemas']['SubscriptionStatus'];
 export type TagNoteChange = components['schemas']['TagNoteChange'];
+export type Total = components['schemas']['Total'];
 export type UploadState = components['schemas']['UploadState'];
 export type $defs = Record<string, never>;
 export interface operations {

@@ -1,7 +1,8 @@
 import { AppError } from '../domain/AppError';
-import { CATEGORIES, countCategories } from '../domain/classification';
+import { countCategories } from '../domain/classification';
 import { RECORD_TYPE } from '../domain/records';
 import { isFinished } from '../domain/sessions';
+import { summarizeResults } from '../queries/resultSummary';
 import { catchDamage } from './accountStorage';
 import { writeChunks } from './chunks';
 import { COLLECTION } from './format';
@@ -61,38 +62,30 @@ export const restoreSession = (transaction, session, remoteSession) => {
 };
 
 /** Writes the chunks in which `changedRows` replace the rows with their EPCs, or follow the last. */
-const replaceRows = async (writer, session, rowsByChunkId, changedRows) => {
+const replaceRows = async (writer, rowsByChunkId, changedRows) => {
   const unusedRowsByEpc = new Map(changedRows.map(row => [row.epc, row]));
-  const replacedRows = [];
   const rowsByIndex = new Map();
   const chunkIds = [];
-  let rowCount = 0;
-  const replaceRow = (row, index) => {
+  const results = [];
+  const addResult = row => {
     const changedRow = unusedRowsByEpc.get(row.epc);
-    if (!unusedRowsByEpc.delete(row.epc)) return row;
-    replacedRows.push(row);
-    rowsByIndex.set(rowCount + index, changedRow);
-    return changedRow;
+    if (unusedRowsByEpc.delete(row.epc)) rowsByIndex.set(results.length, changedRow);
+    results.push(changedRow ?? row);
   };
+  const writeRows = startIndex => writeChunks(writer, results.slice(startIndex), RESULT_CODEC);
 
   for (const [chunkId, rows] of rowsByChunkId) {
-    if (rows.some(row => unusedRowsByEpc.has(row.epc))) {
-      chunkIds.push(...(await writeChunks(writer, rows.map(replaceRow), RESULT_CODEC)));
-    } else {
-      chunkIds.push(chunkId);
-    }
-    rowCount += rows.length;
+    const startIndex = results.length;
+    const changedRowCount = rowsByIndex.size;
+    rows.forEach(addResult);
+    chunkIds.push(
+      ...(rowsByIndex.size > changedRowCount ? await writeRows(startIndex) : [chunkId])
+    );
   }
-  const addedRows = [...unusedRowsByEpc.values()];
-  chunkIds.push(...(await writeChunks(writer, addedRows, RESULT_CODEC)));
-  addedRows.forEach((row, index) => rowsByIndex.set(rowCount + index, row));
-
-  const gains = countCategories(rowsByIndex.values());
-  const losses = countCategories(replacedRows);
-  const counts = Object.fromEntries(
-    CATEGORIES.map(name => [name, session.counts[name] + gains[name] - losses[name]])
-  );
-  return { counts, chunkIds, rowsByIndex, rowCount: rowCount + addedRows.length };
+  const storedRowCount = results.length;
+  unusedRowsByEpc.forEach(addResult);
+  chunkIds.push(...(await writeRows(storedRowCount)));
+  return { results, chunkIds, rowsByIndex };
 };
 
 export const createResultOperations = (store, tagNotes) => {
@@ -123,12 +116,13 @@ export const createResultOperations = (store, tagNotes) => {
         throw new AppError(NOT_FOUND_CODE, `Session ${sessionId} has no results`);
       }
       const { document, rowsByChunkId } = await readRows(getResultDocument(store, sessionId));
-      const { counts, chunkIds, rowsByIndex, rowCount } = await replaceRows(
+      const { results, chunkIds, rowsByIndex } = await replaceRows(
         writer,
-        session,
         rowsByChunkId,
         changedResults
       );
+      const rowCount = results.length;
+      const summary = await summarizeResults(results);
       const changeChunkIds = await writeChunks(writer, [...rowsByIndex.values()], RESULT_CODEC);
       const putNotes = await (noteChange
         ? tagNotes.prepareSave(writer, session.listId, noteChange)
@@ -142,8 +136,9 @@ export const createResultOperations = (store, tagNotes) => {
         const revision = session.revision + 1;
         const record = transaction.put(recordType, {
           ...session,
-          counts,
+          counts: countCategories(results),
           rowCount,
+          summary,
           revision,
           deviceClock: null,
         });

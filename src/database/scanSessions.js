@@ -3,6 +3,7 @@ import { countCategories } from '../domain/classification';
 import { getReadPeriod } from '../domain/readPeriod';
 import { RECORD_TYPE, SESSION_STATUS } from '../domain/records';
 import { isFinished } from '../domain/sessions';
+import { summarizeResults } from '../queries/resultSummary';
 import { writeChunks } from './chunks';
 import { deleteRecord, releaseSnapshot } from './deletion';
 import { COLLECTION } from './format';
@@ -39,6 +40,7 @@ export const createSessionOperations = (store, tagNotes) => ({
         status: SESSION_STATUS.FINISHED,
         counts,
         rowCount,
+        summary: await summarizeResults(results),
         readPeriod: getReadPeriod(results),
       };
       return writer.runTransaction(transaction => {

@@ -1,4 +1,5 @@
 import limits from './limits.json';
+import { getRowCount, isProductRow } from './products';
 
 /*
  * An amount is a value or a weight: a decimal string that is not negative and has no needless zero,
@@ -52,6 +53,18 @@ export class AmountTotal {
     return this.#millionths === null ? null : convertToAmount(this.#millionths);
   }
 }
+
+/** Returns the units that `count` of the tags, or of the missing units, of `row` stand for. */
+export const countRowUnits = (row, count = getRowCount(row)) =>
+  isProductRow(row) ? count : row.qty;
+
+/** Returns the value or the weight of those units, or `null` if `row` has none. */
+export const getRowAmount = (row, fieldName, count) =>
+  row[fieldName] &&
+  convertToAmount(countMillionths(row[fieldName]) * BigInt(countRowUnits(row, count)));
+
+/** Sorts the lowest amount first, and `null` before it. */
+export const compareAmounts = (first, second) => Number(first ?? -1) - Number(second ?? -1);
 
 /** Returns text such as `$58,701.70`, `812,629,900 Ks` or, without a `unit`, `1,200`. */
 export const formatAmount = (amount, unit = null) => {

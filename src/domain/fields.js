@@ -38,6 +38,7 @@ export const READ_FIELDS = [
   { name: 'lastRssi' },
   { name: 'lastReadAt' },
   { name: 'foundManually', emptyValue: false },
+  { name: 'foundBy' },
 ];
 
 export const RESULT_FIELDS = [
@@ -47,6 +48,8 @@ export const RESULT_FIELDS = [
   ...READ_FIELDS,
   { name: 'note' },
   { name: 'earlierRead' },
+  { name: 'foundLocation' },
+  { name: 'isMisplaced', emptyValue: false },
 ];
 
 export const TAG_READ_FIELDS = [

@@ -45,12 +45,16 @@
  * @property {string} snapshotId
  * @property {string} tagEncoding Copied from the list version.
  * @property {number} skippedRowCount Copied from the list version.
+ * @property {StockList['amountUnits']} amountUnits Copied from the list version.
+ * @property {?string} countedBy Free text.
  * @property {import('./filter').Filter} filter
  * @property {string} status A `SESSION_STATUS` value.
  * @property {number} startedAt
  * @property {?number} finishedAt
  * @property {{ matched: number, missing: number, extra: number, unknown: number }} counts
  * @property {number} [rowCount] The number of results. Set by the database at Finish.
+ * @property {?import('./verdict').ResultSummary} summary Set by the database with each revision.
+ *   A session that format 1 finished has none.
  * @property {?import('./readPeriod').ReadPeriod} readPeriod As of Finish, carried reads included.
  * @property {SourceSession[]} sourceSessions Origins of carried reads.
  * @property {boolean} [wasInterrupted] Of an open session: the app was killed while it scanned.
@@ -80,6 +84,7 @@
  * @property {?number} lastRssi Whole dBm.
  * @property {number} readCount
  * @property {boolean} foundManually
+ * @property {?string} foundBy Who marked a manual find.
  * @property {?EarlierRead} [earlierRead] Of a tombstone.
  * @property {?TagNote} [note] Of the tombstone of a product: the note that a source had on it.
  */
@@ -96,6 +101,7 @@
  * @property {string} reason A `NOTE_REASON` value.
  * @property {?string} text
  * @property {number} notedAt
+ * @property {string} [notedBy]
  * @property {number} [unitCount] Of a note on a product, which only its session stores.
  */
 
@@ -106,6 +112,8 @@
  * @property {?string} category A `CATEGORY` value, or `null` for a row that counts nothing.
  * @property {?TagNote} note The session's own copy.
  * @property {?EarlierRead} earlierRead
+ * @property {?string} foundLocation Where the tag was read, in a check that knows it.
+ * @property {boolean} isMisplaced The item belongs in another location than `foundLocation`.
  */
 
 /**

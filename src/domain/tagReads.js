@@ -9,6 +9,7 @@ export const addInventoryRead = (previousRead, { epc, rssi }, readAt) => ({
   lastReadAt: readAt,
   // The read supersedes a manual find, whose undo would otherwise make a read tag missing.
   foundManually: false,
+  foundBy: null,
 });
 
 /** Returns the `TagRead` of a manual find. `rssi` is `null` if the search never read the tag. */
@@ -19,6 +20,7 @@ export const createManualRead = ({ epc, rssi, readCount }, markedAt) => ({
   lastRssi: rssi === null ? null : Math.round(rssi),
   lastReadAt: markedAt,
   foundManually: true,
+  foundBy: null,
 });
 
 /** The journal only appends, so it records as this row that `epc` has no read that counts. */

@@ -55,7 +55,11 @@ const formatPeriod = ({ firstReadAt, lastReadAt }) =>
  * @param {import('../queries/resultTotals').ResultTotals} report.totals
  */
 export const buildSummarySheet = ({ session, totals, t }) => {
-  const { counts, unexplainedCount, manualFindCount } = totals;
+  const { counts } = totals;
+  const {
+    manualFindCount,
+    unexplained: { count: unexplainedCount },
+  } = totals.summary;
   // The counts of a barcode list are units already.
   const units = countsProducts(session) ? null : totals.units;
   const getText = key => t(`results:report.summary.${key}`);

@@ -8,6 +8,7 @@ import { formatAmount } from '../domain/amounts';
 import { formatAuditLabel, formatFilterValue } from './auditLabel';
 import { NAMESPACES } from './i18n';
 import { formatNumber, localizeDigits } from './numbers';
+import { createVerdictFormatters } from './verdictText';
 
 const DAYS_PER_WEEK = 7;
 
@@ -49,6 +50,7 @@ export const createFormatters = ({ i18n, language, clock }) => {
     formatDate,
     formatDay,
     formatDateTime,
+    ...createVerdictFormatters(i18n, language),
 
     formatAuditLabel: filter => formatAuditLabel(filter, t),
     formatFilterValue: value => formatFilterValue(value, t),

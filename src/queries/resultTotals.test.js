@@ -16,8 +16,8 @@ describe('calculateResultTotals', () => {
   it.each([
     ['counts', { matched: 2, missing: 2, extra: 0, unknown: 1 }],
     ['units', { matched: 4, missing: 6, extra: 0, unknown: 0 }],
-    ['unexplainedCount', 1],
-    ['manualFindCount', 1],
+    ['summary.unexplained.count', 1],
+    ['summary.manualFindCount', 1],
   ])('calculates %s', async (property, expectedValue) => {
     expect(await calculateResultTotals(results)).toHaveProperty(property, expectedValue);
   });

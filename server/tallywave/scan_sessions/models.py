@@ -30,10 +30,13 @@ class ScanSession(FilterColumns, SyncedRow):
     snapshot_id: Mapped[UUID]
     tag_encoding: Mapped[str]
     skipped_row_count: Mapped[int]
+    amount_units: Mapped[dict[str, str]] = mapped_column(JSON)
+    counted_by: Mapped[str | None]
     status: Mapped[str]
     started_at: Mapped[MillisecondsColumn]
     finished_at: Mapped[MillisecondsColumn]
     counts: Mapped[dict[str, int]] = mapped_column(JSON)
+    summary: Mapped[dict[str, Any] | None] = mapped_column(JSON(none_as_null=True))
     read_period: Mapped[dict[str, int] | None] = mapped_column(JSON(none_as_null=True))
     source_sessions: Mapped[list[dict[str, Any]]] = mapped_column(JSON)
     revision: Mapped[int]

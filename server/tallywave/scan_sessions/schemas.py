@@ -6,24 +6,26 @@ from pydantic import Field, StringConstraints, model_validator
 from typing_extensions import TypedDict
 
 from tallywave import limits
-from tallywave.lists.schemas import OptionalItemColumns, TagEncoding, UnitCount
+from tallywave.lists.schemas import AmountUnits, OptionalItemColumns, TagEncoding, UnitCount
 from tallywave.row_sets.schemas import Column, OptionalColumn, RowOffset
 from tallywave.schemas import ApiModel
 from tallywave.sync.schemas import (
     CellText,
     ClockReading,
     Count,
+    CountedBy,
     EpochMilliseconds,
     Filter,
     ListName,
     OffsetMilliseconds,
     ReadEpc,
 )
-from tallywave.tag_notes.schemas import Note
+from tallywave.tag_notes.schemas import Note, NoteReason
 
 Category = Literal["matched", "missing", "extra", "unknown"]
 Gtin = Annotated[str, StringConstraints(pattern=r"^[0-9]{14}$")]
 Rssi = Annotated[int, Field(ge=-32768, le=32767)]
+TotalAmount = Annotated[str, StringConstraints(pattern=r"^[0-9]{1,40}(?:\.[0-9]{1,40})?$")]
 
 
 class EarlierRead(TypedDict):
@@ -50,8 +52,11 @@ class ResultColumns(OptionalItemColumns):
     last_rssi: OptionalColumn[Rssi] = None
     last_read_at: OptionalColumn[EpochMilliseconds] = None
     found_manually: OptionalColumn[bool] = None
+    found_by: OptionalColumn[CountedBy] = None
     note: OptionalColumn[ResultNote] = None
     earlier_read: OptionalColumn[EarlierRead] = None
+    found_location: OptionalColumn[CellText] = None
+    is_misplaced: OptionalColumn[bool] = None
 
 
 class ResultChunk(ApiModel):
@@ -63,6 +68,28 @@ class CategoryCounts(ApiModel):
     missing: UnitCount
     extra: Count
     unknown: Count
+
+
+class AmountTotal(ApiModel):
+    amount: TotalAmount | None
+    absent_count: Count
+
+
+class Total(ApiModel):
+    """An amount field that the list lacks is `null`."""
+
+    count: UnitCount
+    value: AmountTotal | None
+    weight: AmountTotal | None
+
+
+class ResultSummary(ApiModel):
+    missing: Total
+    unexplained: Total
+    noted_counts: dict[NoteReason, UnitCount]
+    surplus_count: Count
+    misplaced_count: Count
+    manual_find_count: Count
 
 
 class ReadPeriod(ApiModel):
@@ -83,12 +110,15 @@ class ScanSessionFields(ApiModel):
     snapshot_id: UUID
     tag_encoding: TagEncoding
     skipped_row_count: Count
+    amount_units: AmountUnits
+    counted_by: CountedBy | None
     filter: Filter
     status: Literal["finished"]
     started_at: EpochMilliseconds
     finished_at: EpochMilliseconds
     counts: CategoryCounts
     row_count: int = Field(ge=0, le=limits.MAX_RESULT_COUNT)
+    summary: ResultSummary | None
     read_period: ReadPeriod | None
     source_sessions: list[SourceSession] = Field(max_length=limits.MAX_SOURCE_SESSION_COUNT)
     revision: Count

@@ -25,6 +25,7 @@ Count = Annotated[int, Field(ge=0, le=MAX_INT32)]
 ReadEpc = Annotated[str, StringConstraints(pattern=r"^[0-9A-F]+$", max_length=MAX_READ_EPC_LENGTH)]
 CellText = Annotated[StoredText, Field(max_length=limits.MAX_TEXT_LENGTH)]
 ListName = Annotated[StoredText, Field(min_length=1, max_length=limits.MAX_LIST_NAME_LENGTH)]
+CountedBy = Annotated[StoredText, Field(min_length=1, max_length=limits.MAX_COUNTED_BY_LENGTH)]
 
 
 class Filter(ApiModel):

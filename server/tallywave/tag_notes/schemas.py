@@ -1,4 +1,4 @@
-from typing import Annotated, Literal
+from typing import Annotated, Literal, NotRequired
 
 from pydantic import Field
 from typing_extensions import TypedDict
@@ -6,7 +6,13 @@ from typing_extensions import TypedDict
 from tallywave import limits
 from tallywave.row_sets.schemas import Column, Columns, OptionalColumn
 from tallywave.schemas import StoredText
-from tallywave.sync.schemas import ChangeBody, EpochMilliseconds, OffsetMilliseconds, ReadEpc
+from tallywave.sync.schemas import (
+    ChangeBody,
+    CountedBy,
+    EpochMilliseconds,
+    OffsetMilliseconds,
+    ReadEpc,
+)
 
 NoteReason = Literal["sold", "repair", "loan", "other", "notStock"]
 NoteText = Annotated[StoredText, Field(max_length=limits.MAX_NOTE_LENGTH)]
@@ -16,6 +22,7 @@ class Note(TypedDict):
     reason: NoteReason
     text: NoteText | None
     notedAt: EpochMilliseconds
+    notedBy: NotRequired[CountedBy]
 
 
 class NoteColumns(Columns):

@@ -11,6 +11,9 @@ const addSessionFields = (session, store) => {
   return {
     ...session,
     tagEncoding: 'hex',
+    amountUnits: {},
+    countedBy: null,
+    summary: null,
     rowCount: readTagCount + counts.missing,
     readPeriod: finishedAt && readTagCount > 0 ? { firstReadAt, lastReadAt: finishedAt } : null,
     sourceSessions: sourceSessions.map(source => ({

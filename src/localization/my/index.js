@@ -13,3 +13,4 @@ export { default as sessions } from './sessions.json';
 export { default as settings } from './settings.json';
 export { default as subscription } from './subscription.json';
 export { default as sync } from './sync.json';
+export { default as verdict } from './verdict.json';

@@ -31,8 +31,9 @@ const RecountButton = ({ session }) => {
   );
 };
 
-const UnexplainedCount = ({ totals: { counts, unexplainedCount } }) => {
+const UnexplainedCount = ({ totals: { counts, summary } }) => {
   const { t } = useTranslation('results');
+  const unexplainedCount = summary.unexplained.count;
   if (unexplainedCount === counts.missing) return null;
 
   return (
@@ -45,10 +46,10 @@ const UnexplainedCount = ({ totals: { counts, unexplainedCount } }) => {
   );
 };
 
-const formatDifferences = ({ counts, products }, t) => {
+const formatDifferences = ({ counts, summary }, t) => {
   const parts = [
     counts.missing > 0 && t('rollUp.short', { value: counts.missing }),
-    products.surplusCount > 0 && t('products.over', { value: products.surplusCount }),
+    summary.surplusCount > 0 && t('products.over', { value: summary.surplusCount }),
   ].filter(Boolean);
   return parts.length > 0 ? parts.join(t('products.separator')) : t('products.noDifference');
 };
