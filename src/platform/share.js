@@ -53,4 +53,14 @@ const shareFile = async ({ fileName, mimeType, content }) => {
   }
 };
 
-export const share = { shareFile };
+/** Shares plain text, and resolves like `shareFile`. */
+const shareText = async text => {
+  try {
+    const result = await Share.open({ message: text, failOnCancel: false });
+    return result.success;
+  } catch (cause) {
+    throw new AppError('share_text_failed', `Sharing text failed: ${cause.message}`, { cause });
+  }
+};
+
+export const share = { shareFile, shareText };

@@ -64,3 +64,16 @@ it('deletes only the exports that are more than a day old', async () => {
 
   expect(ReactNativeFs.unlink.mock.calls).toEqual([['/cache/exports/old.csv']]);
 });
+
+it('shares text as a message, without a file', async () => {
+  await share.shareText('Gold showroom\n<b>2 missing</b>');
+
+  const [{ message, url, urls }] = RNShare.open.mock.lastCall;
+  expect({ message, url, urls }).toEqual({ message: 'Gold showroom\n<b>2 missing</b>' });
+});
+
+it('reports a failure to share text as share_text_failed', async () => {
+  RNShare.open.mockRejectedValue(new Error('No activity'));
+
+  await expect(share.shareText('text')).rejects.toMatchObject({ code: 'share_text_failed' });
+});

@@ -37,11 +37,14 @@ export const createFiles = () => {
   };
 };
 
-/** Shares a file by downloading it. */
+const downloadFile = async ({ fileName, mimeType, content }) => {
+  const href = URL.createObjectURL(new Blob([content], { type: mimeType }));
+  Object.assign(document.createElement('a'), { href, download: fileName }).click();
+  return true;
+};
+
+/** Shares a file or a text by downloading it. */
 export const createShare = () => ({
-  shareFile: async ({ fileName, mimeType, content }) => {
-    const href = URL.createObjectURL(new Blob([content], { type: mimeType }));
-    Object.assign(document.createElement('a'), { href, download: fileName }).click();
-    return true;
-  },
+  shareFile: downloadFile,
+  shareText: content => downloadFile({ fileName: 'message.txt', mimeType: 'text/plain', content }),
 });
