@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { FlatList, View } from 'react-native';
 
 import { PAGE_MARGIN, RADIUS, createStylesHook } from '../../theme';
+import { Typography } from '../display/Typography';
 
 const getEpc = row => row.epc;
 
@@ -27,6 +28,7 @@ const TableRow = memo(({ row, renderRow, isFirst, isLast, isShaded, hasDivider }
  * `renderRow` changes, so define `renderRow` outside the component or with `useCallback`.
  *
  * @param {object} props
+ * @param {(row: object) => string} [props.getSectionTitle] Each change of title starts a new card.
  * @param {React.ReactElement} [props.header] Scrolls away above the card.
  * @param {React.ReactElement} [props.columnHeader] The shaded first row of the card.
  * @param {React.ReactElement} [props.emptyState] Replaces the card when there are no rows.
@@ -35,6 +37,7 @@ export const ItemTable = ({
   rows,
   renderRow,
   getRowKey = getEpc,
+  getSectionTitle,
   isStriped = false,
   header,
   columnHeader,
@@ -43,15 +46,33 @@ export const ItemTable = ({
 }) => {
   const styles = useStyles();
 
+  const isBoundary = index =>
+    index === 0 ||
+    index === rows.length ||
+    getSectionTitle?.(rows[index - 1]) !== getSectionTitle?.(rows[index]);
+
   const renderItem = ({ item, index }) => (
-    <TableRow
-      row={item}
-      renderRow={renderRow}
-      isFirst={index === 0 && !columnHeader}
-      isLast={index === rows.length - 1}
-      isShaded={isStriped && index % 2 === 1}
-      hasDivider={!isStriped}
-    />
+    <>
+      {getSectionTitle && isBoundary(index) ? (
+        <Typography
+          role="heading"
+          aria-level={2}
+          variant="captionStrong"
+          color="textMuted"
+          style={[styles.sectionTitle, index > 0 && styles.laterSectionTitle]}
+        >
+          {getSectionTitle(item)}
+        </Typography>
+      ) : null}
+      <TableRow
+        row={item}
+        renderRow={renderRow}
+        isFirst={isBoundary(index) && !columnHeader}
+        isLast={isBoundary(index + 1)}
+        isShaded={isStriped && index % 2 === 1}
+        hasDivider={!isStriped}
+      />
+    </>
   );
 
   return (
@@ -83,6 +104,8 @@ const useStyles = createStylesHook(colors => ({
   list: { flex: 1, marginHorizontal: -PAGE_MARGIN },
   content: { flexGrow: 1, paddingHorizontal: PAGE_MARGIN, paddingBottom: PAGE_MARGIN },
   header: { gap: 12, paddingTop: 1, paddingBottom: 12 },
+  sectionTitle: { paddingBottom: 8 },
+  laterSectionTitle: { paddingTop: 16 },
   columnHeader: { backgroundColor: colors.surfaceAlt },
   row: {
     borderLeftWidth: 1,
