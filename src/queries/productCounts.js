@@ -1,5 +1,6 @@
 import { CATEGORY } from '../domain/classification';
 import { isProductRow } from '../domain/products';
+import { createTextNormalizer } from '../domain/text';
 import { forEachInBatches, StepRunner } from '../tasks';
 import { compareText, sortInBatches } from './sorting';
 
@@ -11,17 +12,26 @@ export const PRODUCT_FIELD = 'gtin';
  * @property {number} expectedCount
  * @property {number} countedCount
  * @property {number} difference Negative for a shortfall.
+ * @property {{ key: string, value: string, count: number }[]} locationCounts The counted units by
+ *   the location in which they were read, if the check went by location.
  */
+
+const addLocationUnit = ({ locationCounts }, key, value) => {
+  const entry = locationCounts.find(candidate => candidate.key === key);
+  if (entry) entry.count += 1;
+  else locationCounts.push({ key, value, count: 1 });
+};
 
 /** @returns {Promise<ProductCount[]>} For each product inside the filter, in source order. */
 export const countProducts = async (results, options) => {
   const productsByGtin = new Map();
+  const getLocationKey = createTextNormalizer();
   // The product rows come first.
   const addResult = result => {
-    const { gtin, category, qty } = result;
+    const { gtin, category, qty, foundLocation } = result;
     if (isProductRow(result)) {
       const counts = { expectedCount: qty, countedCount: 0, difference: 0 - qty };
-      productsByGtin.set(gtin, { ...result, ...counts });
+      productsByGtin.set(gtin, { ...result, ...counts, locationCounts: [] });
       return;
     }
     const product = productsByGtin.get(gtin);
@@ -29,6 +39,8 @@ export const countProducts = async (results, options) => {
     product.countedCount += 1;
     if (category === CATEGORY.MATCHED) product.expectedCount += 1;
     else product.difference += 1;
+    if (foundLocation !== null)
+      addLocationUnit(product, getLocationKey(foundLocation), foundLocation);
   };
   await forEachInBatches(results, addResult, options);
   return [...productsByGtin.values()];

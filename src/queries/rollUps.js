@@ -1,7 +1,7 @@
 import { forEachInBatches, StepRunner } from '../tasks';
 import { CATEGORY } from '../domain/classification';
 import { FILTER_FIELDS } from '../domain/filter';
-import { getRowCount } from '../domain/products';
+import { listAmountFields, RowTotal } from './resultSummary';
 import { compareText, sortInBatches } from './sorting';
 import { createTextNormalizer } from '../domain/text';
 
@@ -14,14 +14,9 @@ import { createTextNormalizer } from '../domain/text';
  * @property {number} missingTagCount
  * @property {number} foundUnitCount
  * @property {number} missingUnitCount
+ * @property {import('../domain/verdict').Total} found
+ * @property {import('../domain/verdict').Total} missing
  */
-
-const EMPTY_COUNTS = {
-  foundTagCount: 0,
-  missingTagCount: 0,
-  foundUnitCount: 0,
-  missingUnitCount: 0,
-};
 
 export const ROLL_UP_FIELDS = ['stockCode', 'group', 'location'];
 
@@ -51,6 +46,52 @@ const compareByMissingDescending = (first, second) =>
   second.missingTagCount - first.missingTagCount ||
   compareText(first.key, second.key);
 
+/** Adds up the matched and missing results that share one key. */
+class RollUpTotal {
+  #key;
+  #value = '';
+  #name = null;
+  #foundUnitCount = 0;
+  #missingUnitCount = 0;
+  #found;
+  #missing;
+
+  constructor(key, amountFields) {
+    this.#key = key;
+    this.#found = new RowTotal(amountFields);
+    this.#missing = new RowTotal(amountFields);
+  }
+
+  add(result, value) {
+    this.#value = getMinimumText(this.#value, value);
+    this.#name = getMinimumText(this.#name, result.name);
+    if (result.category === CATEGORY.MATCHED) {
+      this.#found.add(result);
+      this.#foundUnitCount += result.qty;
+    } else {
+      this.#missing.add(result);
+      this.#missingUnitCount += result.qty;
+    }
+  }
+
+  /** @returns {RollUp} */
+  getRollUp() {
+    const found = this.#found.getTotal();
+    const missing = this.#missing.getTotal();
+    return {
+      key: this.#key,
+      value: this.#value,
+      name: this.#name,
+      foundTagCount: found.count,
+      missingTagCount: missing.count,
+      foundUnitCount: this.#foundUnitCount,
+      missingUnitCount: this.#missingUnitCount,
+      found,
+      missing,
+    };
+  }
+}
+
 /**
  * Totals the matched and missing results by `field`, with the largest shortage first.
  *
@@ -58,32 +99,20 @@ const compareByMissingDescending = (first, second) =>
  */
 export const rollUpResults = async (results, field, options) => {
   const getKey = createRollUpKeyGetter(field);
-  const rollUpsByKey = new Map();
+  const amountFields = listAmountFields(results);
+  const totalsByKey = new Map();
+  const rollUps = [];
 
   const addResult = result => {
-    const isFound = result.category === CATEGORY.MATCHED;
-    if (!isFound && result.category !== CATEGORY.MISSING) return;
-
+    if (result.category !== CATEGORY.MATCHED && result.category !== CATEGORY.MISSING) return;
     const key = getKey(result);
-    let rollUp = rollUpsByKey.get(key);
-    if (!rollUp) {
-      rollUp = { key, value: '', name: null, ...EMPTY_COUNTS };
-      rollUpsByKey.set(key, rollUp);
-    }
-    rollUp.value = getMinimumText(rollUp.value, result[field]);
-    rollUp.name = getMinimumText(rollUp.name, result.name);
-    if (isFound) {
-      rollUp.foundTagCount += 1;
-      rollUp.foundUnitCount += result.qty;
-    } else {
-      rollUp.missingTagCount += getRowCount(result);
-      rollUp.missingUnitCount += result.qty;
-    }
+    if (!totalsByKey.has(key)) totalsByKey.set(key, new RollUpTotal(key, amountFields));
+    totalsByKey.get(key).add(result, result[field]);
   };
+  const addRollUp = total => rollUps.push(total.getRollUp());
 
-  const steps = new StepRunner(2, options);
+  const steps = new StepRunner(3, options);
   await steps.runNext(step => forEachInBatches(results, addResult, step));
-  return steps.runNext(step =>
-    sortInBatches([...rollUpsByKey.values()], compareByMissingDescending, step)
-  );
+  await steps.runNext(step => forEachInBatches([...totalsByKey.values()], addRollUp, step));
+  return steps.runNext(step => sortInBatches(rollUps, compareByMissingDescending, step));
 };

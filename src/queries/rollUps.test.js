@@ -22,6 +22,27 @@ describe('rollUpResults', () => {
     ]);
   });
 
+  it('totals the value of the found and of the missing units', async () => {
+    const results = [
+      buildResult({ qty: 3, value: '0.1' }),
+      buildMissing({ qty: 2, value: '1200' }),
+      buildMissing(),
+    ];
+
+    expect(await rollUpResults(results, 'group')).toMatchObject([
+      {
+        found: { value: { amount: '0.3', absentCount: 0 } },
+        missing: { value: { amount: '2400', absentCount: 1 } },
+      },
+    ]);
+  });
+
+  it('has no total of an amount that the list lacks', async () => {
+    const [rollUp] = await rollUpResults([buildMissing({ value: '5' })], 'group');
+
+    expect(rollUp.missing.weight).toBeNull();
+  });
+
   it.each([CATEGORY.EXTRA, CATEGORY.UNKNOWN])('does not expect an %s tag', async category => {
     expect(await rollUpResults([buildResult({ category })], 'group')).toEqual([]);
   });
