@@ -14,6 +14,7 @@ import { reconcile } from './reconciliation';
 import { createReminderOperations } from './reminders';
 import { createRemoteChangeOperations } from './remoteChanges';
 import { createResultOperations, enqueueAllResults } from './results';
+import { scanStoredResults } from './resultScan';
 import { createSessionOperations } from './scanSessions';
 import { createListOperations } from './stockLists';
 import { getSyncState } from './syncState';
@@ -71,6 +72,7 @@ export const openDatabase = async ({ storage, accountId }) => {
     ...createSessionOperations(store, tagNotes),
     ...resultOperations,
     ...createReminderOperations(store),
+    scanResults: (...parameters) => scanStoredResults(store, ...parameters),
     openJournal: (sessionId, options) => Journal.open(store, sessionId, options),
     readTagNotes: listId => tagNotes.readNotes(listId),
     saveTagNotes: (listId, entries, changedAt) =>

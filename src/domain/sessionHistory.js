@@ -1,9 +1,7 @@
-import { coversFilter, isWholeFile } from './filter';
+import { coversFilter } from './filter';
 import { hasReads, listFinishedSessions } from './sessions';
 
 /* The functions here take aligned sessions. */
-
-const TREND_LENGTH = 6;
 
 /**
  * Returns when `session` looked at the stock. A carried read keeps its time, so a session that
@@ -68,24 +66,4 @@ export const listEarlierSessions = (session, sessions) => {
         !listOriginIds(candidate).some(id => originIds.has(id))
     )
     .sort((first, second) => compareObservations(second, first));
-};
-
-/**
- * Returns the latest whole-file sessions of a list, oldest first. Sessions that share an origin are
- * one count, for which the newest stands: its sources would otherwise show as losses.
- */
-export const listTrendSessions = (sessions, listId) => {
-  const listOriginIds = createOriginLister(sessions);
-  const countedIds = new Set();
-  const isNewCount = session => {
-    const originIds = listOriginIds(session);
-    const isCounted = originIds.some(id => countedIds.has(id));
-    originIds.forEach(id => countedIds.add(id));
-    return !isCounted;
-  };
-  return listSessionsOfList(sessions, listId)
-    .filter(({ filter }) => isWholeFile(filter))
-    .filter(isNewCount)
-    .slice(0, TREND_LENGTH)
-    .reverse();
 };

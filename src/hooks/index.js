@@ -13,6 +13,7 @@ export { useIsAppActive } from './useIsAppActive';
 export { useIsNarrowScreen } from './useIsNarrowScreen';
 export { useListName } from './useListName';
 export { ImportDraftProvider, useImportDraft, useInitialImportDraft } from './useImportDraft';
+export { useReconnection } from './useReconnection';
 export { ReducedMotionContext, useReducedMotion } from './useReducedMotion';
 export { useIsScanning, usePausedSession, useScanSnapshot } from './useScanSnapshot';
 export { useSearch } from './useSearch';

@@ -10,8 +10,10 @@ import { SignUpPage } from '../pages/auth/SignUpPage';
 import { ColumnMappingPage } from '../pages/import/ColumnMappingPage';
 import { ImportPage } from '../pages/import/ImportPage';
 import { ImportIssuesPage } from '../pages/import/ImportIssuesPage';
+import { ItemPage } from '../pages/item/ItemPage';
 import { ListDetailPage } from '../pages/lists/ListDetailPage';
 import { FindItemPage } from '../pages/reader/FindItemPage';
+import { FindTagPage } from '../pages/reader/FindTagPage';
 import { GuidePage } from '../pages/reader/GuidePage';
 import { ReaderPage } from '../pages/reader/ReaderPage';
 import { ReminderFormPage } from '../pages/reminders/ReminderFormPage';
@@ -38,12 +40,14 @@ const SIGNED_IN_PAGES = {
   [ROUTE.COLUMN_MAPPING]: ColumnMappingPage,
   [ROUTE.IMPORT_ISSUES]: ImportIssuesPage,
   [ROUTE.LIST_DETAIL]: ListDetailPage,
+  [ROUTE.ITEM]: ItemPage,
   [ROUTE.READER]: ReaderPage,
   [ROUTE.GUIDE]: GuidePage,
   [ROUTE.SCAN_SESSION]: ScanSessionPage,
   [ROUTE.LIVE_TAGS]: LiveTagsPage,
   [ROUTE.RESULTS]: ResultsPage,
   [ROUTE.FIND_ITEM]: FindItemPage,
+  [ROUTE.FIND_TAG]: FindTagPage,
   [ROUTE.REMINDER_FORM]: ReminderFormPage,
   [ROUTE.SUBSCRIPTION]: SubscriptionPage,
   [ROUTE.DELETE_ACCOUNT]: DeleteAccountPage,

@@ -1,2 +1,3 @@
+export { listCoveringSessions, loadHistoryEntry } from './itemHistory';
 export { loadOtherListNames, loadPreviousOutcomes } from './resultHints';
 export { ResultRepository } from './ResultRepository';

@@ -4,6 +4,7 @@ export { default as find } from './find.json';
 export { default as guide } from './guide.json';
 export { default as home } from './home.json';
 export { default as import } from './import.json';
+export { default as item } from './item.json';
 export { default as lists } from './lists.json';
 export { default as reader } from './reader.json';
 export { default as reminders } from './reminders.json';

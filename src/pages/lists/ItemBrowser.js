@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { isWholeFile, WHOLE_FILE_FILTER } from '../../domain/filter';
@@ -13,18 +13,13 @@ import {
   NoMatchState,
   SearchField,
 } from '../../widgets';
-import { FoundShareChart } from '../../widgets/results';
 import { SyncRefusalBanner } from '../../widgets/sync';
 import { ColumnHeader } from './ColumnHeader';
 import { ItemRow } from './ItemRow';
 import { useSortedItems } from './useSortedItems';
 
-const TAG_ROW_PROPS = { renderRow: item => <ItemRow item={item} /> };
-const PRODUCT_ROW_PROPS = {
-  renderRow: item => <ItemRow item={{ ...item, gtin: item.epc }} />,
-  // A product can have several rows.
-  getRowKey: (item, index) => `${item.epc}:${index}`,
-};
+// A product can have several rows.
+const getProductKey = (item, index) => `${item.epc}:${index}`;
 
 // A refresh can remove the last item of the selected group or location.
 const EmptyFilterState = ({ onClear }) => {
@@ -57,6 +52,12 @@ export const ItemBrowser = ({
   const { rows, isSearching } = useSearch(sortedItems, query);
   const { importOptions } = list;
   const hasQuery = query.trim() !== '';
+  const isBarcodeList = countsProducts(importOptions);
+
+  const renderRow = useCallback(
+    item => <ItemRow list={list} item={isBarcodeList ? { ...item, gtin: item.epc } : item} />,
+    [isBarcodeList, list]
+  );
 
   const changeQuery = text => {
     setQuery(text);
@@ -80,7 +81,6 @@ export const ItemBrowser = ({
           action={{ label: t('skipped.review'), onPress: onReviewSkippedRows }}
         />
       ) : null}
-      <FoundShareChart listId={list.id} />
     </>
   );
 
@@ -95,7 +95,8 @@ export const ItemBrowser = ({
         ref={tableRef}
         isStriped
         rows={rows}
-        {...(countsProducts(importOptions) ? PRODUCT_ROW_PROPS : TAG_ROW_PROPS)}
+        renderRow={renderRow}
+        getRowKey={isBarcodeList ? getProductKey : undefined}
         header={
           <>
             <FilterChips

@@ -1,27 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { isProductRow } from '../../domain/products';
 import { useIsNarrowScreen } from '../../hooks';
+import { ROUTE } from '../../navigation/routes';
 import { ROW_LAYOUT } from '../../theme';
-import { ItemSummary, Typography } from '../../widgets';
+import { ItemSummary, Touchable, Typography } from '../../widgets';
 
-export const ItemRow = ({ item }) => {
+export const ItemRow = ({ list, item }) => {
   const { t } = useTranslation('lists');
+  const navigation = useNavigation();
   const isNarrowScreen = useIsNarrowScreen();
   const quantityText =
     item.qty === 1 && !isProductRow(item) ? null : t('quantity', { qty: item.qty });
+  const openItem = () => navigation.navigate(ROUTE.ITEM, { listId: list.id, item });
 
   if (isNarrowScreen) {
     const detail = [quantityText, item.group, item.location].filter(Boolean).join(' · ');
     return (
-      <View style={styles.row}>
+      <Touchable onPress={openItem} style={styles.row}>
         <ItemSummary item={item} detail={detail} />
-      </View>
+      </Touchable>
     );
   }
   return (
-    <View style={styles.row}>
+    <Touchable onPress={openItem} style={styles.row}>
       <ItemSummary item={item} detail={quantityText} />
       <View style={styles.placement}>
         {item.location ? (
@@ -35,7 +39,7 @@ export const ItemRow = ({ item }) => {
           </Typography>
         ) : null}
       </View>
-    </View>
+    </Touchable>
   );
 };
 

@@ -1,11 +1,11 @@
-import { useCallback, useEffect } from 'react';
+import { useCallback } from 'react';
 
-import { useAsyncData, useServices } from '../../hooks';
+import { useAsyncData, useReconnection, useServices } from '../../hooks';
 import { calculateResultTotals } from '../../queries/resultTotals';
 
 /** Loads the results of `session`, and again when it changes or a lost connection returns. */
 export const useSessionResults = session => {
-  const { network, resultRepository } = useServices();
+  const { resultRepository } = useServices();
 
   const loadData = useCallback(
     async options => {
@@ -15,18 +15,8 @@ export const useSessionResults = session => {
     [resultRepository, session]
   );
   const loader = useAsyncData(loadData);
-  const { reload } = loader;
   const isOffline = loader.error?.code === 'results_unavailable_offline';
-
-  useEffect(() => {
-    if (!isOffline) return undefined;
-    // The listener first receives the current state, which is not a reconnection.
-    let wasOnline = true;
-    return network.onChange(isOnline => {
-      if (isOnline && !wasOnline) reload();
-      wasOnline = isOnline;
-    });
-  }, [isOffline, network, reload]);
+  useReconnection(isOffline, loader.reload);
 
   return { ...loader, isDownloading: !resultRepository.hasResults(session.id), isOffline };
 };

@@ -1,4 +1,3 @@
-export { FoundShareChart } from './FoundShareChart';
 export { NOTE_ICONS } from './noteIcons';
 export { ShortfallHint } from './ShortfallHint';
 export { UserMarks } from './UserMarks';

@@ -1,26 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { useSelector } from 'react-redux';
 
 import { CATEGORY } from '../../../domain/classification';
-import { getProximityLevel, getSignalPercent } from '../../../domain/signalStrength';
 import { useAsyncAction, useDisclosure, useHasScanAccess, useIsNarrowScreen } from '../../../hooks';
-import { ROUTE } from '../../../navigation/routes';
-import {
-  selectIsReaderConnected,
-  selectIsReaderConnecting,
-} from '../../../selectors/readerSelectors';
-import { selectSettings } from '../../../selectors/settingsSelectors';
 import {
   BottomSheet,
   Button,
-  Card,
   CATEGORY_ICONS,
   ConfirmSheet,
   ErrorBanner,
-  IconTile,
-  ItemSummary,
   Page,
   Typography,
 } from '../../../widgets';
@@ -28,24 +16,8 @@ import { LowBatteryBanner, ReconnectSheet } from '../../../widgets/reader';
 import { ShortfallHint, UserMarks } from '../../../widgets/results';
 import { FindControls } from './FindControls';
 import { SignalPanel } from './SignalPanel';
-import { useSignalFeedback } from './useSignalFeedback';
-import { useTagSearch } from './useTagSearch';
-
-const TargetCard = ({ item, isFound }) => {
-  const { t } = useTranslation('find');
-  const isNarrowScreen = useIsNarrowScreen();
-  const category = isFound ? CATEGORY.MATCHED : CATEGORY.MISSING;
-  const details = [item.location && t('expectedAt', { location: item.location }), item.group];
-  return (
-    <Card style={styles.target}>
-      {isNarrowScreen ? null : <IconTile name={CATEGORY_ICONS[category]} tone={category} />}
-      <ItemSummary item={item} detail={details.filter(Boolean).join(' · ')}>
-        <ShortfallHint row={item} />
-        {isFound ? null : <UserMarks row={item} />}
-      </ItemSummary>
-    </Card>
-  );
-};
+import { TargetCard } from './TargetCard';
+import { useSignalPanel } from './useSignalPanel';
 
 /** Without its tag, nothing shows that a unit of a product is not counted already. */
 const NoNewTagSheet = ({ isOpen, onClose }) => {
@@ -81,37 +53,16 @@ export const ItemFinder = ({
   const { t } = useTranslation('find');
   const navigation = useNavigation();
   const isNarrowScreen = useIsNarrowScreen();
-  const isConnected = useSelector(selectIsReaderConnected);
-  const isConnecting = useSelector(selectIsReaderConnecting);
   const hasAccess = useHasScanAccess();
-  const isEnabled = hasAccess && isConnected && !isFound;
-  const search = useTagSearch({ epc: item.epc, countedEpcs, powerDbm: power.valueDbm, isEnabled });
+  const { getFind, panelProps } = useSignalPanel({ epc: item.epc, countedEpcs, power, isFound });
   const saving = useAsyncAction();
   const confirmation = useDisclosure();
-  useSignalFeedback(search.rssi, useSelector(selectSettings));
+  const category = isFound ? CATEGORY.MATCHED : CATEGORY.MISSING;
 
-  const getStatus = () => {
-    if (isFound) return 'found';
-    if (!hasAccess) return 'noAccess';
-    if (!isConnected) return isConnecting ? 'starting' : 'noReader';
-    if (search.error) return 'stopped';
-    if (!search.isSearching) return 'starting';
-    return search.rssi === null ? 'noSignal' : getProximityLevel(getSignalPercent(search.rssi));
-  };
-  const status = getStatus();
-
-  const markFound = () => onMarkFound(search.getFind());
+  const markFound = () => onMarkFound(getFind());
   const markOrConfirm = () =>
-    search.getFind().readCount > 0 ? saving.run(markFound) : confirmation.open();
+    getFind().readCount > 0 ? saving.run(markFound) : confirmation.open();
 
-  const panelActions = {
-    noAccess: {
-      label: t('scanning:actions.subscribe'),
-      onPress: () => navigation.navigate(ROUTE.SUBSCRIPTION),
-    },
-    noReader: { label: t('chooseReader'), onPress: () => navigation.navigate(ROUTE.READER) },
-    stopped: { label: t('common:actions.retry'), onPress: search.restart },
-  };
   const missingActions = {
     primaryAction: (
       <Button
@@ -143,14 +94,11 @@ export const ItemFinder = ({
     <Page header={header} {...(isFound ? foundActions : missingActions)}>
       <ErrorBanner error={saving.error} />
       <LowBatteryBanner />
-      <TargetCard item={item} isFound={isFound} />
-      <SignalPanel
-        status={status}
-        context={countedEpcs ? 'product' : undefined}
-        rssi={search.rssi}
-        error={search.error}
-        action={panelActions[status]}
-      />
+      <TargetCard item={item} icon={CATEGORY_ICONS[category]} tone={category}>
+        <ShortfallHint row={item} />
+        {isFound ? null : <UserMarks row={item} />}
+      </TargetCard>
+      <SignalPanel {...panelProps} context={countedEpcs ? 'product' : undefined} />
       {hasAccess ? <FindControls power={power} /> : null}
       <NoNewTagSheet isOpen={confirmation.isOpen && countedEpcs} onClose={confirmation.close} />
       <ConfirmSheet
@@ -166,7 +114,3 @@ export const ItemFinder = ({
     </Page>
   );
 };
-
-const styles = StyleSheet.create({
-  target: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-});
