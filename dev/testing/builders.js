@@ -71,6 +71,7 @@ export const buildScanSession = overrides => ({
   amountUnits: {},
   countedBy: null,
   summary: null,
+  countedLocations: [],
   readPeriod: null,
   sourceSessions: [],
   revision: 1,

@@ -15,6 +15,8 @@ export const buildTagRead = (index, readCount = 1) => ({
   foundBy: null,
   earlierRead: null,
   note: null,
+  locationPeaks: null,
+  hasUnlocatedRead: false,
 });
 
 export const buildNote = overrides => ({

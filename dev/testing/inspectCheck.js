@@ -5,7 +5,9 @@ import { AppError } from '../../src/domain/AppError';
 import { CATEGORIES } from '../../src/domain/classification';
 import { WHOLE_FILE_FILTER } from '../../src/domain/filter';
 import { getTagEpc } from '../../src/domain/products';
+import { DEFAULT_POWER_DBM } from '../../src/domain/readerPower';
 import { RECORD_TYPE, SOURCE_TYPE } from '../../src/domain/records';
+import { normalizeText } from '../../src/domain/text';
 import { listCategoryResults } from '../../src/queries/resultOrder';
 import { createEvent } from '../../src/tasks';
 import { createMemoryStorage } from '../standIns/memoryStorage';
@@ -34,6 +36,7 @@ const createServices = async () => {
     onFault: createEvent().subscribe,
     startInventory: async () => {},
     stopInventory: async () => {},
+    getPowerDbm: () => DEFAULT_POWER_DBM,
     emitRead: tagEvent.emit,
   };
   const database = await openDatabase({ storage: createMemoryStorage(), accountId: 'inspection' });
@@ -45,11 +48,28 @@ const importList = async ({ clock, listRepository }, bytes, choices) => {
   return listRepository.createList('List', { source, ...(await validateBytes(bytes, choices)) });
 };
 
+/** Selects `location`, in any spelling, unless the check does not go location by location. */
+const moveToLocation = async (scanner, location) => {
+  const { session, locationSteps } = scanner.getSnapshot();
+  if (!locationSteps) return;
+  const key = normalizeText(location);
+  const step = locationSteps.find(candidate => normalizeText(candidate.location) === key);
+  if (!step) {
+    const message = `The location of a read must be one of the list's, received ${location}`;
+    throw new AppError('read_invalid', message);
+  }
+  await scanner.selectLocation(session.id, step.location);
+};
+
 /** Does what the user would, from Start to Finish, and resolves to the ID of the session. */
 const scanReads = async ({ reader, scanner }, request, reads) => {
-  const sessionId = await scanner.createSession(request);
+  const isByLocation = reads.some(({ location }) => location !== null);
+  const sessionId = await scanner.createSession({ ...request, isByLocation });
   await scanner.start();
-  reads.forEach(read => reader.emitRead(read));
+  for (const [index, read] of reads.entries()) {
+    if (read.location !== reads[index - 1]?.location) await moveToLocation(scanner, read.location);
+    reader.emitRead(read);
+  }
   await scanner.finishSession(sessionId);
   return sessionId;
 };
@@ -59,19 +79,29 @@ const describeResult = result => ({
   epc: getTagEpc(result),
   stockCode: result.stockCode,
   qty: result.qty,
+  foundLocation: result.foundLocation,
+  isMisplaced: result.isMisplaced,
 });
+
+/** Returns `null` if the list lacks the field, or none of the missing rows has an amount. */
+const getMissingAmount = (missing, fieldName) =>
+  missing[fieldName] && (missing.count === 0 ? '0' : missing[fieldName].amount);
 
 /** The results are in the order of the CSV export. */
 const describeSession = async ({ database, resultRepository }, sessionId) => {
-  const { counts } = database.getRecord(RECORD_TYPE.SCAN_SESSION, sessionId);
+  const { counts, summary } = database.getRecord(RECORD_TYPE.SCAN_SESSION, sessionId);
   const results = await resultRepository.loadResults(sessionId);
   const tabs = await Promise.all(CATEGORIES.map(name => listCategoryResults(results, name)));
-  return { counts, results: tabs.flat().map(describeResult) };
+  const totals = {
+    missingValue: getMissingAmount(summary.missing, 'value'),
+    missingWeight: getMissingAmount(summary.missing, 'weight'),
+  };
+  return { counts, results: tabs.flat().map(describeResult), totals };
 };
 
 /**
  * Runs a list and the text of a file of reads through the app's importer and scanner. Resolves to
- * the counts and results, or to a refusal.
+ * the counts, results and totals, or to a refusal.
  *
  * @param {object} [options] A `filter`, and the `ImportChoices` that replace the app's guesses.
  */

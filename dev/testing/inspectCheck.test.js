@@ -16,7 +16,26 @@ it('gives the counts and results of a filtered check', async () => {
   });
 });
 
+it('goes location by location when the reads have locations', async () => {
+  const reads = [`${buildEpc(1)},-48,safe`, `${buildEpc(2)},-47,safe`, `${buildEpc(2)},-70,Window`];
+
+  expect((await inspectCheck(LIST, reads.join('\n'))).results).toMatchObject([
+    { stockCode: 'A', foundLocation: 'Safe', isMisplaced: false },
+    { stockCode: 'B', foundLocation: 'Safe', isMisplaced: true },
+  ]);
+});
+
+it('totals the amounts of the missing items', async () => {
+  const list = encodeUtf8(`EPC,SKU,Price\n${buildEpc(1)},A,0.10\n${buildEpc(2)},B,0.20`);
+
+  expect((await inspectCheck(list, '')).totals).toEqual({
+    missingValue: '0.3',
+    missingWeight: null,
+  });
+});
+
 it.each([
+  ['read_invalid', `${buildEpc(1)},-48,Roof`, {}],
   ['read_invalid', 'not a tag', {}],
   ['scan_filter_empty', '', { filter: { group: 'Hats', location: null } }],
   ['header_not_found', '', { mapping: { name: 'Title' } }],

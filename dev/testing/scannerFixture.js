@@ -1,5 +1,6 @@
 import { openDatabase } from '../../src/database';
 import { WHOLE_FILE_FILTER } from '../../src/domain/filter';
+import { DEFAULT_POWER_DBM } from '../../src/domain/readerPower';
 import { PUBLISH_INTERVAL_MS } from '../../src/scanning/Scanner';
 import { createEvent } from '../../src/tasks';
 import { createMemoryStorage } from '../standIns/memoryStorage';
@@ -22,6 +23,7 @@ export const createReaderStub = () => {
     startTagSearch: jest.fn(async () => {}),
     startProductSearch: jest.fn(async () => {}),
     setPower: jest.fn(async () => {}),
+    getPowerDbm: jest.fn(() => DEFAULT_POWER_DBM),
     isTriggerPressed: () => false,
     waitForConnection: async () => true,
     onSearchRead: events.searchRead.subscribe,
@@ -74,10 +76,14 @@ export const getNextSnapshot = scanner => {
 };
 
 /** Adds a list and a draft session on it to `createScannerFixture`. */
-export const createDraftFixture = async ({ items, filter = WHOLE_FILE_FILTER } = {}) => {
+export const createDraftFixture = async ({ items, listFields, ...request } = {}) => {
   const fixture = await createScannerFixture();
-  const list = await createList(fixture.database, items);
-  const sessionId = await fixture.scanner.createSession({ listId: list.id, filter });
+  const list = await createList(fixture.database, items, listFields);
+  const sessionId = await fixture.scanner.createSession({
+    listId: list.id,
+    filter: WHOLE_FILE_FILTER,
+    ...request,
+  });
   return { ...fixture, list, sessionId };
 };
 

@@ -985,6 +985,8 @@ export interface components {
       foundLocation?: (string | null)[] | null;
       /** Ismisplaced */
       isMisplaced?: (boolean | null)[] | null;
+      /** Locationpeaks */
+      locationPeaks?: (number[] | null)[] | null;
     };
     /**
      * ResultNote
@@ -1084,6 +1086,8 @@ export interface components {
       readPeriod: components['schemas']['ReadPeriod'] | null;
       /** Sourcesessions */
       sourceSessions: components['schemas']['SourceSession'][];
+      /** Countedlocations */
+      countedLocations: string[];
       /** Revision */
       revision: number;
     };
@@ -1133,6 +1137,8 @@ export interface components {
       readPeriod: components['schemas']['ReadPeriod'] | null;
       /** Sourcesessions */
       sourceSessions: components['schemas']['SourceSession'][];
+      /** Countedlocations */
+      countedLocations: string[];
       /** Revision */
       revision: number;
       /**

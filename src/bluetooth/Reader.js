@@ -86,6 +86,11 @@ export class Reader {
     return this.#connection?.isTriggerPressed() ?? false;
   }
 
+  /** Returns the power of the reads that arrive now, which follows `setPower` after a delay. */
+  getPowerDbm() {
+    return this.#connection?.getPowerDbm() ?? this.#powerDbm;
+  }
+
   /** Applies to the connected reader, also during an operation, and to each later connection. */
   async setPower(powerDbm) {
     if (!(powerDbm >= MIN_POWER_DBM && powerDbm <= MAX_POWER_DBM)) {

@@ -111,6 +111,7 @@ export const openConnection = async (link, { events, signal, onUnresponsive }) =
 
   return {
     requestState,
+    getPowerDbm: operations.getPowerDbm,
     isTriggerPressed: trigger.isPressed,
     getDetails: () => ({ modelName: model.name, ...details, ...decoder.getStatistics() }),
   };

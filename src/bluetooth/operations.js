@@ -85,6 +85,8 @@ export const createOperationController = (commands, { onStopFailure }) => {
 
   return {
     requestState,
+    /** Changes only while no operation runs, so it is the power of each read that arrives. */
+    getPowerDbm: () => configured.powerDbm,
     getRequestedOperation: () => requested.operation,
     /** Is set from the reply to a start until the reply to a stop. */
     getRunningOperation: () => runningOperation,

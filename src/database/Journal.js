@@ -9,6 +9,12 @@ import { requireDocument } from './Transaction';
 const SEGMENT_ROW_COUNT = 1000;
 const MAX_SPARSE_SEGMENT_COUNT = 8;
 
+// The other fields of an open session change only together with its reads.
+const STATE_FIELDS = ['status', 'currentLocation', 'countedLocations'];
+
+const isSameState = (session, otherSession) =>
+  JSON.stringify(session, STATE_FIELDS) === JSON.stringify(otherSession, STATE_FIELDS);
+
 const selectSegmentsToCompact = (segments, changedRowCount) => {
   const sparseSegments = segments
     .filter(({ liveReads }) => liveReads.size < SEGMENT_ROW_COUNT / 2)
@@ -70,9 +76,9 @@ export class Journal {
   /** Stores the buffered reads and `session` in one write, unless neither has changed. */
   flush(session) {
     return this.#store.runTransaction(transaction => {
-      const { status } = requireDocument(transaction, COLLECTION.SCAN_SESSION, session.id);
+      const storedSession = requireDocument(transaction, COLLECTION.SCAN_SESSION, session.id);
       const pendingCount = this.#pendingReadsByEpc.size;
-      if (pendingCount === 0 && status === session.status) return;
+      if (pendingCount === 0 && isSameState(storedSession, session)) return;
 
       const compacted = selectSegmentsToCompact(this.#segments, pendingCount);
       const kept = this.#segments.filter(segment => !compacted.includes(segment));

@@ -6,6 +6,7 @@ export {
   listStoredAccountIds,
   READ_FAILED_CODE,
 } from './accountStorage';
+export { splitArray } from './chunks';
 export { getEditTime } from './edits';
 export { LOSS_KIND } from './losses';
 export { openDatabase } from './openDatabase';

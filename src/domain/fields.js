@@ -50,6 +50,7 @@ export const RESULT_FIELDS = [
   { name: 'earlierRead' },
   { name: 'foundLocation' },
   { name: 'isMisplaced', emptyValue: false },
+  { name: 'locationPeaks' },
 ];
 
 export const TAG_READ_FIELDS = [
@@ -58,6 +59,8 @@ export const TAG_READ_FIELDS = [
   ...READ_FIELDS,
   { name: 'earlierRead' },
   { name: 'note' },
+  { name: 'locationPeaks' },
+  { name: 'hasUnlocatedRead', emptyValue: false },
 ];
 
 export const TAG_NOTE_FIELDS = [{ name: 'epc' }, { name: 'note' }, { name: 'changedAt' }];

@@ -39,6 +39,12 @@ export const createFilterPredicate = ({ group, location }) => {
     (location === null || getKey(item.location) === locationKey);
 };
 
+/** Returns a comparator for natural order, which has "Tray 2" before "Tray 10", and `''` last. */
+export const createLabelComparator = () => {
+  const collator = new Intl.Collator('en', { numeric: true });
+  return (first, second) => Number(!first) - Number(!second) || collator.compare(first, second);
+};
+
 /**
  * Returns the distinct values of `field` in their first spelling, sorted, with `''` last.
  *
@@ -54,9 +60,8 @@ export const listFilterValues = (items, field, countItem = () => 1) => {
     else entriesByKey.set(key, { value: item[field] ?? '', itemCount: countItem(item) });
   }
 
-  const collator = new Intl.Collator('en', { numeric: true });
-  return [...entriesByKey.values()].sort(
-    (first, second) =>
-      Number(!first.value) - Number(!second.value) || collator.compare(first.value, second.value)
+  const compareLabels = createLabelComparator();
+  return [...entriesByKey.values()].sort((first, second) =>
+    compareLabels(first.value, second.value)
   );
 };

@@ -57,6 +57,9 @@
  *   A session that format 1 finished has none.
  * @property {?import('./readPeriod').ReadPeriod} readPeriod As of Finish, carried reads included.
  * @property {SourceSession[]} sourceSessions Origins of carried reads.
+ * @property {string[]} countedLocations Where the reader has run, in this session or a source.
+ * @property {boolean} [isByLocation] Of an open session: it goes location by location.
+ * @property {?string} [currentLocation] Of such a session: the location that is being counted.
  * @property {boolean} [wasInterrupted] Of an open session: the app was killed while it scanned.
  * @property {number} revision Raised by each change to the results after Finish.
  * @property {?DeviceClock} deviceClock Set by the server when it receives the current revision.
@@ -85,6 +88,8 @@
  * @property {number} readCount
  * @property {boolean} foundManually
  * @property {?string} foundBy Who marked a manual find.
+ * @property {?import('./locationPeaks').LocationPeaks} [locationPeaks]
+ * @property {boolean} [hasUnlocatedRead] A source without locations read it before those peaks.
  * @property {?EarlierRead} [earlierRead] Of a tombstone.
  * @property {?TagNote} [note] Of the tombstone of a product: the note that a source had on it.
  */
@@ -114,6 +119,7 @@
  * @property {?EarlierRead} earlierRead
  * @property {?string} foundLocation Where the tag was read, in a check that knows it.
  * @property {boolean} isMisplaced The item belongs in another location than `foundLocation`.
+ * @property {?number[]} locationPeaks From `encodePeaks`, for a Recount or Combine.
  */
 
 /**

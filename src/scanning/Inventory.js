@@ -1,3 +1,5 @@
+import { Mutex } from 'async-mutex';
+
 // Leaves time for the write itself, so that a kill loses at most one second of reads.
 const INTERVAL_MS = 750;
 
@@ -10,6 +12,7 @@ export class Inventory {
   #timer = null;
   #unsubscribeFunctions = [];
   #readerStopped = Promise.resolve();
+  #restartMutex = new Mutex();
 
   /**
    * `onInterval` is called each time that the reads so far should be stored, and `onInterruption`
@@ -56,6 +59,21 @@ export class Inventory {
       });
     }
     return this.#readerStopped;
+  }
+
+  /**
+   * Awaits `callback` after every read so far has arrived. A running reader stops for it, because
+   * only the reply to a stop shows that its buffer is empty.
+   */
+  runBetweenReads(callback) {
+    return this.#restartMutex.runExclusive(async () => {
+      const wasRunning = this.#timer !== null;
+      await (wasRunning ? this.#reader.stopInventory() : this.#readerStopped);
+      await callback();
+      if (wasRunning && this.#timer !== null) {
+        await this.#reader.startInventory().catch(this.#listeners.onInterruption);
+      }
+    });
   }
 
   #unsubscribe() {

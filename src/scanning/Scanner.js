@@ -5,25 +5,17 @@ import { AppError } from '../domain/AppError';
 import { CATEGORY, countReadTags } from '../domain/classification';
 import { RECORD_TYPE, SESSION_STATUS } from '../domain/records';
 import { isFinished } from '../domain/sessions';
-import { addInventoryRead, createManualRead, createReadTombstone } from '../domain/tagReads';
+import { addInventoryRead, createManualRead } from '../domain/tagReads';
 import { createEvent, StepRunner } from '../tasks';
-import { buildResult, buildResults, listCategoryRows } from './buildResults';
+import { buildResults, listCategoryRows } from './buildResults';
 import { Inventory } from './Inventory';
+import { listLocationRows } from './listLocationRows';
 import { buildDraft, loadSessionTags, restoreSession, saveDraft } from './sessionLoading';
+import { buildSnapshot, getLiveSession } from './snapshot';
+import { clearLocationReads, deleteRead, setRead } from './tagChanges';
 
 const { DRAFT, PAUSED, SCANNING } = SESSION_STATUS;
 export const PUBLISH_INTERVAL_MS = 250;
-
-/**
- * @typedef {object} ScanSnapshot It never changes: each change publishes a new one.
- * @property {?import('../domain/records').ScanSession} session With its live status and counts.
- * @property {boolean} isLoaded Its tags are in memory. The properties below exist only then.
- * @property {import('../domain/records').SessionResult[]} recentResults Newest first.
- * @property {import('../domain/locationProgress').LocationProgress[]} locations
- * @property {number} readRate
- * @property {number} unsavedTagCount Tags that were found since the last successful write.
- * @property {?AppError} writeError Set while the last write has failed.
- */
 
 const createClosedError = sessionId =>
   new AppError('scan_session_closed', `Session ${sessionId} is not open`);
@@ -41,17 +33,23 @@ export class Scanner {
   #lifecycleMutex = new Mutex();
   #changeEvent = createEvent();
   #newTagEvent = createEvent();
+  #locationCompleteEvent = createEvent();
   #publishThrottled = throttle(() => this.#publish(), PUBLISH_INTERVAL_MS);
 
   /** `listener()` is throttled for reads, and immediate for any other change. */
   onChange = this.#changeEvent.subscribe;
   onNewTag = this.#newTagEvent.subscribe;
+  /** `listener()` when the last expected item of the location that is being counted is found. */
+  onLocationComplete = this.#locationCompleteEvent.subscribe;
 
   constructor({ clock, database, reader, resultRepository }) {
-    this.#services = { clock, database, resultRepository };
+    this.#services = { clock, database, reader, resultRepository };
     this.#inventory = new Inventory(reader, {
       onTag: tag => this.#addInventoryRead(tag),
-      onInterval: () => this.flush(),
+      onInterval: () => {
+        this.#tags.tagIndex.locations?.markCounted();
+        this.flush();
+      },
       onInterruption: () => this.pause(),
     });
     const session = this.#listStoredSessions().find(({ status }) => status !== DRAFT);
@@ -59,7 +57,7 @@ export class Scanner {
     this.#deleteUnusedDrafts();
   }
 
-  /** @returns {ScanSnapshot} */
+  /** @returns {import('./snapshot').ScanSnapshot} */
   getSnapshot() {
     return this.#snapshot;
   }
@@ -105,7 +103,7 @@ export class Scanner {
       const { tagIndex } = this.#getTags(sessionId);
       await this.pause();
 
-      const { wasInterrupted, ...fields } = this.#session;
+      const { wasInterrupted, isByLocation, currentLocation, ...fields } = this.#getLiveSession();
       const session = { ...fields, finishedAt: clock.getTime() };
       const notesByEpc = await resultRepository.loadNotes(session.listId);
       const steps = new StepRunner(2, options);
@@ -182,18 +180,42 @@ export class Scanner {
     const { tagIndex } = this.#getTags(sessionId);
     if (tagIndex.getCategory(find.epc) === CATEGORY.MISSING) {
       if (this.#session.status === DRAFT) this.#updateSession({ status: PAUSED });
-      this.#setRead(createManualRead(find, this.#services.clock.getTime()));
+      this.#addRead(createManualRead(find, this.#services.clock.getTime()));
     }
     await this.#flushOrThrow();
   }
 
   async undoFound(sessionId, epc) {
-    const { tagIndex, journal } = this.#getTags(sessionId);
-    if (tagIndex.getRead(epc)?.foundManually) {
-      journal.addRead(createReadTombstone(epc, tagIndex.getTombstone(epc)?.earlierRead));
-      tagIndex.deleteItemRead(epc);
-    }
+    const tags = this.#getTags(sessionId);
+    if (tags.tagIndex.getRead(epc)?.foundManually) deleteRead(tags, epc);
     await this.#flushOrThrow();
+  }
+
+  /** Moves on to `location`. The reads that the reader still holds stay with the previous one. */
+  async selectLocation(sessionId, location) {
+    const { locations } = this.#getTags(sessionId).tagIndex;
+    locations.currentLocation = location;
+    this.#publish();
+    await this.#inventory.runBetweenReads(() => {
+      locations.readLocation = location;
+      return this.flush();
+    });
+  }
+
+  /** Pauses, moves to `location` and removes its reads, so that it can be counted again. */
+  clearLocation(sessionId, location) {
+    return this.#lifecycleMutex.runExclusive(async () => {
+      const tags = this.#getTags(sessionId);
+      await this.pause();
+      await this.selectLocation(sessionId, location);
+      await clearLocationReads(tags, location, () => this.#flushOrThrow());
+    });
+  }
+
+  async listLocationRows(sessionId, location, options) {
+    const { tagIndex } = this.#getTags(sessionId);
+    const notesByEpc = await this.#services.resultRepository.loadNotes(this.#session.listId);
+    return listLocationRows(tagIndex, notesByEpc, location, options);
   }
 
   async close() {
@@ -213,7 +235,7 @@ export class Scanner {
   }
 
   #getLiveSession() {
-    return { ...this.#session, counts: this.#tags.tagIndex.counter.getCounts() };
+    return getLiveSession(this.#session, this.#tags.tagIndex);
   }
 
   #setSession(session, tags = null) {
@@ -235,17 +257,23 @@ export class Scanner {
     return readerStopped;
   }
 
-  #setRead(tagRead) {
-    this.#tags.tagIndex.setRead(tagRead);
-    this.#tags.journal.addRead(tagRead);
+  #addRead(tagRead) {
+    const { locations } = this.#tags.tagIndex;
+    const hadShortfall = locations?.hasShortfall();
+    setRead(this.#tags, tagRead);
+    if (hadShortfall && !locations.hasShortfall()) this.#locationCompleteEvent.emit();
   }
 
   #addInventoryRead(tag) {
-    const previousRead = this.#tags.tagIndex.getRead(tag.epc);
-    this.#setRead(addInventoryRead(previousRead, tag, this.#services.clock.getTime()));
-    if (previousRead) return;
-    this.#publishThrottled();
-    this.#newTagEvent.emit();
+    const { clock, reader } = this.#services;
+    const { tagIndex } = this.#tags;
+    const previousRead = tagIndex.getRead(tag.epc);
+    const tagRead = addInventoryRead(previousRead, tag, clock.getTime());
+    tagIndex.locations?.locateRead(tagRead, previousRead, tag.rssi - reader.getPowerDbm());
+    this.#addRead(tagRead);
+    const hasNewPeak = tagIndex.locations && tagRead.locationPeaks !== previousRead?.locationPeaks;
+    if (!previousRead || hasNewPeak) this.#publishThrottled();
+    if (!previousRead) this.#newTagEvent.emit();
   }
 
   async #flushOrThrow() {
@@ -271,19 +299,11 @@ export class Scanner {
   }
 
   #publish() {
-    const tagIndex = this.#tags?.tagIndex;
-    const session = tagIndex ? this.#getLiveSession() : this.#session;
-    this.#snapshot = tagIndex
-      ? {
-          session,
-          isLoaded: true,
-          recentResults: tagIndex.listRecentEpcs().map(epc => buildResult(tagIndex, epc)),
-          locations: tagIndex.counter.listLocations(),
-          readRate: this.#inventory.readRate,
-          unsavedTagCount: Math.max(0, countReadTags(session.counts) - this.#savedTagCount),
-          writeError: this.#writeError,
-        }
-      : { session, isLoaded: false };
+    this.#snapshot = buildSnapshot(this.#session, this.#tags?.tagIndex, {
+      readRate: this.#inventory.readRate,
+      savedTagCount: this.#savedTagCount,
+      writeError: this.#writeError,
+    });
     this.#changeEvent.emit();
   }
 }

@@ -7,8 +7,10 @@ import { getReadPeriod } from '../domain/readPeriod';
 import { getObservationPeriod } from '../domain/sessionHistory';
 import { isNoteExpired, listNoteReasons } from '../domain/tagNotes';
 import { createReadTombstone } from '../domain/tagReads';
+import { normalizeText } from '../domain/text';
 import { forEachInBatches, StepRunner } from '../tasks';
 import { ProductMerger } from './ProductMerger';
+import { mergeSourcePeaks } from './sourcePeaks';
 
 /**
  * @typedef {object} MergeSummary
@@ -21,9 +23,10 @@ import { ProductMerger } from './ProductMerger';
  * @property {number} uncoveredCount Their number or, for a barcode list, their units.
  */
 
-const convertToTagRead = ({ result, lastReadAt }) => {
+const convertToTagRead = ({ result, lastReadAt, locationPeaks }) => {
   const tagRead = copyFields({ epc: result.epc, firstSeen: lastReadAt }, result, READ_FIELDS);
   tagRead.lastReadAt = lastReadAt;
+  if (locationPeaks) tagRead.locationPeaks = locationPeaks;
   return tagRead;
 };
 
@@ -82,6 +85,7 @@ export class SourceMerger {
       index: this.#sources.length,
       session,
       isInFilter: createFilterPredicate(session.filter),
+      locationKeys: session.countedLocations.map(normalizeText),
       // By the index of a tag. It is 0 where the source did not cover the tag.
       outcomes: new Uint8Array(this.#tags.length + results.length),
       relations: new Map(),
@@ -176,6 +180,7 @@ export class SourceMerger {
         // The row with the latest read, and that read's time on this phone's clock.
         result: null,
         lastReadAt: -Infinity,
+        locationPeaks: null,
         // The last source that expected the tag and found it. A stray read makes no finder.
         finder: null,
         isMissed: false,
@@ -211,9 +216,15 @@ export class SourceMerger {
         outcomes[tag.index] = OUTCOME.MATCHED;
         tag.finder = source;
       }
-      if (result.lastReadAt + shiftMs >= tag.lastReadAt) {
+      const isNewest = result.lastReadAt + shiftMs >= tag.lastReadAt;
+      if (isNewest) {
         tag.result = result;
         tag.lastReadAt = result.lastReadAt + shiftMs;
+      }
+      if (result.locationPeaks) {
+        const ownKey = this.#tagIndex.locations.getOwnKey(epc);
+        const context = { locationKeys: source.locationKeys, isNewest, ownKey };
+        tag.locationPeaks = mergeSourcePeaks(tag.locationPeaks, result, context);
       }
     }
   }

@@ -5,6 +5,7 @@ import { isReadTombstone } from '../domain/tagReads';
 import { forEachInBatches, StepRunner } from '../tasks';
 import { CategoryCounter } from './CategoryCounter';
 import { EpcMatcher } from './EpcMatcher';
+import { hasLocatedReads, LocationIndex } from './LocationIndex';
 import { ProductMatcher } from './ProductMatcher';
 
 const RECENT_TAG_COUNT = 50;
@@ -26,6 +27,8 @@ export class TagIndex {
   counter = new CategoryCounter();
   /** @type {Matcher} */
   matcher;
+  /** @type {?LocationIndex} `null` in a check whose reads have no location. */
+  locations;
   isInFilter;
   #readsByEpc = new Map();
   #tombstonesByEpc = new Map();
@@ -35,9 +38,10 @@ export class TagIndex {
   constructor(session) {
     this.isInFilter = createFilterPredicate(session.filter);
     this.matcher = new (countsProducts(session) ? ProductMatcher : EpcMatcher)(this.isInFilter);
+    this.locations = hasLocatedReads(session) ? new LocationIndex(session, this.matcher) : null;
   }
 
-  /** Resolves to an index of `items` without reads, for the `filter` and `tagEncoding` of `session`. */
+  /** Resolves to an index of `items` without reads, for the filter and kind of `session`. */
   static async create(session, items, options) {
     const tagIndex = new TagIndex(session);
     const { counter, matcher } = tagIndex;
@@ -45,16 +49,21 @@ export class TagIndex {
       const item = matcher.getItem(epc);
       counter.addCount(tagIndex.#classifyTag(item, epc, false), item, matcher.countVacancies(item));
     };
-    const steps = new StepRunner(2, options);
+    const steps = new StepRunner(session.isByLocation ? 3 : 2, options);
     await steps.runNext(step => forEachInBatches(items, item => matcher.addItem(item), step));
     await steps.runNext(step => forEachInBatches(matcher.listItemEpcs(), countItem, step));
+    if (session.isByLocation) {
+      await steps.runNext(step => tagIndex.locations.addSteps(items, tagIndex.isInFilter, step));
+    }
     return tagIndex;
   }
 
   /** Stores a read that has just happened. A repeat read changes neither counts nor order. */
   setRead(tagRead) {
-    if (!this.#readsByEpc.has(tagRead.epc)) this.#addTag(tagRead.epc, 0);
+    const previousRead = this.#readsByEpc.get(tagRead.epc);
+    if (!previousRead) this.#addTag(tagRead.epc, 0);
     this.#readsByEpc.set(tagRead.epc, tagRead);
+    this.locations?.replaceRead(tagRead.epc, previousRead, tagRead);
   }
 
   /** Stores the past read or the tombstone of a tag that has none yet, in any order. */
@@ -67,15 +76,17 @@ export class TagIndex {
     const isNewest = this.#recentEpcs.length === 0 || !isNewer(this.#recentEpcs[0]);
     this.#addTag(tagRead.epc, isNewest ? 0 : this.#recentEpcs.findLastIndex(isNewer) + 1);
     this.#readsByEpc.set(tagRead.epc, tagRead);
+    this.locations?.replaceRead(tagRead.epc, undefined, tagRead);
   }
 
-  /** `epc` must belong to an item and have a read. */
-  deleteItemRead(epc) {
+  /** `epc` must have a read. */
+  deleteRead(epc) {
     const item = this.getItem(epc);
+    this.locations?.replaceRead(epc, this.getRead(epc), undefined);
     this.#readsByEpc.delete(epc);
     this.#unlistedEpcs.delete(epc);
     this.#recentEpcs = this.#recentEpcs.filter(recentEpc => recentEpc !== epc);
-    this.matcher.deleteTag?.(item, epc);
+    if (item) this.matcher.deleteTag?.(item, epc);
     this.#moveCount(item, -1);
   }
 

@@ -4,6 +4,7 @@ import { createExactCodePredicate, createSearchPredicate } from '../domain/searc
 import { listNoteReasons } from '../domain/tagNotes';
 import { orderForReview } from '../queries/resultOrder';
 import { forEachInBatches } from '../tasks';
+import { TagLocator } from './TagLocator';
 
 const EMPTY_RESULT = buildEmptyRow(RESULT_FIELDS);
 
@@ -19,7 +20,7 @@ export const buildResult = (tagIndex, epc) => {
 };
 
 /** Returns the note on `row`, or `null` unless its reason applies to `category`. */
-const findNote = (tagIndex, notesByEpc, row, category) => {
+export const findNote = (tagIndex, notesByEpc, row, category) => {
   const note = isProductRow(row) ? tagIndex.getTombstone(row.epc)?.note : notesByEpc.get(row.epc);
   return note && listNoteReasons(category).includes(note.reason) ? note : null;
 };
@@ -29,12 +30,15 @@ const findNote = (tagIndex, notesByEpc, row, category) => {
  * unknown row gets its own copy of the list's note.
  */
 export const buildResults = async (tagIndex, notesByEpc, options) => {
+  const locator =
+    tagIndex.locations && (await TagLocator.create(tagIndex, null, { signal: options?.signal }));
   const results = [];
   const addResult = epc => {
     const result = buildResult(tagIndex, epc);
     if (result.category === null && !tagIndex.isInFilter(result)) return;
 
     result.note = findNote(tagIndex, notesByEpc, result, result.category);
+    if (locator) Object.assign(result, locator.getResultFields(epc));
     results.push(result);
   };
   await forEachInBatches(tagIndex.listEpcs(), addResult, options);

@@ -2,10 +2,13 @@ import { v4 as createUuid } from 'uuid';
 
 import { AppError } from '../domain/AppError';
 import { getSharedFilter } from '../domain/filter';
+import { canCountByLocation } from '../domain/locationProgress';
 import { RECORD_TYPE, SESSION_STATUS } from '../domain/records';
 import { isScanning } from '../domain/sessions';
 import { createYieldFunction, forEachInBatches, StepRunner } from '../tasks';
 import { carrySourcesOver, getSourceSessions } from './carrySourcesOver';
+import { getLiveSession } from './snapshot';
+import { mergeCountedLocations } from './sourcePeaks';
 import { TagIndex } from './TagIndex';
 
 const CARRIED_READS_PER_WRITE = 2000;
@@ -17,7 +20,7 @@ const restoreReads = (tagIndex, tagReads, options) =>
  * Builds a draft against the current version of its list, without writing to storage.
  *
  * @param {object} request `{ listId, filter }`, or `{ sourceSessionIds, confirmReview }` to carry
- *   the tags of those sessions over.
+ *   the tags of those sessions over. With `isByLocation`, a check that has locations goes through them.
  */
 export const buildDraft = async ({ clock, database, resultRepository }, request, options) => {
   const now = clock.getTime();
@@ -31,8 +34,12 @@ export const buildDraft = async ({ clock, database, resultRepository }, request,
   const steps = new StepRunner(4, options);
   const { tagEncoding } = list.importOptions;
   const items = await steps.runNext(step => database.readItems(list.snapshotId, step));
+  const locationFields = {
+    isByLocation: Boolean(request.isByLocation) && canCountByLocation(items, filter),
+    countedLocations: mergeCountedLocations(sources),
+  };
   const tagIndex = await steps.runNext(step =>
-    TagIndex.create({ filter, tagEncoding }, items, step)
+    TagIndex.create({ filter, tagEncoding, ...locationFields }, items, step)
   );
   if (!items.some(tagIndex.isInFilter)) {
     const message = `No item of list ${listId} matches filter ${JSON.stringify(filter)}`;
@@ -50,6 +57,7 @@ export const buildDraft = async ({ clock, database, resultRepository }, request,
     amountUnits: list.amountUnits,
     countedBy: null,
     filter,
+    ...locationFields,
     status: SESSION_STATUS.DRAFT,
     startedAt: now,
     finishedAt: null,
@@ -63,12 +71,14 @@ export const buildDraft = async ({ clock, database, resultRepository }, request,
     })),
     revision: 1,
   };
-  if (sources.length === 0) return { session, tagIndex, carriedReads: [] };
-
-  const draft = { session, tagIndex, sources, confirmReview };
-  const carriedReads = await steps.runNext(step => carrySourcesOver(resultRepository, draft, step));
-  await steps.runNext(step => restoreReads(tagIndex, carriedReads, step));
-  return { session: { ...session, counts: tagIndex.counter.getCounts() }, tagIndex, carriedReads };
+  let carriedReads = [];
+  if (sources.length > 0) {
+    const draft = { session, tagIndex, sources, confirmReview };
+    carriedReads = await steps.runNext(step => carrySourcesOver(resultRepository, draft, step));
+    await steps.runNext(step => restoreReads(tagIndex, carriedReads, step));
+  }
+  tagIndex.locations?.setFirstLocation(null);
+  return { session: getLiveSession(session, tagIndex), tagIndex, carriedReads };
 };
 
 /** Stores the result of `buildDraft`. A draft is never resumed, so this need not be atomic. */
@@ -102,5 +112,6 @@ export const loadSessionTags = async (database, session, options) => {
   const tagIndex = await steps.runNext(step => TagIndex.create(session, items, step));
   const journal = await steps.runNext(step => database.openJournal(session.id, step));
   await steps.runNext(step => restoreReads(tagIndex, journal.listStoredReads(), step));
+  tagIndex.locations?.setFirstLocation(session.currentLocation);
   return { tagIndex, journal };
 };

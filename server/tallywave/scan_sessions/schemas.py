@@ -25,6 +25,11 @@ from tallywave.tag_notes.schemas import Note, NoteReason
 Category = Literal["matched", "missing", "extra", "unknown"]
 Gtin = Annotated[str, StringConstraints(pattern=r"^[0-9]{14}$")]
 Rssi = Annotated[int, Field(ge=-32768, le=32767)]
+# One or two pairs of an index in the session's `countedLocations` and a signal in dB.
+LocationPeaks = Annotated[
+    list[Annotated[int, Field(ge=-32768, le=limits.MAX_ITEM_COUNT)]],
+    Field(min_length=2, max_length=4),
+]
 TotalAmount = Annotated[str, StringConstraints(pattern=r"^[0-9]{1,40}(?:\.[0-9]{1,40})?$")]
 
 
@@ -57,6 +62,7 @@ class ResultColumns(OptionalItemColumns):
     earlier_read: OptionalColumn[EarlierRead] = None
     found_location: OptionalColumn[CellText] = None
     is_misplaced: OptionalColumn[bool] = None
+    location_peaks: OptionalColumn[LocationPeaks] = None
 
 
 class ResultChunk(ApiModel):
@@ -121,6 +127,7 @@ class ScanSessionFields(ApiModel):
     summary: ResultSummary | None
     read_period: ReadPeriod | None
     source_sessions: list[SourceSession] = Field(max_length=limits.MAX_SOURCE_SESSION_COUNT)
+    counted_locations: list[CellText] = Field(max_length=limits.MAX_ITEM_COUNT)
     revision: Count
 
 

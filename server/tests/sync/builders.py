@@ -100,6 +100,7 @@ def build_session(rows, **overrides):
         "amountUnits": {},
         "countedBy": None,
         "summary": None,
+        "countedLocations": ["Tray 1"],
         "skippedRowCount": 0,
         "filter": {"group": "Rings", "location": ""},
         "status": "finished",

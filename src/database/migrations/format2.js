@@ -14,6 +14,7 @@ const addSessionFields = (session, store) => {
     amountUnits: {},
     countedBy: null,
     summary: null,
+    countedLocations: [],
     rowCount: readTagCount + counts.missing,
     readPeriod: finishedAt && readTagCount > 0 ? { firstReadAt, lastReadAt: finishedAt } : null,
     sourceSessions: sourceSessions.map(source => ({
