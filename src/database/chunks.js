@@ -2,14 +2,17 @@ import limits from '../domain/limits.json';
 import { encodeUtf8 } from '../domain/text';
 import { throwIfCancelled } from '../tasks';
 
+// Leaves room for longer rows, and for later notes.
+const TARGET_CHUNK_BYTES = 0.8 * limits.maxChunkBytes;
+
 /** Halves `elements` until the JSON `text` of each part fits `maxBytes` or holds one element. */
-export const splitByBytes = (elements, maxBytes, encode = part => part) => {
-  const text = JSON.stringify(encode(elements));
+export const splitByBytes = (elements, maxBytes) => {
+  const text = JSON.stringify(elements);
   if (elements.length <= 1 || encodeUtf8(text).length <= maxBytes) {
     return [{ elements, text }];
   }
   return splitArray(elements, Math.ceil(elements.length / 2)).flatMap(half =>
-    splitByBytes(half, maxBytes, encode)
+    splitByBytes(half, maxBytes)
   );
 };
 
@@ -30,13 +33,29 @@ export const forEachChunk = async (chunks, options, callback) => {
   }
 };
 
-/** Stores `rows` in order and returns the chunk IDs. */
-export const writeChunks = async (writer, rows, codec, options) => {
-  const chunkIds = [];
-  await forEachChunk(splitArray(rows, limits.maxChunkRowCount), options, async batch => {
-    for (const { text } of splitByBytes(batch, limits.maxChunkBytes, codec.encode)) {
-      chunkIds.push(await writer.writeChunk(text));
-    }
-  });
-  return chunkIds;
+/**
+ * Stores `rows` in order, and resolves to the rows of each chunk by its ID. The size of each text
+ * sets the row count of the next, so that few rows are encoded twice.
+ */
+export const writeRows = async (writer, rows, codec, options) => {
+  const rowsByChunkId = new Map();
+  let rowCount = limits.maxChunkRowCount;
+  let startIndex = 0;
+  while (startIndex < rows.length) {
+    const batch = rows.slice(startIndex, startIndex + rowCount);
+    const text = JSON.stringify(codec.encode(batch));
+    const byteCount = encodeUtf8(text).length;
+    const fittingRowCount = Math.floor((batch.length * TARGET_CHUNK_BYTES) / byteCount);
+    rowCount = Math.min(Math.max(fittingRowCount, 1), limits.maxChunkRowCount);
+    if (byteCount > limits.maxChunkBytes && batch.length > 1) continue;
+
+    rowsByChunkId.set(await writer.writeChunk(text), batch);
+    startIndex += batch.length;
+    options?.onProgress?.(startIndex / rows.length);
+    throwIfCancelled(options?.signal);
+  }
+  return rowsByChunkId;
 };
+
+/** Like `writeRows`, and resolves to the chunk IDs. */
+export const writeChunks = async (...parameters) => [...(await writeRows(...parameters)).keys()];
