@@ -63,7 +63,7 @@ const LAYERS = [
   ['hooks'],
   ['actions'],
   ['selectors'],
-  ['scanning', 'lists', 'results'],
+  ['activity', 'scanning', 'lists', 'results'],
   ['reducers', 'api', 'bluetooth', 'database', 'exporter', 'importer', 'sync'],
   ['queries'],
   ['tasks'],

@@ -28,6 +28,7 @@ export class DocumentStore {
   #storage;
   #documentsByCollection = new Map();
   #deferredChangesByKey = new Map();
+  #deferredChunksByKey = new Map();
   #unsyncedWorkText = null;
   #pageTable = new PageTable();
   #garbage = new GarbageTracker();
@@ -77,9 +78,10 @@ export class DocumentStore {
   }
 
   async readChunk(chunkId) {
-    const [text] = await this.retainChunks([chunkId], () =>
-      this.#storage.readTexts([getChunkKey(chunkId)])
-    );
+    const key = getChunkKey(chunkId);
+    const [text] = this.#deferredChunksByKey.has(key)
+      ? [this.#deferredChunksByKey.get(key)]
+      : await this.retainChunks([chunkId], () => this.#storage.readTexts([key]));
     const columns = parseValue(text);
     if (columns) return columns;
 
@@ -181,10 +183,16 @@ export class DocumentStore {
   async #writeTransaction(transaction) {
     const changesByKey = new Map([...this.#deferredChangesByKey, ...transaction.changesByKey]);
     const pageWrites = this.#pageTable.repackPages(changesByKey);
+    const usedKeys = new Set(
+      [...changesByKey.values()]
+        .flatMap(({ document }) => document?.chunkIds ?? [])
+        .map(getChunkKey)
+    );
     const workText = JSON.stringify(listUnsyncedWork(transaction));
     await this.#storage.writeTexts([
       [FORMAT_VERSION_KEY, String(transaction.formatVersion)],
       ...(workText === this.#unsyncedWorkText ? [] : [[UNSYNCED_WORK_KEY, workText]]),
+      ...[...this.#deferredChunksByKey].filter(([key]) => usedKeys.has(key)),
       ...transaction.chunkEntries,
       ...pageWrites.map(({ page, text }) => [page.key, text]),
     ]);
@@ -192,6 +200,7 @@ export class DocumentStore {
     this.formatVersion = transaction.formatVersion;
     this.#unsyncedWorkText = workText;
     this.#deferredChangesByKey.clear();
+    this.#deferredChunksByKey.clear();
     this.#garbage.clearProtection();
     pageWrites.forEach(({ page }) => this.#addPage(page));
     changesByKey.forEach(({ document }, key) => document || this.#pageTable.removeDocument(key));
@@ -205,6 +214,7 @@ export class DocumentStore {
       transaction.changesByKey.forEach((change, key) =>
         this.#deferredChangesByKey.set(key, change)
       );
+      transaction.chunkEntries.forEach(([key, text]) => this.#deferredChunksByKey.set(key, text));
       this.#garbage.protectChunks(oldChunkIds);
     };
 

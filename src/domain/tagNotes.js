@@ -31,8 +31,14 @@ export const isNoteExpired = (note, readAt) =>
  *
  * @returns {import('./records').TagNote}
  */
-export const createTagNote = ({ reason, text, unitCount }, notedAt) => {
-  const note = { reason, text: null, notedAt, ...(unitCount && { unitCount }) };
+export const createTagNote = ({ reason, text, unitCount, notedBy }, notedAt) => {
+  const note = {
+    reason,
+    text: null,
+    notedAt,
+    ...(unitCount && { unitCount }),
+    ...(notedBy && { notedBy }),
+  };
   if (reason !== NOTE_REASON.OTHER) return note;
 
   if (text.length === 0 || text.length > limits.maxNoteLength) {

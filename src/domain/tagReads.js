@@ -13,14 +13,14 @@ export const addInventoryRead = (previousRead, { epc, rssi }, readAt) => ({
 });
 
 /** Returns the `TagRead` of a manual find. `rssi` is `null` if the search never read the tag. */
-export const createManualRead = ({ epc, rssi, readCount }, markedAt) => ({
+export const createManualRead = ({ epc, rssi, readCount }, markedAt, foundBy = null) => ({
   epc,
   firstSeen: markedAt,
   readCount,
   lastRssi: rssi === null ? null : Math.round(rssi),
   lastReadAt: markedAt,
   foundManually: true,
-  foundBy: null,
+  foundBy,
 });
 
 /** The journal only appends, so it records as this row that `epc` has no read that counts. */

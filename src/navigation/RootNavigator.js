@@ -3,6 +3,8 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { useMemo } from 'react';
 
 import { ImportDraftProvider, useReducedMotion, useServices } from '../hooks';
+import { ActivityEventPage } from '../pages/activity/ActivityEventPage';
+import { ActivityPage } from '../pages/activity/ActivityPage';
 import { DeleteAccountPage } from '../pages/auth/DeleteAccountPage';
 import { ResetPasswordPage } from '../pages/auth/ResetPasswordPage';
 import { SignInPage } from '../pages/auth/SignInPage';
@@ -48,6 +50,8 @@ const SIGNED_IN_PAGES = {
   [ROUTE.RESULTS]: ResultsPage,
   [ROUTE.FIND_ITEM]: FindItemPage,
   [ROUTE.FIND_TAG]: FindTagPage,
+  [ROUTE.ACTIVITY]: ActivityPage,
+  [ROUTE.ACTIVITY_EVENT]: ActivityEventPage,
   [ROUTE.REMINDER_FORM]: ReminderFormPage,
   [ROUTE.SUBSCRIPTION]: SubscriptionPage,
   [ROUTE.DELETE_ACCOUNT]: DeleteAccountPage,

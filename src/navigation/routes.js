@@ -19,6 +19,8 @@ export const ROUTE = {
   RESULTS: 'Results',
   FIND_ITEM: 'FindItem',
   FIND_TAG: 'FindTag',
+  ACTIVITY: 'Activity',
+  ACTIVITY_EVENT: 'ActivityEvent',
   REMINDER_FORM: 'ReminderForm',
   SUBSCRIPTION: 'Subscription',
   DELETE_ACCOUNT: 'DeleteAccount',

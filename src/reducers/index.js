@@ -1,13 +1,19 @@
 import { notificationsReducer } from './notificationsReducer';
 import { passwordResetReducer } from './passwordResetReducer';
 import { readerReducer } from './readerReducer';
-import { remindersReducer, scanSessionsReducer, stockListsReducer } from './recordReducers';
+import {
+  activityEventsReducer,
+  remindersReducer,
+  scanSessionsReducer,
+  stockListsReducer,
+} from './recordReducers';
 import { settingsReducer } from './settingsReducer';
 import { signOutReducer } from './signOutReducer';
 import { subscriptionReducer } from './subscriptionReducer';
 import { syncReducer } from './syncReducer';
 
 export const reducers = {
+  activityEvents: activityEventsReducer,
   notifications: notificationsReducer,
   passwordReset: passwordResetReducer,
   reader: readerReducer,

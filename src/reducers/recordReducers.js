@@ -18,3 +18,4 @@ const createRecordReducer = recordType =>
 export const stockListsReducer = createRecordReducer(RECORD_TYPE.STOCK_LIST);
 export const scanSessionsReducer = createRecordReducer(RECORD_TYPE.SCAN_SESSION);
 export const remindersReducer = createRecordReducer(RECORD_TYPE.REMINDER);
+export const activityEventsReducer = createRecordReducer(RECORD_TYPE.ACTIVITY_EVENT);

@@ -4,7 +4,7 @@ import { alignSession, listAlignedSessions } from '../domain/sessions';
 
 export const selectStockList = (state, listId) => state.stockLists[listId];
 
-const selectClockOffsetMs = state => state.sync.clockOffsetMs;
+export const selectClockOffsetMs = state => state.sync.clockOffsetMs;
 
 /** Aligned to this phone's clock. */
 export const selectScanSession = createSelector(

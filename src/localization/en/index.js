@@ -1,3 +1,4 @@
+export { default as activity } from './activity.json';
 export { default as auth } from './auth.json';
 export { default as common } from './common.json';
 export { default as find } from './find.json';

@@ -1,3 +1,4 @@
+export { CountedByChip } from './CountedByChip';
 export { DeleteSessionSheet } from './DeleteSessionSheet';
 export { DiscardSessionSheet } from './DiscardSessionSheet';
 export { OpenSessionCard } from './OpenSessionCard';

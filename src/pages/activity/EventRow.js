@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import { isSameDay } from 'date-fns/isSameDay';
+import { useTranslation } from 'react-i18next';
+
+import { isWholeFile } from '../../domain/filter';
+import { useFormatters, useListName } from '../../hooks';
+import { ROUTE } from '../../navigation/routes';
+import { ListRow, RowHint, Typography } from '../../widgets';
+import { EventIcon } from './EventIcon';
+import { joinParts, useEventText } from './useEventText';
+import { useEventTimes } from './useEventTimes';
+
+export const EventRow = ({ event }) => {
+  const { t } = useTranslation('activity');
+  const navigation = useNavigation();
+  const { formatAuditLabel, formatDateTime, formatTime } = useFormatters();
+  const { title, outcome, findings } = useEventText(event);
+  const { occurredAt, logTime } = useEventTimes()(event);
+  const listName = useListName(event);
+  const filter = event.session?.filter;
+  const label = filter && !isWholeFile(filter) && formatAuditLabel(filter);
+  // An event is listed under the day of its arrival.
+  const isLate = !isSameDay(occurredAt, logTime);
+
+  return (
+    <ListRow
+      testID="activity-row"
+      leading={<EventIcon event={event} />}
+      title={title}
+      subtitle={joinParts([listName, label, event.operatorName])}
+      subtitleLineCount={2}
+      trailing={
+        <Typography variant="caption" color="textMuted">
+          {formatTime(isLate ? logTime : occurredAt)}
+        </Typography>
+      }
+      onPress={() => navigation.navigate(ROUTE.ACTIVITY_EVENT, { event })}
+    >
+      {outcome ? <Typography variant="caption">{joinParts([outcome, findings])}</Typography> : null}
+      {isLate ? (
+        <RowHint icon="history" color="warning">
+          {t('doneAt', { time: formatDateTime(occurredAt, { isInline: true }) })}
+        </RowHint>
+      ) : null}
+      {event.loggedAt === null ? (
+        <RowHint icon="cloud-off-outline" color="textMuted" variant="caption">
+          {t('notSynced')}
+        </RowHint>
+      ) : null}
+    </ListRow>
+  );
+};
