@@ -21,6 +21,10 @@ export const TEXT_STYLE = {
 
 export const NUMBER_STYLE = { ...TEXT_STYLE, type: Number, format: '#,##0', align: 'center' };
 
+export const AMOUNT_STYLE = { ...NUMBER_STYLE, align: 'right' };
+
+export const MUTED_STYLE = { textColor: LIGHT_COLORS.textMuted };
+
 /** Returns the height in points of a row of text. It leaves room for stacked Myanmar letters. */
 export const getRowHeight = lineCount => 4 + 18 * lineCount;
 

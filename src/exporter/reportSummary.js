@@ -1,118 +1,121 @@
-import { CATEGORIES, CATEGORY, getExpectedCount, getFoundPercent } from '../domain/classification';
+import { getExpectedCount, getFoundPercent } from '../domain/classification';
 import { shiftReadPeriod } from '../domain/readPeriod';
-import { countsProducts, getTextContext } from '../domain/tagEncoding';
+import { VERDICT } from '../domain/verdict';
 import { formatAuditLabel } from '../localization';
 import { LIGHT_COLORS } from '../theme/colors';
-import { buildHeaderCell, getRowHeight, LABEL_STYLE, NUMBER_STYLE, TEXT_STYLE } from './cellStyles';
-import { formatReportTime } from './reportTables';
+import { getRowHeight, LABEL_STYLE, MUTED_STYLE } from './cellStyles';
+import { formatReportTime } from './reportColumns';
+import { estimateLineCount } from './rowMarkup';
+import { buildSummaryTable } from './summaryTable';
 
-const COLUMN_WIDTHS = [34, 14, 14, 48];
-const ROW_HEIGHT = getRowHeight(1);
-const MUTED_STYLE = { textColor: LIGHT_COLORS.textMuted };
+// More would make the print of the page too small to read.
+const MAX_SOURCE_ROW_COUNT = 6;
+const SIGNATURE_HEIGHT = getRowHeight(3);
+const SIGNATURE_STYLE = { bottomBorderStyle: 'thin', bottomBorderColor: LIGHT_COLORS.text };
 
-const buildTitleRow = (value, fontSize, textColor) => [
-  {
-    ...LABEL_STYLE,
-    value,
-    fontSize,
-    textColor,
-    fontWeight: 'bold',
-    height: 2 * fontSize,
-    columnSpan: COLUMN_WIDTHS.length,
-  },
-];
+const HEADLINE_COLORS = {
+  [VERDICT.UNEXPLAINED]: LIGHT_COLORS.missing,
+  [VERDICT.ALL_FOUND]: LIGHT_COLORS.matched,
+};
 
-const buildDetailRow = (title, value, style) => [
-  { ...LABEL_STYLE, ...MUTED_STYLE, value: title, height: ROW_HEIGHT },
-  // Without wrapping, a long value extends over the empty cells beside it.
-  { ...LABEL_STYLE, ...style, value, wrap: false },
-];
+const sumWidths = widths => widths.reduce((sum, width) => sum + width, 0);
 
-const buildCountRow = ({ title, titleStyle, tagCount, unitCount, explanation }) => [
-  { ...TEXT_STYLE, ...titleStyle, value: title, height: ROW_HEIGHT },
-  { ...NUMBER_STYLE, value: tagCount, fontWeight: 'bold' },
-  { ...NUMBER_STYLE, value: unitCount },
-  { ...TEXT_STYLE, ...MUTED_STYLE, value: explanation },
-];
+/** Returns a cell that spans the columns with `widths`, and is as tall as its text. */
+const buildWideCell = (value, widths, style) => ({
+  ...LABEL_STYLE,
+  value,
+  columnSpan: widths.length,
+  height: getRowHeight(estimateLineCount(value, sumWidths(widths))),
+  ...style,
+});
 
-const buildCategoryRow = (category, { counts, units }, t, context) =>
-  buildCountRow({
-    title: t(`common:category.${category}`),
-    titleStyle: { fontWeight: 'bold', textColor: LIGHT_COLORS[category] },
-    tagCount: counts[category],
-    unitCount: units && category !== CATEGORY.UNKNOWN ? units[category] : null,
-    explanation: t(`results:explanations.${category}`, { context }),
-  });
+const getTitleStyle = (fontSize, textColor = LIGHT_COLORS.text) => ({
+  fontSize,
+  textColor,
+  fontWeight: 'bold',
+  height: 2 * fontSize,
+});
+
+const listVerdictRows = ({ session, formatters, t }, { counts, summary }, widths) => {
+  const verdict = formatters.formatVerdict({ ...session, counts, summary });
+  return [
+    [t('results:report.summary.title'), getTitleStyle(12, LIGHT_COLORS.accent)],
+    [verdict.headline, getTitleStyle(20, HEADLINE_COLORS[verdict.kind])],
+    [verdict.amounts, getTitleStyle(14)],
+    [verdict.absentAmounts, MUTED_STYLE],
+    [verdict.findings.map(({ text }) => text).join(' · ')],
+  ]
+    .filter(([text]) => text)
+    .map(([text, style]) => [buildWideCell(text, widths, style)]);
+};
 
 const formatPeriod = ({ firstReadAt, lastReadAt }) =>
   `${formatReportTime(firstReadAt)} – ${formatReportTime(lastReadAt)}`;
 
-/**
- * Returns the first sheet of the report, in the format of write-excel-file.
- *
- * @param {object} report
- * @param {import('../domain/records').ScanSession} report.session
- * @param {import('../queries/resultTotals').ResultTotals} report.totals
- */
-export const buildSummarySheet = ({ session, totals, t }) => {
-  const { counts } = totals;
-  const {
-    manualFindCount,
-    unexplained: { count: unexplainedCount },
-  } = totals.summary;
-  // The counts of a barcode list are units already.
-  const units = countsProducts(session) ? null : totals.units;
-  const getText = key => t(`results:report.summary.${key}`);
-  const readPeriod = shiftReadPeriod(totals.readPeriod, session.clockShiftMs);
+const listSourceTexts = (sources, t) => {
   const formatSource = ({ finishedAt, filter }) =>
     [formatReportTime(finishedAt), filter && formatAuditLabel(filter, t)]
       .filter(Boolean)
       .join(' · ');
-  const expectedCount = getExpectedCount(counts);
-  const headline = t('results:summary.found', { found: counts.matched, expected: expectedCount });
+  const texts = sources.slice(0, MAX_SOURCE_ROW_COUNT).map(formatSource);
+  const otherCount = sources.length - texts.length;
+  return otherCount > 0
+    ? [...texts, t('results:report.summary.moreSources', { otherCount })]
+    : texts;
+};
 
+const listDetailRows = ({ session, t }, totals, widths) => {
+  const { counts } = totals;
+  const readPeriod = shiftReadPeriod(totals.readPeriod, session.clockShiftMs);
+  const foundShare = t('results:report.summary.foundShareText', {
+    found: counts.matched,
+    expected: getExpectedCount(counts),
+    percent: getFoundPercent(counts),
+  });
+  return [
+    ['list', session.listName],
+    ['label', formatAuditLabel(session.filter, t)],
+    ['countedBy', session.countedBy],
+    ['startedAt', formatReportTime(session.startedAt)],
+    ['finishedAt', formatReportTime(session.finishedAt)],
+    ['readPeriod', readPeriod ? formatPeriod(readPeriod) : t('common:readPeriod.none')],
+    ...listSourceTexts(session.sourceSessions, t).map(text => ['source', text]),
+    ['foundShare', getExpectedCount(counts) > 0 && foundShare],
+  ]
+    .filter(([, text]) => text)
+    .map(([key, text]) => [
+      { ...LABEL_STYLE, ...MUTED_STYLE, value: t(`results:report.summary.${key}`) },
+      buildWideCell(text, widths.slice(1)),
+    ]);
+};
+
+const buildSignatureRow = (title, widths) => [
+  { ...LABEL_STYLE, value: title, alignVertical: 'bottom', height: SIGNATURE_HEIGHT },
+  ...widths.slice(1).map(() => ({ ...SIGNATURE_STYLE })),
+];
+
+/**
+ * Returns the first sheet of the report, in the format of write-excel-file.
+ *
+ * @param {import('./resultsReport').Report} report
+ * @param {import('../queries/resultTotals').ResultTotals & { categoryTotals: object }} totals
+ */
+export const buildSummarySheet = (report, totals) => {
+  const { t } = report;
+  const { columnWidths, rows } = buildSummaryTable(report, totals);
   return {
-    sheet: getText('sheetName'),
-    columns: COLUMN_WIDTHS.map(width => ({ width })),
+    sheet: t('results:report.summary.sheetName'),
+    columns: columnWidths.map(width => ({ width })),
     showGridLines: false,
     data: [
-      buildTitleRow(getText('title'), 12, LIGHT_COLORS.accent),
-      buildTitleRow(headline, 22, LIGHT_COLORS.text),
-      buildDetailRow(getText('list'), session.listName),
-      buildDetailRow(getText('label'), formatAuditLabel(session.filter, t)),
-      buildDetailRow(getText('startedAt'), formatReportTime(session.startedAt)),
-      buildDetailRow(getText('finishedAt'), formatReportTime(session.finishedAt)),
-      buildDetailRow(
-        getText('readPeriod'),
-        readPeriod ? formatPeriod(readPeriod) : t('common:readPeriod.none')
-      ),
-      ...session.sourceSessions.map(source =>
-        buildDetailRow(getText('source'), formatSource(source))
-      ),
-      buildDetailRow(getText('foundShare'), getFoundPercent(counts) / 100, {
-        type: Number,
-        format: '0%',
-      }),
+      ...listVerdictRows(report, totals, columnWidths),
       [],
-      [
-        buildHeaderCell(getText('category'), TEXT_STYLE),
-        buildHeaderCell(getText(units ? 'tags' : 'units'), NUMBER_STYLE),
-        buildHeaderCell(units && getText('units'), NUMBER_STYLE),
-        buildHeaderCell(null, TEXT_STYLE),
-      ],
-      buildCountRow({
-        title: getText('expected'),
-        tagCount: expectedCount,
-        unitCount: units && getExpectedCount(units),
-      }),
-      ...CATEGORIES.map(category =>
-        buildCategoryRow(category, { counts, units }, t, getTextContext(session))
-      ),
+      ...listDetailRows(report, totals, columnWidths),
       [],
-      buildCountRow({ title: getText('explained'), tagCount: counts.missing - unexplainedCount }),
-      buildCountRow({ title: getText('unexplained'), tagCount: unexplainedCount }),
-      buildCountRow({ title: getText('manualFinds'), tagCount: manualFindCount }),
-      buildCountRow({ title: getText('skippedRows'), tagCount: session.skippedRowCount }),
+      ...rows,
+      [],
+      buildSignatureRow(t('results:report.summary.counterSignature'), columnWidths),
+      buildSignatureRow(t('results:report.summary.approverSignature'), columnWidths),
     ],
   };
 };

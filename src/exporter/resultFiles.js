@@ -9,6 +9,7 @@ import { buildResultsReport } from './resultsReport';
  * @property {import('../domain/records').ScanSession} session
  * @property {import('../domain/records').SessionResult[]} results
  * @property {import('i18next').TFunction} t
+ * @property {ReturnType<import('../localization').createFormatters>} formatters
  */
 
 const buildFileName = ({ session, t }, extension) =>

@@ -1,44 +1,91 @@
-import { CATEGORIES } from '../domain/classification';
+import { CATEGORIES, CATEGORY } from '../domain/classification';
 import { countsProducts } from '../domain/tagEncoding';
+import { calculateCategoryTotals } from '../queries/categoryTotals';
+import { listMisplacedRows } from '../queries/misplacedRows';
 import { listProductCounts } from '../queries/productCounts';
 import { listCategoryResults, orderForReview } from '../queries/resultOrder';
+import { sortByValue } from '../queries/resultSummary';
 import { calculateResultTotals } from '../queries/resultTotals';
 import { rollUpResults } from '../queries/rollUps';
+import { listAmountFormats, omitEmptyColumns } from './reportColumns';
 import { buildSummarySheet } from './reportSummary';
-import { listCategoryColumns, listProductColumns, listStockCodeColumns } from './reportTables';
+import { listCategoryColumns, listMisplacedColumns } from './resultColumns';
+import { listProductColumns, listRollUpColumns } from './rollUpColumns';
 import { writeWorkbook } from './workbook';
 
-const buildStockCodeTable = async (results, t, options) => ({
-  name: t('results:views.stockCode'),
-  columns: listStockCodeColumns(t),
-  records: await rollUpResults(results, 'stockCode', options),
+/**
+ * @typedef {import('./resultFiles').ResultExport & object} Report
+ * @property {import('./reportColumns').AmountFormat[]} amountFormats
+ * @property {boolean} canShowMisplaced Only a check that knows where it read each tag can tell.
+ */
+
+const buildRollUpTable = async (field, report, options) => ({
+  name: report.t(`results:views.${field}`),
+  columns: listRollUpColumns(field, report),
+  records: await rollUpResults(report.results, field, options),
 });
 
-const buildProductTable = async (results, t, options) => ({
-  name: t('results:views.gtin'),
-  columns: listProductColumns(t),
-  records: await listProductCounts(results, options),
+const buildProductTable = async (report, options) => ({
+  name: report.t('results:views.gtin'),
+  columns: listProductColumns(report),
+  records: await listProductCounts(report.results, options),
 });
+
+const buildCategoryTable = async (category, report, options) => {
+  const rows = await listCategoryResults(report.results, category, options);
+  return {
+    name: report.t(`common:category.${category}`),
+    columns: listCategoryColumns(category, report),
+    records: orderForReview(
+      category === CATEGORY.MISSING ? await sortByValue(rows, options) : rows
+    ),
+  };
+};
+
+const buildMisplacedTable = async (report, options) => ({
+  name: report.t('results:report.misplaced'),
+  columns: listMisplacedColumns(report),
+  records: await listMisplacedRows(report.results, options),
+});
+
+const buildTables = async (report, options) => {
+  const tables = [];
+  const addTable = async table => tables.push(await omitEmptyColumns(table, options));
+
+  for (const field of ['location', 'group']) {
+    const table = await buildRollUpTable(field, report, options);
+    if (table.records.some(({ value }) => value !== '')) await addTable(table);
+  }
+  await addTable(
+    countsProducts(report.session)
+      ? await buildProductTable(report, options)
+      : await buildRollUpTable('stockCode', report, options)
+  );
+  if (report.canShowMisplaced) await addTable(await buildMisplacedTable(report, options));
+  for (const category of CATEGORIES) {
+    await addTable(await buildCategoryTable(category, report, options));
+  }
+  return tables;
+};
 
 /**
- * Returns the bytes of a session's XLSX report: a summary, a sheet by stock code or product, and a
+ * Returns the bytes of a session's XLSX report: a summary, the roll-ups, the misplaced items, and a
  * sheet for each category.
  *
  * @param {import('./resultFiles').ResultExport} source
  */
-export const buildResultsReport = async ({ session, results, t }, options) => {
+export const buildResultsReport = async (source, options) => {
+  const { session, results } = source;
   const cancellation = { signal: options?.signal };
-  const totals = await calculateResultTotals(results, cancellation);
-  const buildOverview = countsProducts(session) ? buildProductTable : buildStockCodeTable;
-  const tables = [await buildOverview(results, t, cancellation)];
-  for (const category of CATEGORIES) {
-    tables.push({
-      name: t(`common:category.${category}`),
-      columns: listCategoryColumns(category, session, t),
-      records: orderForReview(await listCategoryResults(results, category, cancellation)),
-    });
-  }
-
-  const summarySheet = buildSummarySheet({ session, totals, t });
+  const report = {
+    ...source,
+    amountFormats: await listAmountFormats(source, cancellation),
+    canShowMisplaced: !countsProducts(session) && results.some(row => row.foundLocation !== null),
+  };
+  const summarySheet = buildSummarySheet(report, {
+    ...(await calculateResultTotals(results, cancellation)),
+    categoryTotals: await calculateCategoryTotals(results, cancellation),
+  });
+  const tables = await buildTables(report, cancellation);
   return writeWorkbook({ leadingSheets: [summarySheet], tables }, options);
 };

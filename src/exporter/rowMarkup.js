@@ -17,7 +17,7 @@ export const serializeSharedString = text =>
     : `<si><t xml:space="preserve">${sanitizeTextContent(escapeXString(text))}</t></si>`;
 
 // LibreOffice does not fit a row to its wrapped text when it opens this workbook.
-const estimateLineCount = (text, columnWidth) => {
+export const estimateLineCount = (text, columnWidth) => {
   if (text.length <= columnWidth && !text.includes('\n')) return 1;
   return text.split('\n').reduce((sum, line) => sum + 1 + Math.floor(line.length / columnWidth), 0);
 };

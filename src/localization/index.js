@@ -1,4 +1,4 @@
-export { formatAuditLabel } from './auditLabel';
+export { formatAuditLabel, formatFilterValue } from './auditLabel';
 export { createFormatters } from './formatters';
 export { LANGUAGE_OPTIONS, createI18n } from './i18n';
 export { localizeDigits } from './numbers';

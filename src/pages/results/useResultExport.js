@@ -1,7 +1,14 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAsyncAction, useErrorToast, useListName, useServices, useToast } from '../../hooks';
+import {
+  useAsyncAction,
+  useErrorToast,
+  useFormatters,
+  useListName,
+  useServices,
+  useToast,
+} from '../../hooks';
 
 /**
  * Returns `shareFile(buildFile)`, which builds a file of the session and opens the share sheet,
@@ -10,6 +17,7 @@ import { useAsyncAction, useErrorToast, useListName, useServices, useToast } fro
 export const useResultExport = (session, results) => {
   const { t } = useTranslation('results');
   const { share } = useServices();
+  const formatters = useFormatters();
   const listName = useListName(session);
   const showToast = useToast();
   const showError = useErrorToast();
@@ -25,7 +33,7 @@ export const useResultExport = (session, results) => {
 
   const shareFile = buildFile =>
     action.run(async options => {
-      const source = { session: { ...session, listName }, results, t };
+      const source = { session: { ...session, listName }, results, t, formatters };
       setIsWriting(true);
       const file = await buildFile(source, options).finally(() => setIsWriting(false));
       if (await share.shareFile(file)) showToast(t('export.done'));
