@@ -1,7 +1,7 @@
 import { v4 as createUuid } from 'uuid';
 
 import { CATEGORY } from '../../src/domain/classification';
-import { buildEmptyRow, ITEM_FIELDS, RESULT_FIELDS } from '../../src/domain/fields';
+import { buildEmptyRow, RESULT_FIELDS, STORED_ITEM_FIELDS } from '../../src/domain/fields';
 import { WHOLE_FILE_FILTER } from '../../src/domain/filter';
 import { REPEAT, SESSION_STATUS, SOURCE_TYPE } from '../../src/domain/records';
 import { TAG_ENCODING } from '../../src/domain/tagEncoding';
@@ -13,7 +13,7 @@ export const buildEpc = index =>
   `3034257BF400B780${index.toString(16).toUpperCase().padStart(8, '0')}`;
 
 export const buildItem = overrides => ({
-  ...buildEmptyRow(ITEM_FIELDS),
+  ...buildEmptyRow(STORED_ITEM_FIELDS),
   epc: buildEpc(0),
   stockCode: 'RG-1000',
   name: 'Ruby ring 18K',
@@ -41,6 +41,7 @@ export const buildStockList = overrides => ({
     skipZeroQty: false,
     decimalMark: null,
     tagEncoding: TAG_ENCODING.HEX,
+    tagLayout: null,
   },
   amountUnits: {},
   snapshotId: createUuid(),

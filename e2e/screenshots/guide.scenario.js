@@ -5,8 +5,10 @@ import { captureScreen } from './captureScreen';
 const LATER_TOPIC_TITLES = {
   power: 'Choosing power',
   sweep: 'Sweeping',
+  locations: 'Location by location',
   materials: 'Metal and liquids',
   find: 'Finding an item',
+  unknownTags: 'Every tag is unknown',
   troubleshooting: 'Troubleshooting',
 };
 

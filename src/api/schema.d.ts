@@ -643,6 +643,9 @@ export interface components {
        * @enum {string}
        */
       tagEncoding?: 'hex' | 'number' | 'text' | 'barcode';
+      tagLayout?: components['schemas']['TagLayout'] | null;
+      /** @description Set by the server: a layout that the items lack, and that a phone applies. */
+      pendingTagLayout?: components['schemas']['TagLayout'] | null;
     };
     /** ItemChunk */
     ItemChunk: {
@@ -660,6 +663,8 @@ export interface components {
       value?: (string | null)[] | null;
       /** Weight */
       weight?: (string | null)[] | null;
+      /** Sourcetag */
+      sourceTag?: (string | null)[] | null;
       /** Epc */
       epc: string[];
       /** Stockcode */
@@ -957,6 +962,8 @@ export interface components {
       value?: (string | null)[] | null;
       /** Weight */
       weight?: (string | null)[] | null;
+      /** Sourcetag */
+      sourceTag?: (string | null)[] | null;
       /** Epc */
       epc: string[];
       /** Stockcode */
@@ -1307,6 +1314,32 @@ export interface components {
      */
     SubscriptionStatus: 'none' | 'active' | 'pending' | 'expired';
     /**
+     * TagLayout
+     * @description How a tag stores a value of the list's tag column. Lengths are in hexadecimal digits.
+     */
+    TagLayout: {
+      /** Haspcword */
+      hasPcWord: boolean;
+      /** Isascii */
+      isAscii: boolean;
+      /** Prefix */
+      prefix: string;
+      /**
+       * Padside
+       * @enum {string}
+       */
+      padSide: 'left' | 'right';
+      /**
+       * Padding
+       * @enum {string}
+       */
+      padding: '0' | '30' | '20';
+      /** Length */
+      length: number;
+      /** Maxdigitcount */
+      maxDigitCount: number;
+    };
+    /**
      * TagNoteChange
      * @description A `note` of `null` means that the tag has no note any more.
      */
@@ -1398,6 +1431,7 @@ export type StockListFields = components['schemas']['StockListFields'];
 export type StockListRecord = components['schemas']['StockListRecord'];
 export type Store = components['schemas']['Store'];
 export type SubscriptionStatus = components['schemas']['SubscriptionStatus'];
+export type TagLayout = components['schemas']['TagLayout'];
 export type TagNoteChange = components['schemas']['TagNoteChange'];
 export type Total = components['schemas']['Total'];
 export type UploadState = components['schemas']['UploadState'];

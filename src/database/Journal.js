@@ -77,25 +77,30 @@ export class Journal {
   flush(session) {
     return this.#store.runTransaction(transaction => {
       const storedSession = requireDocument(transaction, COLLECTION.SCAN_SESSION, session.id);
-      const pendingCount = this.#pendingReadsByEpc.size;
-      if (pendingCount === 0 && isSameState(storedSession, session)) return;
+      if (this.#pendingReadsByEpc.size === 0 && isSameState(storedSession, session)) return;
+      this.putReads(transaction, session, []);
+    });
+  }
 
-      const compacted = selectSegmentsToCompact(this.#segments, pendingCount);
-      const kept = this.#segments.filter(segment => !compacted.includes(segment));
-      const readsByEpc = new Map(compacted.flatMap(({ liveReads }) => [...liveReads]));
-      this.#pendingReadsByEpc.forEach((tagRead, epc) => readsByEpc.set(epc, tagRead));
-      const batches = splitArray([...readsByEpc.values()], SEGMENT_ROW_COUNT);
-      const newChunkIds = batches.map(batch =>
-        transaction.addChunk(JSON.stringify(TAG_READ_CODEC.encode(batch)))
-      );
+  /** Adds the buffered reads, then `tagReads`, and `session` to `transaction`. */
+  putReads(transaction, session, tagReads) {
+    const changedCount = this.#pendingReadsByEpc.size + tagReads.length;
+    const compacted = selectSegmentsToCompact(this.#segments, changedCount);
+    const kept = this.#segments.filter(segment => !compacted.includes(segment));
+    const readsByEpc = new Map(compacted.flatMap(({ liveReads }) => [...liveReads]));
+    this.#pendingReadsByEpc.forEach((tagRead, epc) => readsByEpc.set(epc, tagRead));
+    tagReads.forEach(tagRead => readsByEpc.set(tagRead.epc, tagRead));
+    const batches = splitArray([...readsByEpc.values()], SEGMENT_ROW_COUNT);
+    const newChunkIds = batches.map(batch =>
+      transaction.addChunk(JSON.stringify(TAG_READ_CODEC.encode(batch)))
+    );
 
-      putLocalSession(transaction, session);
-      const chunkIds = [...kept.map(({ chunkId }) => chunkId), ...newChunkIds];
-      transaction.put(COLLECTION.JOURNAL, { id: session.id, chunkIds });
-      transaction.afterCommit(() => {
-        this.#segments = kept;
-        batches.forEach((batch, index) => this.#addSegment(newChunkIds[index], batch));
-      });
+    putLocalSession(transaction, session);
+    const chunkIds = [...kept.map(({ chunkId }) => chunkId), ...newChunkIds];
+    transaction.put(COLLECTION.JOURNAL, { id: session.id, chunkIds });
+    transaction.afterCommit(() => {
+      this.#segments = kept;
+      batches.forEach((batch, index) => this.#addSegment(newChunkIds[index], batch));
     });
   }
 

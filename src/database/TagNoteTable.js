@@ -1,4 +1,4 @@
-import { RECORD_TYPE } from '../domain/records';
+import { NOTE_REASON, RECORD_TYPE } from '../domain/records';
 import { isNoteExpired } from '../domain/tagNotes';
 import { catchDamage } from './accountStorage';
 import { writeChunks } from './chunks';
@@ -76,6 +76,26 @@ export class TagNoteTable {
     const rows = (await this.#readTable(listId)).rows
       .filter(({ epc }) => endedEpcs.has(epc))
       .map(row => ({ ...row, note: null }));
+    return this.#prepareLocalChanges(writer, listId, rows, rows, null);
+  }
+
+  /** Moves notes to the new EPCs of their items, unless those have a later change. */
+  async prepareMove(writer, listId, epcsByPreviousEpc) {
+    const rowsByEpc = new Map((await this.#readTable(listId)).rows.map(row => [row.epc, row]));
+    const movedRows = [...rowsByEpc.values()].filter(
+      ({ epc, note }) => note && note.reason !== NOTE_REASON.NOT_STOCK && epcsByPreviousEpc.has(epc)
+    );
+    const changedRowsByEpc = new Map(movedRows.map(row => [row.epc, { ...row, note: null }]));
+    for (const previousRow of movedRows) {
+      const row = { ...previousRow, epc: epcsByPreviousEpc.get(previousRow.epc) };
+      const replacedRow = rowsByEpc.get(row.epc);
+      // "Not stock" described an unknown tag, which has turned out to be the item.
+      if (replacedRow?.note?.reason === NOTE_REASON.NOT_STOCK) {
+        row.changedAt = Math.max(row.changedAt, replacedRow.changedAt + 1);
+      }
+      if (isLaterRow(row, replacedRow)) changedRowsByEpc.set(row.epc, row);
+    }
+    const rows = [...changedRowsByEpc.values()];
     return this.#prepareLocalChanges(writer, listId, rows, rows, null);
   }
 

@@ -1,4 +1,5 @@
 import { NOTE_REASON } from '../domain/records';
+import { convertToEpc } from '../domain/tagLayout';
 import { catchDamage } from './accountStorage';
 import { COLLECTION } from './format';
 import { getPendingList } from './stockLists';
@@ -19,13 +20,29 @@ export const createNoteCleanup = (store, tagNotes, readResults) => {
     }
   };
 
+  /** Maps those of `epcs` that items had without the list's layout to the EPCs that they have now. */
+  const findCorrectedEpcs = async (
+    { importOptions: { tagEncoding, tagLayout } },
+    chunkIds,
+    epcs
+  ) => {
+    const epcsByPreviousEpc = new Map();
+    if (!tagLayout || epcs.size === 0) return epcsByPreviousEpc;
+    for (const chunkId of chunkIds) {
+      const columns = await store.readChunk(chunkId);
+      columns.sourceTag?.forEach((sourceTag, index) => {
+        const previousEpc = sourceTag && convertToEpc(sourceTag, { tagEncoding });
+        if (epcs.has(previousEpc)) epcsByPreviousEpc.set(previousEpc, columns.epc[index]);
+      });
+    }
+    return epcsByPreviousEpc;
+  };
+
   /** Resolves to the ID of the snapshot that it compared, or to `null` if it must wait for one. */
   const endUnlistedNotes = listId =>
     store.runBulkWrite(async writer => {
-      const items = store.get(
-        COLLECTION.ITEMS,
-        store.get(COLLECTION.STOCK_LIST, listId)?.snapshotId
-      );
+      const list = store.get(COLLECTION.STOCK_LIST, listId);
+      const items = store.get(COLLECTION.ITEMS, list?.snapshotId);
       // A pending refresh can still lose against another phone's.
       if (!items || items.isIncomplete || getPendingList(store, listId)) return null;
 
@@ -36,6 +53,9 @@ export const createNoteCleanup = (store, tagNotes, readResults) => {
       for (const chunkId of items.chunkIds) {
         if (epcs.size > 0) (await store.readChunk(chunkId)).epc.forEach(epc => epcs.delete(epc));
       }
+      // Another phone, or an earlier check, can note an item under the EPC that it had at first.
+      const correctedEpcs = await findCorrectedEpcs(list, items.chunkIds, epcs);
+      await writer.runTransaction(await tagNotes.prepareMove(writer, listId, correctedEpcs));
       await writer.runTransaction(await tagNotes.prepareEnd(writer, listId, epcs));
       return items.id;
     });

@@ -1,7 +1,7 @@
 import {
   buildEmptyRow,
-  ITEM_FIELDS,
   RESULT_FIELDS,
+  STORED_ITEM_FIELDS,
   TAG_NOTE_FIELDS,
   TAG_READ_FIELDS,
 } from '../domain/fields';
@@ -49,7 +49,7 @@ export const createRowCodec = fields => {
   };
 };
 
-export const ITEM_CODEC = createRowCodec(ITEM_FIELDS);
+export const ITEM_CODEC = createRowCodec(STORED_ITEM_FIELDS);
 export const RESULT_CODEC = createRowCodec(RESULT_FIELDS);
 export const TAG_NOTE_CODEC = createRowCodec(TAG_NOTE_FIELDS);
 export const TAG_READ_CODEC = createRowCodec(TAG_READ_FIELDS);

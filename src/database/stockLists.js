@@ -48,14 +48,14 @@ const putEdit = (transaction, previousList, { fields, parts, deviceTime }, build
   return transaction.put(recordType, list);
 };
 
-const putRefresh = (transaction, previousList, fields, parts) => {
+export const putRefresh = (transaction, previousList, fields, parts) => {
   const deviceTime = fields.lastRefreshedAt ?? 0;
   return putEdit(transaction, previousList, { fields, parts, deviceTime }, list =>
     buildSaveChange(transaction, list, previousList.version === 0 && { isNew: true })
   );
 };
 
-const putListVersion = (transaction, previousList, fields, { chunkIds, items }) => {
+export const putListVersion = (transaction, previousList, fields, { chunkIds, items }) => {
   const { id, version, importOptions } = previousList;
   const rowCount = items.length;
   const isBarcodeList = countsProducts(fields.importOptions ?? importOptions);

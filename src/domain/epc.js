@@ -1,9 +1,10 @@
+import { encodeTagUri } from './gtin';
 import limits from './limits.json';
 import { removeInvisibleCharacters } from './text';
 
 const { minEpcLength, maxEpcLength } = limits;
 
-const HEX_PATTERN = /^[0-9A-F]+$/;
+export const HEX_PATTERN = /^[0-9A-F]+$/;
 const TEXT_GUARD_PATTERN = /^'|^="(.*)"$/;
 const SCIENTIFIC_NOTATION_PATTERN = /^\d+(?:[.,]\d+E\+?|E\+)\d+$/i;
 const HEX_GROUPS_PATTERN = /^[0-9A-F]+(?:[-:][0-9A-F]+)+$/;
@@ -14,13 +15,17 @@ const DATE_PATTERN =
 /** Tells whether `text` is a number that a spreadsheet has rounded, such as `3.00834E+23`. */
 export const isScientificNotation = text => SCIENTIFIC_NOTATION_PATTERN.test(text);
 
-/** Removes what people and programs write around an EPC. The result can still be invalid. */
+/**
+ * Removes what people and programs write around an EPC, and encodes a tag URI. The result can still
+ * be invalid.
+ */
 export const normalizeEpc = text => {
   const epc = removeInvisibleCharacters(text)
     .replace(/\s/g, '')
     .replace(TEXT_GUARD_PATTERN, '$1')
     .toUpperCase()
     .replace(/^0X(?=.)/, '');
+  if (epc.startsWith('URN:')) return encodeTagUri(epc.toLowerCase()) ?? epc;
   return HEX_GROUPS_PATTERN.test(epc) && !DATE_PATTERN.test(epc) ? epc.replace(/[-:]/g, '') : epc;
 };
 

@@ -32,6 +32,12 @@ export const ITEM_FIELDS = [
   { name: 'weight', type: FIELD_TYPE.AMOUNT, columnWidth: 14 },
 ];
 
+/**
+ * @type {Field[]} What an item stores. `sourceTag` is the value of the tag column, where that is not
+ *   the EPC. An unknown tag of a `text` list has its text there.
+ */
+export const STORED_ITEM_FIELDS = [...ITEM_FIELDS, { name: 'sourceTag' }];
+
 /** @type {Field[]} What a result copies from the read of its tag. */
 export const READ_FIELDS = [
   { name: 'readCount', emptyValue: 0 },
@@ -42,7 +48,7 @@ export const READ_FIELDS = [
 ];
 
 export const RESULT_FIELDS = [
-  ...ITEM_FIELDS,
+  ...STORED_ITEM_FIELDS,
   { name: 'gtin' },
   { name: 'category' },
   ...READ_FIELDS,

@@ -1,9 +1,15 @@
 import openApi from '../../server/openapi.json';
 import { createI18n } from '../localization';
-import { ITEM_FIELDS, listFieldNames, RESULT_FIELDS, TAG_NOTE_FIELDS } from './fields';
+import {
+  ITEM_FIELDS,
+  listFieldNames,
+  RESULT_FIELDS,
+  STORED_ITEM_FIELDS,
+  TAG_NOTE_FIELDS,
+} from './fields';
 
 it.each([
-  ['ItemColumns', ITEM_FIELDS],
+  ['ItemColumns', STORED_ITEM_FIELDS],
   ['ResultColumns', RESULT_FIELDS],
   ['NoteColumns', TAG_NOTE_FIELDS],
 ])("declares the fields of the server's %s", (schemaName, fields) => {

@@ -9,6 +9,7 @@ const GTIN_LENGTH = 14;
 export const BARCODE_PATTERN = /^\d{7,14}$/;
 // The header, then enough digits for 96 or 198 bits.
 const SGTIN_PATTERN = /^(?:30.{22}|36.{48})/;
+const TAG_URI_PATTERN = /^urn:epc:tag:sgtin-96:\d(?:\.\d+){3}$/;
 const SGTIN_198_LENGTH = 50;
 // Both schemes have the same first 58 bits, so the serial number starts within the 15th digit.
 const PRODUCT_DIGIT_COUNT = 14;
@@ -48,6 +49,18 @@ export const createGtinDecoder = () => {
     const productDigit = sharedDigit - (sharedDigit % SERIAL_VALUES_PER_DIGIT);
     return decodePrefix(epc.slice(0, PRODUCT_DIGIT_COUNT) + productDigit.toString(16));
   };
+};
+
+/** Returns the EPC of an SGTIN-96 tag URI, or `null` if `uri` is not a valid one. */
+export const encodeTagUri = uri => {
+  if (!TAG_URI_PATTERN.test(uri)) return null;
+  try {
+    const sgtin = Sgtin96.fromTagURI(uri);
+    // The library truncates a field that is too long.
+    return sgtin.toTagURI() === uri ? sgtin.toHexString() : null;
+  } catch {
+    return null;
+  }
 };
 
 /** Returns an SGTIN-96 of `gtin` for each partition, because a barcode does not tell its own. */

@@ -3,7 +3,7 @@
  * `null`.
  */
 
-/** @typedef {object} StockItem Has the `ITEM_FIELDS`. Except in a barcode list, its EPC is unique. */
+/** @typedef {object} StockItem Has the `STORED_ITEM_FIELDS`. Only a barcode list repeats an EPC. */
 
 /**
  * @typedef {object} ImportOptions What a refresh needs, besides the mapping, to repeat an import.
@@ -13,6 +13,9 @@
  * @property {boolean} skipZeroQty
  * @property {?string} decimalMark The user's answer for numbers whose file does not show it.
  * @property {string} tagEncoding A `TAG_ENCODING` value.
+ * @property {?import('./tagLayout').TagLayout} tagLayout Set when a check corrects the list.
+ * @property {?import('./tagLayout').TagLayout} [pendingTagLayout] From the server: one that the
+ *   items lack, because the phone that refreshed them did not know of it yet.
  */
 
 /**

@@ -33,15 +33,18 @@ const createTextPredicate = (term, source = getTermSource(term)) => {
 
 const createTermPredicate = term => {
   const matchesText = createTextPredicate(term);
-  return row => matchesText(row.stockCode ?? '') || matchesText(row.name ?? '');
+  return row =>
+    matchesText(row.stockCode ?? '') ||
+    matchesText(row.name ?? '') ||
+    (Boolean(row.sourceTag) && matchesText(row.sourceTag));
 };
 
 const combinePredicates = (first, second) => row => first(row) && second(row);
 
 /**
- * Returns a predicate that accepts a row when its stock code and name hold every word of `query`,
- * or its EPC or barcode holds the whole query. It needs no index, so the first search is as fast as
- * the rest.
+ * Returns a predicate that accepts a row when its stock code, name and `sourceTag` hold every word
+ * of `query`, or its EPC or barcode holds the whole query. It needs no index, so the first search
+ * is as fast as the rest.
  */
 export const createSearchPredicate = query => {
   const searchKey = getSearchKey(query);

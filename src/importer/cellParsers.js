@@ -2,11 +2,12 @@ import { createAmount } from '../domain/amounts';
 import { FIELD_TYPE } from '../domain/fields';
 import limits from '../domain/limits.json';
 import { memoize } from '../domain/memoize';
-import { countsProducts } from '../domain/tagEncoding';
+import { countsProducts, TAG_ENCODING } from '../domain/tagEncoding';
 import { parseBarcode } from './barcodeCells';
 import { readCell, truncateText } from './cellText';
 import { createEpcParser } from './epcCells';
 import { resolveNumber } from './parseNumber';
+import { createTextTagParser } from './textTagCells';
 
 /**
  * @callback CellParser Returns the value of a field, and adds what is wrong with it to `issues`.
@@ -76,9 +77,14 @@ const createAmountParser =
     return null;
   };
 
+const createTagParser = (column, choices) => {
+  if (countsProducts(choices)) return parseBarcode;
+  const isText = choices.tagEncoding === TAG_ENCODING.TEXT;
+  return (isText ? createTextTagParser : createEpcParser)(column, choices);
+};
+
 const FACTORIES_BY_TYPE = {
-  [FIELD_TYPE.EPC]: (column, choices) =>
-    countsProducts(choices) ? parseBarcode : createEpcParser(column),
+  [FIELD_TYPE.EPC]: createTagParser,
   [FIELD_TYPE.TEXT]: () => createTextParser(readCell),
   // The cache also makes the items share one string for each value.
   [FIELD_TYPE.LABEL]: () => createTextParser(memoize(readCell)),

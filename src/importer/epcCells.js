@@ -1,5 +1,7 @@
 import { isScientificNotation, normalizeEpc, validateEpc } from '../domain/epc';
 import limits from '../domain/limits.json';
+import { TAG_ENCODING } from '../domain/tagEncoding';
+import { convertToEpc, parseHexDigits } from '../domain/tagLayout';
 import { readCell, truncateText } from './cellText';
 
 const DEFAULT_EPC_LENGTH = 24;
@@ -39,16 +41,19 @@ const holdsSeveralEpcs = (text, epc, usualLength) => {
   );
 };
 
-/** Returns the `CellParser` of a column of hexadecimal EPCs. */
-export const createEpcParser = ({ sampleCells }) => {
+/** Returns the `CellParser` of a column of EPCs, or of numbers that the tags pad. */
+export const createEpcParser = ({ sampleCells }, choices) => {
   const usualLength = findUsualLength(sampleCells.map(readCell));
+  const isVerbatim = choices.tagEncoding !== TAG_ENCODING.NUMBER && !choices.tagLayout;
   return (cell, issues) => {
     // Nearly every cell already holds a valid EPC, which one test shows.
-    if (cell?.length === usualLength && validateEpc(cell) === null) return cell;
+    if (isVerbatim && cell?.length === usualLength && validateEpc(cell) === null) return cell;
 
     const text = readCell(cell);
-    const epc = normalizeEpc(text);
-    const isJoined = epc.length > usualLength && holdsSeveralEpcs(text, epc, usualLength);
+    const digits = normalizeEpc(text);
+    const isJoined = digits.length > usualLength && holdsSeveralEpcs(text, digits, usualLength);
+    // A layout for ASCII would accept any text, a total's label too.
+    const epc = (parseHexDigits(text) && convertToEpc(text, choices)) ?? digits;
     const reason = isJoined ? 'epc_joined' : validateEpc(epc);
     if (reason) issues.push({ reason, value: truncateText(text), isError: true });
     return epc;

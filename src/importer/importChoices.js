@@ -1,4 +1,5 @@
 import { countsProducts, TAG_ENCODING } from '../domain/tagEncoding';
+import { encodeAscii, STANDARD_EPC_LENGTH } from '../domain/tagLayout';
 import { parseBarcode } from './barcodeCells';
 import { guessMapping, isBarcodeHeader, restoreMapping } from './guessMapping';
 import { findColumnIndex, listHeaders, listSampleCells } from './table';
@@ -8,6 +9,7 @@ import { HANDLE_PATTERN } from './variants';
  * @typedef {object} ImportChoices What the user sets in Match columns.
  * @property {Object<string, string>} mapping
  * @property {string} [tagEncoding] A `TAG_ENCODING` value.
+ * @property {?import('../domain/tagLayout').TagLayout} [tagLayout] From a check, not from the form.
  * @property {boolean} [skipZeroQty]
  * @property {?string} [decimalMark] For numbers whose file does not show it.
  */
@@ -33,6 +35,27 @@ export const findBarcodeHeader = (table, epcHeader) => {
 
 export const guessTagEncoding = (table, header) =>
   holdsBarcodes(table, header) ? TAG_ENCODING.BARCODE : TAG_ENCODING.HEX;
+
+/**
+ * Returns the encoding that would accept most rows of a `ValidationResult`, and one of their values,
+ * or `null` if most rows are valid or no other encoding would help.
+ *
+ * @returns {?{ tagEncoding: string, example: string }}
+ */
+export const suggestTagEncoding = ({ items, invalidRows }) => {
+  const itemRows = invalidRows.filter(({ isItem }) => isItem);
+  const halfRowCount = (items.length + itemRows.length) / 2;
+  const numberRows = itemRows.filter(
+    ({ reason, item }) => reason === 'epc_length_invalid' && item.epc.length < STANDARD_EPC_LENGTH
+  );
+  if (numberRows.length > halfRowCount) {
+    return { tagEncoding: TAG_ENCODING.NUMBER, example: numberRows[0].value };
+  }
+  const textRows = itemRows.filter(({ reason }) => reason === 'epc_not_hex');
+  const example = textRows[0]?.value ?? '';
+  const isText = textRows.length + numberRows.length > halfRowCount && encodeAscii(example);
+  return isText ? { tagEncoding: TAG_ENCODING.TEXT, example } : null;
+};
 
 /** A till exports each column that it has, also those that the shop never fills in. */
 const guessProductMapping = table => {
@@ -65,8 +88,8 @@ export const guessChoices = (table, { mapping: chosenMapping, ...otherChoices } 
 
 /** Returns the `ImportChoices` that `list` was saved with. */
 export const getSavedChoices = ({ mapping, importOptions }) => {
-  const { tagEncoding, skipZeroQty, decimalMark } = importOptions;
-  return { mapping, tagEncoding, skipZeroQty, decimalMark };
+  const { tagEncoding, tagLayout, skipZeroQty, decimalMark } = importOptions;
+  return { mapping, tagEncoding, tagLayout, skipZeroQty, decimalMark };
 };
 
 /** Returns the choices that Remap starts from. */

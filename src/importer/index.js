@@ -8,6 +8,7 @@ export {
   guessChoices,
   guessTagEncoding,
   restoreChoices,
+  suggestTagEncoding,
 } from './importChoices';
 export {
   cleanListName,

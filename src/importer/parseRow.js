@@ -3,7 +3,7 @@ import { FIELD_TYPE, ITEM_FIELDS } from '../domain/fields';
 import { countsProducts } from '../domain/tagEncoding';
 import { findColumnUnit } from './amountUnits';
 import { createCellParser, NUMBER_TYPES } from './cellParsers';
-import { getCellText, truncateText } from './cellText';
+import { getCellText, readCell, truncateText } from './cellText';
 import { readNumberColumns } from './numberColumns';
 import { createShiftDetector } from './rowKinds';
 import { findColumnIndex, listSampleRows } from './table';
@@ -18,7 +18,10 @@ const createRowParser = (columns, choices, isShifted, readVariant) => {
   const mappedParsers = parsers.filter(({ index }) => index !== undefined);
   const emptyItem = {
     ...Object.fromEntries(parsers.map(({ field, parseCell }) => [field.name, parseCell('', [])])),
+    sourceTag: null,
   };
+  const keepsSourceTag = !countsProducts(choices);
+  const tagIndex = columns.find(({ field }) => field.type === FIELD_TYPE.EPC).index;
 
   return cells => {
     const item = { ...emptyItem };
@@ -37,6 +40,10 @@ const createRowParser = (columns, choices, isShifted, readVariant) => {
       item[field.name] = parseCell(cells[index], issues);
     }
 
+    if (keepsSourceTag && cells[tagIndex] !== item.epc) {
+      const text = readCell(cells[tagIndex]);
+      if (text !== item.epc) item.sourceTag = truncateText(text);
+    }
     if (readVariant) Object.assign(item, readVariant(cells, item));
 
     if (!item.stockCode) {
@@ -87,7 +94,7 @@ export const prepareRowParser = async (table, choices, options) => {
   const parseRow = createRowParser(
     columns,
     choices,
-    createShiftDetector(table, mapping),
+    createShiftDetector(table, choices),
     readVariant
   );
   return { parseRow, amountUnits, ambiguousNumber };

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { convertItemsToRows, generateItems, serializeFile } from '../../dev/samples';
+import { buildItem } from '../../dev/testing/builders';
 import { inspectBytes } from '../../dev/testing/inspectBytes';
 import limits from '../domain/limits.json';
 
@@ -81,7 +82,7 @@ it('never imports wrong items from a damaged XLSX', () =>
     fc.asyncProperty(createDamageArbitrary(serializeSample('stock.xlsx')), async bytes => {
       const { items } = await inspectBytes(bytes);
 
-      expect([undefined, sampleItems]).toContainEqual(items);
+      expect([undefined, sampleItems.map(buildItem)]).toContainEqual(items);
     }),
     { seed: SEED, numRuns: 200 }
   ));

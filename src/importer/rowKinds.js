@@ -1,3 +1,4 @@
+import { isPaddedEncoding } from '../domain/tagEncoding';
 import { normalizeText } from '../domain/text';
 import { readCell } from './cellText';
 import { resemblesEpc } from './epcCells';
@@ -5,13 +6,15 @@ import { findColumnIndex, listRowsAboveHeader, listSampleRows } from './table';
 
 const TOTAL_PATTERN = /(?:^|\s)(?:sub-?)?totals?(?:$|[\s:(])|စုစုပေါင်း|^ပေါင်း$/i;
 
+export const isTotalLabel = text => TOTAL_PATTERN.test(text);
+
 const endsWithEmptyCell = cells => !readCell(cells.at(-1));
 
 // As in `Ring, gold`.
 const continuesText = cell => /^ \S/.test(cell);
 
 /** Returns a function that tells whether an unquoted delimiter has split one of a row's cells. */
-export const createShiftDetector = (table, mapping) => {
+export const createShiftDetector = (table, { mapping, tagEncoding }) => {
   const { sheet, headerCells } = table;
   if (!sheet.isDelimited || headerCells.length === 0) return () => false;
 
@@ -19,9 +22,10 @@ export const createShiftDetector = (table, mapping) => {
   const mappedCounts = Object.values(mapping).map(header => findColumnIndex(table, header) + 1);
   const columnCount = Math.max(headerCells.length, ...mappedCounts);
   const epcIndex = findColumnIndex(table, mapping.epc);
+  const isTag = isPaddedEncoding(tagEncoding) ? Boolean : resemblesEpc;
   const fullRows = listSampleRows(table.rows)
     .map(({ cells }) => cells)
-    .filter(cells => cells.length >= columnCount && resemblesEpc(readCell(cells[epcIndex])));
+    .filter(cells => cells.length >= columnCount && isTag(readCell(cells[epcIndex])));
 
   // Some programs end every data row with a delimiter. The shortest such row is then the norm.
   const openRows = fullRows.filter(endsWithEmptyCell);
@@ -59,14 +63,12 @@ export const createItemRowPredicate = (table, mapping, items) => {
     const [epcText, code, name] = [epcIndex, codeIndex, nameIndex].map(index =>
       readCell(cells[index])
     );
-    if (TOTAL_PATTERN.test(epcText) || TOTAL_PATTERN.test(code)) return false;
+    if (isTotalLabel(epcText) || isTotalLabel(code)) return false;
     if (resemblesEpc(epcText)) return true;
     if (topKeys.has(getRowKey(cells))) return false;
 
     const texts = cells.map(readCell).filter(Boolean);
     if (code && codeShapes.has(getCodeShape(code))) return true;
-    return (
-      Boolean(code || name) && texts.length > 1 && !texts.some(text => TOTAL_PATTERN.test(text))
-    );
+    return Boolean(code || name) && texts.length > 1 && !texts.some(isTotalLabel);
   };
 };

@@ -23,7 +23,7 @@ const DATE_PATTERN = new RegExp(
  */
 export const getImportOptions = (
   table,
-  { skipZeroQty = false, decimalMark = null, tagEncoding = TAG_ENCODING.HEX }
+  { skipZeroQty = false, decimalMark = null, tagEncoding = TAG_ENCODING.HEX, tagLayout = null }
 ) => ({
   sheetName: table.sheet.name,
   headerRowNumber: table.headerRowNumber,
@@ -31,6 +31,7 @@ export const getImportOptions = (
   skipZeroQty,
   decimalMark,
   tagEncoding,
+  tagLayout,
 });
 
 const removeDates = name =>

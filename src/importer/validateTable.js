@@ -1,5 +1,6 @@
 import { AppError } from '../domain/AppError';
-import { countsProducts } from '../domain/tagEncoding';
+import { countsProducts, isPaddedEncoding } from '../domain/tagEncoding';
+import { getSourceTag } from '../domain/tagLayout';
 import { forEachInBatches } from '../tasks';
 import { readCell } from './cellText';
 import { listUnmappedFields } from './guessMapping';
@@ -71,7 +72,7 @@ class RowCollector {
       this.duplicateRows.push({
         rowNumber,
         reason: 'epc_duplicate',
-        value: epc,
+        value: isPaddedEncoding(this.#choices.tagEncoding) ? getSourceTag(item) : epc,
         item,
         firstRowNumber,
       });
@@ -85,7 +86,9 @@ class RowCollector {
 
   /** Counts a row above the header as invalid if it has a valid EPC. */
   addRowAboveHeader({ rowNumber, cells }, { item, issues }) {
-    if (issues.some(isTagIssue)) return;
+    // Any title is valid text, and many are valid numbers.
+    const isTitle = isPaddedEncoding(this.#choices.tagEncoding) && !item.stockCode;
+    if (isTitle || issues.some(isTagIssue)) return;
     this.invalidRows.push({ rowNumber, reason: 'row_above_header', value: item.epc, item, cells });
   }
 

@@ -1,9 +1,14 @@
+import { TAG_ENCODING } from '../domain/tagEncoding';
+import { decodeAscii } from '../domain/tagLayout';
+
 /** The `Matcher` of a list that has one item for each tag. */
 export class EpcMatcher {
   #itemsByEpc = new Map();
   #isInFilter;
+  #hasTextTags;
 
-  constructor(isInFilter) {
+  constructor(isInFilter, tagEncoding) {
+    this.#hasTextTags = tagEncoding === TAG_ENCODING.TEXT;
     this.#isInFilter = isInFilter;
   }
 
@@ -20,7 +25,9 @@ export class EpcMatcher {
   }
 
   getRow(epc) {
-    return this.#itemsByEpc.get(epc) ?? { epc };
+    const item = this.#itemsByEpc.get(epc);
+    if (item) return item;
+    return this.#hasTextTags ? { epc, sourceTag: decodeAscii(epc) } : { epc };
   }
 
   countVacancies(item) {

@@ -10,6 +10,7 @@ import { createEvent, StepRunner } from '../tasks';
 import { buildResults, listCategoryRows } from './buildResults';
 import { Inventory } from './Inventory';
 import { listLocationRows } from './listLocationRows';
+import { correctSessionLayout, findLayoutOffer } from './sessionLayout';
 import { buildDraft, loadSessionTags, restoreSession, saveDraft } from './sessionLoading';
 import { buildSnapshot, getLiveSession } from './snapshot';
 import { clearLocationReads, deleteRead, setRead } from './tagChanges';
@@ -216,6 +217,23 @@ export class Scanner {
     const { tagIndex } = this.#getTags(sessionId);
     const notesByEpc = await this.#services.resultRepository.loadNotes(this.#session.listId);
     return listLocationRows(tagIndex, notesByEpc, location, options);
+  }
+
+  async findLayoutOffer(sessionId, options) {
+    const { tagIndex } = this.#getTags(sessionId);
+    return findLayoutOffer(this.#getLiveSession(), tagIndex, options);
+  }
+
+  /** Pauses, gives the session and its list `tagLayout`, and classifies the same reads again. */
+  correctLayout(sessionId, tagLayout, options) {
+    return this.#lifecycleMutex.runExclusive(async () => {
+      const tags = this.#getTags(sessionId);
+      await this.pause();
+      await this.#flushOrThrow();
+      const correction = { ...tags, session: this.#getLiveSession(), tagLayout };
+      const corrected = await correctSessionLayout(this.#services.database, correction, options);
+      this.#setSession(corrected.session, corrected.tags);
+    });
   }
 
   async close() {

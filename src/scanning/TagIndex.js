@@ -37,7 +37,10 @@ export class TagIndex {
 
   constructor(session) {
     this.isInFilter = createFilterPredicate(session.filter);
-    this.matcher = new (countsProducts(session) ? ProductMatcher : EpcMatcher)(this.isInFilter);
+    this.matcher = new (countsProducts(session) ? ProductMatcher : EpcMatcher)(
+      this.isInFilter,
+      session.tagEncoding
+    );
     this.locations = hasLocatedReads(session) ? new LocationIndex(session, this.matcher) : null;
   }
 

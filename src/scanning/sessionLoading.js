@@ -105,13 +105,22 @@ export const restoreSession = session => ({
   wasInterrupted: session.wasInterrupted || isScanning(session),
 });
 
+/** Resolves to the index of a started `session` that has `items` and the stored `tagReads`. */
+export const buildTagIndex = async (session, items, tagReads, options) => {
+  const steps = new StepRunner(2, options);
+  const tagIndex = await steps.runNext(step => TagIndex.create(session, items, step));
+  await steps.runNext(step => restoreReads(tagIndex, tagReads, step));
+  tagIndex.locations?.setFirstLocation(session.currentLocation);
+  return tagIndex;
+};
+
 /** Rebuilds the tags of the stored `session` from its item snapshot and journal. */
 export const loadSessionTags = async (database, session, options) => {
-  const steps = new StepRunner(4, options);
+  const steps = new StepRunner(3, options);
   const items = await steps.runNext(step => database.readItems(session.snapshotId, step));
-  const tagIndex = await steps.runNext(step => TagIndex.create(session, items, step));
   const journal = await steps.runNext(step => database.openJournal(session.id, step));
-  await steps.runNext(step => restoreReads(tagIndex, journal.listStoredReads(), step));
-  tagIndex.locations?.setFirstLocation(session.currentLocation);
+  const tagIndex = await steps.runNext(step =>
+    buildTagIndex(session, items, journal.listStoredReads(), step)
+  );
   return { tagIndex, journal };
 };

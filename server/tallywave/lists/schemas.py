@@ -41,6 +41,7 @@ class OptionalItemColumns(Columns):
     location: OptionalColumn[CellText] = None
     value: OptionalColumn[Amount] = None
     weight: OptionalColumn[Amount] = None
+    source_tag: OptionalColumn[CellText] = None
 
 
 class ItemColumns(OptionalItemColumns):
@@ -62,6 +63,18 @@ def validate_item_field(name: str) -> str:
 ItemField = Annotated[str, AfterValidator(validate_item_field)]
 
 
+class TagLayout(ApiModel):
+    """How a tag stores a value of the list's tag column. Lengths are in hexadecimal digits."""
+
+    has_pc_word: bool
+    is_ascii: bool
+    prefix: str = Field(pattern=r"^[0-9A-F]*$", max_length=limits.MAX_EPC_LENGTH)
+    pad_side: Literal["left", "right"]
+    padding: Literal["0", "30", "20"]
+    length: int = Field(ge=0, le=limits.MAX_EPC_LENGTH)
+    max_digit_count: int = Field(ge=0, le=limits.MAX_EPC_LENGTH)
+
+
 class ImportOptions(ApiModel):
     sheet_name: CellText | None
     header_row_number: Count
@@ -69,6 +82,11 @@ class ImportOptions(ApiModel):
     skip_zero_qty: bool
     decimal_mark: Literal[".", ","] | None = None
     tag_encoding: TagEncoding = "hex"
+    tag_layout: TagLayout | None = None
+    pending_tag_layout: TagLayout | None = Field(
+        default=None,
+        description="Set by the server: a layout that the items lack, and that a phone applies.",
+    )
 
 
 class ProductTotals(ApiModel):

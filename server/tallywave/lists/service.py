@@ -1,7 +1,8 @@
 from uuid import UUID
 
 from tallywave.lists.models import StockList
-from tallywave.lists.schemas import ListRenameBody, ListSaveBody
+from tallywave.lists.schemas import ListRenameBody, ListSaveBody, StockListFields
+from tallywave.lists.tag_layouts import inherit_tag_layout
 from tallywave.reminders.service import delete_reminder, list_reminders_of_list
 from tallywave.row_sets.schemas import UPLOAD_DONE, UploadState
 from tallywave.row_sets.service import advance_upload, delete_row_sets
@@ -30,7 +31,9 @@ def save_list(scope: AccountScope, list_id: UUID, body: ListSaveBody) -> UploadS
     if stock_list and (
         scope.has_receipt(body) or not is_later_refresh(stock_list, body, edit_times)
     ):
-        scope.claim_change(body)
+        if scope.claim_change(body):
+            options = inherit_tag_layout(StockListFields.model_validate(stock_list), fields)
+            stock_list.import_options = options.model_dump()
         publish_list(scope, stock_list)
         return UPLOAD_DONE
 
@@ -46,7 +49,9 @@ def save_list(scope: AccountScope, list_id: UUID, body: ListSaveBody) -> UploadS
 def replace_list_version(scope: AccountScope, stock_list: StockList, body: ListSaveBody) -> None:
     """Leave the name as it is, so that a refresh does not undo another phone's rename."""
     previous_snapshot_id = stock_list.snapshot_id
+    options = inherit_tag_layout(body.stock_list, StockListFields.model_validate(stock_list))
     stock_list.set_fields(body.stock_list.model_dump(exclude={"name", "created_at", "version"}))
+    stock_list.import_options = options.model_dump()
     stock_list.version = max(stock_list.version, body.stock_list.version)
     publish_list(scope, stock_list)
     if previous_snapshot_id != stock_list.snapshot_id:

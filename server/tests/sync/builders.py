@@ -68,6 +68,8 @@ def build_list(**overrides):
             "skipZeroQty": False,
             "decimalMark": None,
             "tagEncoding": "hex",
+            "tagLayout": None,
+            "pendingTagLayout": None,
         },
         "amountUnits": {},
         "snapshotId": str(uuid4()),

@@ -51,7 +51,7 @@ const upgradeSessionEntry = (entry, store) => {
 
 const upgradeList = list => ({
   ...list,
-  importOptions: { ...list.importOptions, decimalMark: null, tagEncoding: 'hex' },
+  importOptions: { ...list.importOptions, decimalMark: null, tagEncoding: 'hex', tagLayout: null },
   productTotals: null,
   amountUnits: {},
   skippedRows: [],

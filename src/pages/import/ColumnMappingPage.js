@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import limits from '../../domain/limits.json';
+import { TAG_ENCODING } from '../../domain/tagEncoding';
 import {
   useAsyncAction,
   useDiscardGuard,
@@ -28,6 +29,7 @@ import {
 import { ListUpdateSheet, useIssuesPage, ValidationSummary } from '../../widgets/lists';
 import { DecimalMarkQuestion } from './DecimalMarkQuestion';
 import { MappingFields } from './MappingFields';
+import { TagEncodingOffer } from './TagEncodingOffer';
 import { useMappingForm } from './useMappingForm';
 
 const ValidationStatus = ({ form, sourceName }) => {
@@ -50,6 +52,7 @@ const ValidationStatus = ({ form, sourceName }) => {
       result={form.result}
       skipZeroQty={form.choices.skipZeroQty}
       onChangeSkipZeroQty={skipZeroQty => form.changeChoices({ skipZeroQty })}
+      onAddZeros={() => form.changeTagEncoding(TAG_ENCODING.NUMBER)}
       onOpenIssues={openIssues}
     />
   );
@@ -120,6 +123,9 @@ export const ColumnMappingPage = ({ navigation, route }) => {
           decimalMark={form.choices.decimalMark}
           onChange={decimalMark => form.changeChoices({ decimalMark })}
         />
+      ) : null}
+      {form.result ? (
+        <TagEncodingOffer result={form.result} onChange={form.changeTagEncoding} />
       ) : null}
       <MappingFields
         table={table}

@@ -6,7 +6,7 @@ import { DropdownRow } from './DropdownRow';
 /** The choice of what the tag column holds. */
 export const TagEncodingRow = ({ tagEncoding, onChange }) => {
   const { t } = useTranslation('import');
-  const options = [TAG_ENCODING.HEX, TAG_ENCODING.BARCODE].map(value => ({
+  const options = Object.values(TAG_ENCODING).map(value => ({
     value,
     label: t(`tagEncoding.${value}.name`),
     description: t(`tagEncoding.${value}.description`),

@@ -39,7 +39,14 @@ export const useMappingForm = ({ source, table }, list) => {
   const preselectedMark = result?.ambiguousNumber ? DECIMAL_MARK.POINT : null;
   const choices = { ...editedChoices, decimalMark: editedChoices.decimalMark ?? preselectedMark };
 
-  const changeChoices = changes => setChoices({ ...editedChoices, ...changes });
+  const changeChoices = changes => {
+    const nextChoices = { ...editedChoices, ...changes };
+    // The layout describes the column and the encoding for which a check found it.
+    const keepsLayout =
+      nextChoices.tagEncoding === initialChoices.tagEncoding &&
+      nextChoices.mapping.epc === initialChoices.mapping.epc;
+    setChoices({ ...nextChoices, tagLayout: keepsLayout ? initialChoices.tagLayout : null });
+  };
 
   const getMappingWith = (field, header) => {
     const entries = Object.entries({ ...choices.mapping, [field]: header });

@@ -56,7 +56,13 @@ const ZeroQtyRow = ({ rowCount, isSkipped, onChange }) => {
  * The diagnosis of a `ValidationResult`, for a first import and a refresh alike. With
  * `onChangeSkipZeroQty` it is part of a form; otherwise it shows only what needs a look.
  */
-export const ValidationSummary = ({ result, skipZeroQty, onChangeSkipZeroQty, onOpenIssues }) => {
+export const ValidationSummary = ({
+  result,
+  skipZeroQty,
+  onChangeSkipZeroQty,
+  onAddZeros,
+  onOpenIssues,
+}) => {
   const { t } = useTranslation('import');
   const issueGroups = useMemo(() => groupRowIssues(result), [result]);
   const { items, shortEpcRows, zeroQtyCount } = result;
@@ -93,6 +99,7 @@ export const ValidationSummary = ({ result, skipZeroQty, onChangeSkipZeroQty, on
             count: shortEpcRows.length,
             expectedLength: shortEpcRows[0].expectedLength,
           })}
+          action={onAddZeros ? { label: t('summary.addZeros'), onPress: onAddZeros } : null}
         />
       ) : null}
     </>

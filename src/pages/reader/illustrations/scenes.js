@@ -2,6 +2,7 @@ import { Circle, G, Path, Rect } from 'react-native-svg';
 
 import { useTheme } from '../../../theme';
 import { getOutlineProps, ReaderShape, StatusShape, TagShape, WavesShape } from './shapes';
+import { LocationsScene, UnknownTagsScene } from './checkScenes';
 
 /* Each scene is drawn on a 320 by 180 grid. */
 
@@ -176,7 +177,9 @@ export const GUIDE_SCENES = {
   connect: { Scene: ConnectScene, background: 'extraTint' },
   power: { Scene: PowerScene, background: 'accentTint' },
   sweep: { Scene: SweepScene, background: 'accentTint' },
+  locations: { Scene: LocationsScene, background: 'matchedTint' },
   materials: { Scene: MaterialsScene, background: 'unknownTint' },
   find: { Scene: FindScene, background: 'matchedTint' },
+  unknownTags: { Scene: UnknownTagsScene, background: 'unknownTint' },
   troubleshooting: { Scene: TroubleshootingScene, background: 'warningTint' },
 };
