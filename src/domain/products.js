@@ -4,6 +4,9 @@
  * row is missing while the product is short, and otherwise has no category.
  */
 
+/** Joins the groups, and the locations, of the list rows that a product row stands for. */
+export const VALUE_SEPARATOR = ', ';
+
 export const isProductRow = row => row.gtin === row.epc;
 
 /** Returns what `row` adds to the count of its category. */

@@ -9,13 +9,13 @@ const FORMULA_PATTERN = /^\s*[=+\-@＝＋－＠]/;
 const hasSemicolon = value => typeof value === 'string' && value.includes(';');
 
 const WRITE_OPTIONS = {
-  escapeFormulae: FORMULA_PATTERN,
   newline: LINE_BREAK,
   quotes: hasSemicolon,
 };
 
-/** Returns one terminated line per row. A string that starts like a formula gains an apostrophe. */
-export const serializeCsvLines = rows => Papa.unparse(rows, WRITE_OPTIONS) + LINE_BREAK;
+/** Returns one terminated line per row. A string that matches `formulaPattern` gains an apostrophe. */
+export const serializeCsvLines = (rows, formulaPattern = FORMULA_PATTERN) =>
+  Papa.unparse(rows, { ...WRITE_OPTIONS, escapeFormulae: formulaPattern }) + LINE_BREAK;
 
 /**
  * Returns a whole CSV file. Without the byte-order mark, Excel does not decode it as UTF-8.

@@ -1,6 +1,7 @@
-export { cleanText, getCellText, truncateText } from './cellText';
+export { parseBarcode } from './barcodeCells';
+export { cleanText, getCellText, readCell, truncateText } from './cellText';
 export { diffItems } from './diffItems';
-export { guessMapping, listUnmappedFields } from './guessMapping';
+export { guessMapping, isBarcodeHeader, listUnmappedFields } from './guessMapping';
 export { HEADER_SEARCH_ROW_COUNT, NO_HEADER_ROW } from './headerRow';
 export {
   findBarcodeHeader,
@@ -17,11 +18,22 @@ export {
   makeListNameUnique,
   removeExtension,
 } from './listName';
-export { DECIMAL_MARK, parseNumber } from './parseNumber';
+export { formatNumberCell, formatPlainNumber, isDateCell } from './numberCells';
+export { readNumberColumns } from './numberColumns';
+export { DECIMAL_MARK, parseNumber, resolveNumber } from './parseNumber';
+export { decodeText, encodeTextLike } from './formats/fileFormat';
+export { getSeparatorLine, LINE_END_PATTERN, readDelimitedText } from './formats/readDelimitedText';
 export { readSheets } from './formats/readSheets';
 export { describeIssue, findItemIssue, groupRowIssues } from './rowIssues';
 export { findSavedTable, getImportOptions } from './savedTable';
 export { createSheetClient } from './sheetClient';
 export { checkFileSize, STATED_LIMITS } from './sizeLimits';
-export { createTable, findDefaultTable, listHeaders } from './table';
+export {
+  createTable,
+  findColumnIndex,
+  findDefaultTable,
+  listHeaders,
+  listSampleCells,
+  listSampleRows,
+} from './table';
 export { checkHasItems, validateTable } from './validateTable';

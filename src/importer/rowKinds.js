@@ -16,7 +16,7 @@ const continuesText = cell => /^ \S/.test(cell);
 /** Returns a function that tells whether an unquoted delimiter has split one of a row's cells. */
 export const createShiftDetector = (table, { mapping, tagEncoding }) => {
   const { sheet, headerCells } = table;
-  if (!sheet.isDelimited || headerCells.length === 0) return () => false;
+  if (!sheet.delimiter || headerCells.length === 0) return () => false;
 
   // The user can map a column that the header does not reach.
   const mappedCounts = Object.values(mapping).map(header => findColumnIndex(table, header) + 1);

@@ -88,7 +88,7 @@ describe('two EPCs in one cell', () => {
 describe('shifted cells', () => {
   const listShiftedRowNumbers = async tails => {
     const rows = tails.map((tail, index) => [buildEpc(index), ...tail.split(',')]);
-    const { invalidRows } = await validateRows(rows, {}, { isDelimited: true });
+    const { invalidRows } = await validateRows(rows, {}, { delimiter: ',' });
     return invalidRows.filter(row => row.reason === 'cells_shifted').map(row => row.rowNumber);
   };
 
@@ -110,7 +110,7 @@ describe('shifted cells', () => {
     const options = { mapping: { ...MAPPING, name: '[D]' } };
 
     const { items } = await validateRows([[EPC, 'RG-1', '1', 'Ring']], options, {
-      isDelimited: true,
+      delimiter: ',',
     });
 
     expect(items).toMatchObject([{ name: 'Ring' }]);

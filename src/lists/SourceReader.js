@@ -8,6 +8,7 @@ import { checkFileSize, cleanText, readSheets, truncateText } from '../importer'
  * @property {string} fileName
  * @property {unknown} fileReference Reopens a picked file on this phone, or `null`.
  * @property {number} readAt
+ * @property {Uint8Array} [bytes] Of a file.
  * @property {import('../importer/formats/SheetBuilder').Sheet[]} sheets
  */
 
@@ -23,13 +24,16 @@ export class SourceReader {
 
   async readFile(file, options) {
     checkFileSize(file.size);
+    const readAt = this.#services.clock.getTime();
+    const bytes = await file.readBytes();
     return {
       sourceType: SOURCE_TYPE.FILE,
       sourceRef: getFileName(file),
       fileName: getFileName(file),
       fileReference: file.reference,
-      readAt: this.#services.clock.getTime(),
-      sheets: await readSheets(await file.readBytes(), options),
+      readAt,
+      bytes,
+      sheets: await readSheets(bytes, options),
     };
   }
 

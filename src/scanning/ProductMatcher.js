@@ -1,19 +1,17 @@
 import { createGtinDecoder } from '../domain/gtin';
 import limits from '../domain/limits.json';
-import { findLastMatchedEpc } from '../domain/products';
+import { findLastMatchedEpc, VALUE_SEPARATOR } from '../domain/products';
 import { normalizeText } from '../domain/text';
-
-const SEPARATOR = ', ';
 
 /** Lists the distinct values of `field`, because a tag does not tell which row it belongs to. */
 const joinValues = (rows, field) => {
   const values = [...new Map(rows.map(row => [normalizeText(row[field]), row[field]])).values()];
   let length = 0;
   const fitsLimit = value => {
-    length += value.length + SEPARATOR.length;
-    return length <= limits.maxTextLength + SEPARATOR.length;
+    length += value.length + VALUE_SEPARATOR.length;
+    return length <= limits.maxTextLength + VALUE_SEPARATOR.length;
   };
-  return values.filter(Boolean).filter(fitsLimit).join(SEPARATOR) || null;
+  return values.filter(Boolean).filter(fitsLimit).join(VALUE_SEPARATOR) || null;
 };
 
 const mergeRows = rows => {

@@ -12,7 +12,7 @@ import { checkColumnCount, checkRowCount, TOO_LARGE_CODE } from '../sizeLimits';
  * @typedef {object} Sheet
  * @property {?string} name `null` in formats that have no sheet names.
  * @property {Row[]} rows Without empty rows.
- * @property {boolean} [isDelimited] In delimited text, an unquoted delimiter can shift cells.
+ * @property {string} [delimiter] Of delimited text, where an unquoted one can shift cells.
  * @property {Error} [error] The limit that the sheet is over. It then has only its top rows.
  */
 

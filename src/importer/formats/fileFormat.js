@@ -1,8 +1,11 @@
 import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding-lite.js';
+import { utf16fromString } from '@exodus/bytes/utf16.js';
 
 import { AppError } from '../../domain/AppError';
+import { encodeUtf8 } from '../../domain/text';
 
 const SIGNATURE_LENGTH = 32;
+const UTF16_FORMATS = { 'utf-16le': 'uint8-le', 'utf-16be': 'uint8-be' };
 // eslint-disable-next-line no-control-regex -- Images and archives start with control bytes.
 const UNSUPPORTED_PATTERN = /^%PDF|^\{\\rtf|[\x01-\x08\x0E-\x1F]/;
 const DOCUMENT_PATTERN = /^\s*<(?:[!?]|(?:html|workbook)\b)/i;
@@ -40,4 +43,12 @@ export const decodeText = bytes => {
       cause: error,
     });
   }
+};
+
+/** The reverse of `decodeText(bytes)`: encodes `text` as `bytes` are, byte-order mark included. */
+export const encodeTextLike = (bytes, text) => {
+  const encoding = getBOMEncoding(bytes);
+  const markedText = encoding ? `\uFEFF${text}` : text;
+  const format = UTF16_FORMATS[encoding];
+  return format ? utf16fromString(markedText, format) : encodeUtf8(markedText);
 };

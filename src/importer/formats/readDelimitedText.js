@@ -7,7 +7,11 @@ import { SizeBudget } from '../sizeLimits';
 import { SheetBuilder } from './SheetBuilder';
 
 const DELIMITERS = [',', ';', '\t', '|'];
-const SEPARATOR_LINE_PATTERN = /^"?sep=(.)"?[,;\t|]*\n/i;
+export const LINE_END_PATTERN = /\r\r\n|\r\n?|\n/;
+const SEPARATOR_LINE_PATTERN = new RegExp(
+  `^"?sep=(.)"?[,;\\t|]*(?:${LINE_END_PATTERN.source})`,
+  'i'
+);
 const CHUNK_LENGTH = 128 * 1024;
 const EPC_ROW_SCORE = 100;
 
@@ -77,6 +81,9 @@ const readRows = async (text, delimiter, options) => {
   return builder.rows;
 };
 
+/** Returns Excel's first line `sep=;` with its line end, or `''`. It is no row. */
+export const getSeparatorLine = text => text.match(SEPARATOR_LINE_PATTERN)?.[0] ?? '';
+
 /** @returns {Promise<import('./SheetBuilder').Sheet>} */
 export const readDelimitedText = async (fileText, options) => {
   const normalizedText = fileText.replace(/\r\r\n|\r\n?/g, '\n');
@@ -89,5 +96,5 @@ export const readDelimitedText = async (fileText, options) => {
     if (error.code !== 'file_corrupt') throw error;
     return readRows(quoteLiteralFields(text, delimiter), delimiter, options);
   });
-  return { name: null, rows, isDelimited: true };
+  return { name: null, rows, delimiter };
 };
