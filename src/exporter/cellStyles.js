@@ -33,6 +33,7 @@ export const buildHeaderCell = (title, columnStyle) => ({
   ...LABEL_STYLE,
   value: title,
   align: columnStyle.align,
+  indent: columnStyle.align === 'right' ? 1 : undefined,
   height: getRowHeight(2),
   fontWeight: 'bold',
   textColor: LIGHT_COLORS.onPanel,

@@ -1,18 +1,28 @@
 import { lightFormat } from 'date-fns/lightFormat';
 
-import { AMOUNT_FIELD_NAMES } from '../domain/fields';
+import { formatAmount } from '../domain/amounts';
+import { listAmountFields } from '../queries/resultSummary';
 import { createYieldFunction, forEachInBatches } from '../tasks';
 import { AMOUNT_STYLE, NUMBER_STYLE, TEXT_STYLE } from './cellStyles';
+import { isCompactTable } from './tableSheet';
 
 /**
  * @typedef {object} AmountFormat How the report shows the values or the weights of a list.
  * @property {string} name The amount field.
  * @property {object} style
+ * @property {number} width Fits the total of the whole check.
  * @property {(key: string) => string} getTitle Adds the unit, if the list has one.
  */
 
 const NUMBER_WIDTH = 13;
-export const AMOUNT_WIDTH = 20;
+const MIN_AMOUNT_WIDTH = 15;
+// Parts a number from the next column. LibreOffice ignores the indent of some numbers.
+const BLANK_FORMAT = '_M';
+// For that blank and a minus sign.
+const AMOUNT_PADDING = 4;
+const MIN_TEXT_WIDTH = 13;
+// A column's width counts digits, and capital letters are wider.
+const TEXT_WIDTH_FACTOR = 1.25;
 const MIN_SHOWN_FRACTION_LENGTH = 2;
 // A spreadsheet rounds a number with more.
 const MAX_SIGNIFICANT_DIGIT_COUNT = 15;
@@ -28,27 +38,36 @@ export const convertAmountToCell = amount => {
   return isExact ? Number(amount) : amount;
 };
 
-const buildNumberFormat = fractionLength =>
-  fractionLength === 0
-    ? '#,##0'
-    : `#,##0.${'0'.repeat(Math.max(fractionLength, MIN_SHOWN_FRACTION_LENGTH))}`;
+/** Resolves to the `style` and the `width` that show every decimal of the amounts of `rows`. */
+const measureAmounts = async (rows, name, options) => {
+  let fractionLength = 0;
+  let roughTotal = 0;
+  const measureRow = ({ [name]: amount, qty }) => {
+    const fraction = amount.split('.')[1];
+    if (fraction) {
+      fractionLength = Math.max(fractionLength, fraction.length, MIN_SHOWN_FRACTION_LENGTH);
+    }
+    roughTotal += Number(amount) * Math.max(qty, 1);
+  };
+  await forEachInBatches(rows, measureRow, options);
+
+  const fractionFormat = fractionLength > 0 ? `.${'0'.repeat(fractionLength)}` : '';
+  const totalLength = formatAmount(roughTotal.toFixed(0)).length + fractionFormat.length;
+  return {
+    style: { ...AMOUNT_STYLE, format: `#,##0${fractionFormat}${BLANK_FORMAT}` },
+    width: Math.max(totalLength + AMOUNT_PADDING, MIN_AMOUNT_WIDTH),
+  };
+};
 
 /** @returns {Promise<AmountFormat[]>} For each amount field that one of `results` has. */
 export const listAmountFormats = async ({ session, results, t }, options) => {
   const formats = [];
-  for (const name of AMOUNT_FIELD_NAMES) {
+  for (const name of listAmountFields(results)) {
     const rows = results.filter(row => row[name] !== null);
-    if (rows.length === 0) continue;
-
-    let fractionLength = 0;
-    const measureFraction = row => {
-      fractionLength = Math.max(fractionLength, row[name].split('.')[1]?.length ?? 0);
-    };
-    await forEachInBatches(rows, measureFraction, options);
     const unit = session.amountUnits[name];
     formats.push({
       name,
-      style: { ...AMOUNT_STYLE, format: buildNumberFormat(fractionLength) },
+      ...(await measureAmounts(rows, name, options)),
       getTitle: key => t(`results:report.amounts.${name}.${key}`) + (unit ? ` (${unit})` : ''),
     });
   }
@@ -70,26 +89,41 @@ export const createColumnBuilders = t => {
 };
 
 /** @param {AmountFormat} amountFormat */
-export const buildAmountColumn = ({ getTitle, style }, key, getAmount) => ({
+export const buildAmountColumn = ({ getTitle, style, width }, key, getAmount) => ({
   title: getTitle(key),
-  width: AMOUNT_WIDTH,
+  width,
   style,
   getValue: record => convertAmountToCell(getAmount(record)),
 });
 
-/** Makes `omitEmptyColumns` keep `column` only if a record satisfies `isInformative`. */
+/** Makes `fitColumns` keep `column` only if a record satisfies `isInformative`. */
 export const makeOptional = (
   column,
   isInformative = record => column.getValue(record) !== null
 ) => ({ ...column, isInformative });
 
-/** Resolves to `table` without the optional columns that say nothing about its records. */
-export const omitEmptyColumns = async (table, options) => {
+const narrowTextColumn = (column, records) => {
+  const maxLength = records.reduce(
+    (length, record) => Math.max(length, column.getValue(record)?.length ?? 0),
+    0
+  );
+  const textWidth = Math.max(Math.ceil(maxLength * TEXT_WIDTH_FACTOR), MIN_TEXT_WIDTH);
+  return { ...column, width: Math.min(column.width, textWidth) };
+};
+
+/**
+ * Resolves to `table` without the optional columns that say nothing about its records. A table
+ * prints one page wide, so its text columns also shrink to their content.
+ */
+export const fitColumns = async (table, options) => {
+  const { records } = table;
   const yieldIfDue = createYieldFunction(options);
   const columns = [];
   for (const column of table.columns) {
     await yieldIfDue();
-    if (!column.isInformative || table.records.some(column.isInformative)) columns.push(column);
+    if (column.isInformative && !records.some(column.isInformative)) continue;
+    const canShrink = column.style === TEXT_STYLE && !isCompactTable(table);
+    columns.push(canShrink ? narrowTextColumn(column, records) : column);
   }
   return { ...table, columns };
 };

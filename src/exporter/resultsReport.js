@@ -1,22 +1,23 @@
 import { CATEGORIES, CATEGORY } from '../domain/classification';
 import { countsProducts } from '../domain/tagEncoding';
 import { calculateCategoryTotals } from '../queries/categoryTotals';
+import { listFoundLocationTotals } from '../queries/foundLocationTotals';
 import { listMisplacedRows } from '../queries/misplacedRows';
 import { listProductCounts } from '../queries/productCounts';
 import { listCategoryResults, orderForReview } from '../queries/resultOrder';
 import { sortByValue } from '../queries/resultSummary';
 import { calculateResultTotals } from '../queries/resultTotals';
 import { rollUpResults } from '../queries/rollUps';
-import { listAmountFormats, omitEmptyColumns } from './reportColumns';
+import { fitColumns, listAmountFormats } from './reportColumns';
 import { buildSummarySheet } from './reportSummary';
 import { listCategoryColumns, listMisplacedColumns } from './resultColumns';
-import { listProductColumns, listRollUpColumns } from './rollUpColumns';
+import { listFoundLocationColumns, listProductColumns, listRollUpColumns } from './rollUpColumns';
 import { writeWorkbook } from './workbook';
 
 /**
  * @typedef {import('./resultFiles').ResultExport & object} Report
  * @property {import('./reportColumns').AmountFormat[]} amountFormats
- * @property {boolean} canShowMisplaced Only a check that knows where it read each tag can tell.
+ * @property {boolean} hasFoundLocations The check knows where it read its tags.
  */
 
 const buildRollUpTable = async (field, report, options) => ({
@@ -48,20 +49,28 @@ const buildMisplacedTable = async (report, options) => ({
   records: await listMisplacedRows(report.results, options),
 });
 
+/** A unit of a product belongs nowhere in particular, so it cannot be misplaced. */
+const buildFoundLocationTable = async (report, options) => ({
+  name: report.t('results:report.columns.countedIn'),
+  columns: listFoundLocationColumns(report),
+  records: await listFoundLocationTotals(report.results, options),
+});
+
 const buildTables = async (report, options) => {
   const tables = [];
-  const addTable = async table => tables.push(await omitEmptyColumns(table, options));
+  const addTable = async table => tables.push(await fitColumns(table, options));
 
   for (const field of ['location', 'group']) {
     const table = await buildRollUpTable(field, report, options);
     if (table.records.some(({ value }) => value !== '')) await addTable(table);
   }
-  await addTable(
-    countsProducts(report.session)
-      ? await buildProductTable(report, options)
-      : await buildRollUpTable('stockCode', report, options)
-  );
-  if (report.canShowMisplaced) await addTable(await buildMisplacedTable(report, options));
+  if (countsProducts(report.session)) {
+    await addTable(await buildProductTable(report, options));
+    if (report.hasFoundLocations) await addTable(await buildFoundLocationTable(report, options));
+  } else {
+    await addTable(await buildRollUpTable('stockCode', report, options));
+    if (report.hasFoundLocations) await addTable(await buildMisplacedTable(report, options));
+  }
   for (const category of CATEGORIES) {
     await addTable(await buildCategoryTable(category, report, options));
   }
@@ -75,12 +84,12 @@ const buildTables = async (report, options) => {
  * @param {import('./resultFiles').ResultExport} source
  */
 export const buildResultsReport = async (source, options) => {
-  const { session, results } = source;
+  const { results } = source;
   const cancellation = { signal: options?.signal };
   const report = {
     ...source,
     amountFormats: await listAmountFormats(source, cancellation),
-    canShowMisplaced: !countsProducts(session) && results.some(row => row.foundLocation !== null),
+    hasFoundLocations: results.some(row => row.foundLocation !== null),
   };
   const summarySheet = buildSummarySheet(report, {
     ...(await calculateResultTotals(results, cancellation)),

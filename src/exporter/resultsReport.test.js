@@ -57,7 +57,7 @@ describe('the workbook', () => {
   });
 
   it('makes the EPC column wider than 24 digits', async () => {
-    const workbook = await writeReport([buildResult()]);
+    const workbook = await writeReport([buildResult({ category: 'unknown' })]);
 
     expect(workbook.Sheets.Unknown['!cols'][0].width).toBeGreaterThan(24);
   });

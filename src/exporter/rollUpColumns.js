@@ -26,24 +26,20 @@ const hasOtherUnitCounts = rollUp =>
   rollUp.foundUnitCount !== rollUp.foundTagCount ||
   rollUp.missingUnitCount !== rollUp.missingTagCount;
 
-/** Each total is followed by the number of its rows that have no amount. */
-const listTotalColumns = ({ amountFormats, t }) =>
-  amountFormats.flatMap(format =>
-    ['found', 'missing'].flatMap(part => {
-      const getTotal = rollUp => rollUp[part][format.name];
-      return [
-        buildAmountColumn(format, part, rollUp => getTotal(rollUp).amount),
-        createColumnBuilders(t).buildNumberColumn(
-          `absent.${format.name}.${part}`,
-          rollUp => getTotal(rollUp).absentCount || null
-        ),
-      ].map(column => makeOptional(column));
-    })
-  );
+/** Returns the columns of an amount of a `Total`: its sum, and the count of rows without it. */
+const listTotalColumns = (format, part, getTotal, t) => [
+  makeOptional(buildAmountColumn(format, part, record => getTotal(record)[format.name].amount)),
+  makeOptional(
+    createColumnBuilders(t).buildNumberColumn(
+      `absent.${format.name}.${part}`,
+      record => getTotal(record)[format.name].absentCount || null
+    )
+  ),
+];
 
 /** Returns the columns of the sheet by `field`, whose records are roll-ups. */
 export const listRollUpColumns = (field, report) => {
-  const { session, t } = report;
+  const { session, amountFormats, t } = report;
   const { buildTextColumn } = createColumnBuilders(t);
   const unitColumns = listCountColumns('Unit', t);
   const countColumns = countsProducts(session)
@@ -59,7 +55,21 @@ export const listRollUpColumns = (field, report) => {
           makeOptional(buildTextColumn('name', 34)),
         ]
       : [buildTextColumn(field, 28, rollUp => formatFilterValue(rollUp.value, t))];
-  return [...labelColumns, ...countColumns, ...listTotalColumns(report)];
+  const amountColumns = amountFormats.flatMap(format => [
+    ...listTotalColumns(format, 'found', rollUp => rollUp.found, t),
+    ...listTotalColumns(format, 'missing', rollUp => rollUp.missing, t),
+  ]);
+  return [...labelColumns, ...countColumns, ...amountColumns];
+};
+
+/** Returns the columns for the records of `listFoundLocationTotals`. */
+export const listFoundLocationColumns = ({ amountFormats, t }) => {
+  const { buildTextColumn, buildNumberColumn } = createColumnBuilders(t);
+  return [
+    buildTextColumn('location', 28, total => formatFilterValue(total.foundLocation, t)),
+    buildNumberColumn('countedCount', total => total.count),
+    ...amountFormats.flatMap(format => listTotalColumns(format, 'found', total => total, t)),
+  ];
 };
 
 const getDifferenceAmount = (product, fieldName) => {

@@ -2,7 +2,7 @@ import { CATEGORY, getExpectedCount } from '../domain/classification';
 import { countsProducts, getTextContext } from '../domain/tagEncoding';
 import { LIGHT_COLORS } from '../theme/colors';
 import { buildHeaderCell, getRowHeight, MUTED_STYLE, NUMBER_STYLE, TEXT_STYLE } from './cellStyles';
-import { AMOUNT_WIDTH, convertAmountToCell } from './reportColumns';
+import { convertAmountToCell } from './reportColumns';
 import { estimateLineCount } from './rowMarkup';
 
 /**
@@ -21,7 +21,7 @@ const PART_STYLE = { indent: 1 };
 
 /** @returns {SummaryLine[]} */
 const listLines = (
-  { session, canShowMisplaced, t },
+  { session, hasFoundLocations, t },
   { counts, units, summary, categoryTotals }
 ) => {
   const buildLine = (key, total, fields) => ({
@@ -51,7 +51,8 @@ const listLines = (
     ...Object.keys(summary.notedCounts).map(buildReasonLine),
     buildCategoryLine(CATEGORY.EXTRA),
     buildCategoryLine(CATEGORY.UNKNOWN),
-    canShowMisplaced &&
+    hasFoundLocations &&
+      !countsProducts(session) &&
       buildLine('misplaced', categoryTotals.misplaced, {
         explanation: t('results:report.summary.misplacedExplanation'),
       }),
@@ -81,7 +82,7 @@ export const buildSummaryTable = (report, totals) => {
   );
 
   const buildRow = ({ title, titleStyle, total, unitCount = null, explanation }) => {
-    const remark = [explanation, formatters.formatAbsentAmounts(total)].filter(Boolean).join('\n');
+    const remark = formatters.formatAbsentAmounts(total) ?? explanation ?? '';
     const height = getRowHeight(estimateLineCount(remark, REMARK_WIDTH));
     return [
       { ...TEXT_STYLE, ...titleStyle, value: title, height },
@@ -96,7 +97,7 @@ export const buildSummaryTable = (report, totals) => {
     [getText('category'), TEXT_STYLE, TITLE_WIDTH],
     [getText(countsProducts(session) ? 'units' : 'tags'), NUMBER_STYLE, COUNT_WIDTH],
     ...(hasUnitColumn ? [[getText('units'), NUMBER_STYLE, COUNT_WIDTH]] : []),
-    ...amountFormats.map(({ getTitle, style }) => [getTitle('total'), style, AMOUNT_WIDTH]),
+    ...amountFormats.map(({ getTitle, style, width }) => [getTitle('total'), style, width]),
     [null, TEXT_STYLE, REMARK_WIDTH],
   ];
   return {

@@ -1,6 +1,6 @@
 import { forEachInBatches, StepRunner } from '../tasks';
 import { CATEGORY } from '../domain/classification';
-import { FILTER_FIELDS } from '../domain/filter';
+import { createLabelComparator, FILTER_FIELDS } from '../domain/filter';
 import { listAmountFields, RowTotal } from './resultSummary';
 import { compareText, sortInBatches } from './sorting';
 import { createTextNormalizer } from '../domain/text';
@@ -34,17 +34,24 @@ export const createRollUpKeyGetter = field => {
 export const filterByScope = (results, scope) => {
   if (!scope) return results;
   const getKey = createRollUpKeyGetter(scope.field);
-  return results.filter(result => getKey(result) === scope.key);
+  // An unknown tag has no group or location either, but it is no item that lacks one.
+  return results.filter(
+    result => getKey(result) === scope.key && result.category !== CATEGORY.UNKNOWN
+  );
 };
 
 // Choosing the lowest spelling makes a roll-up independent of the order of the results.
 const getMinimumText = (current, candidate) =>
   candidate && (!current || candidate < current) ? candidate : current;
 
-const compareByMissingDescending = (first, second) =>
-  second.missingUnitCount - first.missingUnitCount ||
-  second.missingTagCount - first.missingTagCount ||
-  compareText(first.key, second.key);
+const createShortageComparator = field => {
+  // There are too many stock codes for a collator.
+  const compareKeys = FILTER_FIELDS.includes(field) ? createLabelComparator() : compareText;
+  return (first, second) =>
+    second.missingUnitCount - first.missingUnitCount ||
+    second.missingTagCount - first.missingTagCount ||
+    compareKeys(first.key, second.key);
+};
 
 /** Adds up the matched and missing results that share one key. */
 class RollUpTotal {
@@ -114,5 +121,5 @@ export const rollUpResults = async (results, field, options) => {
   const steps = new StepRunner(3, options);
   await steps.runNext(step => forEachInBatches(results, addResult, step));
   await steps.runNext(step => forEachInBatches([...totalsByKey.values()], addRollUp, step));
-  return steps.runNext(step => sortInBatches(rollUps, compareByMissingDescending, step));
+  return steps.runNext(step => sortInBatches(rollUps, createShortageComparator(field), step));
 };

@@ -1,6 +1,6 @@
 import { buildResult } from '../../dev/testing/builders';
 import { CATEGORY } from '../domain/classification';
-import { rollUpResults } from './rollUps';
+import { filterByScope, rollUpResults } from './rollUps';
 
 const buildMissing = overrides => buildResult({ category: CATEGORY.MISSING, ...overrides });
 
@@ -64,6 +64,12 @@ describe('rollUpResults', () => {
     expect(await listValues(results, 'group')).toEqual(['B', 'A']);
   });
 
+  it('puts locations with an equal shortage in natural order', async () => {
+    const results = ['Tray 10', 'Tray 2'].map(location => buildResult({ location }));
+
+    expect(await listValues(results, 'location')).toEqual(['Tray 2', 'Tray 10']);
+  });
+
   it('joins locations that differ only in letter case and spaces', async () => {
     const results = [
       buildResult({ location: 'back  room' }),
@@ -82,4 +88,11 @@ describe('rollUpResults', () => {
   it('totals items with no value under the empty string', async () => {
     expect(await listValues([buildResult({ location: null })], 'location')).toEqual(['']);
   });
+});
+
+it('leaves unknown tags out of the items that have no location', () => {
+  const item = buildResult({ location: null });
+  const unknownTag = buildResult({ location: null, category: CATEGORY.UNKNOWN });
+
+  expect(filterByScope([item, unknownTag], { field: 'location', key: '' })).toEqual([item]);
 });
