@@ -1,5 +1,6 @@
 import { getSignOutOptions } from './actions/accountActions';
 import { watchDeletedAccounts } from './actions/deletedAccountActions';
+import { watchListStates } from './actions/listStateActions';
 import { watchNotifications } from './actions/notificationActions';
 import { watchReader } from './actions/readerActions';
 import { watchRecords } from './actions/recordActions';
@@ -13,7 +14,7 @@ import { ListRepository, SourceReader } from './lists';
 import { createI18n } from './localization';
 import { settingsChanged } from './reducers/settingsReducer';
 import { signOutReasonChanged } from './reducers/signOutReducer';
-import { ResultRepository } from './results';
+import { ListStateTracker, ResultRepository } from './results';
 import { Scanner } from './scanning';
 import { selectLanguage } from './selectors/settingsSelectors';
 import { createStore } from './store';
@@ -23,6 +24,7 @@ import { SyncEngine } from './sync';
 const SIGNED_IN_WATCHERS = [
   watchRecords,
   watchSync,
+  watchListStates,
   watchSubscription,
   watchReader,
   watchScanSession,
@@ -46,6 +48,7 @@ const createAccountServices = async baseServices => {
   services.sourceReader = new SourceReader(services);
   services.listRepository = new ListRepository(services);
   services.resultRepository = new ResultRepository(services);
+  services.listStateTracker = new ListStateTracker(services);
   services.scanner = new Scanner(services);
   return services;
 };

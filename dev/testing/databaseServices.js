@@ -1,7 +1,7 @@
 import { NOT_FOUND_CODE } from '../../src/database';
 import { AppError } from '../../src/domain/AppError';
 import { ListRepository, SourceReader } from '../../src/lists';
-import { ResultRepository } from '../../src/results';
+import { ListStateTracker, ResultRepository } from '../../src/results';
 import { Scanner } from '../../src/scanning';
 
 /** Adds the services over `baseServices.database`. By default, the server has no results. */
@@ -10,10 +10,16 @@ export const addDatabaseServices = baseServices => {
     if (baseServices.database.hasResults(sessionId)) return;
     throw new AppError(NOT_FOUND_CODE, `The server has no session ${sessionId}`);
   };
-  const services = { syncEngine: { downloadResults }, ...baseServices };
+  const syncEngine = {
+    downloadResults,
+    getStatus: () => ({ lastSyncedAt: null }),
+    onStatusChange: () => () => {},
+  };
+  const services = { syncEngine, ...baseServices };
   services.sourceReader = new SourceReader(services);
   services.listRepository = new ListRepository(services);
   services.resultRepository = new ResultRepository(services);
+  services.listStateTracker = new ListStateTracker(services);
   services.scanner = new Scanner(services);
   return services;
 };

@@ -13,6 +13,7 @@ import { FULL_DISK_POLICY } from './Transaction';
 /** The collections in which a document has the ID of the record that it belongs to. */
 const OWNED_COLLECTIONS = [
   COLLECTION.TAG_NOTES,
+  COLLECTION.LIST_STATE,
   COLLECTION.FILE_REFERENCE,
   COLLECTION.JOURNAL,
   COLLECTION.RESULTS,

@@ -10,6 +10,7 @@ export const COLLECTION = {
   ITEMS: 'items',
   RESULTS: 'results',
   TAG_NOTES: 'tagNotes',
+  LIST_STATE: 'listState',
   JOURNAL: 'journal',
   FILE_REFERENCE: 'fileReference',
   OUTBOX: 'outbox',

@@ -5,6 +5,7 @@ import { DocumentStore } from './DocumentStore';
 import { createDownloadOperations } from './downloads';
 import { COLLECTION } from './format';
 import { Journal } from './Journal';
+import { createListStateOperations } from './listStates';
 import { createLossOperations } from './losses';
 import { FORMAT_VERSION, migrateStore } from './migrations';
 import { createNoteCleanup } from './noteCleanup';
@@ -71,6 +72,7 @@ export const openDatabase = async ({ storage, accountId }) => {
     ...createListOperations(store),
     ...createSessionOperations(store, tagNotes),
     ...resultOperations,
+    ...createListStateOperations(store),
     ...createReminderOperations(store),
     scanResults: (...parameters) => scanStoredResults(store, ...parameters),
     openJournal: (sessionId, options) => Journal.open(store, sessionId, options),

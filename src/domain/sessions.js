@@ -4,7 +4,7 @@ import { countReadTags } from './classification';
 import { shiftReadPeriod } from './readPeriod';
 import { SESSION_STATUS } from './records';
 
-const EDIT_PERIOD_MS = millisecondsInDay;
+export const EDIT_PERIOD_MS = millisecondsInDay;
 
 export const isFinished = session => session?.status === SESSION_STATUS.FINISHED;
 

@@ -1,3 +1,4 @@
 export { listCoveringSessions, loadHistoryEntry } from './itemHistory';
+export { ListStateTracker } from './listState/ListStateTracker';
 export { loadOtherListNames, loadPreviousOutcomes } from './resultHints';
 export { ResultRepository } from './ResultRepository';

@@ -41,7 +41,7 @@ export const HomePage = () => {
               isCompact
               variant="text"
               label={t('seeAll')}
-              onPress={() => navigation.navigate(ROUTE.SESSIONS)}
+              onPress={() => navigation.navigate(ROUTE.SESSIONS, { listId: null })}
             />
           </SectionHeader>
           <Card hasRows>

@@ -1,0 +1,6 @@
+export const watchListStates =
+  () =>
+  (dispatch, getState, { listStateTracker }) => {
+    listStateTracker.start();
+    return () => listStateTracker.stop();
+  };

@@ -1,0 +1,133 @@
+import { v5 as hashToUuid } from 'uuid';
+
+import { listDecidingSessions } from '../../domain/listState';
+import { RECORD_TYPE } from '../../domain/records';
+import { createEvent } from '../../tasks';
+import { computeListState } from './computeListState';
+
+// The screen that follows a change loads first, and takes longer for a larger list.
+const MIN_DELAY_MS = 300;
+const DELAY_PER_ROW_MS = 0.05;
+
+/**
+ * @typedef {object} ListStatus
+ * @property {?import('../../domain/listState').ListState} state `null` unless it is current.
+ * @property {boolean} hasChecks With checks and without a state, an update is due or has failed.
+ * @property {?Error} error
+ */
+
+/**
+ * Keeps the stored state of each list current. A state is stored with a key of its inputs, so that
+ * one whose update a kill has cut short is recognized as outdated without reading any rows.
+ */
+export class ListStateTracker {
+  #services;
+  #changeEvent = createEvent();
+  #inputs = null;
+  #statusesById = null;
+  #failuresByKey = new Map();
+  #update = null;
+  #unsubscribeFunctions = [];
+
+  constructor({ database, resultRepository, syncEngine }) {
+    this.#services = { database, resultRepository, syncEngine };
+  }
+
+  subscribe = this.#changeEvent.subscribe;
+
+  /** @returns {Map<string, ListStatus>} By list ID. It is replaced after each change. */
+  getSnapshot = () => {
+    this.#statusesById ??= new Map(
+      this.#getInputs().map(input => [input.list.id, this.#getStatus(input)])
+    );
+    return this.#statusesById;
+  };
+
+  start() {
+    const { database, syncEngine } = this.#services;
+    const handleInputChange = () => {
+      this.#inputs = null;
+      this.#publishAndUpdate();
+    };
+    this.#unsubscribeFunctions = [
+      database.onStateInputChange(handleInputChange),
+      syncEngine.onStatusChange(({ lastSyncedAt }) => {
+        const failures = [...this.#failuresByKey.values()];
+        if (failures.some(failure => failure.lastSyncedAt !== lastSyncedAt)) this.retry();
+      }),
+    ];
+    handleInputChange();
+  }
+
+  stop() {
+    this.#unsubscribeFunctions.forEach(unsubscribe => unsubscribe());
+    this.#cancelUpdate();
+  }
+
+  /** Repeats the updates that have failed. Each completed sync does so too. */
+  retry() {
+    this.#failuresByKey.clear();
+    this.#publishAndUpdate();
+  }
+
+  #getInputs() {
+    if (this.#inputs) return this.#inputs;
+    const { database, resultRepository } = this.#services;
+    const allSessions = resultRepository.listSessions();
+
+    this.#inputs = database.getRecords(RECORD_TYPE.STOCK_LIST).map(list => {
+      const sessions = listDecidingSessions(allSessions, list);
+      const revisions = sessions.map(({ id, revision }) => `${id}/${revision}`);
+      const text = [list.snapshotId, database.getNotesVersion(list.id), ...revisions].join();
+      return { list, sessions, key: hashToUuid(text, hashToUuid.URL) };
+    });
+    return this.#inputs;
+  }
+
+  #getStatus({ list, sessions, key }) {
+    const document = this.#services.database.getListState(list.id);
+    return {
+      state: document?.inputKey === key ? document.state : null,
+      hasChecks: sessions.length > 0,
+      error: this.#failuresByKey.get(key)?.error ?? null,
+    };
+  }
+
+  #publishAndUpdate() {
+    this.#statusesById = null;
+    const dueInputs = this.#getInputs().filter(input => {
+      const { state, hasChecks, error } = this.#getStatus(input);
+      return hasChecks && !state && !error;
+    });
+    if (!dueInputs.some(({ key }) => key === this.#update?.key)) {
+      this.#cancelUpdate();
+      if (dueInputs.length > 0) this.#scheduleUpdate(dueInputs[0]);
+    }
+    this.#changeEvent.emit();
+  }
+
+  #scheduleUpdate(input) {
+    const controller = new AbortController();
+    const delayMs = Math.max(MIN_DELAY_MS, input.list.rowCount * DELAY_PER_ROW_MS);
+    const timer = setTimeout(() => this.#runUpdate(input, controller.signal), delayMs);
+    this.#update = { key: input.key, controller, timer };
+  }
+
+  #cancelUpdate() {
+    clearTimeout(this.#update?.timer);
+    this.#update?.controller.abort();
+    this.#update = null;
+  }
+
+  async #runUpdate({ list, sessions, key }, signal) {
+    const { database, syncEngine } = this.#services;
+    try {
+      const state = await computeListState(this.#services, list, sessions, { signal });
+      if (!signal.aborted) await database.saveListState(list.id, key, state);
+    } catch (error) {
+      const { lastSyncedAt } = syncEngine.getStatus();
+      if (!signal.aborted) this.#failuresByKey.set(key, { error, lastSyncedAt });
+    }
+    if (!signal.aborted) this.#publishAndUpdate();
+  }
+}

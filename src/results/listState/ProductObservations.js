@@ -1,0 +1,106 @@
+import { CATEGORY } from '../../domain/classification';
+import { coversFilter, createFilterPredicate } from '../../domain/filter';
+import { isProductRow } from '../../domain/products';
+import { getObservationPeriod } from '../../domain/sessionHistory';
+import { getNotedCount } from '../../domain/tagNotes';
+
+/**
+ * @typedef {object} Count What one session found of one product.
+ * @property {object} session
+ * @property {object[]} rows The product's present rows inside the session's filter.
+ * @property {object} result Its product row.
+ * @property {?number} firstReadAt Of its tags. A count is as old as its oldest read.
+ */
+
+const sumValues = (elements, name) => elements.reduce((sum, element) => sum + element[name], 0);
+
+const getCountTime = ({ session, firstReadAt }) =>
+  firstReadAt ?? getObservationPeriod(session).lastReadAt;
+
+/**
+ * Keeps the counts of each product of a barcode list. A tag does not tell which row it belongs to,
+ * so the difference of a wide count stands until newer counts have covered all of its rows.
+ */
+export class ProductObservations {
+  /** @type {Map<string, { rows: object[], counts: Count[] }>} */
+  #productsByGtin = new Map();
+  #predicatesBySession = new Map();
+
+  addItem(item) {
+    const product = this.#productsByGtin.get(item.epc);
+    if (product) product.rows.push(item);
+    else this.#productsByGtin.set(item.epc, { rows: [item], counts: [] });
+  }
+
+  /** The product rows of a session come before its tags. */
+  addResult(session, result) {
+    const product = this.#productsByGtin.get(result.gtin);
+    if (!product) return;
+    if (isProductRow(result)) {
+      const rows = product.rows.filter(this.#getFilterPredicate(session));
+      const tagCounts = { matched: 0, surplusCount: 0, manualFindCount: 0 };
+      product.counts.push({ session, rows, result, firstReadAt: null, ...tagCounts });
+      return;
+    }
+
+    const count = product.counts.at(-1);
+    if (count?.session !== session || result.category === null) return;
+    const readAt = result.lastReadAt + (session.clockShiftMs ?? 0);
+    count.firstReadAt = Math.min(count.firstReadAt ?? readAt, readAt);
+    count[result.category === CATEGORY.MATCHED ? 'matched' : 'surplusCount'] += 1;
+    count.manualFindCount += Number(result.foundManually);
+  }
+
+  getTime(item) {
+    const { counts } = this.#productsByGtin.get(item.epc);
+    return Math.max(...counts.filter(({ rows }) => rows.includes(item)).map(getCountTime));
+  }
+
+  listEpcs() {
+    return [...this.#productsByGtin.keys()];
+  }
+
+  /** @param {import('./StateTotal').StateTotal} total */
+  addToTotal(gtin, total) {
+    const product = this.#productsByGtin.get(gtin);
+    let uncoveredRows = product.rows;
+    const newerParts = [];
+
+    product.counts.sort((first, second) => getCountTime(second) - getCountTime(first));
+    for (const count of product.counts) {
+      const { session, rows, result } = count;
+      const ownRows = uncoveredRows.filter(row => rows.includes(row));
+      if (ownRows.length === 0) continue;
+      uncoveredRows = uncoveredRows.filter(row => !rows.includes(row));
+
+      // What newer counts inside this one have reported is not reported twice.
+      const parts = newerParts.filter(({ filter }) => coversFilter(session.filter, filter));
+      const subtractParts = (value, name) => Math.max(0, value - sumValues(parts, name));
+      const listedCount = sumValues(ownRows, 'qty');
+      // Units beyond what the session expected arrived after it.
+      const coveredCount = Math.min(listedCount, count.matched + count.surplusCount + result.qty);
+      const qty = Math.min(coveredCount, subtractParts(result.qty, 'qty'));
+      const found = {
+        matched: coveredCount - qty,
+        surplusCount: subtractParts(count.surplusCount, 'surplusCount'),
+        manualFindCount: subtractParts(count.manualFindCount, 'manualFindCount'),
+      };
+      const notedCount = subtractParts(getNotedCount(result), 'notedCount');
+      const note = notedCount > 0 ? { ...result.note, unitCount: notedCount } : null;
+      newerParts.push({ filter: session.filter, qty, notedCount, ...found });
+
+      const time = getCountTime(count);
+      total.addUnchecked(listedCount - coveredCount);
+      total.addFound(found, session.id, time);
+      if (qty > 0) total.addMissing({ ...ownRows[0], gtin, qty, note }, session.id, time);
+    }
+    total.addUnchecked(sumValues(uncoveredRows, 'qty'));
+  }
+
+  #getFilterPredicate(session) {
+    if (!this.#predicatesBySession.has(session)) {
+      this.#predicatesBySession.set(session, createFilterPredicate(session.filter));
+    }
+    return this.#predicatesBySession.get(session);
+  }
+}
