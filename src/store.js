@@ -43,6 +43,7 @@ const createRootReducer = ({ storage, account }) => {
   return combineReducers({
     ...reducers,
     ...deviceReducers,
+    listSettings: persistSlice('listSettings', accountPrefix),
     subscription: persistSlice('subscription', accountPrefix),
     notifications: persistSlice('notifications', accountPrefix, { whitelist: ['dismissals'] }),
   });

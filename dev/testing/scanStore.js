@@ -11,6 +11,7 @@ import { createTestStore } from './testStore';
 export const createScanStore = async ({ items, listFields, ...overrides } = {}) => {
   const { store, services } = await createTestStore({
     clock: createSettableClock(),
+    haptics: { vibrate: jest.fn(), signalSuccess: jest.fn() },
     keepAwake: { activate: jest.fn(), deactivate: jest.fn() },
     permissions: { checkBluetooth: async () => 'granted' },
     reader: createReaderStub(),

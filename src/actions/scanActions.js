@@ -51,7 +51,7 @@ export const watchScanTrigger =
 /** Connects the scanner to the phone, and returns a stop function that saves it. */
 export const watchScanSession =
   () =>
-  (dispatch, getState, { appState, keepAwake, scanner, sound }) => {
+  (dispatch, getState, { appState, haptics, keepAwake, scanner, sound }) => {
     let wasScanning = false;
     const handleStatusChange = () => {
       if (isScanning(scanner.getSnapshot().session) === wasScanning) return;
@@ -64,13 +64,19 @@ export const watchScanSession =
       }
     };
 
-    const playBeep = () => {
-      if (getState().settings.isScanSoundOn) sound.play('beep');
+    const playSound = name => {
+      if (getState().settings.isScanSoundOn) sound.play(name);
+    };
+
+    const signalCompletion = () => {
+      playSound('complete');
+      haptics.signalSuccess();
     };
 
     const unsubscribeFunctions = [
       scanner.onChange(handleStatusChange),
-      scanner.onNewTag(throttle(playBeep, BEEP_INTERVAL_MS, { trailing: false })),
+      scanner.onNewTag(throttle(() => playSound('beep'), BEEP_INTERVAL_MS, { trailing: false })),
+      scanner.onLocationComplete(signalCompletion),
       // Android suspends the journal's timer in the background.
       appState.onChange(isActive => {
         if (!isActive) scanner.pause();

@@ -1,5 +1,7 @@
 import { EPC_A, EPC_B, EPC_C } from '../../dev/testing/auditItems';
 import { createScanStore } from '../../dev/testing/scanStore';
+import { TRAY_1_EPCS, TRAY_ITEMS } from '../../dev/testing/trays';
+import { WHOLE_FILE_FILTER } from '../domain/filter';
 import { RECORD_TYPE, SESSION_STATUS } from '../domain/records';
 import { settingsChanged } from '../reducers/settingsReducer';
 import { selectEntitlement } from '../selectors/subscriptionSelectors';
@@ -76,6 +78,19 @@ describe('watchScanSession', () => {
     reader.emitTags(epcs);
 
     expect(sound.play).toHaveBeenCalledTimes(beepCount);
+  });
+
+  it.each([
+    ['with its own sound and a vibration', true, [['complete']]],
+    ['with only a vibration when muted', false, []],
+  ])('marks a complete location %s', async (_, isScanSoundOn, expectedCalls) => {
+    const { haptics, list, scanTags, sound, store } = await createScanStore({ items: TRAY_ITEMS });
+    store.dispatch(settingsChanged({ isScanSoundOn }));
+
+    await scanTags(TRAY_1_EPCS, { listId: list.id, filter: WHOLE_FILE_FILTER, isByLocation: true });
+
+    expect(sound.play.mock.calls.filter(([name]) => name !== 'beep')).toEqual(expectedCalls);
+    expect(haptics.signalSuccess).toHaveBeenCalledTimes(1);
   });
 
   it('releases the sound when scanning stops', async () => {

@@ -27,12 +27,18 @@ export const listExpectedLocations = locations => [
   ...locations.filter(({ counts }) => counts.missing === 0 && counts.matched > 0),
 ];
 
-/** Returns the named locations in which no tag was read, not even an extra. */
-export const listSkippedLocations = locations =>
-  locations.filter(
-    ({ location, counts }) =>
-      location !== '' && counts.missing > 0 && counts.matched + counts.extra === 0
-  );
+/**
+ * Returns `{ location, expectedCount }` of the named locations in which no tag was read, not even an
+ * extra. A check that goes location by location also sees through a neighbour's stray reads.
+ */
+export const listSkippedLocations = ({ locations, locationSteps }) => {
+  const unreadLocations = locationSteps
+    ? locationSteps.filter(step => !step.isCounted && step.foundCount === 0)
+    : locations
+        .filter(({ counts }) => counts.matched + counts.extra === 0)
+        .map(({ location, counts }) => ({ location, expectedCount: counts.missing }));
+  return unreadLocations.filter(({ location, expectedCount }) => location && expectedCount > 0);
+};
 
 /** Tells whether a check of the `items` inside `filter` has locations to go through. */
 export const canCountByLocation = (items, filter) => {

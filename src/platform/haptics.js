@@ -1,11 +1,12 @@
 import { HapticFeedbackTypes, trigger } from 'react-native-haptic-feedback';
 
+// A vibration tells the user what the reader has read while they look at the stock, so it does not
+// follow the system's touch feedback setting.
+const OPTIONS = { enableVibrateFallback: true, ignoreAndroidSystemSettings: true };
+
 export const haptics = {
-  // The vibration carries the signal strength and has its own switch in the app, so it does not
-  // follow the system's touch feedback setting.
-  vibrate: () =>
-    trigger(HapticFeedbackTypes.impactHeavy, {
-      enableVibrateFallback: true,
-      ignoreAndroidSystemSettings: true,
-    }),
+  /** One pulse. */
+  vibrate: () => trigger(HapticFeedbackTypes.impactHeavy, OPTIONS),
+  /** A pattern of several pulses. */
+  signalSuccess: () => trigger(HapticFeedbackTypes.notificationSuccess, OPTIONS),
 };

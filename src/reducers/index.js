@@ -1,3 +1,4 @@
+import { listSettingsReducer } from './listSettingsReducer';
 import { notificationsReducer } from './notificationsReducer';
 import { passwordResetReducer } from './passwordResetReducer';
 import { readerReducer } from './readerReducer';
@@ -14,6 +15,7 @@ import { syncReducer } from './syncReducer';
 
 export const reducers = {
   activityEvents: activityEventsReducer,
+  listSettings: listSettingsReducer,
   notifications: notificationsReducer,
   passwordReset: passwordResetReducer,
   reader: readerReducer,

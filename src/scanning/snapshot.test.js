@@ -174,9 +174,7 @@ describe('locations', () => {
 
     reader.emitTags([EPC_A]);
 
-    expect(listSkippedLocations(getNextSnapshot(scanner).locations)).toMatchObject([
-      { location: 'L2' },
-    ]);
+    expect(listSkippedLocations(getNextSnapshot(scanner))).toMatchObject([{ location: 'L2' }]);
   });
 
   it('does not report a location in which only an extra tag was read', async () => {
@@ -186,12 +184,12 @@ describe('locations', () => {
 
     reader.emitTags([buildEpc(1)]);
 
-    expect(listSkippedLocations(getNextSnapshot(scanner).locations)).toEqual([]);
+    expect(listSkippedLocations(getNextSnapshot(scanner))).toEqual([]);
   });
 
   it('does not report the items without a location as a skipped location', async () => {
     const { scanner } = await createScanningFixture({ items: buildItemsAt([null]) });
 
-    expect(listSkippedLocations(getNextSnapshot(scanner).locations)).toEqual([]);
+    expect(listSkippedLocations(getNextSnapshot(scanner))).toEqual([]);
   });
 });

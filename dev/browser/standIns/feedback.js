@@ -1,4 +1,7 @@
-const TONES_BY_NAME = { beep: { frequencyHz: 2000, durationSeconds: 0.04 } };
+const TONES_BY_NAME = {
+  beep: { frequenciesHz: [2000], noteSeconds: 0.04 },
+  complete: { frequenciesHz: [784, 1047, 1568], noteSeconds: 0.12 },
+};
 const TONE_GAIN = 0.03;
 
 export const createSound = () => {
@@ -8,13 +11,17 @@ export const createSound = () => {
   return {
     play: name => {
       playCountsByName[name] = (playCountsByName[name] ?? 0) + 1;
-      const { frequencyHz, durationSeconds } = TONES_BY_NAME[name];
-      const oscillator = new OscillatorNode(audioContext, { frequency: frequencyHz });
+      const { frequenciesHz, noteSeconds } = TONES_BY_NAME[name];
+      const oscillator = new OscillatorNode(audioContext);
+      const getNoteTime = index => audioContext.currentTime + index * noteSeconds;
+      frequenciesHz.forEach((frequencyHz, index) =>
+        oscillator.frequency.setValueAtTime(frequencyHz, getNoteTime(index))
+      );
       oscillator
         .connect(new GainNode(audioContext, { gain: TONE_GAIN }))
         .connect(audioContext.destination);
       oscillator.start();
-      oscillator.stop(audioContext.currentTime + durationSeconds);
+      oscillator.stop(getNoteTime(frequenciesHz.length));
     },
     release: () => {},
     getPlayCount: name => playCountsByName[name] ?? 0,
@@ -23,10 +30,12 @@ export const createSound = () => {
 
 export const createHaptics = () => {
   let vibrationCount = 0;
+  const countVibration = () => {
+    vibrationCount += 1;
+  };
   return {
-    vibrate: () => {
-      vibrationCount += 1;
-    },
+    vibrate: countVibration,
+    signalSuccess: countVibration,
     getVibrationCount: () => vibrationCount,
   };
 };

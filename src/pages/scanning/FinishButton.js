@@ -11,7 +11,8 @@ import { Button, ConfirmSheet, ProgressSheet } from '../../widgets';
 import { FinishSheet } from './FinishSheet';
 
 /** Finishes at once when every item is found, and otherwise after a confirmation. */
-export const FinishButton = ({ session, locations }) => {
+export const FinishButton = ({ snapshot, ...buttonProps }) => {
+  const { session } = snapshot;
   const { t } = useTranslation('scanning');
   const { scanner } = useServices();
   const { formatError } = useFormatters();
@@ -34,14 +35,14 @@ export const FinishButton = ({ session, locations }) => {
     <>
       <Button
         variant="secondary"
-        icon={isNarrowScreen ? null : 'flag-checkered'}
+        icon={isNarrowScreen || buttonProps.isCompact ? null : 'flag-checkered'}
         label={t('actions.finish')}
         isLoading={finishing.isRunning}
         onPress={requestFinish}
+        {...buttonProps}
       />
       <FinishSheet
-        counts={session.counts}
-        locations={locations}
+        snapshot={snapshot}
         isOpen={confirmSheet.isOpen}
         onClose={confirmSheet.close}
         onConfirm={finishSession}

@@ -6,9 +6,9 @@ import { Card, ConfirmSheet, Icon, ListRow, Typography } from '../../widgets';
 const MAX_LISTED_LOCATION_COUNT = 4;
 
 /** Confirms finishing with items missing, and names the locations in which nothing was read. */
-export const FinishSheet = ({ counts: { missing }, locations, ...sheetProps }) => {
+export const FinishSheet = ({ snapshot, ...sheetProps }) => {
   const { t } = useTranslation('scanning');
-  const skippedLocations = sheetProps.isOpen ? listSkippedLocations(locations) : [];
+  const skippedLocations = sheetProps.isOpen ? listSkippedLocations(snapshot) : [];
   const unlistedCount = skippedLocations.length - MAX_LISTED_LOCATION_COUNT;
 
   if (skippedLocations.length === 0) {
@@ -16,7 +16,7 @@ export const FinishSheet = ({ counts: { missing }, locations, ...sheetProps }) =
       <ConfirmSheet
         icon="flag-checkered"
         title={t('finish.title')}
-        message={t('finish.message', { count: missing })}
+        message={t('finish.message', { count: snapshot.session.counts.missing })}
         confirmLabel={t('finish.confirm')}
         cancelLabel={t('finish.cancel')}
         {...sheetProps}
@@ -34,14 +34,14 @@ export const FinishSheet = ({ counts: { missing }, locations, ...sheetProps }) =
       {...sheetProps}
     >
       <Card hasRows>
-        {skippedLocations.slice(0, MAX_LISTED_LOCATION_COUNT).map(({ location, counts }) => (
+        {skippedLocations.slice(0, MAX_LISTED_LOCATION_COUNT).map(({ location, expectedCount }) => (
           <ListRow
             key={location}
             leading={<Icon name="map-marker-outline" color="warning" />}
             title={location}
             trailing={
               <Typography variant="caption" color="textMuted">
-                {t('common:itemCount', { count: counts.missing })}
+                {t('common:itemCount', { count: expectedCount })}
               </Typography>
             }
           />

@@ -10,7 +10,7 @@ import { selectIsReaderConnected, selectIsReaderConnecting } from '../../selecto
 import { Button } from '../../widgets';
 
 /** Start or Pause. While something prevents a start, it leads to the screen that resolves it. */
-export const ScanButton = memo(() => {
+export const ScanButton = memo(({ variant }) => {
   const { t } = useTranslation('scanning');
   const dispatch = useDispatch();
   const { scanner } = useServices();
@@ -21,11 +21,19 @@ export const ScanButton = memo(() => {
   const isConnecting = useSelector(selectIsReaderConnecting);
 
   if (isScanning) {
-    return <Button icon="pause" label={t('actions.pause')} onPress={() => scanner.pause()} />;
+    return (
+      <Button
+        variant={variant}
+        icon="pause"
+        label={t('actions.pause')}
+        onPress={() => scanner.pause()}
+      />
+    );
   }
   if (!hasAccess) {
     return (
       <Button
+        variant={variant}
         label={t('actions.subscribe')}
         onPress={() => navigation.navigate(ROUTE.SUBSCRIPTION)}
       />
@@ -34,6 +42,7 @@ export const ScanButton = memo(() => {
   if (!isConnected) {
     return (
       <Button
+        variant={variant}
         icon="bluetooth"
         label={t(isConnecting ? 'actions.connecting' : 'actions.connect')}
         isLoading={isConnecting}
@@ -41,5 +50,12 @@ export const ScanButton = memo(() => {
       />
     );
   }
-  return <Button icon="play" label={t('actions.start')} onPress={() => dispatch(startScan())} />;
+  return (
+    <Button
+      variant={variant}
+      icon="play"
+      label={t('actions.start')}
+      onPress={() => dispatch(startScan())}
+    />
+  );
 });

@@ -1,44 +1,34 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, useCallback, useDeferredValue, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { memo, useCallback } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { isWholeFile } from '../../domain/filter';
-import { hasSeveralLocations, listExpectedLocations } from '../../domain/locationProgress';
+import { findNextStep } from '../../domain/locationProgress';
 import { useFormatters, useListName } from '../../hooks';
 import { ROUTE } from '../../navigation/routes';
-import { AuditLabel, Button, ItemTable, Page, PageHeader, SectionHeader } from '../../widgets';
+import { AuditLabel, Page, PageHeader } from '../../widgets';
 import { ReaderChip } from '../../widgets/reader';
 import { CategoryCounters } from './CategoryCounters';
+import { CheckTable } from './CheckTable';
 import { FinishButton } from './FinishButton';
-import { LocationRow } from './LocationRow';
-import { NoTagsCard } from './NoTagsCard';
+import { LocationActions } from './locations/LocationActions';
+import { LocationPanel } from './locations/LocationPanel';
+import { LocationTable } from './locations/LocationTable';
 import { ProgressPanel } from './ProgressPanel';
-import { RecentTagRow } from './RecentTagRow';
 import { ScanBanners } from './ScanBanners';
 import { ScanButton } from './ScanButton';
 import { ScanFaults } from './ScanFaults';
 import { ScanToolbar } from './ScanToolbar';
 import { useReaderControl } from './useReaderControl';
 
-// Every row can be new on each update, so the table mounts little more than the visible ones.
-const TABLE_WINDOW_SIZE = 2;
-// Mounting more rows in one task would stall the screen as the first tags arrive.
-const TABLE_BATCH_SIZE = 3;
-
-const renderTag = result => <RecentTagRow {...result} />;
-const renderLocation = ({ location, counts }) => <LocationRow location={location} {...counts} />;
-// Updating a mounted row costs less than mounting one for each new tag.
-const getIndexKey = (row, index) => String(index);
-
 const shouldSkipRender = (previousProps, { isFocused }) => !isFocused;
 
 /** The open session. It skips progress updates while a live list covers it. */
-export const ScanView = memo(({ snapshot: { session, recentResults, locations, readRate } }) => {
-  const { t } = useTranslation('scanning');
+export const ScanView = memo(({ snapshot }) => {
   const navigation = useNavigation();
   const { formatAuditLabel } = useFormatters();
-  const [isByLocation, setIsByLocation] = useState(false);
-  const { id: sessionId, counts, filter } = session;
+  const { session, readRate } = snapshot;
+  const { id: sessionId, counts, filter, isByLocation } = session;
   const listName = useListName(session);
   useReaderControl();
 
@@ -47,30 +37,32 @@ export const ScanView = memo(({ snapshot: { session, recentResults, locations, r
     [navigation, sessionId]
   );
 
-  // React renders deferred rows after the counters, in slices that a press can interrupt.
-  const { rows, renderRow } = useDeferredValue(
-    isByLocation
-      ? { rows: listExpectedLocations(locations), renderRow: renderLocation }
-      : { rows: recentResults, renderRow: renderTag }
-  );
+  const renderFinishButton = buttonProps => <FinishButton snapshot={snapshot} {...buttonProps} />;
+  // Next has the footer until the last location.
+  const headerAction =
+    isByLocation && findNextStep(snapshot)
+      ? renderFinishButton({ variant: 'text', isCompact: true, style: styles.headerAction })
+      : null;
+  const footerProps = isByLocation
+    ? {
+        primaryAction: (
+          <LocationActions snapshot={snapshot} renderFinishButton={renderFinishButton} />
+        ),
+      }
+    : { primaryAction: <ScanButton />, secondaryAction: renderFinishButton() };
+  const Table = isByLocation ? LocationTable : CheckTable;
 
   const tableHeader = (
     <>
       <ScanBanners session={session} />
       <AuditLabel filter={filter} />
-      <ProgressPanel session={session} readRate={readRate} />
+      {isByLocation ? (
+        <LocationPanel snapshot={snapshot} />
+      ) : (
+        <ProgressPanel session={session} readRate={readRate} />
+      )}
       <CategoryCounters counts={counts} onSelect={openLiveTags} />
       <ScanToolbar sessionId={sessionId} />
-      <SectionHeader title={t(isByLocation ? 'locations.title' : 'recentTags.title')}>
-        {hasSeveralLocations(locations) ? (
-          <Button
-            isCompact
-            variant="text"
-            label={t(isByLocation ? 'recentTags.show' : 'locations.show')}
-            onPress={() => setIsByLocation(!isByLocation)}
-          />
-        ) : null}
-      </SectionHeader>
     </>
   );
 
@@ -81,23 +73,18 @@ export const ScanView = memo(({ snapshot: { session, recentResults, locations, r
         <PageHeader
           title={listName}
           subtitle={isWholeFile(filter) ? formatAuditLabel(filter) : null}
-          status={<ReaderChip />}
+          status={<ReaderChip isShort={isByLocation} />}
+          actions={headerAction}
         />
       }
-      primaryAction={<ScanButton />}
-      secondaryAction={<FinishButton session={session} locations={locations} />}
+      {...footerProps}
     >
       <ScanFaults />
-      <ItemTable
-        rows={rows}
-        renderRow={renderRow}
-        getRowKey={getIndexKey}
-        header={tableHeader}
-        emptyState={<NoTagsCard />}
-        windowSize={TABLE_WINDOW_SIZE}
-        initialNumToRender={TABLE_BATCH_SIZE}
-        maxToRenderPerBatch={TABLE_BATCH_SIZE}
-      />
+      <Table header={tableHeader} snapshot={snapshot} />
     </Page>
   );
 }, shouldSkipRender);
+
+const styles = StyleSheet.create({
+  headerAction: { marginStart: 10, marginEnd: 14 },
+});

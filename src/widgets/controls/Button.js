@@ -19,6 +19,7 @@ const CONTENT_COLORS = {
  * @param {keyof CONTENT_COLORS} [props.variant]
  * @param {boolean} [props.isCompact] For rows and cards. The touch target keeps its size.
  * @param {boolean} [props.isLoading] Shows a spinner and ignores presses.
+ * @param {number} [props.labelLineCount] For a label of unbounded length.
  */
 export const Button = ({
   label,
@@ -26,6 +27,7 @@ export const Button = ({
   variant = 'primary',
   isCompact = false,
   isLoading = false,
+  labelLineCount,
   onPress,
   style,
   ...touchableProps
@@ -50,6 +52,7 @@ export const Button = ({
           size={isCompact ? 14 : undefined}
           color={color}
           align="center"
+          numberOfLines={labelLineCount}
           style={styles.label}
         >
           {label}

@@ -17,7 +17,7 @@ const getAppearance = ({ isConnected, pendingConnection, batteryPercent }, isBat
 };
 
 /** The reader's status in a page header. It opens the Reader page. */
-export const ReaderChip = () => {
+export const ReaderChip = ({ isShort = false }) => {
   const { t } = useTranslation('reader');
   const navigation = useNavigation();
   const isNarrowScreen = useIsNarrowScreen();
@@ -30,7 +30,7 @@ export const ReaderChip = () => {
     <Chip
       {...appearance}
       aria-label={label}
-      label={isNarrowScreen ? t(`shortChip.${labelKey}`, values) : label}
+      label={isShort || isNarrowScreen ? t(`shortChip.${labelKey}`, values) : label}
       onPress={() => navigation.navigate(ROUTE.READER)}
     />
   );

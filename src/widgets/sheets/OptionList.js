@@ -9,12 +9,14 @@ import { NoMatchState } from '../feedback/NoMatchState';
 
 const MIN_SEARCHABLE_OPTION_COUNT = 12;
 
-/** The content of `OptionSheet`. A long list gets a search field. */
+/** The content of `OptionSheet`. A long list gets a search field. `renderOption` replaces the rows. */
 export const OptionList = ({
   options,
   value,
   onSelect,
   getDescription = option => option.description,
+  isSearchable = options.length >= MIN_SEARCHABLE_OPTION_COUNT,
+  renderOption,
 }) => {
   const [query, setQuery] = useState('');
 
@@ -25,7 +27,7 @@ export const OptionList = ({
       : options;
   }, [options, query]);
 
-  const renderOption = ({ item: option }) => (
+  const renderRadioRow = option => (
     <RadioRow
       title={option.label}
       subtitle={getDescription(option)}
@@ -38,12 +40,12 @@ export const OptionList = ({
 
   return (
     <>
-      {options.length >= MIN_SEARCHABLE_OPTION_COUNT ? (
+      {isSearchable ? (
         <SearchField value={query} onChangeText={setQuery} style={styles.search} />
       ) : null}
       <FlatList
         data={matchingOptions}
-        renderItem={renderOption}
+        renderItem={({ item }) => (renderOption ?? renderRadioRow)(item)}
         keyExtractor={option => JSON.stringify(option.value)}
         keyboardShouldPersistTaps="handled"
         ListEmptyComponent={<NoMatchState query={query} />}
