@@ -9,6 +9,7 @@ import { DeleteAccountPage } from '../pages/auth/DeleteAccountPage';
 import { ResetPasswordPage } from '../pages/auth/ResetPasswordPage';
 import { SignInPage } from '../pages/auth/SignInPage';
 import { SignUpPage } from '../pages/auth/SignUpPage';
+import { CountFilePage } from '../pages/counts/CountFilePage';
 import { ColumnMappingPage } from '../pages/import/ColumnMappingPage';
 import { ImportPage } from '../pages/import/ImportPage';
 import { ImportIssuesPage } from '../pages/import/ImportIssuesPage';
@@ -48,6 +49,7 @@ const SIGNED_IN_PAGES = {
   [ROUTE.SCAN_SESSION]: ScanSessionPage,
   [ROUTE.LIVE_TAGS]: LiveTagsPage,
   [ROUTE.RESULTS]: ResultsPage,
+  [ROUTE.COUNT_FILE]: CountFilePage,
   [ROUTE.FIND_ITEM]: FindItemPage,
   [ROUTE.FIND_TAG]: FindTagPage,
   [ROUTE.ACTIVITY]: ActivityPage,

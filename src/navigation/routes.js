@@ -17,6 +17,7 @@ export const ROUTE = {
   SCAN_SESSION: 'ScanSession',
   LIVE_TAGS: 'LiveTags',
   RESULTS: 'Results',
+  COUNT_FILE: 'CountFile',
   FIND_ITEM: 'FindItem',
   FIND_TAG: 'FindTag',
   ACTIVITY: 'Activity',

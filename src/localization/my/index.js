@@ -1,6 +1,7 @@
 export { default as activity } from './activity.json';
 export { default as auth } from './auth.json';
 export { default as common } from './common.json';
+export { default as counts } from './counts.json';
 export { default as find } from './find.json';
 export { default as guide } from './guide.json';
 export { default as home } from './home.json';
@@ -14,6 +15,7 @@ export { default as results } from './results.json';
 export { default as scanning } from './scanning.json';
 export { default as sessions } from './sessions.json';
 export { default as settings } from './settings.json';
+export { default as share } from './share.json';
 export { default as subscription } from './subscription.json';
 export { default as sync } from './sync.json';
 export { default as verdict } from './verdict.json';
