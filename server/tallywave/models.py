@@ -1,6 +1,7 @@
 """Imports every model module, so that `metadata` describes the whole schema."""
 
 import tallywave.accounts.models
+import tallywave.activity.models
 import tallywave.jobs.models
 import tallywave.lists.models
 import tallywave.password_reset.models

@@ -1,5 +1,6 @@
 from tallywave.accounts.router import deletion_status_router
 from tallywave.accounts.router import router as accounts_router
+from tallywave.activity.router import router as activity_router
 from tallywave.change_feed.router import router as change_feed_router
 from tallywave.deletion_page.router import router as deletion_page_router
 from tallywave.health import router as health_router
@@ -22,6 +23,7 @@ ROUTERS = [
     scan_sessions_router,
     reminders_router,
     tag_notes_router,
+    activity_router,
     change_feed_router,
     live_updates_router,
 ]

@@ -455,6 +455,46 @@ export interface paths {
     patch: operations['save_notes'];
     trace?: never;
   };
+  '/activity': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /**
+     * Get Activity
+     * @description Returns the next page of the log, newest first.
+     */
+    get: operations['get_activity'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/activity/{event_id}': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    /**
+     * Append Event
+     * @description Appends an event. A later request with the same ID changes nothing.
+     */
+    put: operations['append_event'];
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
   '/changes': {
     parameters: {
       query?: never;
@@ -484,6 +524,181 @@ export interface components {
       /** Password */
       password: string;
     };
+    /** ActivityItem */
+    ActivityItem: {
+      /** Epc */
+      epc: string;
+      /** Gtin */
+      gtin: string | null;
+      /** Stockcode */
+      stockCode: string | null;
+      /** Name */
+      name: string | null;
+      /** Location */
+      location: string | null;
+      /** Qty */
+      qty: number | null;
+      /** Value */
+      value: string | null;
+      /** Weight */
+      weight: string | null;
+      /** Notereason */
+      noteReason: ('sold' | 'repair' | 'loan' | 'other' | 'notStock') | null;
+    };
+    /** ActivityNote */
+    ActivityNote: {
+      /**
+       * Reason
+       * @enum {string}
+       */
+      reason: 'sold' | 'repair' | 'loan' | 'other' | 'notStock';
+      /** Text */
+      text: string | null;
+    };
+    /** ActivityPage */
+    ActivityPage: {
+      /** Events */
+      events: components['schemas']['ActivityRecord'][];
+      /** Hasmore */
+      hasMore: boolean;
+    };
+    /** ActivityRecord */
+    ActivityRecord: {
+      /** Occurredat */
+      occurredAt: number;
+      /** Loggedat */
+      loggedAt: number;
+      /**
+       * Type
+       * @enum {string}
+       */
+      type:
+        | 'checkFinished'
+        | 'checkDiscarded'
+        | 'checkDeleted'
+        | 'itemFound'
+        | 'findUndone'
+        | 'notesSet'
+        | 'notesRemoved'
+        | 'listImported'
+        | 'listRefreshed'
+        | 'listCorrected'
+        | 'listDeleted';
+      /** Operatorname */
+      operatorName: string | null;
+      /**
+       * Listid
+       * Format: uuid
+       */
+      listId: string;
+      /** Listname */
+      listName: string;
+      /**
+       * Tagencoding
+       * @enum {string}
+       */
+      tagEncoding: 'hex' | 'number' | 'text' | 'barcode';
+      /** Amountunits */
+      amountUnits: {
+        [key: string]: string;
+      };
+      session: components['schemas']['ActivitySession'] | null;
+      listChange: components['schemas']['ListChange'] | null;
+      note: components['schemas']['ActivityNote'] | null;
+      /** Wasread */
+      wasRead: boolean | null;
+      /** Unexplainedcount */
+      unexplainedCount: number;
+      total: components['schemas']['Total'];
+      /** Itemcode */
+      itemCode: string | null;
+      /** Items */
+      items: components['schemas']['ActivityItem'][];
+      /**
+       * Id
+       * Format: uuid
+       */
+      id: string;
+    };
+    /**
+     * ActivitySaveBody
+     * @description `loggedAt` is the record's, when a phone uploads an event again after a restore.
+     */
+    ActivitySaveBody: {
+      /**
+       * Type
+       * @enum {string}
+       */
+      type:
+        | 'checkFinished'
+        | 'checkDiscarded'
+        | 'checkDeleted'
+        | 'itemFound'
+        | 'findUndone'
+        | 'notesSet'
+        | 'notesRemoved'
+        | 'listImported'
+        | 'listRefreshed'
+        | 'listCorrected'
+        | 'listDeleted';
+      /** Occurredat */
+      occurredAt: number;
+      /** Operatorname */
+      operatorName: string | null;
+      /**
+       * Listid
+       * Format: uuid
+       */
+      listId: string;
+      /** Listname */
+      listName: string;
+      /**
+       * Tagencoding
+       * @enum {string}
+       */
+      tagEncoding: 'hex' | 'number' | 'text' | 'barcode';
+      /** Amountunits */
+      amountUnits: {
+        [key: string]: string;
+      };
+      session: components['schemas']['ActivitySession'] | null;
+      listChange: components['schemas']['ListChange'] | null;
+      note: components['schemas']['ActivityNote'] | null;
+      /** Wasread */
+      wasRead: boolean | null;
+      /** Unexplainedcount */
+      unexplainedCount: number;
+      total: components['schemas']['Total'];
+      /** Itemcode */
+      itemCode: string | null;
+      /** Items */
+      items: components['schemas']['ActivityItem'][];
+      /** Loggedat */
+      loggedAt: number | null;
+    };
+    /** ActivitySession */
+    ActivitySession: {
+      /**
+       * Id
+       * Format: uuid
+       */
+      id: string;
+      filter: components['schemas']['Filter'];
+      /** Countedby */
+      countedBy: string | null;
+      counts: components['schemas']['CategoryCounts'];
+      summary: components['schemas']['ResultSummary'] | null;
+    };
+    /**
+     * ActivityTimes
+     * @description In server time. The log is in the order of `loggedAt`, which no phone's clock decides.
+     */
+    ActivityTimes: {
+      /** Occurredat */
+      occurredAt: number;
+      /** Loggedat */
+      loggedAt: number;
+    };
     /** AmountTotal */
     AmountTotal: {
       /** Amount */
@@ -506,7 +721,8 @@ export interface components {
      * ChangePage
      * @description Pass `cursor` to the next request once the whole page is stored.
      *
-     *     `clockOffsetMs` converts the `deviceTime` of the request to server time.
+     *     `clockOffsetMs` converts the `deviceTime` of the request to server time. `activityEvents` has
+     *     only recent events, and `GET /activity` the others.
      */
     ChangePage: {
       /** Stocklists */
@@ -517,6 +733,8 @@ export interface components {
       reminders: components['schemas']['ReminderRecord'][];
       /** Tagnotes */
       tagNotes: components['schemas']['TagNoteChange'][];
+      /** Activityevents */
+      activityEvents: components['schemas']['ActivityRecord'][];
       /** Deletions */
       deletions: components['schemas']['Deletion'][];
       /** Cursor */
@@ -671,6 +889,22 @@ export interface components {
       stockCode: string[];
       /** Qty */
       qty: number[];
+    };
+    /**
+     * ListChange
+     * @description `isCompared` is false if the phone lacked the results that tell which items were missing.
+     */
+    ListChange: {
+      /** Rowcount */
+      rowCount: number;
+      /** Addedcount */
+      addedCount: number;
+      /** Removedcount */
+      removedCount: number;
+      /** Changedcount */
+      changedCount: number;
+      /** Iscompared */
+      isCompared: boolean;
     };
     /** ListRenameBody */
     ListRenameBody: {
@@ -1381,6 +1615,13 @@ export interface components {
   pathItems: never;
 }
 export type AccountDeletionBody = components['schemas']['AccountDeletionBody'];
+export type ActivityItem = components['schemas']['ActivityItem'];
+export type ActivityNote = components['schemas']['ActivityNote'];
+export type ActivityPage = components['schemas']['ActivityPage'];
+export type ActivityRecord = components['schemas']['ActivityRecord'];
+export type ActivitySaveBody = components['schemas']['ActivitySaveBody'];
+export type ActivitySession = components['schemas']['ActivitySession'];
+export type ActivityTimes = components['schemas']['ActivityTimes'];
 export type AmountTotal = components['schemas']['AmountTotal'];
 export type CategoryCounts = components['schemas']['CategoryCounts'];
 export type ChangePage = components['schemas']['ChangePage'];
@@ -1395,6 +1636,7 @@ export type Health = components['schemas']['Health'];
 export type ImportOptions = components['schemas']['ImportOptions'];
 export type ItemChunk = components['schemas']['ItemChunk'];
 export type ItemColumns = components['schemas']['ItemColumns'];
+export type ListChange = components['schemas']['ListChange'];
 export type ListRenameBody = components['schemas']['ListRenameBody'];
 export type ListSaveBody = components['schemas']['ListSaveBody'];
 export type NoteInput = components['schemas']['Note-Input'];
@@ -3951,6 +4193,214 @@ export interface operations {
           [name: string]: unknown;
         };
         content?: never;
+      };
+      /** @description `protocol_unsupported`: X-Protocol-Version is not the version of this server. */
+      400: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `token_invalid`: The bearer token is missing, malformed, expired or revoked (or: `account_deleted`). */
+      401: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `quota_exceeded`: The account has reached its storage quota. Deleting records makes room. */
+      403: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `record_not_found`: The account has no record with this ID. */
+      404: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `request_timeout`: The request body did not arrive within BODY_TIMEOUT_SECONDS. */
+      408: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `checkpoint_unknown`: X-Checkpoint is from a history that the server no longer has. The phone must reconcile. */
+      412: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `body_too_large`: The request body exceeds 2 MiB, before or after gzip decompression. */
+      413: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `request_invalid`: A parameter or the body does not match its schema. */
+      422: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `database_unavailable`: The database did not complete the request. It is safe to retry. */
+      503: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  get_activity: {
+    parameters: {
+      query?: {
+        beforeTime?: number;
+        beforeId?: string;
+      };
+      header?: {
+        'x-protocol-version'?: string;
+      };
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ActivityPage'];
+        };
+      };
+      /** @description `protocol_unsupported`: X-Protocol-Version is not the version of this server. */
+      400: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `token_invalid`: The bearer token is missing, malformed, expired or revoked (or: `account_deleted`). */
+      401: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `record_not_found`: The account has no record with this ID. */
+      404: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `request_timeout`: The request body did not arrive within BODY_TIMEOUT_SECONDS. */
+      408: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `checkpoint_unknown`: X-Checkpoint is from a history that the server no longer has. The phone must reconcile. */
+      412: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `body_too_large`: The request body exceeds 2 MiB, before or after gzip decompression. */
+      413: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `request_invalid`: A parameter or the body does not match its schema. */
+      422: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+      /** @description `database_unavailable`: The database did not complete the request. It is safe to retry. */
+      503: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  append_event: {
+    parameters: {
+      query?: never;
+      header?: {
+        /** @description The last X-Checkpoint that the phone received. */
+        'x-checkpoint'?: string | null;
+        'x-protocol-version'?: string;
+      };
+      path: {
+        event_id: string;
+      };
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': components['schemas']['ActivitySaveBody'];
+      };
+    };
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ActivityTimes'];
+        };
       };
       /** @description `protocol_unsupported`: X-Protocol-Version is not the version of this server. */
       400: {

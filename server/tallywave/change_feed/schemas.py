@@ -2,6 +2,7 @@ from uuid import UUID
 
 from pydantic import Field
 
+from tallywave.activity.schemas import ActivityRecord
 from tallywave.limits import MAX_CHUNK_ROW_COUNT
 from tallywave.lists.schemas import StockListRecord
 from tallywave.reminders.schemas import ReminderRecord
@@ -44,13 +45,15 @@ class Deletion(ApiModel):
 class ChangePage(ApiModel):
     """Pass `cursor` to the next request once the whole page is stored.
 
-    `clockOffsetMs` converts the `deviceTime` of the request to server time.
+    `clockOffsetMs` converts the `deviceTime` of the request to server time. `activityEvents` has
+    only recent events, and `GET /activity` the others.
     """
 
     stock_lists: list[StockListRecord]
     scan_sessions: list[ScanSessionRecord]
     reminders: list[ReminderRecord]
     tag_notes: list[TagNoteChange]
+    activity_events: list[ActivityRecord]
     deletions: list[Deletion]
     cursor: int
     has_more: bool

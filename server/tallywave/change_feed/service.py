@@ -3,6 +3,9 @@ from typing import NamedTuple
 from pydantic_core import to_json
 from sqlalchemy import Select
 
+from tallywave.activity.models import ActivityEvent
+from tallywave.activity.schemas import ActivityRecord
+from tallywave.activity.service import build_recent_condition
 from tallywave.change_feed.schemas import ChangePage, ChangeQuery, Deletion, TagNoteChange
 from tallywave.limits import MAX_CHUNK_BYTES
 from tallywave.lists.models import StockList
@@ -23,6 +26,7 @@ SOURCES_BY_PAGE_FIELD: dict[str, tuple[type[SyncedRow], type[ApiModel]]] = {
     "scan_sessions": (ScanSession, ScanSessionRecord),
     "reminders": (Reminder, ReminderRecord),
     "tag_notes": (TagNote, TagNoteChange),
+    "activity_events": (ActivityEvent, ActivityRecord),
     "deletions": (Tombstone, Deletion),
 }
 
@@ -39,6 +43,8 @@ def select_changed_rows(
     rows = scope.select_rows(model).where(model.change_number > query.cursor)
     if model is TagNote and query.skip_removed_notes:
         return rows.where(TagNote.note.is_not(None))
+    if model is ActivityEvent:
+        return rows.where(build_recent_condition(scope))
     return rows
 
 
@@ -68,7 +74,7 @@ def read_change_page(
     has_more = len(page_changes) < len(changes)
     cursor = page_changes[-1].number if page_changes else query.cursor
     if checkpoint is not None and not has_more:
-        # This passes the removed notes that were skipped.
+        # This passes the removed notes and the old events that were skipped.
         cursor = max(cursor, checkpoint.change_number)
 
     server_time = convert_to_milliseconds(scope.now)

@@ -4,8 +4,8 @@ from uuid import UUID, uuid4
 from fastapi import Depends, Header, Response
 from sqlalchemy import func, select
 
+from tallywave.accounts.deletions import build_missing_account_error
 from tallywave.accounts.dependencies import CurrentAccount
-from tallywave.accounts.errors import AccountDeletedError
 from tallywave.accounts.models import Account
 from tallywave.dependencies import CurrentTime, DatabaseDep, SettingsDep
 from tallywave.sync.errors import CheckpointUnknownError, ProtocolUnsupportedError
@@ -61,7 +61,7 @@ def begin_write(
     """Serialize the account's writes, and notify its phones when this one commits."""
     account_query = select(Account.id).where(Account.id == scope.account_id)
     if scope.database.scalar(account_query.with_for_update(key_share=True)) is None:
-        raise AccountDeletedError
+        raise build_missing_account_error(scope.database, scope.account_id)
     verify_checkpoint(scope, x_checkpoint)
     checkpoint = Checkpoint(id=uuid4())
     scope.publish_row(checkpoint)

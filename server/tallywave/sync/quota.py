@@ -35,11 +35,15 @@ def get_quota_megabytes(scope: AccountScope) -> int:
     return scope.settings.paid_quota_mb if has_paid else scope.settings.unpaid_quota_mb
 
 
-def require_free_space(scope: AccountScope) -> None:
-    """Raise if the account has reached its quota, which the last accepted request can exceed."""
-    stored_megabytes = measure_stored_bytes(scope) / BYTES_PER_MEGABYTE
+def require_within_quota(scope: AccountScope, stored_bytes: int) -> None:
+    """Raise if `stored_bytes` has reached the quota, which the last accepted request can exceed."""
+    stored_megabytes = stored_bytes / BYTES_PER_MEGABYTE
     quota_megabytes = get_quota_megabytes(scope)
     if stored_megabytes >= quota_megabytes:
         raise QuotaExceededError(
             f"The account stores {stored_megabytes:.0f} MB, and its quota is {quota_megabytes} MB."
         )
+
+
+def require_free_space(scope: AccountScope) -> None:
+    require_within_quota(scope, measure_stored_bytes(scope))

@@ -35,6 +35,7 @@ class RouteCase:
 LIST_ID = {"list_id": records.STOCK_LIST["id"]}
 SESSION_ID = {"session_id": records.SCAN_SESSION["id"]}
 REMINDER_ID = {"reminder_id": records.REMINDER["id"]}
+EVENT_ID = {"event_id": records.ACTIVITY_EVENT["id"]}
 DEVICE_TIME = {"deviceTime": 1_800_000_000_000, "clockOffsetMs": 0}
 RESET = {"requestId": str(uuid4()), "code": "12345678"}
 
@@ -57,6 +58,7 @@ ACCOUNT_CASES = [
     RouteCase("GET /lists"),
     RouteCase("GET /sessions"),
     RouteCase("GET /reminders"),
+    RouteCase("GET /activity", query={"beforeTime": 2**52, "beforeId": str(uuid4())}),
     RouteCase("GET /subscription"),
     RouteCase("POST /subscription/pending-purchase", body={"planId": "monthly"}),
     RouteCase("POST /subscription/verification"),
@@ -147,6 +149,7 @@ RECORD_CASES = [
         },
     ),
     RouteCase("DELETE /reminders/{reminder_id}", REMINDER_ID),
+    RouteCase("PUT /activity/{event_id}", EVENT_ID, records.ACTIVITY_EVENT),
 ]
 
 
@@ -156,5 +159,10 @@ def build_purchase_case(purchase_token="unknown-token"):
     )
 
 
-AUTHENTICATED_CASES = [*ACCOUNT_CASES, *RECORD_CASES, build_purchase_case()]
+# A stored event is never written again, so only a new one reaches the table.
+NEW_EVENT_CASE = RouteCase(
+    "PUT /activity/{event_id}", {"event_id": str(uuid4())}, records.ACTIVITY_EVENT
+)
+
+AUTHENTICATED_CASES = [*ACCOUNT_CASES, *RECORD_CASES, NEW_EVENT_CASE, build_purchase_case()]
 ALL_CASES = [*PUBLIC_CASES, *AUTHENTICATED_CASES]

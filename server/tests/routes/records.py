@@ -3,6 +3,7 @@
 from sqlalchemy import select
 
 from tallywave.models import metadata
+from tests.activity.builders import build_activity_event
 from tests.sync.builders import (
     build_epc,
     build_item_rows,
@@ -21,6 +22,7 @@ NOTE_ROWS = [{"epc": build_epc(0), "note": build_note()}]
 STOCK_LIST = build_list()
 SCAN_SESSION = build_session(RESULT_ROWS)
 REMINDER = build_reminder(STOCK_LIST)
+ACTIVITY_EVENT = build_activity_event()
 # These uploads wait for their first chunk.
 STARTED_LIST = build_list()
 STARTED_SESSION = build_session(RESULT_ROWS)
@@ -37,6 +39,7 @@ def upload_records(phone):
     phone.upload_session(RESULT_ROWS, **SCAN_SESSION)
     responses = [
         phone.put_reminder(REMINDER),
+        phone.put_activity(ACTIVITY_EVENT),
         phone.save_notes(STOCK_LIST, NOTE_ROWS, changed_at=1000),
         phone.delete_record("lists", phone.upload_list()),
         phone.put_list(STARTED_LIST),

@@ -3,6 +3,7 @@ from urllib.parse import urlencode
 from tallywave.limits import MAX_CHUNK_ROW_COUNT
 from tallywave.reminders.service import FIELD_NAMES_BY_PART
 from tallywave.sync.device_clock import convert_to_milliseconds
+from tests.activity.builders import build_activity_event
 from tests.sync.builders import (
     build_change,
     build_item_rows,
@@ -130,3 +131,10 @@ class SyncClient:
     def save_notes(self, stock_list, rows, changed_at, change=None):
         fields = {"columns": encode_rows(rows), "changedAt": changed_at}
         return self.send_change("PATCH", f"/lists/{stock_list['id']}/notes", change, fields)
+
+    def put_activity(self, event):
+        return self.send_request("PUT", f"/activity/{event['id']}", event)
+
+    def append_activity(self, **overrides):
+        event = build_activity_event(**overrides)
+        return event | self.put_activity(event).raise_for_status().json()

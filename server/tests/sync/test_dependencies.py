@@ -1,7 +1,12 @@
 from uuid import UUID, uuid4
 
 import pytest
+from fastapi import Response
 
+from tallywave.accounts.errors import TokenInvalidError
+from tallywave.accounts.models import DeletedAccount
+from tallywave.sync.dependencies import begin_write
+from tallywave.sync.scope import AccountScope
 from tests.routes.cases import RECORD_CASES, RouteCase
 from tests.sync.sync_client import SyncClient
 
@@ -47,3 +52,20 @@ def test_refuses_a_checkpoint_of_another_account(phone, client, other_account, c
     response = other_phone.send_request("GET", "/changes", checkpoint=checkpoint)
 
     assert response.json()["code"] == "checkpoint_unknown"
+
+
+@pytest.mark.parametrize(
+    ("is_deleted", "expected_code"), [(True, "account_deleted"), (False, "token_invalid")]
+)
+def test_write_reports_a_missing_account_as_deleted_only_if_it_was(
+    session_factory, settings, clock, is_deleted, expected_code
+):
+    with session_factory() as database:
+        scope = AccountScope(database, uuid4(), clock.get_time(), settings)
+        if is_deleted:
+            database.add(DeletedAccount(id=scope.account_id))
+
+        with pytest.raises(TokenInvalidError) as error:
+            begin_write(scope, Response())
+
+    assert error.value.code == expected_code

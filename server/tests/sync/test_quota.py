@@ -4,6 +4,7 @@ import pytest
 
 from dev.app import create_app_with_stand_ins
 from tallywave.limits import MAX_TEXT_LENGTH
+from tests.activity.builders import build_activity_event
 from tests.subscriptions.requests import submit_token
 from tests.sync.builders import (
     build_epc,
@@ -73,6 +74,19 @@ def test_full_account_keeps_its_data(phone, large_session):
     phone.put_list(build_list())
 
     assert phone.download_results(large_session) == RANDOM_ROWS
+
+
+def test_full_account_still_logs_activity(phone, large_session):
+    assert phone.put_activity(build_activity_event()).is_success
+
+
+def test_activity_has_a_quota_of_its_own(phone):
+    item = build_activity_event()["items"][0] | {"name": "x" * MAX_TEXT_LENGTH}
+
+    responses = [phone.put_activity(build_activity_event(items=[item] * 200)) for _ in range(10)]
+
+    assert responses[-1].json()["code"] == "quota_exceeded"
+    assert phone.put_list(build_list()).is_success
 
 
 def test_deletion_makes_room(phone, large_session):
