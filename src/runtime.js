@@ -7,6 +7,7 @@ import { watchRecords } from './actions/recordActions';
 import { watchScanSession } from './actions/scanActions';
 import { watchSubscription } from './actions/subscriptionActions';
 import { watchSync } from './actions/syncActions';
+import { ActivityLog } from './activity';
 import { createApiClient } from './api';
 import { Reader } from './bluetooth';
 import { openDatabase } from './database';
@@ -46,8 +47,9 @@ const createAccountServices = async baseServices => {
     getToken: account.getToken,
   });
   services.sourceReader = new SourceReader(services);
-  services.listRepository = new ListRepository(services);
+  services.activityLog = new ActivityLog(services);
   services.resultRepository = new ResultRepository(services);
+  services.listRepository = new ListRepository(services);
   services.listStateTracker = new ListStateTracker(services);
   services.scanner = new Scanner(services);
   return services;

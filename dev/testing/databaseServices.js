@@ -1,3 +1,4 @@
+import { ActivityLog } from '../../src/activity';
 import { NOT_FOUND_CODE } from '../../src/database';
 import { AppError } from '../../src/domain/AppError';
 import { ListRepository, SourceReader } from '../../src/lists';
@@ -17,8 +18,9 @@ export const addDatabaseServices = baseServices => {
   };
   const services = { syncEngine, ...baseServices };
   services.sourceReader = new SourceReader(services);
-  services.listRepository = new ListRepository(services);
+  services.activityLog = new ActivityLog(services);
   services.resultRepository = new ResultRepository(services);
+  services.listRepository = new ListRepository(services);
   services.listStateTracker = new ListStateTracker(services);
   services.scanner = new Scanner(services);
   return services;

@@ -91,6 +91,13 @@ export const createSyncApi = (api, { getCheckpoint, saveCheckpoint }) => {
     /** @param {import('./schema').ReminderSaveBody} data */
     saveReminder: (reminderId, data) => sendInHistory('put', `/reminders/${reminderId}`, { data }),
 
+    /**
+     * @param {import('./schema').ActivitySaveBody} data
+     * @returns {Promise<import('./schema').ActivityTimes>}
+     */
+    appendActivity: (eventId, data) =>
+      sendInHistory('put', `/activity/${eventId}`, { data, headers: GZIP_HEADERS }),
+
     deleteRecord: (recordType, id) =>
       sendInHistory('delete', `${PATHS_BY_RECORD_TYPE[recordType]}/${id}`),
   };

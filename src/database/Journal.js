@@ -1,5 +1,6 @@
 import { AppError } from '../domain/AppError';
 import { catchDamage } from './accountStorage';
+import { appendEvents } from './activityEvents';
 import { forEachChunk, splitArray } from './chunks';
 import { COLLECTION } from './format';
 import { TAG_READ_CODEC } from './rowCodecs';
@@ -39,6 +40,7 @@ export class Journal {
   #segments = [];
   #segmentsByEpc = new Map();
   #pendingReadsByEpc = new Map();
+  #pendingDrafts = [];
 
   constructor(store) {
     this.#store = store;
@@ -73,6 +75,15 @@ export class Journal {
     this.#pendingReadsByEpc.set(tagRead.epc, tagRead);
   }
 
+  /** Buffers the activity event of a buffered read, so that one write stores both. */
+  addActivityDraft(draft) {
+    this.#pendingDrafts.push(draft);
+  }
+
+  listPendingDrafts() {
+    return [...this.#pendingDrafts];
+  }
+
   /** Stores the buffered reads and `session` in one write, unless neither has changed. */
   flush(session) {
     return this.#store.runTransaction(transaction => {
@@ -98,7 +109,10 @@ export class Journal {
     putLocalSession(transaction, session);
     const chunkIds = [...kept.map(({ chunkId }) => chunkId), ...newChunkIds];
     transaction.put(COLLECTION.JOURNAL, { id: session.id, chunkIds });
+    const drafts = this.listPendingDrafts();
+    appendEvents(transaction, session, drafts);
     transaction.afterCommit(() => {
+      this.#pendingDrafts.splice(0, drafts.length);
       this.#segments = kept;
       batches.forEach((batch, index) => this.#addSegment(newChunkIds[index], batch));
     });

@@ -33,6 +33,13 @@ export const repairChunk = (transaction, chunkId) => {
     updateSyncState(transaction, { needsReconciliation: true });
   }
 
+  // An event keeps its totals. Reconciliation fetches its items, if the server has them.
+  for (const event of listUsers(COLLECTION.ACTIVITY_EVENT)) {
+    removeChunk(COLLECTION.ACTIVITY_EVENT, event);
+    listUsers(COLLECTION.OUTBOX).forEach(entry => removeChunk(COLLECTION.OUTBOX, entry));
+    updateSyncState(transaction, { needsReconciliation: true });
+  }
+
   const areResultsDamaged = listUsers(COLLECTION.RESULTS).length > 0;
   for (const entry of listUsers(COLLECTION.OUTBOX)) {
     if (entry.operation === OPERATION.SAVE_NOTES) {

@@ -1,5 +1,6 @@
 import { RECORD_TYPE } from '../domain/records';
 import { isFinished } from '../domain/sessions';
+import { appendEvents } from './activityEvents';
 import { COLLECTION } from './format';
 import {
   enqueueChange,
@@ -64,10 +65,12 @@ export const removeRecord = (transaction, recordType, id) => {
 };
 
 /** Deletes a record from this device and enqueues its deletion from the account. */
-export const deleteRecord = (store, recordType, id) =>
+export const deleteRecord = (store, recordType, id, { activityDrafts } = {}) =>
   store.runTransaction(transaction => {
     const record = transaction.get(recordType, id);
     if (!record) return;
+    // The events go first, so that the server never has the deletion without them.
+    appendEvents(transaction, record, activityDrafts);
     removeRecord(transaction, recordType, id);
     if (recordType === RECORD_TYPE.SCAN_SESSION && !isFinished(record)) return;
     enqueueDeletion(transaction, recordType, record);

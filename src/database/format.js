@@ -13,6 +13,7 @@ export const COLLECTION = {
   LIST_STATE: 'listState',
   JOURNAL: 'journal',
   FILE_REFERENCE: 'fileReference',
+  OPERATOR: 'operator',
   OUTBOX: 'outbox',
   TOMBSTONE: 'tombstone',
   LOSS: 'loss',

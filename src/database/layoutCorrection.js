@@ -1,9 +1,11 @@
 import { v4 as createUuid } from 'uuid';
 
+import { createCorrectionDraft } from '../domain/activity';
 import { AppError } from '../domain/AppError';
 import { convertItems } from '../queries/layoutItems';
 import { StepRunner } from '../tasks';
 import { catchDamage } from './accountStorage';
+import { appendEvents } from './activityEvents';
 import { writeChunks } from './chunks';
 import { releaseSnapshot } from './deletion';
 import { COLLECTION } from './format';
@@ -65,7 +67,7 @@ export const createLayoutOperations = (store, tagNotes, readItems) => {
    * @param {object[]} correction.changedReads Rows to append to `correction.journal`.
    */
   const correctLayout = async (correction, options) => {
-    const { session, tagLayout, converted, journal, changedReads } = correction;
+    const { session, tagLayout, converted, journal, changedReads, deviceTime } = correction;
     const list = store.get(COLLECTION.STOCK_LIST, session.listId);
     const sharesItems = list?.snapshotId === session.snapshotId;
     const isRefreshed = !sharesItems && list?.importOptions.tagEncoding === session.tagEncoding;
@@ -85,6 +87,10 @@ export const createLayoutOperations = (store, tagNotes, readItems) => {
 
       return writer.runTransaction(transaction => {
         const correctedList = putList && putList(transaction);
+        if (correctedList) {
+          const draft = createCorrectionDraft(list, listItems.epcsByPreviousEpc.size, deviceTime);
+          appendEvents(transaction, list, [draft]);
+        }
         const itemFields = sharesItems
           ? { snapshotId: correctedList.snapshotId, listVersion: correctedList.version }
           : putSessionItems(transaction);

@@ -1,5 +1,6 @@
 import { RECORD_TYPE } from '../domain/records';
 import { createAccountStorage, createDamageError } from './accountStorage';
+import { createActivityOperations } from './activityEvents';
 import { repairChunk } from './chunkRepair';
 import { DocumentStore } from './DocumentStore';
 import { createDownloadOperations } from './downloads';
@@ -9,6 +10,7 @@ import { createListStateOperations } from './listStates';
 import { createLossOperations } from './losses';
 import { FORMAT_VERSION, migrateStore } from './migrations';
 import { createNoteCleanup } from './noteCleanup';
+import { createOperatorOperations } from './operator';
 import { createOutbox } from './outbox';
 import { listLostWork } from './pageRepair';
 import { reconcile } from './reconciliation';
@@ -74,6 +76,8 @@ export const openDatabase = async ({ storage, accountId }) => {
     ...resultOperations,
     ...createListStateOperations(store),
     ...createReminderOperations(store),
+    ...createOperatorOperations(store),
+    activity: createActivityOperations(store),
     scanResults: (...parameters) => scanStoredResults(store, ...parameters),
     openJournal: (sessionId, options) => Journal.open(store, sessionId, options),
     readTagNotes: listId => tagNotes.readNotes(listId),

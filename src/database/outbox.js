@@ -11,6 +11,7 @@ export const OPERATION = {
   SAVE_SESSION: 'saveSession',
   UPDATE_RESULTS: 'updateResults',
   SAVE_REMINDER: 'saveReminder',
+  APPEND_ACTIVITY: 'appendActivity',
   DELETE: 'delete',
 };
 

@@ -1,4 +1,5 @@
 import { RECORD_TYPE } from '../domain/records';
+import { restoreEvent } from './activityEvents';
 import { enqueueDeletion } from './deletion';
 import { COLLECTION } from './format';
 import { hasOutboxEntry, listOutboxEntries, OPERATION } from './outbox';
@@ -20,12 +21,17 @@ const RESTORERS = [
     restoreRecord: restoreSession,
   },
   { recordType: RECORD_TYPE.REMINDER, pageField: 'reminders', restoreRecord: restoreReminder },
+  {
+    recordType: RECORD_TYPE.ACTIVITY_EVENT,
+    pageField: 'activityEvents',
+    restoreRecord: restoreEvent,
+  },
 ];
 
 const restoreRecords = (transaction, pages, deletedIds) => {
   for (const { recordType, pageField, restoreRecord } of RESTORERS) {
     const remoteRecords = new Map(
-      pages.flatMap(page => page[pageField]).map(record => [record.id, record])
+      pages.flatMap(page => page[pageField] ?? []).map(record => [record.id, record])
     );
     for (const record of transaction.getAll(recordType)) {
       if (!deletedIds.has(record.id))

@@ -1,3 +1,4 @@
+import { putRemoteEvent } from './activityEvents';
 import { putTombstone, releaseSnapshot, removeRecord } from './deletion';
 import { getEditTime } from './edits';
 import { COLLECTION } from './format';
@@ -59,10 +60,11 @@ export const createRemoteChangeOperations = store => {
     applyList: list => runTransaction(transaction => putRemoteList(transaction, list)),
 
     /** Stores what remains of a page after its lists and notes, together with its cursor. */
-    completePage: ({ scanSessions, reminders, deletions, cursor }) =>
+    completePage: ({ scanSessions, reminders, activityEvents = [], deletions, cursor }) =>
       runTransaction(transaction => {
         scanSessions.forEach(session => putRemoteSession(transaction, session));
         reminders.forEach(reminder => putRemoteReminder(transaction, reminder));
+        activityEvents.forEach(event => putRemoteEvent(transaction, event));
         for (const { recordType, recordId } of deletions) {
           removeRecord(transaction, recordType, recordId);
           putTombstone(transaction, recordType, recordId);

@@ -4,6 +4,7 @@ import { RECORD_TYPE } from '../domain/records';
 import { isFinished } from '../domain/sessions';
 import { summarizeResults } from '../queries/resultSummary';
 import { catchDamage } from './accountStorage';
+import { appendEvents } from './activityEvents';
 import { writeChunks } from './chunks';
 import { COLLECTION } from './format';
 import { LOSS_KIND } from './losses';
@@ -106,7 +107,7 @@ export const createResultOperations = (store, tagNotes) => {
    *
    * @param {{ entries: [epc: string, note: ?object][], changedAt: number }} [noteChange]
    */
-  const updateResults = (sessionId, changedResults, noteChange) =>
+  const updateResults = (sessionId, changedResults, noteChange, { activityDrafts } = {}) =>
     store.runBulkWrite(async writer => {
       const session = requireDocument(store, recordType, sessionId);
       if (!session.isStartedOnDevice) {
@@ -133,6 +134,7 @@ export const createResultOperations = (store, tagNotes) => {
         putNotes(transaction);
         if (rowsByIndex.size === 0) return session;
 
+        appendEvents(transaction, session, activityDrafts);
         const revision = session.revision + 1;
         const record = transaction.put(recordType, {
           ...session,

@@ -4,6 +4,7 @@ import { getReadPeriod } from '../domain/readPeriod';
 import { RECORD_TYPE, SESSION_STATUS } from '../domain/records';
 import { isFinished } from '../domain/sessions';
 import { summarizeResults } from '../queries/resultSummary';
+import { appendEvents } from './activityEvents';
 import { writeChunks } from './chunks';
 import { deleteRecord, releaseSnapshot } from './deletion';
 import { COLLECTION } from './format';
@@ -49,10 +50,11 @@ export const createSessionOperations = (store, tagNotes) => ({
         transaction.delete(COLLECTION.JOURNAL, id);
         releaseSnapshot(transaction, snapshotId);
         putNotes(transaction);
+        appendEvents(transaction, record, options?.activityDrafts);
         enqueueAllResults(transaction, id);
         return record;
       });
     }),
 
-  deleteScanSession: id => deleteRecord(store, recordType, id),
+  deleteScanSession: (id, options) => deleteRecord(store, recordType, id, options),
 });

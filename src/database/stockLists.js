@@ -4,6 +4,7 @@ import { calculateProductTotals } from '../domain/products';
 import { RECORD_TYPE } from '../domain/records';
 import { countsProducts } from '../domain/tagEncoding';
 import { catchDamage, createDamageError } from './accountStorage';
+import { appendEvents } from './activityEvents';
 import { writeChunks } from './chunks';
 import { deleteRecord, releaseSnapshot } from './deletion';
 import { computeEditTimes, enqueueEdit, getEditTime, restoreEdits } from './edits';
@@ -110,9 +111,12 @@ export const createListOperations = store => {
   const saveListVersion = (getPreviousList, fields, items, options) =>
     store.runBulkWrite(async writer => {
       const chunkIds = await writeChunks(writer, items, ITEM_CODEC, options);
-      return writer.runTransaction(transaction =>
-        putListVersion(transaction, getPreviousList(transaction), fields, { chunkIds, items })
-      );
+      return writer.runTransaction(transaction => {
+        const previousList = getPreviousList(transaction);
+        const list = putListVersion(transaction, previousList, fields, { chunkIds, items });
+        appendEvents(transaction, list, options?.activityDrafts);
+        return list;
+      });
     });
 
   return {
@@ -127,10 +131,12 @@ export const createListOperations = store => {
     },
 
     /** Records a refresh that found `snapshotId` unchanged, unless the list has other items now. */
-    confirmStockListItems: (id, snapshotId, fields) =>
+    confirmStockListItems: (id, snapshotId, fields, options) =>
       store.runTransaction(transaction => {
         const list = requireDocument(transaction, recordType, id);
-        if (list.snapshotId === snapshotId) putRefresh(transaction, list, fields, ['source']);
+        if (list.snapshotId !== snapshotId) return;
+        putRefresh(transaction, list, fields, ['source']);
+        appendEvents(transaction, list, options?.activityDrafts);
       }),
 
     /** Without `renamedAt`, any other phone's rename wins. */
@@ -141,7 +147,7 @@ export const createListOperations = store => {
         return putEdit(transaction, list, edit, buildRenameChange);
       }),
 
-    deleteStockList: id => deleteRecord(store, recordType, id),
+    deleteStockList: (id, options) => deleteRecord(store, recordType, id, options),
 
     /** Damaged items are downloaded again, if the server has them. */
     readItems: (snapshotId, options) =>

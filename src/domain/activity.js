@@ -53,6 +53,24 @@ export const ACTIVITY_TYPE = {
  * @property {number} deviceTime
  */
 
+/** @returns {ActivityDraft} For a layout that gave `changedCount` items of `list` another EPC. */
+export const createCorrectionDraft = (list, changedCount, deviceTime) => ({
+  type: ACTIVITY_TYPE.LIST_CORRECTED,
+  deviceTime,
+  tagEncoding: list.importOptions.tagEncoding,
+  amountUnits: list.amountUnits,
+  listChange: {
+    rowCount: list.rowCount,
+    addedCount: 0,
+    removedCount: 0,
+    changedCount,
+    isCompared: true,
+  },
+  total: { count: 0, value: null, weight: null },
+  itemCode: null,
+  items: [],
+});
+
 /** The server's time of arrival decides, so that a phone's clock cannot bury an event. */
 export const getLogTime = event => event.loggedAt ?? event.occurredAt;
 

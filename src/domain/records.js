@@ -143,6 +143,7 @@ export const RECORD_TYPE = {
   STOCK_LIST: 'stockList',
   SCAN_SESSION: 'scanSession',
   REMINDER: 'reminder',
+  ACTIVITY_EVENT: 'activityEvent',
 };
 
 export const SOURCE_TYPE = { FILE: 'file', SHEET: 'sheet' };

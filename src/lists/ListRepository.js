@@ -1,5 +1,6 @@
 import { Mutex } from 'async-mutex';
 
+import { buildDeletionDraft, buildImportDraft, buildUpdateDraft } from '../activity';
 import { catchDamage } from '../database';
 import { createFilterPredicate } from '../domain/filter';
 import { AMOUNT_FIELD_NAMES } from '../domain/fields';
@@ -24,6 +25,7 @@ import { StepRunner, forEachInBatches } from '../tasks';
  * @property {import('../importer/table').Table} table
  * @property {import('../importer/importChoices').ImportChoices} choices
  * @property {import('../importer/validateTable').ValidationResult} result
+ * @property {import('../importer/diffItems').ItemDiff} [diff] Against the list that it updates.
  * @property {?string} [equalSnapshotId] The list's snapshot, if it has the same items.
  */
 
@@ -57,12 +59,14 @@ const getListFields = ({ source, table, choices, result }) => ({
 export class ListRepository {
   #clock;
   #database;
+  #draftServices;
   #filterChecks = new Map();
   #filterCheckMutex = new Mutex();
 
-  constructor({ clock, database }) {
+  constructor({ clock, database, resultRepository }) {
     this.#clock = clock;
     this.#database = database;
+    this.#draftServices = { clock, resultRepository };
   }
 
   loadItems(snapshotId, options) {
@@ -95,7 +99,12 @@ export class ListRepository {
       name: makeListNameUnique(name, takenNames),
       createdAt: this.#clock.getTime(),
     };
-    const list = await this.#database.createStockList(fields, version.result.items, options);
+    const { items } = version.result;
+    const activityDrafts = [await buildImportDraft(this.#draftServices, fields, items.length)];
+    const list = await this.#database.createStockList(fields, items, {
+      ...options,
+      activityDrafts,
+    });
     await this.#saveFileReference(list.id, version.source);
     return list;
   }
@@ -119,7 +128,7 @@ export class ListRepository {
       AMOUNT_FIELD_NAMES.some(name => result.amountUnits[name] !== list.amountUnits[name]) ||
       version.source.sourceRef !== list.sourceRef;
     const equalSnapshotId = hasItemChanges ? null : list.snapshotId;
-    return { version: { ...version, equalSnapshotId }, diff, hasChanges };
+    return { version: { ...version, diff, equalSnapshotId }, diff, hasChanges };
   }
 
   /**
@@ -146,11 +155,18 @@ export class ListRepository {
 
   /** Equal items keep their snapshot, so that they never replace another phone's newer items. */
   async updateList(listId, version, options) {
-    const { equalSnapshotId, result } = version;
+    const { diff, equalSnapshotId, result } = version;
     const fields = getListFields(version);
+    const list = this.#database.getRecord(RECORD_TYPE.STOCK_LIST, listId);
+    const change = { diff, importOptions: fields.importOptions };
+    // The database reports a list that has been deleted.
+    const activityDrafts = list && [
+      await buildUpdateDraft(this.#draftServices, list, change, options),
+    ];
+    const writeOptions = { ...options, activityDrafts };
     await (equalSnapshotId
-      ? this.#database.confirmStockListItems(listId, equalSnapshotId, fields)
-      : this.#database.replaceStockListItems(listId, fields, result.items, options));
+      ? this.#database.confirmStockListItems(listId, equalSnapshotId, fields, writeOptions)
+      : this.#database.replaceStockListItems(listId, fields, result.items, writeOptions));
     await this.#saveFileReference(listId, version.source);
   }
 
@@ -158,8 +174,11 @@ export class ListRepository {
     return this.#database.renameStockList(listId, cleanListName(name), this.#clock.getTime());
   }
 
-  deleteList(listId) {
-    return this.#database.deleteStockList(listId);
+  async deleteList(listId) {
+    const list = this.#database.getRecord(RECORD_TYPE.STOCK_LIST, listId);
+    if (!list) return;
+    const activityDrafts = [await buildDeletionDraft(this.#draftServices, list)];
+    await this.#database.deleteStockList(listId, { activityDrafts });
   }
 
   // The list is already saved, so a failure only means that Refresh asks for the file.

@@ -1,3 +1,10 @@
+import {
+  buildCheckDraft,
+  buildFindDraft,
+  buildNoteDrafts,
+  loadResultsIfAvailable,
+} from '../activity';
+import { ACTIVITY_TYPE } from '../domain/activity';
 import { CATEGORY } from '../domain/classification';
 import { buildEmptyRow, READ_FIELDS } from '../domain/fields';
 import { isProductRow } from '../domain/products';
@@ -86,8 +93,11 @@ export class ResultRepository {
     const results = await this.loadResults(sessionId);
     const isRead = results.some(row => row.epc === find.epc && row.lastReadAt !== null);
     if (isRead || findItemRow(results, find.epc).category !== CATEGORY.MISSING) return;
-    const manualRead = createManualRead(find, this.#clock.getTime());
-    await this.#database.updateResults(sessionId, listChangedRows(results, find.epc, manualRead));
+    const manualRead = createManualRead(find, this.#clock.getTime(), this.#getOperatorName());
+    const rows = listChangedRows(results, find.epc, manualRead);
+    const foundRow = rows.find(row => row.epc === find.epc);
+    const activityDrafts = [this.#buildFindDraft(ACTIVITY_TYPE.ITEM_FOUND, sessionId, foundRow)];
+    await this.#database.updateResults(sessionId, rows, null, { activityDrafts });
   }
 
   async undoFound(sessionId, epc) {
@@ -96,7 +106,8 @@ export class ResultRepository {
     if (!result.foundManually) return;
     // Marking the item as found ended the list's note on it.
     const entries = result.note ? [[epc, result.note]] : [];
-    await this.#updateResults(sessionId, listChangedRows(results, epc, NO_READ), entries);
+    const drafts = [this.#buildFindDraft(ACTIVITY_TYPE.FIND_UNDONE, sessionId, result)];
+    await this.#updateResults(sessionId, listChangedRows(results, epc, NO_READ), entries, drafts);
   }
 
   /**
@@ -104,7 +115,7 @@ export class ResultRepository {
    * products. Resolves to the `NoteChange` that undoes it.
    */
   async setNotes(session, { epcs, reason, text, unitCount }) {
-    const fields = { reason, text: cleanText(text), unitCount };
+    const fields = { reason, text: cleanText(text), unitCount, notedBy: this.#getOperatorName() };
     const note = reason && createTagNote(fields, this.#clock.getTime());
     const notes = new Map(epcs.map(epc => [epc, note]));
     return this.applyNoteChange({ session, sessionNotes: notes, listNotes: notes });
@@ -114,30 +125,48 @@ export class ResultRepository {
   async applyNoteChange({ session, sessionNotes, listNotes }) {
     const previousListNotes = await this.loadNotes(session.listId);
     const reverseChange = { session, sessionNotes: new Map(), listNotes: new Map() };
-    const changedRows = [];
+    const changes = [];
 
     await forEachInBatches(await this.loadResults(session.id), row => {
       const { epc, category, note } = row;
       if (!sessionNotes.has(epc) || !canHoldNote(category)) return;
-      changedRows.push({ ...row, note: fitNote(sessionNotes.get(epc), row) });
+      changes.push({
+        row: { ...row, note: fitNote(sessionNotes.get(epc), row) },
+        previousRow: row,
+      });
       reverseChange.sessionNotes.set(epc, note);
       reverseChange.listNotes.set(epc, previousListNotes.get(epc) ?? null);
     });
 
+    const changedRows = changes.map(({ row }) => row);
     const tagRows = changedRows.filter(row => !isProductRow(row));
     const entries = tagRows.map(({ epc }) => [epc, listNotes.get(epc)]);
-    await this.#updateResults(session.id, changedRows, entries);
+    const drafts = await buildNoteDrafts(this.#clock.getTime(), session, changes);
+    await this.#updateResults(session.id, changedRows, entries, drafts);
     return reverseChange;
   }
 
-  deleteSession(sessionId) {
-    return this.#database.deleteScanSession(sessionId);
+  async deleteSession(sessionId) {
+    const session = this.#database.getRecord(RECORD_TYPE.SCAN_SESSION, sessionId);
+    if (!session) return;
+    const hasLoss = (session.summary?.unexplained.count ?? session.counts.missing) > 0;
+    const results = hasLoss ? await loadResultsIfAvailable(this, sessionId) : null;
+    const fields = { type: ACTIVITY_TYPE.CHECK_DELETED, deviceTime: this.#clock.getTime() };
+    const activityDrafts = [await buildCheckDraft(fields, session, results)];
+    await this.#database.deleteScanSession(sessionId, { activityDrafts });
   }
 
-  #updateResults(sessionId, rows, entries) {
-    return this.#database.updateResults(sessionId, rows, {
-      entries,
-      changedAt: this.#clock.getTime(),
-    });
+  #getOperatorName() {
+    return this.#database.getOperator().name;
+  }
+
+  #buildFindDraft(type, sessionId, row) {
+    const session = this.#database.getRecord(RECORD_TYPE.SCAN_SESSION, sessionId);
+    return buildFindDraft({ type, deviceTime: this.#clock.getTime() }, session, row);
+  }
+
+  #updateResults(sessionId, rows, entries, activityDrafts) {
+    const noteChange = { entries, changedAt: this.#clock.getTime() };
+    return this.#database.updateResults(sessionId, rows, noteChange, { activityDrafts });
   }
 }

@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 import throttle from 'lodash.throttle';
 
+import { ACTIVITY_TYPE } from '../domain/activity';
 import { AppError } from '../domain/AppError';
 import { CATEGORY, countReadTags } from '../domain/classification';
 import { RECORD_TYPE, SESSION_STATUS } from '../domain/records';
@@ -11,6 +12,7 @@ import { buildResults, listCategoryRows } from './buildResults';
 import { Inventory } from './Inventory';
 import { listLocationRows } from './listLocationRows';
 import { correctSessionLayout, findLayoutOffer } from './sessionLayout';
+import { listDiscardDrafts, listFinishDrafts, logFind } from './sessionActivity';
 import { buildDraft, loadSessionTags, restoreSession, saveDraft } from './sessionLoading';
 import { buildSnapshot, getLiveSession } from './snapshot';
 import { clearLocationReads, deleteRead, setRead } from './tagChanges';
@@ -101,15 +103,18 @@ export class Scanner {
   finishSession(sessionId, options) {
     return this.#lifecycleMutex.runExclusive(async () => {
       const { clock, database, resultRepository } = this.#services;
-      const { tagIndex } = this.#getTags(sessionId);
+      const tags = this.#getTags(sessionId);
       await this.pause();
 
       const { wasInterrupted, isByLocation, currentLocation, ...fields } = this.#getLiveSession();
-      const session = { ...fields, finishedAt: clock.getTime() };
+      const session = { ...fields, countedBy: this.#getCountedBy(), finishedAt: clock.getTime() };
       const notesByEpc = await resultRepository.loadNotes(session.listId);
       const steps = new StepRunner(2, options);
-      const results = await steps.runNext(step => buildResults(tagIndex, notesByEpc, step));
-      await steps.runNext(step => database.finishScanSession(session, results, step));
+      const results = await steps.runNext(step => buildResults(tags.tagIndex, notesByEpc, step));
+      const activityDrafts = await listFinishDrafts(session, tags, results, options);
+      await steps.runNext(step =>
+        database.finishScanSession(session, results, { ...step, activityDrafts })
+      );
       this.#setSession(null);
     });
   }
@@ -133,7 +138,11 @@ export class Scanner {
   /** Has no effect while a session is being opened, finished or deleted. It never rejects. */
   async start() {
     if (this.#lifecycleMutex.isLocked() || !this.#tags || this.#session.status === SCANNING) return;
-    this.#updateSession({ status: SCANNING, wasInterrupted: false });
+    this.#updateSession({
+      status: SCANNING,
+      wasInterrupted: false,
+      countedBy: this.#getCountedBy(),
+    });
     await Promise.all([this.flush(), this.#inventory.start()]);
   }
 
@@ -178,17 +187,22 @@ export class Scanner {
 
   /** Moves a missing item to matched. `find` is `{ epc, rssi, readCount }`. */
   async markFound(sessionId, find) {
-    const { tagIndex } = this.#getTags(sessionId);
-    if (tagIndex.getCategory(find.epc) === CATEGORY.MISSING) {
+    const { clock, database } = this.#services;
+    const tags = this.#getTags(sessionId);
+    if (tags.tagIndex.getCategory(find.epc) === CATEGORY.MISSING) {
       if (this.#session.status === DRAFT) this.#updateSession({ status: PAUSED });
-      this.#addRead(createManualRead(find, this.#services.clock.getTime()));
+      this.#addRead(createManualRead(find, clock.getTime(), database.getOperator().name));
+      logFind(this.#services, ACTIVITY_TYPE.ITEM_FOUND, this.#getLiveSession(), tags, find.epc);
     }
     await this.#flushOrThrow();
   }
 
   async undoFound(sessionId, epc) {
     const tags = this.#getTags(sessionId);
-    if (tags.tagIndex.getRead(epc)?.foundManually) deleteRead(tags, epc);
+    if (tags.tagIndex.getRead(epc)?.foundManually) {
+      logFind(this.#services, ACTIVITY_TYPE.FIND_UNDONE, this.#getLiveSession(), tags, epc);
+      deleteRead(tags, epc);
+    }
     await this.#flushOrThrow();
   }
 
@@ -230,7 +244,8 @@ export class Scanner {
       const tags = this.#getTags(sessionId);
       await this.pause();
       await this.#flushOrThrow();
-      const correction = { ...tags, session: this.#getLiveSession(), tagLayout };
+      const deviceTime = this.#services.clock.getTime();
+      const correction = { ...tags, session: this.#getLiveSession(), tagLayout, deviceTime };
       const corrected = await correctSessionLayout(this.#services.database, correction, options);
       this.#setSession(corrected.session, corrected.tags);
     });
@@ -250,6 +265,11 @@ export class Scanner {
   #getTags(sessionId) {
     if (this.#session?.id !== sessionId || !this.#tags) throw createClosedError(sessionId);
     return this.#tags;
+  }
+
+  /** A session keeps the name that it was started with. */
+  #getCountedBy() {
+    return this.#session.countedBy ?? this.#services.database.getOperator().name;
   }
 
   #getLiveSession() {
@@ -302,7 +322,9 @@ export class Scanner {
   async #deleteSession() {
     if (!this.#session) return;
     await this.pause();
-    await this.#services.database.deleteScanSession(this.#session.id);
+    const { session } = this.#snapshot;
+    const activityDrafts = await listDiscardDrafts(this.#services, session, this.#tags);
+    await this.#services.database.deleteScanSession(session.id, { activityDrafts });
     this.#setSession(null);
   }
 

@@ -65,7 +65,7 @@ const moveReads = async (storedReads, tagIndex, epcsByPreviousEpc, options) => {
  * tags classified anew. The journal must hold every read.
  */
 export const correctSessionLayout = async (database, correction, options) => {
-  const { session, tagIndex, journal, tagLayout } = correction;
+  const { session, tagIndex, journal, tagLayout, deviceTime } = correction;
   const steps = new StepRunner(5, options);
   const { items, readItems } = await steps.runNext(step => collectTags(session, tagIndex, step));
   const converted = await steps.runNext(step =>
@@ -86,7 +86,7 @@ export const correctSessionLayout = async (database, correction, options) => {
   const countedSession = getLiveSession(session, correctedIndex);
   const correctedSession = await steps.runNext(step =>
     database.correctLayout(
-      { session: countedSession, tagLayout, converted, journal, changedReads },
+      { session: countedSession, tagLayout, converted, journal, changedReads, deviceTime },
       step
     )
   );

@@ -66,6 +66,7 @@ export const pullChanges = async (context, isSessionInUse) => {
     await downloader.downloadResults(id, createDownloadOptions(context, listName));
   }
   await database.remoteChanges.cleanUpNotes();
+  await database.activity.deleteOldEvents();
   await database.downloads.reclaimStorage(
     session => isRecent(session) || isSessionInUse(session.id)
   );

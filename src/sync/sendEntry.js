@@ -92,6 +92,12 @@ const uploadResultEdit = async (context, entry) => {
   );
 };
 
+const uploadActivityEvent = async ({ syncApi, database: { activity } }, entry) => {
+  const body = { ...entry.payload.activityEvent, items: await activity.readItems(entry) };
+  const times = await syncApi.appendActivity(entry.recordId, body);
+  await activity.saveServerTimes(entry.recordId, times);
+};
+
 /**
  * Sends one outbox entry. It returns early if the change is replaced or deleted meanwhile.
  *
@@ -121,6 +127,8 @@ export const sendEntry = async (context, entry) => {
       return uploadResultEdit(context, entry);
     case OPERATION.SAVE_REMINDER:
       return syncApi.saveReminder(recordId, buildBody(context, entry));
+    case OPERATION.APPEND_ACTIVITY:
+      return uploadActivityEvent(context, entry);
     case OPERATION.DELETE:
       return syncApi.deleteRecord(recordType, recordId);
     default:

@@ -1,3 +1,5 @@
+import { OPERATION } from '../database';
+
 export const OFFLINE_CODE = 'network_unavailable';
 export const TIMEOUT_CODE = 'request_timeout';
 export const SLOW_LINK_CODE = 'link_too_slow';
@@ -46,5 +48,12 @@ export const listPendingChanges = (outbox, refusalCodesByEntry) => {
     const refusalCode = refusalCodesByEntry.get(entry) ?? null;
     changesByKey.set(key, { key, operation, recordType, recordId, listName, refusalCode });
   }
-  return [...changesByKey.values()];
+
+  // An activity event accompanies a change, so the log counts only once, and only by itself.
+  const changes = [...changesByKey.values()];
+  const events = changes.filter(({ operation }) => operation === OPERATION.APPEND_ACTIVITY);
+  const edits = changes.filter(({ operation }) => operation !== OPERATION.APPEND_ACTIVITY);
+  const refusedEvent = events.find(({ refusalCode }) => refusalCode);
+  if (refusedEvent) return [...edits, refusedEvent];
+  return edits.length > 0 ? edits : events.slice(0, 1);
 };

@@ -17,6 +17,7 @@ const OPERATION_ICONS = {
   [OPERATION.SAVE_SESSION]: 'flag-checkered',
   [OPERATION.UPDATE_RESULTS]: 'playlist-check',
   [OPERATION.SAVE_REMINDER]: 'bell-outline',
+  [OPERATION.APPEND_ACTIVITY]: 'clipboard-text-clock-outline',
   [OPERATION.DELETE]: 'trash-can-outline',
   [OPEN_SESSION_OPERATION]: 'pause-circle-outline',
 };
