@@ -1,10 +1,12 @@
+import { getExpectedCount } from '../domain/classification';
 import limits from '../domain/limits.json';
+import { countsProducts } from '../domain/tagEncoding';
 import { getSourceTag, parseHexDigits, STANDARD_EPC_LENGTH } from '../domain/tagLayout';
 import { forEachInBatches, StepRunner } from '../tasks';
 import { findLayoutCandidate } from './layoutCandidates';
 import { convertItems } from './layoutItems';
 
-export const MIN_OFFER_TAG_COUNT = 3;
+const MIN_OFFER_TAG_COUNT = 3;
 
 /**
  * @typedef {object} CheckTags What a check knows about its tags at one moment.
@@ -22,6 +24,11 @@ export const MIN_OFFER_TAG_COUNT = 3;
  * @property {number} unknownCount
  * @property {{ sourceTag: string, epc: string }} example
  */
+
+/** Tells from its counts alone whether another layout could help `session`. */
+export const canOfferLayout = session =>
+  !countsProducts(session) &&
+  Math.min(session.counts.unknown, getExpectedCount(session.counts)) >= MIN_OFFER_TAG_COUNT;
 
 /**
  * A list can mix whole EPCs with short values. A layout leaves the longer values alone if the tags

@@ -1,17 +1,10 @@
 import { AppError } from '../domain/AppError';
-import { countsProducts } from '../domain/tagEncoding';
 import { createReadTombstone } from '../domain/tagReads';
-import { detectLayout, MIN_OFFER_TAG_COUNT } from '../queries/layoutDetection';
+import { canOfferLayout, detectLayout } from '../queries/layoutDetection';
 import { convertItems } from '../queries/layoutItems';
 import { forEachInBatches, StepRunner } from '../tasks';
 import { buildTagIndex } from './sessionLoading';
 import { getLiveSession } from './snapshot';
-
-/** Tells from its counts alone whether another layout could help `session`. */
-export const canOfferLayout = session =>
-  !countsProducts(session) &&
-  Math.min(session.counts.unknown, session.counts.missing + session.counts.matched) >=
-    MIN_OFFER_TAG_COUNT;
 
 /** @returns {Promise<import('../queries/layoutDetection').CheckTags>} */
 const collectTags = async ({ tagEncoding }, tagIndex, options) => {

@@ -7,6 +7,7 @@ export { default as guide } from './guide.json';
 export { default as home } from './home.json';
 export { default as import } from './import.json';
 export { default as item } from './item.json';
+export { default as layout } from './layout.json';
 export { default as lists } from './lists.json';
 export { default as locations } from './locations.json';
 export { default as reader } from './reader.json';

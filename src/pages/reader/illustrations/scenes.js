@@ -180,6 +180,6 @@ export const GUIDE_SCENES = {
   locations: { Scene: LocationsScene, background: 'matchedTint' },
   materials: { Scene: MaterialsScene, background: 'unknownTint' },
   find: { Scene: FindScene, background: 'matchedTint' },
-  unknownTags: { Scene: UnknownTagsScene, background: 'unknownTint' },
+  unknownTags: { Scene: UnknownTagsScene, background: 'extraTint' },
   troubleshooting: { Scene: TroubleshootingScene, background: 'warningTint' },
 };
