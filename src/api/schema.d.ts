@@ -1436,6 +1436,8 @@ export interface components {
       reason: string;
       /** Value */
       value: string;
+      /** Stockcode */
+      stockCode?: string | null;
       /** Firstrownumber */
       firstRowNumber: number | null;
     };

@@ -32,8 +32,8 @@
  * @property {number} rowCount
  * @property {?import('./products').ProductTotals} productTotals Of a barcode list.
  * @property {number} skippedRowCount Source rows that stand for an item, but did not become one.
- * @property {import('../importer/rowIssues').RowIssue[]} skippedRows The first of them. A list of
- *   format 1 has none until it is refreshed.
+ * @property {import('../importer/rowIssues').RowIssue[]} skippedRows The first of them, each with a
+ *   `stockCode` in place of its `item`. A list of format 1 has none until it is refreshed.
  * @property {number} lastRefreshedAt When the source was read.
  * @property {number} createdAt
  * @property {Object<string, number>} editTimes Set by the database, for merging edits.

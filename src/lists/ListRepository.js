@@ -37,10 +37,11 @@ import { StepRunner, forEachInBatches } from '../tasks';
  */
 
 // A list record is small state, so it keeps only so much of the rows that were left out.
-const summarizeSkippedRow = ({ rowNumber, reason, value, firstRowNumber = null }) => ({
+const summarizeSkippedRow = ({ rowNumber, reason, value, item, firstRowNumber = null }) => ({
   rowNumber,
   reason,
   value: truncateText(value, limits.maxEpcLength),
+  stockCode: item.stockCode && truncateText(item.stockCode, limits.maxEpcLength),
   firstRowNumber,
 });
 

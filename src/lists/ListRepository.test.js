@@ -51,7 +51,13 @@ describe('createList', () => {
       version: 1,
       skippedRowCount: 1,
       skippedRows: [
-        { rowNumber: 6, reason: 'epc_duplicate', value: items[0].epc, firstRowNumber: 2 },
+        {
+          rowNumber: 6,
+          reason: 'epc_duplicate',
+          value: items[0].epc,
+          stockCode: items[0].stockCode,
+          firstRowNumber: 2,
+        },
       ],
     });
   });

@@ -98,6 +98,7 @@ class SkippedRow(ApiModel):
     row_number: Count
     reason: str = Field(pattern=r"^[a-z_]{1,40}$")
     value: StoredText = Field(max_length=limits.MAX_EPC_LENGTH)
+    stock_code: StoredText | None = Field(default=None, max_length=limits.MAX_EPC_LENGTH)
     first_row_number: Count | None
 
 

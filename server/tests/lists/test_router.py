@@ -23,7 +23,13 @@ def test_uploaded_list_is_returned_unchanged(phone):
     assert phone.get_json("/lists") == [stock_list]
 
 
-SKIPPED_ROW = {"rowNumber": 3, "reason": "epc_duplicate", "value": "A1B2", "firstRowNumber": 2}
+SKIPPED_ROW = {
+    "rowNumber": 3,
+    "reason": "epc_duplicate",
+    "value": "A1B2",
+    "stockCode": "RG-1",
+    "firstRowNumber": 2,
+}
 
 
 def test_refresh_replaces_skipped_rows(phone):
