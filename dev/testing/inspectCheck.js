@@ -61,7 +61,7 @@ const moveToLocation = async (scanner, location) => {
   await scanner.selectLocation(session.id, step.location);
 };
 
-/** Does what the user would, from Start to Finish, and resolves to the ID of the session. */
+/** Does what the user would, accepts any layout offer, and resolves to the ID of the session. */
 const scanReads = async ({ reader, scanner }, request, reads) => {
   const isByLocation = reads.some(({ location }) => location !== null);
   const sessionId = await scanner.createSession({ ...request, isByLocation });
@@ -70,6 +70,9 @@ const scanReads = async ({ reader, scanner }, request, reads) => {
     if (read.location !== reads[index - 1]?.location) await moveToLocation(scanner, read.location);
     reader.emitRead(read);
   }
+  await scanner.pause();
+  const offer = await scanner.findLayoutOffer(sessionId);
+  if (offer) await scanner.correctLayout(sessionId, offer.tagLayout);
   await scanner.finishSession(sessionId);
   return sessionId;
 };

@@ -7,6 +7,7 @@ import { createDownloadOperations } from './downloads';
 import { COLLECTION } from './format';
 import { Journal } from './Journal';
 import { createListStateOperations } from './listStates';
+import { createLayoutOperations } from './layoutCorrection';
 import { createLossOperations } from './losses';
 import { FORMAT_VERSION, migrateStore } from './migrations';
 import { createNoteCleanup } from './noteCleanup';
@@ -69,9 +70,11 @@ export const openDatabase = async ({ storage, accountId }) => {
   store.repairChunk = repairChunk;
   const tagNotes = new TagNoteTable(store);
   const resultOperations = createResultOperations(store, tagNotes);
+  const listOperations = createListOperations(store);
+  const layoutOperations = createLayoutOperations(store, tagNotes, listOperations.readItems);
 
   return {
-    ...createListOperations(store),
+    ...listOperations,
     ...createSessionOperations(store, tagNotes),
     ...resultOperations,
     ...createListStateOperations(store),
@@ -79,6 +82,7 @@ export const openDatabase = async ({ storage, accountId }) => {
     ...createOperatorOperations(store),
     activity: createActivityOperations(store),
     scanResults: (...parameters) => scanStoredResults(store, ...parameters),
+    correctLayout: layoutOperations.correctLayout,
     openJournal: (sessionId, options) => Journal.open(store, sessionId, options),
     readTagNotes: listId => tagNotes.readNotes(listId),
     saveTagNotes: (listId, entries, changedAt) =>
@@ -101,6 +105,7 @@ export const openDatabase = async ({ storage, accountId }) => {
       ...createLossOperations(store),
       hasNotes: () => store.getAll(COLLECTION.TAG_NOTES).length > 0,
       applyNotes: (listId, rows) => tagNotes.applyRemoteNotes(listId, rows),
+      applyPendingLayouts: layoutOperations.applyPendingLayouts,
       cleanUpNotes: createNoteCleanup(store, tagNotes, resultOperations.readResults),
       reconcile: pages => reconcile(store, tagNotes, pages),
     },

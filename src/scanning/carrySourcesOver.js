@@ -3,6 +3,7 @@ import { canCarryOver, isReadStale } from '../domain/carryOver';
 import { listFilterValues } from '../domain/filter';
 import { compareObservations, findSupersedingSession } from '../domain/sessionHistory';
 import { StepRunner } from '../tasks';
+import { convertSourceResults } from './sourceLayout';
 import { SourceMerger } from './SourceMerger';
 
 /**
@@ -55,11 +56,16 @@ const buildReview = ({ uncoveredItems, ...summary }, session, finishedSessions) 
  * @param {(review: CarryOverReview) => Promise<{ isCountedAgain: boolean }>} draft.confirmReview
  */
 export const carrySourcesOver = async (resultRepository, draft, options) => {
-  const { session, tagIndex, sources, confirmReview } = draft;
+  const { session, tagIndex, importOptions, sources, confirmReview } = draft;
   const merger = new SourceMerger(tagIndex);
   const steps = new StepRunner(2 * sources.length + 2, options);
   for (const source of sources) {
-    const results = await steps.runNext(step => resultRepository.loadResults(source.id, step));
+    const storedResults = await steps.runNext(step =>
+      resultRepository.loadResults(source.id, step)
+    );
+    const results = await convertSourceResults(storedResults, tagIndex, importOptions, {
+      signal: options?.signal,
+    });
     await steps.runNext(step => merger.addSource(source, results, step));
   }
 

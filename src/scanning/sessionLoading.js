@@ -73,7 +73,7 @@ export const buildDraft = async ({ clock, database, resultRepository }, request,
   };
   let carriedReads = [];
   if (sources.length > 0) {
-    const draft = { session, tagIndex, sources, confirmReview };
+    const draft = { session, tagIndex, importOptions: list.importOptions, sources, confirmReview };
     carriedReads = await steps.runNext(step => carrySourcesOver(resultRepository, draft, step));
     await steps.runNext(step => restoreReads(tagIndex, carriedReads, step));
   }

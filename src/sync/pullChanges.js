@@ -65,6 +65,7 @@ export const pullChanges = async (context, isSessionInUse) => {
   for (const { id, listName } of sessions.filter(isRecent)) {
     await downloader.downloadResults(id, createDownloadOptions(context, listName));
   }
+  await database.remoteChanges.applyPendingLayouts();
   await database.remoteChanges.cleanUpNotes();
   await database.activity.deleteOldEvents();
   await database.downloads.reclaimStorage(

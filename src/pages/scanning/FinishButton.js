@@ -11,7 +11,7 @@ import { Button, ConfirmSheet, ProgressSheet } from '../../widgets';
 import { FinishSheet } from './FinishSheet';
 
 /** Finishes at once when every item is found, and otherwise after a confirmation. */
-export const FinishButton = ({ snapshot, ...buttonProps }) => {
+export const FinishButton = ({ layoutOffer, snapshot, ...buttonProps }) => {
   const { session } = snapshot;
   const { t } = useTranslation('scanning');
   const { scanner } = useServices();
@@ -25,10 +25,14 @@ export const FinishButton = ({ snapshot, ...buttonProps }) => {
     finishing.run(options => scanner.finishSession(session.id, options));
   };
 
-  const requestFinish = () => {
-    scanner.pause();
+  const confirmOrFinish = () => {
     if (scanner.getSnapshot().session.counts.missing > 0) confirmSheet.open();
     else finishSession();
+  };
+
+  const requestFinish = () => {
+    scanner.pause();
+    layoutOffer.runAfterOffer(confirmOrFinish);
   };
 
   return (
@@ -37,7 +41,7 @@ export const FinishButton = ({ snapshot, ...buttonProps }) => {
         variant="secondary"
         icon={isNarrowScreen || buttonProps.isCompact ? null : 'flag-checkered'}
         label={t('actions.finish')}
-        isLoading={finishing.isRunning}
+        isLoading={finishing.isRunning || layoutOffer.isWaiting}
         onPress={requestFinish}
         {...buttonProps}
       />

@@ -11,6 +11,7 @@ import { ReaderChip } from '../../widgets/reader';
 import { CategoryCounters } from './CategoryCounters';
 import { CheckTable } from './CheckTable';
 import { FinishButton } from './FinishButton';
+import { LayoutOfferBanner, LayoutOfferSheet, useLayoutOffer } from './layout';
 import { LocationActions } from './locations/LocationActions';
 import { LocationPanel } from './locations/LocationPanel';
 import { LocationTable } from './locations/LocationTable';
@@ -30,6 +31,7 @@ export const ScanView = memo(({ snapshot }) => {
   const { session, readRate } = snapshot;
   const { id: sessionId, counts, filter, isByLocation } = session;
   const listName = useListName(session);
+  const layoutOffer = useLayoutOffer(session);
   useReaderControl();
 
   const openLiveTags = useCallback(
@@ -37,7 +39,9 @@ export const ScanView = memo(({ snapshot }) => {
     [navigation, sessionId]
   );
 
-  const renderFinishButton = buttonProps => <FinishButton snapshot={snapshot} {...buttonProps} />;
+  const renderFinishButton = buttonProps => (
+    <FinishButton layoutOffer={layoutOffer} snapshot={snapshot} {...buttonProps} />
+  );
   // Next has the footer until the last location.
   const headerAction =
     isByLocation && findNextStep(snapshot)
@@ -55,6 +59,7 @@ export const ScanView = memo(({ snapshot }) => {
   const tableHeader = (
     <>
       <ScanBanners session={session} />
+      <LayoutOfferBanner layoutOffer={layoutOffer} />
       <AuditLabel filter={filter} />
       {isByLocation ? (
         <LocationPanel snapshot={snapshot} />
@@ -81,6 +86,7 @@ export const ScanView = memo(({ snapshot }) => {
     >
       <ScanFaults />
       <Table header={tableHeader} snapshot={snapshot} />
+      <LayoutOfferSheet session={session} layoutOffer={layoutOffer} />
     </Page>
   );
 }, shouldSkipRender);

@@ -1,0 +1,3 @@
+export { LayoutOfferBanner } from './LayoutOfferBanner';
+export { LayoutOfferSheet } from './LayoutOfferSheet';
+export { useLayoutOffer } from './useLayoutOffer';
