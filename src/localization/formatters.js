@@ -65,16 +65,17 @@ export const createFormatters = ({ i18n, language, clock }) => {
     /** "$58,701.70" or "45.01 g" */
     formatAmount: (amount, unit) => localizeDigits(formatAmount(amount, unit), language),
 
-    /** "Read today 9:20 to 16:20", or "No reads" for `null`. */
-    formatReadPeriod: period => {
+    /** "Read today 9:20 to 16:20", or "No reads" for `null`. The short form has no verb. */
+    formatReadPeriod: (period, { isShort = false } = {}) => {
       if (!period) return t('readPeriod.none');
       const { firstReadAt, lastReadAt } = period;
-      const start = formatDateTime(firstReadAt, { isInline: true });
-      if (isSameMinute(firstReadAt, lastReadAt)) return t('readPeriod.instant', { start });
+      const start = formatDateTime(firstReadAt, { isInline: !isShort });
+      if (isSameMinute(firstReadAt, lastReadAt))
+        return isShort ? start : t('readPeriod.instant', { start });
       const end = isSameDay(firstReadAt, lastReadAt)
         ? formatTime(lastReadAt)
         : formatDateTime(lastReadAt, { isInline: true });
-      return t('readPeriod.range', { start, end });
+      return t(isShort ? 'readPeriod.shortRange' : 'readPeriod.range', { start, end });
     },
 
     /** Looks for `errors.<code>` in every namespace, and interpolates `error.details`. */
