@@ -91,6 +91,12 @@ describe('the tables', () => {
     ]);
   });
 
+  it("give the file's own tag number beside the EPC", async () => {
+    expect(await readRecords([buildMissing({ sourceTag: '0410237' })], 'Missing')).toMatchObject([
+      { EPC: buildEpc(0), 'In your file': '0410237' },
+    ]);
+  });
+
   it('give both locations of a misplaced item', async () => {
     const results = [
       buildResult({ location: 'Tray 1', foundLocation: 'Tray 4', isMisplaced: true }),

@@ -26,7 +26,13 @@ const makeAllOptional = columns => columns.map(column => makeOptional(column));
 export const buildBarcodeColumn = t =>
   createColumnBuilders(t).buildTextColumn('gtin', 18, ({ gtin }) => gtin && formatGtin(gtin));
 
-const buildEpcColumn = t => createColumnBuilders(t).buildTextColumn('epc', 32);
+const listTagColumns = (t, sourceTagKey = 'sourceTag') => {
+  const { buildTextColumn } = createColumnBuilders(t);
+  return [
+    buildTextColumn('epc', 32),
+    makeOptional(buildTextColumn(sourceTagKey, 32, row => row.sourceTag)),
+  ];
+};
 
 const listTextColumns = (fields, t) =>
   fields.map(({ name, columnWidth, isRequired }) => {
@@ -92,7 +98,7 @@ export const listCategoryColumns = (category, report) => {
   if (category === CATEGORY.UNKNOWN) {
     return [
       ...makeAllOptional(barcodeColumns),
-      buildEpcColumn(t),
+      ...listTagColumns(t, 'tagText'),
       ...listReadColumns(t),
       ...listNoteColumns(false, t),
     ];
@@ -107,7 +113,7 @@ export const listCategoryColumns = (category, report) => {
     ...barcodeColumns,
     ...(hasProductRows
       ? [quantityColumn]
-      : [buildEpcColumn(t), makeOptional(quantityColumn, hasOtherQuantity)]),
+      : [...listTagColumns(t), makeOptional(quantityColumn, hasOtherQuantity)]),
     ...listAmountColumns(report),
     ...(isMissing
       ? listNoteColumns(hasProductRows, t)
@@ -125,7 +131,7 @@ export const listMisplacedColumns = report => {
     ),
     buildTextColumn('ownLocation', 20, row => formatFilterValue(row.location, t)),
     buildFoundLocationColumn(t),
-    buildEpcColumn(t),
+    ...listTagColumns(t),
     makeOptional(buildNumberColumn('qty'), hasOtherQuantity),
     ...listAmountColumns(report),
   ];
