@@ -5,8 +5,8 @@ import { writeChunks } from './chunks';
 import { computeEditTime } from './edits';
 import { COLLECTION } from './format';
 import { enqueueChange, listRecordEntries, OPERATION } from './outbox';
+import { RowCache } from './RowCache';
 import { TAG_NOTE_CODEC } from './rowCodecs';
-import { createRowReader } from './rowReader';
 import { getSyncState } from './syncState';
 
 /**
@@ -40,11 +40,11 @@ const enqueueChunks = (transaction, listId, chunkIds, changedAt) => {
  */
 export class TagNoteTable {
   #store;
-  #readRows;
+  #rowCache;
 
   constructor(store) {
     this.#store = store;
-    this.#readRows = createRowReader(store, TAG_NOTE_CODEC);
+    this.#rowCache = new RowCache(store, TAG_NOTE_CODEC);
   }
 
   async readNotes(listId) {
@@ -152,13 +152,13 @@ export class TagNoteTable {
   // A damaged chunk leaves the table when it is read, and the next sync fetches its notes again.
   #readTable(listId) {
     const document = this.#store.get(COLLECTION.TAG_NOTES, listId) ?? { chunkIds: [] };
-    return catchDamage(this.#readRows(document), () => this.#readTable(listId));
+    return catchDamage(this.#rowCache.readRows(document), () => this.#readTable(listId));
   }
 
   async #readPendingEpcs(listId) {
     const entries = listRecordEntries(this.#store, listId, OPERATION.SAVE_NOTES);
     const chunkIds = entries.flatMap(entry => entry.chunkIds);
-    const { rows } = await createRowReader(this.#store, TAG_NOTE_CODEC)({ chunkIds });
+    const { rows } = await new RowCache(this.#store, TAG_NOTE_CODEC).readRows({ chunkIds });
     return new Set(rows.map(({ epc }) => epc));
   }
 

@@ -19,6 +19,8 @@ import { createReminderOperations } from './reminders';
 import { createRemoteChangeOperations } from './remoteChanges';
 import { createResultOperations, enqueueAllResults } from './results';
 import { scanStoredResults } from './resultScan';
+import { RowCache } from './RowCache';
+import { RESULT_CODEC } from './rowCodecs';
 import { createSessionOperations } from './scanSessions';
 import { createListOperations } from './stockLists';
 import { getSyncState } from './syncState';
@@ -69,13 +71,14 @@ export const openDatabase = async ({ storage, accountId }) => {
   await migrateStore(store);
   store.repairChunk = repairChunk;
   const tagNotes = new TagNoteTable(store);
-  const resultOperations = createResultOperations(store, tagNotes);
+  const resultCache = new RowCache(store, RESULT_CODEC);
+  const resultOperations = createResultOperations(store, tagNotes, resultCache);
   const listOperations = createListOperations(store);
   const layoutOperations = createLayoutOperations(store, tagNotes, listOperations.readItems);
 
   return {
     ...listOperations,
-    ...createSessionOperations(store, tagNotes),
+    ...createSessionOperations(store, tagNotes, resultCache),
     ...resultOperations,
     ...createListStateOperations(store),
     ...createReminderOperations(store),

@@ -10,7 +10,6 @@ import { COLLECTION } from './format';
 import { LOSS_KIND } from './losses';
 import { enqueueChange, listRecordEntries, OPERATION, removeRecordEntries } from './outbox';
 import { RESULT_CODEC } from './rowCodecs';
-import { createRowReader } from './rowReader';
 import { NOT_FOUND_CODE, requireDocument } from './Transaction';
 
 const recordType = RECORD_TYPE.SCAN_SESSION;
@@ -63,7 +62,7 @@ export const restoreSession = (transaction, session, remoteSession) => {
 };
 
 /** Writes the chunks in which `changedRows` replace the rows with their EPCs, or follow the last. */
-const replaceRows = async (writer, rowsByChunkId, changedRows) => {
+const replaceRows = async (writeRows, rowsByChunkId, changedRows) => {
   const unusedRowsByEpc = new Map(changedRows.map(row => [row.epc, row]));
   const rowsByIndex = new Map();
   const chunkIds = [];
@@ -73,31 +72,29 @@ const replaceRows = async (writer, rowsByChunkId, changedRows) => {
     if (unusedRowsByEpc.delete(row.epc)) rowsByIndex.set(results.length, changedRow);
     results.push(changedRow ?? row);
   };
-  const writeRows = startIndex => writeChunks(writer, results.slice(startIndex), RESULT_CODEC);
 
   for (const [chunkId, rows] of rowsByChunkId) {
     const startIndex = results.length;
     const changedRowCount = rowsByIndex.size;
     rows.forEach(addResult);
-    chunkIds.push(
-      ...(rowsByIndex.size > changedRowCount ? await writeRows(startIndex) : [chunkId])
-    );
+    const isChanged = rowsByIndex.size > changedRowCount;
+    chunkIds.push(...(isChanged ? await writeRows(results.slice(startIndex)) : [chunkId]));
   }
   const storedRowCount = results.length;
   unusedRowsByEpc.forEach(addResult);
-  chunkIds.push(...(await writeRows(storedRowCount)));
+  chunkIds.push(...(await writeRows(results.slice(storedRowCount))));
   return { results, chunkIds, rowsByIndex };
 };
 
-export const createResultOperations = (store, tagNotes) => {
-  const readRows = createRowReader(store, RESULT_CODEC);
-
+export const createResultOperations = (store, tagNotes, rowCache) => {
   const hasResults = sessionId => hasAllResults(store, sessionId);
 
   /** Resolves to `null` unless every result row is on this device. Damaged synced rows are not. */
   const readResults = async (sessionId, options) => {
     if (!hasResults(sessionId)) return null;
-    const reading = readRows(getResultDocument(store, sessionId), options).then(({ rows }) => rows);
+    const reading = rowCache
+      .readRows(getResultDocument(store, sessionId), options)
+      .then(({ rows }) => rows);
     return catchDamage(reading, error => (hasResults(sessionId) ? Promise.reject(error) : null));
   };
 
@@ -116,9 +113,11 @@ export const createResultOperations = (store, tagNotes) => {
       if (!hasResults(sessionId)) {
         throw new AppError(NOT_FOUND_CODE, `Session ${sessionId} has no results`);
       }
-      const { document, rowsByChunkId } = await readRows(getResultDocument(store, sessionId));
+      const { document, rowsByChunkId } = await rowCache.readRows(
+        getResultDocument(store, sessionId)
+      );
       const { results, chunkIds, rowsByIndex } = await replaceRows(
-        writer,
+        rows => rowCache.writeRows(writer, rows),
         rowsByChunkId,
         changedResults
       );

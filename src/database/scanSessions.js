@@ -5,11 +5,9 @@ import { RECORD_TYPE, SESSION_STATUS } from '../domain/records';
 import { isFinished } from '../domain/sessions';
 import { summarizeResults } from '../queries/resultSummary';
 import { appendEvents } from './activityEvents';
-import { writeChunks } from './chunks';
 import { deleteRecord, releaseSnapshot } from './deletion';
 import { COLLECTION } from './format';
 import { enqueueAllResults, READ_ONLY_CODE } from './results';
-import { RESULT_CODEC } from './rowCodecs';
 import { requireDocument } from './Transaction';
 
 const recordType = RECORD_TYPE.SCAN_SESSION;
@@ -22,7 +20,7 @@ export const putLocalSession = (transaction, session) => {
   return transaction.put(recordType, { ...session, deviceClock: null, isStartedOnDevice: true });
 };
 
-export const createSessionOperations = (store, tagNotes) => ({
+export const createSessionOperations = (store, tagNotes, resultCache) => ({
   saveOpenSession: session =>
     store.runTransaction(transaction => {
       requireDocument(transaction, COLLECTION.ITEMS, session.snapshotId);
@@ -32,7 +30,7 @@ export const createSessionOperations = (store, tagNotes) => ({
   finishScanSession: (session, results, options) =>
     store.runBulkWrite(async writer => {
       const { id, listId, snapshotId } = session;
-      const chunkIds = await writeChunks(writer, results, RESULT_CODEC, options);
+      const chunkIds = await resultCache.writeRows(writer, results, options);
       const putNotes = await tagNotes.prepareExpiry(writer, listId, results);
       const counts = countCategories(results);
       const rowCount = results.length;

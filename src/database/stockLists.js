@@ -10,8 +10,8 @@ import { deleteRecord, releaseSnapshot } from './deletion';
 import { computeEditTimes, enqueueEdit, getEditTime, restoreEdits } from './edits';
 import { COLLECTION } from './format';
 import { hasOutboxEntry, OPERATION } from './outbox';
+import { RowCache } from './RowCache';
 import { ITEM_CODEC } from './rowCodecs';
-import { createRowReader } from './rowReader';
 import { requireDocument } from './Transaction';
 
 const recordType = RECORD_TYPE.STOCK_LIST;
@@ -99,13 +99,13 @@ export const restoreList = (transaction, storedList, remoteList) => {
 };
 
 export const createListOperations = store => {
-  const readRows = createRowReader(store, ITEM_CODEC);
+  const rowCache = new RowCache(store, ITEM_CODEC);
   let downloadItems = null;
 
   const readStoredItems = async (snapshotId, options) => {
     const document = requireDocument(store, COLLECTION.ITEMS, snapshotId);
     if (document.isIncomplete) throw createDamageError(`Snapshot ${snapshotId} is incomplete`);
-    return (await readRows(document, options)).rows;
+    return (await rowCache.readRows(document, options)).rows;
   };
 
   const saveListVersion = (getPreviousList, fields, items, options) =>
