@@ -1,3 +1,5 @@
+import { Mutex } from 'async-mutex';
+
 import { AppError } from '../domain/AppError';
 import { catchDamage } from './accountStorage';
 import { appendEvents } from './activityEvents';
@@ -8,6 +10,7 @@ import { putLocalSession } from './scanSessions';
 import { requireDocument } from './Transaction';
 
 const SEGMENT_ROW_COUNT = 1000;
+const CARRIED_READS_PER_WRITE = 2 * SEGMENT_ROW_COUNT;
 const MAX_SPARSE_SEGMENT_COUNT = 8;
 
 // The other fields of an open session change only together with its reads.
@@ -41,6 +44,8 @@ export class Journal {
   #segmentsByEpc = new Map();
   #pendingReadsByEpc = new Map();
   #pendingDrafts = [];
+  #carriedBatches = [];
+  #flushMutex = new Mutex();
 
   constructor(store) {
     this.#store = store;
@@ -75,6 +80,14 @@ export class Journal {
     this.#pendingReadsByEpc.set(tagRead.epc, tagRead);
   }
 
+  /**
+   * Buffers the reads that a draft starts with. A flush stores them in several writes, and only
+   * then the session's next status: a draft is never resumed, so a kill leaves no partial session.
+   */
+  addCarriedReads(tagReads) {
+    this.#carriedBatches = splitArray(tagReads, CARRIED_READS_PER_WRITE);
+  }
+
   /** Buffers the activity event of a buffered read, so that one write stores both. */
   addActivityDraft(draft) {
     this.#pendingDrafts.push(draft);
@@ -86,10 +99,13 @@ export class Journal {
 
   /** Stores the buffered reads and `session` in one write, unless neither has changed. */
   flush(session) {
-    return this.#store.runTransaction(transaction => {
-      const storedSession = requireDocument(transaction, COLLECTION.SCAN_SESSION, session.id);
-      if (this.#pendingReadsByEpc.size === 0 && isSameState(storedSession, session)) return;
-      this.putReads(transaction, session, []);
+    return this.#flushMutex.runExclusive(async () => {
+      while (this.#carriedBatches.length > 0) await this.#writeCarriedBatch(session.id);
+      await this.#store.runTransaction(transaction => {
+        const storedSession = requireDocument(transaction, COLLECTION.SCAN_SESSION, session.id);
+        if (this.#pendingReadsByEpc.size === 0 && isSameState(storedSession, session)) return;
+        this.putReads(transaction, session, []);
+      });
     });
   }
 
@@ -101,19 +117,31 @@ export class Journal {
     const readsByEpc = new Map(compacted.flatMap(({ liveReads }) => [...liveReads]));
     this.#pendingReadsByEpc.forEach((tagRead, epc) => readsByEpc.set(epc, tagRead));
     tagReads.forEach(tagRead => readsByEpc.set(tagRead.epc, tagRead));
-    const batches = splitArray([...readsByEpc.values()], SEGMENT_ROW_COUNT);
+
+    putLocalSession(transaction, session);
+    this.#putSegments(transaction, session.id, kept, [...readsByEpc.values()]);
+    const drafts = this.listPendingDrafts();
+    appendEvents(transaction, session, drafts);
+    transaction.afterCommit(() => this.#pendingDrafts.splice(0, drafts.length));
+  }
+
+  #writeCarriedBatch(sessionId) {
+    return this.#store.runTransaction(transaction => {
+      requireDocument(transaction, COLLECTION.SCAN_SESSION, sessionId);
+      this.#putSegments(transaction, sessionId, this.#segments, this.#carriedBatches[0]);
+      transaction.afterCommit(() => this.#carriedBatches.shift());
+    });
+  }
+
+  #putSegments(transaction, sessionId, keptSegments, tagReads) {
+    const batches = splitArray(tagReads, SEGMENT_ROW_COUNT);
     const newChunkIds = batches.map(batch =>
       transaction.addChunk(JSON.stringify(TAG_READ_CODEC.encode(batch)))
     );
-
-    putLocalSession(transaction, session);
-    const chunkIds = [...kept.map(({ chunkId }) => chunkId), ...newChunkIds];
-    transaction.put(COLLECTION.JOURNAL, { id: session.id, chunkIds });
-    const drafts = this.listPendingDrafts();
-    appendEvents(transaction, session, drafts);
+    const chunkIds = [...keptSegments.map(({ chunkId }) => chunkId), ...newChunkIds];
+    transaction.put(COLLECTION.JOURNAL, { id: sessionId, chunkIds });
     transaction.afterCommit(() => {
-      this.#pendingDrafts.splice(0, drafts.length);
-      this.#segments = kept;
+      this.#segments = keptSegments;
       batches.forEach((batch, index) => this.#addSegment(newChunkIds[index], batch));
     });
   }

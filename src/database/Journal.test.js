@@ -49,6 +49,37 @@ it('does not recreate a deleted session', async () => {
   });
 });
 
+describe('carried reads', () => {
+  const carriedReads = Array.from({ length: 5000 }, (_, index) => buildTagRead(index));
+
+  beforeEach(() => journal.addCarriedReads(carriedReads));
+
+  it('give way to a later read of their tag', async () => {
+    const laterRead = { ...carriedReads.at(-1), readCount: 99 };
+
+    await appendReads(journal, [laterRead], session);
+
+    expect(await readAfterRestart()).toEqual([...carriedReads.slice(0, -1), laterRead]);
+  });
+
+  it('are all stored before the next status', async () => {
+    storage.failWrites({ after: 2, count: 1 });
+
+    await expect(journal.flush({ ...session, status: 'scanning' })).rejects.toThrow();
+
+    expect(database.getRecord('scanSession', session.id).status).toBe(session.status);
+  });
+
+  it('are stored by the flush after a failed one', async () => {
+    storage.failWrites({ after: 1, count: 1 });
+    await expect(journal.flush(session)).rejects.toThrow();
+
+    await journal.flush(session);
+
+    expect(await readAfterRestart()).toEqual(carriedReads);
+  });
+});
+
 it('merges the segments of many small appends', async () => {
   for (let index = 0; index < 200; index += 1)
     await appendReads(journal, [buildTagRead(index)], session);

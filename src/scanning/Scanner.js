@@ -7,7 +7,7 @@ import { CATEGORY, countReadTags } from '../domain/classification';
 import { RECORD_TYPE, SESSION_STATUS } from '../domain/records';
 import { isFinished } from '../domain/sessions';
 import { addInventoryRead, createManualRead } from '../domain/tagReads';
-import { createEvent, StepRunner } from '../tasks';
+import { createEvent, StepRunner, throwIfCancelled } from '../tasks';
 import { buildResults, listCategoryRows } from './buildResults';
 import { Inventory } from './Inventory';
 import { listLocationRows } from './listLocationRows';
@@ -77,17 +77,19 @@ export class Scanner {
         throw new AppError('scan_session_conflict', `Session ${sessionId} is open`, { details });
       }
 
-      const steps = new StepRunner(2, options);
-      const draft = await steps.runNext(step => buildDraft(this.#services, request, step));
+      const draft = await buildDraft(this.#services, request, options);
       // The replaced session is deleted only now that its successor is known to be valid.
       await this.#deleteSession();
       try {
-        const tags = await steps.runNext(step => saveDraft(this.#services.database, draft, step));
+        const tags = await saveDraft(this.#services.database, draft);
+        throwIfCancelled(options?.signal);
         this.#setSession(draft.session, tags);
-        return draft.session.id;
       } finally {
         await this.#deleteUnusedDrafts();
       }
+      // The screen opens while the carried reads are being stored.
+      this.flush();
+      return draft.session.id;
     });
   }
 

@@ -5,13 +5,11 @@ import { getSharedFilter } from '../domain/filter';
 import { canCountByLocation } from '../domain/locationProgress';
 import { RECORD_TYPE, SESSION_STATUS } from '../domain/records';
 import { isScanning } from '../domain/sessions';
-import { createYieldFunction, forEachInBatches, StepRunner } from '../tasks';
+import { forEachInBatches, StepRunner } from '../tasks';
 import { carrySourcesOver, getSourceSessions } from './carrySourcesOver';
 import { getLiveSession } from './snapshot';
 import { mergeCountedLocations } from './sourcePeaks';
 import { TagIndex } from './TagIndex';
-
-const CARRIED_READS_PER_WRITE = 2000;
 
 const restoreReads = (tagIndex, tagReads, options) =>
   forEachInBatches(tagReads, read => tagIndex.restoreRead(read), options);
@@ -81,20 +79,11 @@ export const buildDraft = async ({ clock, database, resultRepository }, request,
   return { session: getLiveSession(session, tagIndex), tagIndex, carriedReads };
 };
 
-/** Stores the result of `buildDraft`. A draft is never resumed, so this need not be atomic. */
-export const saveDraft = async (database, { session, tagIndex, carriedReads }, options) => {
+/** Stores the session of `buildDraft`. The first flush of the journal stores its carried reads. */
+export const saveDraft = async (database, { session, tagIndex, carriedReads }) => {
   await database.saveOpenSession(session);
   const journal = await database.openJournal(session.id);
-
-  const yieldIfDue = createYieldFunction(options);
-  for (let index = 0; index < carriedReads.length; index += CARRIED_READS_PER_WRITE) {
-    await yieldIfDue(index / carriedReads.length);
-    carriedReads
-      .slice(index, index + CARRIED_READS_PER_WRITE)
-      .forEach(read => journal.addRead(read));
-    await journal.flush(session);
-  }
-  await yieldIfDue(1);
+  journal.addCarriedReads(carriedReads);
   return { tagIndex, journal };
 };
 
