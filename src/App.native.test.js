@@ -30,6 +30,7 @@ const BODIES_BY_RESOURCE = {
     stockLists: [],
     scanSessions: [],
     reminders: [],
+    activityEvents: [],
     tagNotes: [],
     deletions: [],
     cursor: 0,

@@ -164,6 +164,7 @@ test.describe('with nothing synced', () => {
         [{ items: ITEMS, notes: { [buildEpc(1)]: NOTE } }],
         [{ results: RESULTS }],
         [{ listId: list.id }],
+        [],
       ]);
     });
   });

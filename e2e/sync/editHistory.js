@@ -6,6 +6,7 @@ import { expect } from './fixtures';
  * @property {string} id The record's ID. For a note, that of its list.
  * @property {number} phoneIndex
  * @property {any} [value] For a reminder, the fields that changed.
+ * @property {object[]} [activityDrafts] What it logged.
  */
 
 const REMINDER_FIELD_NAMES = ['listId', 'time', 'enabled', 'scheduledAt'];
@@ -31,7 +32,11 @@ const findFieldEdits = (history, id, name) =>
     .filter(({ value }) => name in value)
     .map(edit => ({ ...edit, value: edit.value[name] }));
 
-export const expectNothingLost = (history, { lists, sessions, reminders }) => {
+export const expectNothingLost = (history, { lists, sessions, reminders, events }) => {
+  const listItemNames = entries => entries.map(({ items }) => items[0].name).sort();
+  const drafts = history.flatMap(edit => edit.activityDrafts ?? []);
+  expect(listItemNames(events)).toEqual(listItemNames(drafts));
+
   expect(Object.keys(lists).sort()).toEqual(listSurvivingIds(history, 'snapshot'));
   for (const { id, name, items } of Object.values(lists)) {
     expect(listPossibleValues(findEdits(history, 'snapshot', id))).toContainEqual(items);

@@ -2,6 +2,11 @@ import { millisecondsInMinute, minutesInDay } from 'date-fns/constants';
 import { lightFormat } from 'date-fns/lightFormat';
 
 import {
+  buildActivityDraft,
+  buildActivityItem,
+  readEvents,
+} from '../../dev/testing/activityEvents';
+import {
   buildEpc,
   buildItems,
   buildReminder,
@@ -23,11 +28,18 @@ const UNREAD = { category: CATEGORY.MISSING, readCount: 0, lastRssi: null, lastR
 const buildVersionItems = ({ choose, time }) =>
   buildItems(choose([1, 2, 3]), () => ({ name: `လက်စွပ် ${time}` }));
 
+/** Returns write options that log an event, which the history recognizes by its item's name. */
+const buildLogOptions = ({ time, phoneIndex }) => {
+  const items = [buildActivityItem({ name: `${phoneIndex}/${time}` })];
+  return { activityDrafts: [buildActivityDraft({ deviceTime: time, items })] };
+};
+
 export const importList = async step => {
   const items = buildVersionItems(step);
   const fields = buildStockList({ lastRefreshedAt: step.time });
-  const { id } = await step.phone.database.createStockList(fields, items);
-  return { kind: 'snapshot', id, value: items };
+  const options = buildLogOptions(step);
+  const { id } = await step.phone.database.createStockList(fields, items, options);
+  return { kind: 'snapshot', id, value: items, ...options };
 };
 
 const refreshList = async (step, { id }) => {
@@ -52,11 +64,13 @@ const changeNote = async ({ phone, choose, time }, { id }) => {
   return { kind: 'note', id, value: entry };
 };
 
-const finishSession = async ({ phone, choose, time }, { id: listId }) => {
+const finishSession = async (step, { id: listId }) => {
+  const { phone, choose, time } = step;
   const results = EPCS.map(epc => buildResult({ epc, ...choose([UNREAD, { lastReadAt: time }]) }));
   const session = buildScanSession({ listId, finishedAt: choose([time, 0]) });
-  await phone.database.finishScanSession(session, results);
-  return { kind: 'results', id: session.id, value: { listId, results } };
+  const options = buildLogOptions(step);
+  await phone.database.finishScanSession(session, results, options);
+  return { kind: 'results', id: session.id, value: { listId, results }, ...options };
 };
 
 const markItemFound = async ({ phone, choose, time }, { id, listId, isStartedOnDevice }) => {
@@ -82,9 +96,14 @@ const saveReminder = async ({ phone, choose, time }, { id: listId }) => {
 
 const createDeletion =
   methodName =>
-  async ({ phone }, { id }) => {
-    await phone.database[methodName](id);
-    return { kind: 'deletion', id };
+  async (step, { id }) => {
+    const options = buildLogOptions(step);
+    await step.phone.database[methodName](id, options);
+    // A reminder logs nothing, and neither does a record that the other phone has just deleted.
+    const isLogged = (await readEvents(step.phone.database)).some(
+      ({ items }) => items[0].name === options.activityDrafts[0].items[0].name
+    );
+    return { kind: 'deletion', id, ...(isLogged && options) };
   };
 
 const applyToRandomRecord = (stateKey, editRecord) => async step => {

@@ -1,8 +1,10 @@
+import { readEvents } from '../../dev/testing/activityEvents';
+
 /** Returns everything that `phone` shows of its account and that other phones must show too. */
 export const readAccountData = async phone => {
   const { database, resultRepository } = phone.services;
   const { stockLists, scanSessions, reminders } = phone.state;
-  const data = { lists: {}, sessions: {}, reminders };
+  const data = { lists: {}, sessions: {}, reminders, events: await readEvents(database) };
 
   for (const list of Object.values(stockLists)) {
     const items = await database.readItems(list.snapshotId);

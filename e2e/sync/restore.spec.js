@@ -143,7 +143,12 @@ test("a phone repeats another phone's deletions", async ({ launchPhone, server }
   await server.devApi.post('/restore');
   await syncUntilSettled([otherPhone]);
 
-  expect(await readServerData(launchPhone)).toEqual({ lists: {}, sessions: {}, reminders: {} });
+  expect(await readServerData(launchPhone)).toEqual({
+    lists: {},
+    sessions: {},
+    reminders: {},
+    events: [],
+  });
 });
 
 test('a phone uploads nothing that the backup has', async ({ server }) => {
@@ -171,6 +176,7 @@ test('results that only this phone holds stay beyond its row budget', async ({ s
   await remoteChanges.completePage({
     scanSessions: [newerSession],
     reminders: [],
+    activityEvents: [],
     deletions: [],
     cursor,
   });

@@ -31,7 +31,7 @@ const RESTORERS = [
 const restoreRecords = (transaction, pages, deletedIds) => {
   for (const { recordType, pageField, restoreRecord } of RESTORERS) {
     const remoteRecords = new Map(
-      pages.flatMap(page => page[pageField] ?? []).map(record => [record.id, record])
+      pages.flatMap(page => page[pageField]).map(record => [record.id, record])
     );
     for (const record of transaction.getAll(recordType)) {
       if (!deletedIds.has(record.id))

@@ -12,7 +12,15 @@ import { OPERATION } from './outbox';
 
 const reconcile = (database, records) =>
   database.remoteChanges.reconcile([
-    { stockLists: [], scanSessions: [], reminders: [], tagNotes: [], deletions: [], ...records },
+    {
+      stockLists: [],
+      scanSessions: [],
+      reminders: [],
+      activityEvents: [],
+      tagNotes: [],
+      deletions: [],
+      ...records,
+    },
   ]);
 
 it('sends a lost list before a change that was waiting for it', async () => {

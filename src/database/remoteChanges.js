@@ -60,7 +60,7 @@ export const createRemoteChangeOperations = store => {
     applyList: list => runTransaction(transaction => putRemoteList(transaction, list)),
 
     /** Stores what remains of a page after its lists and notes, together with its cursor. */
-    completePage: ({ scanSessions, reminders, activityEvents = [], deletions, cursor }) =>
+    completePage: ({ scanSessions, reminders, activityEvents, deletions, cursor }) =>
       runTransaction(transaction => {
         scanSessions.forEach(session => putRemoteSession(transaction, session));
         reminders.forEach(reminder => putRemoteReminder(transaction, reminder));

@@ -24,6 +24,7 @@ const completePage = changes =>
   database.remoteChanges.completePage({
     scanSessions: [],
     reminders: [],
+    activityEvents: [],
     deletions: [],
     cursor: 1,
     ...changes,

@@ -104,6 +104,7 @@ describe('updating results', () => {
     await database.remoteChanges.completePage({
       scanSessions: [remoteSession],
       reminders: [],
+      activityEvents: [],
       deletions: [],
       cursor: 1,
     });

@@ -50,6 +50,7 @@ const pullClocks = async (sessionId, offsetMs, clockOffsetMs = 0) => {
   return fixture.database.remoteChanges.completePage({
     scanSessions: [{ ...session, deviceClock: { offsetMs, latestTime: TEST_TIME + DAY_MS } }],
     reminders: [],
+    activityEvents: [],
     deletions: [],
     cursor: 1,
   });

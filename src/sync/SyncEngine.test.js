@@ -10,6 +10,7 @@ const EMPTY_PAGE = {
   stockLists: [],
   scanSessions: [],
   reminders: [],
+  activityEvents: [],
   tagNotes: [],
   deletions: [],
   cursor: 0,

@@ -4,10 +4,12 @@ import { StyleSheet } from 'react-native';
 
 import { isWholeFile } from '../../domain/filter';
 import { findNextStep } from '../../domain/locationProgress';
+import { SESSION_STATUS } from '../../domain/records';
 import { useFormatters, useListName } from '../../hooks';
 import { ROUTE } from '../../navigation/routes';
 import { AuditLabel, Page, PageHeader } from '../../widgets';
 import { ReaderChip } from '../../widgets/reader';
+import { CountedByChip } from '../../widgets/scanning';
 import { CategoryCounters } from './CategoryCounters';
 import { CheckTable } from './CheckTable';
 import { FinishButton } from './FinishButton';
@@ -68,6 +70,7 @@ export const ScanView = memo(({ snapshot }) => {
       )}
       <CategoryCounters counts={counts} onSelect={openLiveTags} />
       <ScanToolbar sessionId={sessionId} />
+      {session.status === SESSION_STATUS.DRAFT ? <CountedByChip /> : null}
     </>
   );
 
