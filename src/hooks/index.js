@@ -11,6 +11,7 @@ export { useFormatters } from './useFormatters';
 export { useHasScanAccess } from './useHasScanAccess';
 export { useIsAppActive } from './useIsAppActive';
 export { useIsNarrowScreen } from './useIsNarrowScreen';
+export { useIsShortScreen } from './useIsShortScreen';
 export { useListName } from './useListName';
 export { ImportDraftProvider, useImportDraft, useInitialImportDraft } from './useImportDraft';
 export { useReconnection } from './useReconnection';

@@ -42,6 +42,7 @@ export const ItemFields = ({ item, productRows, amountUnits }) => {
       item[name] && formatAmount(item[name], amountUnits[name]),
     ]),
     ['qty', getQuantityText()],
+    ['sourceTag', item.sourceTag],
     ['stockCode', item.name && item.stockCode.length > MAX_TITLE_LENGTH && item.stockCode],
   ].filter(([, text]) => text);
 
@@ -58,7 +59,7 @@ export const ItemFields = ({ item, productRows, amountUnits }) => {
           {rowFields.map(([name, text]) => (
             <View key={name} accessible testID={`item-${name}`} style={styles.field}>
               <Typography variant="caption" color="textMuted">
-                {t(`import:fields.${name}`)}
+                {name === 'sourceTag' ? t('sourceTag') : t(`import:fields.${name}`)}
               </Typography>
               <Typography selectable variant="bodyStrong">
                 {text}

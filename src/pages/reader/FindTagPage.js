@@ -35,6 +35,7 @@ export const FindTagPage = ({ route, navigation }) => {
   return (
     <Page
       header={<PageHeader title={t('title')} status={<ReaderChip />} />}
+      toolbar={hasAccess ? <FindControls power={power} /> : null}
       primaryAction={
         <Button label={t('common:actions.done')} onPress={() => navigation.goBack()} />
       }
@@ -48,7 +49,6 @@ export const FindTagPage = ({ route, navigation }) => {
         ) : null}
       </TargetCard>
       <SignalPanel {...panelProps} context="noCheck" />
-      {hasAccess ? <FindControls power={power} /> : null}
       <ReconnectSheet />
     </Page>
   );

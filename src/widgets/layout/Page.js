@@ -10,12 +10,14 @@ import { PAGE_MARGIN, createStylesHook } from '../../theme';
  *
  * @param {object} props
  * @param {React.ReactNode} [props.header] A `PageHeader`.
+ * @param {React.ReactNode} [props.toolbar] Controls that are fixed above the `primaryAction`.
  * @param {React.ReactNode} [props.primaryAction] The button that is fixed at the bottom.
  * @param {React.ReactNode} [props.secondaryAction] A narrower button beside it.
  * @param {boolean} [props.isScrollable] Pass `false` when a child scrolls by itself.
  */
 export const Page = ({
   header,
+  toolbar,
   primaryAction,
   secondaryAction,
   isScrollable = true,
@@ -44,7 +46,7 @@ export const Page = ({
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[
             styles.content,
-            { paddingBottom: PAGE_MARGIN + contentInset },
+            { paddingBottom: toolbar ? 0 : PAGE_MARGIN + contentInset },
             contentStyle,
           ]}
         >
@@ -62,6 +64,7 @@ export const Page = ({
           {children}
         </View>
       )}
+      {toolbar}
       {primaryAction ? (
         <View style={[styles.footer, { paddingBottom: 12 + bottomInset }]}>
           <View style={styles.primaryAction}>{primaryAction}</View>

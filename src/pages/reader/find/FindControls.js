@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useIsNarrowScreen } from '../../../hooks';
+import { PAGE_MARGIN } from '../../../theme';
 import { FeedbackSwitch, ReaderPowerChip } from '../../../widgets/reader';
 
 export const FindControls = ({ power }) => {
@@ -35,6 +36,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'center',
     columnGap: 8,
-    marginVertical: -6,
+    paddingHorizontal: PAGE_MARGIN,
+    paddingVertical: 4,
   },
 });

@@ -91,7 +91,11 @@ export const ItemFinder = ({
   };
 
   return (
-    <Page header={header} {...(isFound ? foundActions : missingActions)}>
+    <Page
+      header={header}
+      toolbar={hasAccess ? <FindControls power={power} /> : null}
+      {...(isFound ? foundActions : missingActions)}
+    >
       <ErrorBanner error={saving.error} />
       <LowBatteryBanner />
       <TargetCard item={item} icon={CATEGORY_ICONS[category]} tone={category}>
@@ -99,7 +103,6 @@ export const ItemFinder = ({
         {isFound ? null : <UserMarks row={item} />}
       </TargetCard>
       <SignalPanel {...panelProps} context={countedEpcs ? 'product' : undefined} />
-      {hasAccess ? <FindControls power={power} /> : null}
       <NoNewTagSheet isOpen={confirmation.isOpen && countedEpcs} onClose={confirmation.close} />
       <ConfirmSheet
         isOpen={confirmation.isOpen && !countedEpcs}

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Line, Svg } from 'react-native-svg';
 
-import { useEasedValue } from '../../../hooks';
+import { useEasedValue, useIsShortScreen } from '../../../hooks';
 import { useTheme } from '../../../theme';
 
 const WIDTH = 300;
@@ -51,8 +51,9 @@ const Ticks = memo(({ litCount, litColor, trackColor }) => (
 export const SignalMeter = ({ percent, color, children }) => {
   const { colors } = useTheme();
   const litCount = Math.round((useEasedValue(percent) * TICK_COUNT) / 100);
+  const isShortScreen = useIsShortScreen();
   return (
-    <View style={styles.frame}>
+    <View style={[styles.frame, isShortScreen && styles.smallFrame]}>
       <View style={styles.meter}>
         <Ticks litCount={litCount} litColor={colors[color]} trackColor={colors.panelTrack} />
         <View style={styles.center}>{children}</View>
@@ -63,6 +64,7 @@ export const SignalMeter = ({ percent, color, children }) => {
 
 const styles = StyleSheet.create({
   frame: { alignSelf: 'center', width: '92%', maxWidth: WIDTH },
+  smallFrame: { maxWidth: WIDTH * 0.56 },
   meter: { width: '100%', aspectRatio: WIDTH / HEIGHT },
   center: {
     position: 'absolute',

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
 import { getSignalPercent } from '../../../domain/signalStrength';
-import { useFormatters } from '../../../hooks';
+import { useFormatters, useIsShortScreen } from '../../../hooks';
 import { createStylesHook, useTheme } from '../../../theme';
 import { Button, Icon, Typography } from '../../../widgets';
 import { SignalMeter } from './SignalMeter';
@@ -19,17 +19,26 @@ const MeterReading = ({ status, rssi }) => {
   const { t, i18n } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
-  if (status in ICONS_BY_STATUS) return <Icon size={72} {...ICONS_BY_STATUS[status]} />;
+  const isShortScreen = useIsShortScreen();
+  if (status in ICONS_BY_STATUS)
+    return <Icon size={isShortScreen ? 44 : 72} {...ICONS_BY_STATUS[status]} />;
   if (rssi === null) {
     return <ActivityIndicator aria-hidden size="large" color={colors.panelAccent} />;
   }
 
+  const myanmarDescenderHeight = isShortScreen ? 8 : 16;
+  const descenderHeight = i18n.language === 'my' ? myanmarDescenderHeight : 0;
   return (
     <>
-      <Typography variant="display" size={56} color="onPanel" maxFontSizeMultiplier={1}>
+      <Typography
+        variant="display"
+        size={isShortScreen ? 34 : 56}
+        color="onPanel"
+        maxFontSizeMultiplier={1}
+      >
         {t('percent', { value: getSignalPercent(rssi) })}
       </Typography>
-      <Typography color="onPanelMuted" style={i18n.language === 'my' && styles.belowDescenders}>
+      <Typography color="onPanelMuted" style={{ paddingTop: descenderHeight }}>
         {t('dbm', { value: rssi })}
       </Typography>
     </>
@@ -47,13 +56,14 @@ export const SignalPanel = ({ status, context, rssi, error, action }) => {
   const { t } = useTranslation('find');
   const styles = useStyles();
   const { formatError } = useFormatters();
+  const isShortScreen = useIsShortScreen();
   const signalPercent = rssi === null ? 0 : getSignalPercent(rssi);
   const meterProps =
     status === 'found' ? { percent: 100, color: 'panelMatched' } : { percent: signalPercent };
   const reading = <MeterReading status={status} rssi={rssi} />;
 
   return (
-    <View style={styles.panel}>
+    <View style={[styles.panel, isShortScreen && styles.shortPanel]}>
       {action ? (
         <View style={styles.icon}>{reading}</View>
       ) : (
@@ -64,13 +74,18 @@ export const SignalPanel = ({ status, context, rssi, error, action }) => {
           role="heading"
           aria-level={2}
           aria-live="polite"
-          variant="title"
+          variant={isShortScreen ? 'heading' : 'title'}
           color="onPanel"
           align="center"
         >
           {t(`status.${status}.title`)}
         </Typography>
-        <Typography color="onPanelMuted" align="center" style={styles.hint}>
+        <Typography
+          variant={isShortScreen ? 'caption' : 'body'}
+          color="onPanelMuted"
+          align="center"
+          style={styles.hint}
+        >
           {status === 'stopped' ? formatError(error) : t(`status.${status}.hint`, { context })}
         </Typography>
       </View>
@@ -88,7 +103,7 @@ const useStyles = createStylesHook(colors => ({
     borderRadius: 20,
     backgroundColor: colors.panel,
   },
-  belowDescenders: { paddingTop: 16 },
+  shortPanel: { gap: 2, padding: 10 },
   icon: { alignItems: 'center' },
   action: { marginTop: 8 },
   // Two lines are reserved, so that the meter does not move when the hint changes.
