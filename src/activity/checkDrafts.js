@@ -22,8 +22,7 @@ const describeSession = ({ id, filter, countedBy, counts, summary, tagEncoding, 
  */
 export const buildCheckDraft = async (fields, session, results, { signal } = {}) => {
   const summary = session.summary ?? (results && (await summarizeResults(results, { signal })));
-  const rows = (results ?? []).filter(row => getUnexplainedCount(row) > 0);
-  const itemFields = await describeRows(rows, { getCount: getUnexplainedCount, signal });
+  const itemFields = await describeRows(results ?? [], { getCount: getUnexplainedCount, signal });
   const total = summary?.unexplained ?? { ...itemFields.total, count: session.counts.missing };
   const isHidden = fields.type !== ACTIVITY_TYPE.CHECK_FINISHED && hasReads(session);
   return {

@@ -1,9 +1,11 @@
+import { countRowUnits } from '../domain/amounts';
 import limits from '../domain/limits.json';
 import { getRowCount, isProductRow } from '../domain/products';
 import { truncateText } from '../importer';
-import { listAmountFields, RowTotal, sortByValue } from '../queries/resultSummary';
+import { listAmountFields, RowTotal } from '../queries/resultSummary';
 import { forEachInBatches } from '../tasks';
 
+const MAX_ITEM_COUNT = limits.maxActivityItemCount;
 // With this, an event fits in one chunk whatever its items hold.
 const MAX_ITEM_TEXT_LENGTH = 120;
 
@@ -21,10 +23,7 @@ const convertToItem = (row, count) => ({
   noteReason: row.note?.reason ?? null,
 });
 
-const buildItemFields = (sortedRows, getCount, rowTotal) => {
-  const items = sortedRows
-    .slice(0, limits.maxActivityItemCount)
-    .map(row => convertToItem(row, getCount(row)));
+const buildItemFields = (items, rowTotal) => {
   const itemCode = items.length === 1 ? items[0].stockCode : null;
   return { items, itemCode, total: rowTotal.getTotal() };
 };
@@ -33,15 +32,37 @@ const buildItemFields = (sortedRows, getCount, rowTotal) => {
 export const describeRow = row => {
   const rowTotal = new RowTotal(listAmountFields([row]));
   rowTotal.add(row);
-  return buildItemFields([row], getRowCount, rowTotal);
+  return buildItemFields([convertToItem(row, getRowCount(row))], rowTotal);
 };
 
-/** Resolves to the same fields for result `rows`. `getCount(row)` gives a product's units. */
+/**
+ * Resolves to the same fields for result `rows`, in one pass. `getCount(row)` gives a product's
+ * units, and 0 for a row that is not concerned.
+ */
 export const describeRows = async (rows, { getCount = getRowCount, signal } = {}) => {
-  const amountFields = listAmountFields(rows);
-  const rowTotal = new RowTotal(amountFields);
-  await forEachInBatches(rows, row => rowTotal.add(row, getCount(row)), { signal });
-  const hasValues = amountFields.includes('value');
-  const sortedRows = hasValues ? await sortByValue(rows, { getCount, signal }) : rows;
-  return buildItemFields(sortedRows, getCount, rowTotal);
+  const rowTotal = new RowTotal(listAmountFields(rows));
+  let candidates = [];
+  let minValue = -Infinity;
+  const keepMostValuable = () => {
+    candidates = candidates
+      .sort((first, second) => second.value - first.value)
+      .slice(0, MAX_ITEM_COUNT);
+  };
+
+  const addRow = row => {
+    const count = getCount(row);
+    if (count === 0) return;
+    rowTotal.add(row, count);
+    const value = row.value === null ? -1 : Number(row.value) * countRowUnits(row, count);
+    if (value > minValue) candidates.push({ row, value });
+    if (candidates.length < 2 * MAX_ITEM_COUNT) return;
+    keepMostValuable();
+    minValue = candidates.at(-1).value;
+  };
+  await forEachInBatches(rows, addRow, { signal });
+  keepMostValuable();
+  return buildItemFields(
+    candidates.map(({ row }) => convertToItem(row, getCount(row))),
+    rowTotal
+  );
 };
