@@ -17,7 +17,6 @@ const ICONS_BY_STATUS = {
 
 const MeterReading = ({ status, rssi }) => {
   const { t, i18n } = useTranslation();
-  const styles = useStyles();
   const { colors } = useTheme();
   const isShortScreen = useIsShortScreen();
   if (status in ICONS_BY_STATUS)
