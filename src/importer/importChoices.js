@@ -43,16 +43,15 @@ export const guessTagEncoding = (table, header) =>
  * @returns {?{ tagEncoding: string, example: string }}
  */
 export const suggestTagEncoding = ({ items, invalidRows }) => {
-  const itemRows = invalidRows.filter(({ isItem }) => isItem);
-  const halfRowCount = (items.length + itemRows.length) / 2;
-  const numberRows = itemRows.filter(
+  const halfRowCount = (items.length + invalidRows.length) / 2;
+  const numberRows = invalidRows.filter(
     ({ reason, item }) => reason === 'epc_length_invalid' && item.epc.length < STANDARD_EPC_LENGTH
   );
   if (numberRows.length > halfRowCount) {
     return { tagEncoding: TAG_ENCODING.NUMBER, example: numberRows[0].value };
   }
-  const textRows = itemRows.filter(({ reason }) => reason === 'epc_not_hex');
-  const example = textRows[0]?.value ?? '';
+  const textRows = invalidRows.filter(({ reason }) => reason === 'epc_not_hex');
+  const example = (textRows.find(({ isItem }) => isItem) ?? textRows[0])?.value ?? '';
   const isText = textRows.length + numberRows.length > halfRowCount && encodeAscii(example);
   return isText ? { tagEncoding: TAG_ENCODING.TEXT, example } : null;
 };

@@ -1,6 +1,7 @@
 import { isScientificNotation } from '../domain/epc';
 import { FIELD_TYPE, ITEM_FIELDS } from '../domain/fields';
 import { countsProducts } from '../domain/tagEncoding';
+import { getSourceTag } from '../domain/tagLayout';
 import { findColumnUnit } from './amountUnits';
 import { createCellParser, NUMBER_TYPES } from './cellParsers';
 import { getCellText, readCell, truncateText } from './cellText';
@@ -47,7 +48,7 @@ const createRowParser = (columns, choices, isShifted, readVariant) => {
     if (readVariant) Object.assign(item, readVariant(cells, item));
 
     if (!item.stockCode) {
-      issues.push({ reason: 'stock_code_empty', value: item.epc, isError: true });
+      issues.push({ reason: 'stock_code_empty', value: getSourceTag(item), isError: true });
     } else if (isScientificNotation(item.stockCode)) {
       issues.push({ reason: 'stock_code_precision_lost', value: item.stockCode });
     }

@@ -56,3 +56,12 @@ it.each([
 ])('suggests for %j the encoding %j', async (values, suggestion) => {
   expect(suggestTagEncoding(await importValues('hex', values))).toEqual(suggestion);
 });
+
+it('suggests numbers for a file whose only column is also the stock code', async () => {
+  const table = createTable(buildSheet([['RFID'], ['78912'], ['84131']]));
+  const choices = guessChoices(table, { mapping: { stockCode: 'RFID' } });
+
+  const suggestion = suggestTagEncoding(await validateTable(table, choices));
+
+  expect(suggestion).toMatchObject({ tagEncoding: 'number' });
+});

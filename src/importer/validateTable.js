@@ -72,7 +72,7 @@ class RowCollector {
       this.duplicateRows.push({
         rowNumber,
         reason: 'epc_duplicate',
-        value: isPaddedEncoding(this.#choices.tagEncoding) ? getSourceTag(item) : epc,
+        value: getSourceTag(item),
         item,
         firstRowNumber,
       });
@@ -89,7 +89,13 @@ class RowCollector {
     // Any title is valid text, and many are valid numbers.
     const isTitle = isPaddedEncoding(this.#choices.tagEncoding) && !item.stockCode;
     if (isTitle || issues.some(isTagIssue)) return;
-    this.invalidRows.push({ rowNumber, reason: 'row_above_header', value: item.epc, item, cells });
+    this.invalidRows.push({
+      rowNumber,
+      reason: 'row_above_header',
+      value: getSourceTag(item),
+      item,
+      cells,
+    });
   }
 
   listShortEpcRows() {

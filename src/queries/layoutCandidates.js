@@ -38,7 +38,14 @@ const getCore = digits =>
   digits.replace(TRAILING_PADDING_PATTERN, '').replace(LEADING_ZEROS_PATTERN, '');
 
 /** Indexes the digits that a tag could store for each item, by their core. */
-const indexForms = async (items, maxTagLength, options) => {
+const indexForms = async (items, tagLengths, options) => {
+  const maxTagLength = Math.max(...tagLengths);
+  // Such an EPC leaves no room for padding or a prefix, which spares the usual list most entries.
+  const fillsEveryTag = digits =>
+    tagLengths.size === 1 &&
+    digits.length === maxTagLength &&
+    digits[0] !== ZERO_PADDING &&
+    digits.at(-1) !== ZERO_PADDING;
   const formsByCore = new Map();
   const coreLengths = new Set();
   const addForm = (digits, digitCount, { hasPcWord = false, isAscii = false } = {}) => {
@@ -53,7 +60,7 @@ const indexForms = async (items, maxTagLength, options) => {
     const digits = parseHexDigits(value);
     const digitCount = digits?.length ?? 0;
     if (digits) {
-      addForm(digits, digitCount);
+      if (digits !== item.epc || !fillsEveryTag(digits)) addForm(digits, digitCount);
       addForm(removePcWord(digits), digitCount, { hasPcWord: true });
     }
     if (2 * value.length <= maxTagLength)
@@ -96,9 +103,9 @@ const compareCandidates = (first, second) =>
 /** @returns {Promise<LayoutCandidate | undefined>} The one that most of `unknownEpcs` vote for. */
 export const findLayoutCandidate = async (missingItems, unknownEpcs, options) => {
   const steps = new StepRunner(2, options);
-  const maxTagLength = unknownEpcs.reduce((length, epc) => Math.max(length, epc.length), 0);
+  const tagLengths = new Set(unknownEpcs.map(epc => epc.length));
   const { formsByCore, coreLengths } = await steps.runNext(step =>
-    indexForms(missingItems, maxTagLength, step)
+    indexForms(missingItems, tagLengths, step)
   );
 
   const candidatesByKey = new Map();

@@ -36,6 +36,7 @@ it.each([
   ['a prefix, then zeros', 'number', VARIED_NUMBERS, value => `AB10${value.padStart(20, '0')}`],
   ['a prefix, then the number', 'number', VARIED_NUMBERS, value => `AB10${value}`.padEnd(24, '0')],
   ['a long prefix', 'hex', SHORT_NUMBERS, value => `E280116060000209${value}`],
+  ['a prefix for zeros', 'hex', SHORT_NUMBERS.map(padNumber), value => `BEEF${value.slice(4)}`],
   ['a PC word', 'hex', WHOLE_EPCS.map(epc => `3400${epc}`), value => value.slice(4)],
   ['digits as ASCII', 'hex', SHORT_NUMBERS, value => toAscii(value).padEnd(24, '0')],
   ['text that was digits', 'text', SHORT_NUMBERS, padNumber],

@@ -12,6 +12,8 @@ import {
   SHORT_NUMBERS,
 } from '../../dev/testing/shortTags';
 import { listOrphanKeys } from '../../dev/testing/storageInspection';
+import { ACTIVITY_TYPE } from '../domain/activity';
+import { WHOLE_FILE_FILTER } from '../domain/filter';
 import { NOTE_REASON, RECORD_TYPE } from '../domain/records';
 
 const CORRECTED_COUNTS = { matched: 3, missing: 2, extra: 0, unknown: 0 };
@@ -127,6 +129,34 @@ it("replaces a tag's Not stock note with the note of its item", async () => {
   expect([...(await fixture.database.readTagNotes(listId))]).toEqual([
     [PADDED_EPCS[0], buildNote()],
   ]);
+});
+
+it('logs the correction', async () => {
+  await acceptOffer();
+
+  expect(fixture.database.getRecords(RECORD_TYPE.ACTIVITY_EVENT)).toMatchObject([
+    { type: ACTIVITY_TYPE.LIST_CORRECTED, listId, listChange: { changedCount: 5 } },
+  ]);
+});
+
+it('keeps the location of each read, and the one that is being counted', async () => {
+  const { database, reader, resultRepository, scanner } = fixture;
+  const items = buildShortItems().map((item, index) => ({ ...item, location: `Tray ${index}` }));
+  await database.replaceStockListItems(listId, {}, items);
+  const request = { listId, filter: WHOLE_FILE_FILTER, replacedSessionId: sessionId };
+  sessionId = await scanner.createSession({ ...request, isByLocation: true });
+  await scanner.start();
+  for (const index of [0, 1, 2]) {
+    await scanner.selectLocation(sessionId, `Tray ${index}`);
+    reader.emitTags([PADDED_EPCS[index]]);
+  }
+
+  await acceptOffer();
+
+  expect(scanner.getSnapshot().session.currentLocation).toBe('Tray 2');
+  await scanner.finishSession(sessionId);
+  const results = await resultRepository.loadResults(sessionId);
+  expect(results.map(row => row.foundLocation)).toEqual(['Tray 0', 'Tray 1', 'Tray 2', null, null]);
 });
 
 describe('a manual find', () => {
