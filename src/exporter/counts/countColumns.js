@@ -115,7 +115,8 @@ const guessLocationHeader = (table, headers, { locationKeys, getLocationKey }) =
 export const guessCountColumns = (table, check) => {
   const product = guessProductHeader(table, check);
   const count = guessCountHeader(table, check);
-  const otherHeaders = listHeaders(table).filter(header => header !== product && header !== count);
+  const otherHeaders = table.columns
+.filter(({ header, sample }) => sample && header !== product && header !== count).map(({ header }) => header);
   return { product, count, location: guessLocationHeader(table, otherHeaders, check) };
 };
 

@@ -6,7 +6,7 @@ import {
   LINE_END_PATTERN,
   readDelimitedText,
 } from '../../importer';
-import { createYieldFunction, forEachInBatches, StepRunner } from '../../tasks';
+import { createYieldFunction, forEachInBatches, StepRunner, waitForTimeout } from '../../tasks';
 
 const RECORDS_PER_YIELD = 500;
 
@@ -76,7 +76,10 @@ export const writeDelimitedCounts = async (bytes, sheet, counts, options) => {
   const text = await steps.runNext(step =>
     replaceFields(decodeText(bytes), sheet.delimiter, counts, step)
   );
+  // Joining, parsing and encoding each start with a pass over the whole text.
+  await waitForTimeout(0);
   const { rows } = await steps.runNext(step => readDelimitedText(text, step));
   await steps.runNext(step => checkRows(sheet.rows, rows, counts, step));
+  await waitForTimeout(0);
   return encodeTextLike(bytes, text);
 };

@@ -1,4 +1,4 @@
-import { forEachInBatches, StepRunner } from '../../tasks';
+import { createYieldFunction, StepRunner } from '../../tasks';
 import { countProduct, UNCHANGED_REASON } from './countProduct';
 import { readCountRows } from './countRows';
 
@@ -56,7 +56,15 @@ export const planCounts = async (table, columns, check, options) => {
       changes.push({ rowNumber, count, presentCount, location, result: product.results[0] });
     });
   };
-  await steps.runNext(step => forEachInBatches([...rowsByProduct.keys()], addProduct, step));
+  // One product can have thousands of tags, so a fixed batch of products could block.
+  await steps.runNext(async step => {
+    const yieldIfDue = createYieldFunction(step);
+    const products = [...rowsByProduct.keys()];
+    for (let index = 0; index < products.length; index += 1) {
+      await yieldIfDue(index / products.length);
+      addProduct(products[index]);
+    }
+  });
 
   return {
     changes,

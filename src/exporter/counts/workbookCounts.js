@@ -1,5 +1,7 @@
+import { Buffer } from 'buffer';
 import Papa from 'papaparse';
 
+import { encodeUtf8 } from '../../domain/text';
 import { formatNumberCell, formatPlainNumber, isDateCell, parseNumber } from '../../importer';
 import { createYieldFunction, forEachInBatches } from '../../tasks';
 import { serializeCsvLines } from '../csv';
@@ -20,7 +22,7 @@ const formatCell = (cell = '') => {
 };
 
 /**
- * Resolves to the table of a workbook as CSV, with counts in one column. It starts at the header
+ * Resolves to the table of a workbook as the bytes of a CSV file, with counts in one column. It starts at the header
  * row, where a till expects a CSV file to start.
  *
  * @param {import('../../importer/table').Table} table
@@ -44,11 +46,11 @@ export const writeWorkbookCounts = async (table, { columnIndex, countsByRowNumbe
   };
 
   const yieldIfDue = createYieldFunction(options);
-  const parts = [Papa.BYTE_ORDER_MARK];
+  const chunks = [encodeUtf8(Papa.BYTE_ORDER_MARK)];
   for (let index = 0; index < rows.length; index += ROWS_PER_BATCH) {
     await yieldIfDue(index / rows.length);
     const batch = rows.slice(index, index + ROWS_PER_BATCH).map(formatRow);
-    parts.push(serializeCsvLines(batch, ACTIVE_FORMULA_PATTERN));
+    chunks.push(encodeUtf8(serializeCsvLines(batch, ACTIVE_FORMULA_PATTERN)));
   }
-  return parts.join('');
+  return Buffer.concat(chunks);
 };
