@@ -116,7 +116,8 @@ export const guessCountColumns = (table, check) => {
   const product = guessProductHeader(table, check);
   const count = guessCountHeader(table, check);
   const otherHeaders = table.columns
-.filter(({ header, sample }) => sample && header !== product && header !== count).map(({ header }) => header);
+    .filter(({ header, sample }) => sample && header !== product && header !== count)
+    .map(({ header }) => header);
   return { product, count, location: guessLocationHeader(table, otherHeaders, check) };
 };
 

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { getHeaderLocation } from '../../exporter/counts';
 import { Button, Card, IconTile, ListRow } from '../../widgets';
-import { DropdownRow } from '../import/DropdownRow';
+import { DropdownRow } from '../../widgets/lists';
 
 /** The picked file, and the columns of it that the user confirms. `form` is a `useCountPlan` result. */
 export const CountColumnFields = ({ source, check, form, onPickFile }) => {

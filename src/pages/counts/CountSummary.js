@@ -14,6 +14,7 @@ export const CountSummary = ({ header, changeCount, zeroCount, unchangedGroups, 
         <ListRow
           leading={<Icon name="check-circle" color="matched" />}
           title={t('summary.changed', { count: changeCount })}
+          style={styles.row}
           subtitle={t(isByLocation ? 'summary.byLocation' : 'summary.total', { header })}
         >
           {zeroCount > 0 ? (
@@ -27,13 +28,14 @@ export const CountSummary = ({ header, changeCount, zeroCount, unchangedGroups, 
           leading={<Icon name="information" color="extra" />}
           title={t('summary.noChange')}
           subtitle={t('summary.noChangeHint')}
+          style={styles.row}
         />
       )}
       {unchangedCount > 0 ? (
         <ListRow
           leading={<Icon name="minus-circle-outline" color="textMuted" />}
           title={t('summary.unchanged', { count: unchangedCount })}
-          style={styles.unchangedRow}
+          style={styles.row}
         >
           <View style={styles.reasons}>
             {unchangedGroups.map(({ reason, rowCount }) => (
@@ -49,6 +51,6 @@ export const CountSummary = ({ header, changeCount, zeroCount, unchangedGroups, 
 };
 
 const styles = StyleSheet.create({
-  unchangedRow: { alignItems: 'flex-start', paddingVertical: 14 },
+  row: { alignItems: 'flex-start', paddingVertical: 14 },
   reasons: { gap: 4, marginTop: 2 },
 });

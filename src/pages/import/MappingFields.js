@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FIELD_TYPE, ITEM_FIELDS } from '../../domain/fields';
 import { guessMapping, parseNumber } from '../../importer';
 import { Card } from '../../widgets';
-import { DropdownRow } from './DropdownRow';
+import { DropdownRow } from '../../widgets/lists';
 import { TagEncodingRow } from './TagEncodingRow';
 
 /** An amount is offered only when it is mapped, or a column that no field uses could hold it. */

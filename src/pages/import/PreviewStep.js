@@ -5,7 +5,7 @@ import { SOURCE_TYPE } from '../../domain/records';
 import { createTable, getCellText, HEADER_SEARCH_ROW_COUNT, NO_HEADER_ROW } from '../../importer';
 import { ROUTE } from '../../navigation/routes';
 import { Banner, Button, Card, IconTile, ListRow, Page, PageHeader } from '../../widgets';
-import { DropdownRow } from './DropdownRow';
+import { DropdownRow } from '../../widgets/lists';
 import { PreviewGrid } from './PreviewGrid';
 
 const TableContent = ({ table }) => {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { TAG_ENCODING } from '../../domain/tagEncoding';
-import { DropdownRow } from './DropdownRow';
+import { DropdownRow } from '../../widgets/lists';
 
 /** The choice of what the tag column holds. */
 export const TagEncodingRow = ({ tagEncoding, onChange }) => {

@@ -67,19 +67,21 @@ const ShareOptions = ({ session, results, onChoose }) => {
       <ScrollView style={styles.previewArea}>
         <MessagePreview message={message} />
       </ScrollView>
-      <Card hasRows style={styles.options}>
-        {options.map(({ name, icon, tone, isDisabled }) => (
-          <ListRow
-            key={name}
-            aria-label={t(`share.${name}.label`)}
-            leading={<IconTile name={icon} tone={tone} />}
-            title={t(`share.${name}.label`)}
-            subtitle={t(`share.${name}.description`)}
-            isDisabled={isDisabled}
-            onPress={() => onChoose(name, message.data)}
-          />
-        ))}
-      </Card>
+      <ScrollView style={styles.options}>
+        <Card hasRows>
+          {options.map(({ name, icon, tone, isDisabled }) => (
+            <ListRow
+              key={name}
+              aria-label={t(`share.${name}.label`)}
+              leading={<IconTile name={icon} tone={tone} />}
+              title={t(`share.${name}.label`)}
+              subtitle={t(`share.${name}.description`)}
+              isDisabled={isDisabled}
+              onPress={() => onChoose(name, message.data)}
+            />
+          ))}
+        </Card>
+      </ScrollView>
     </>
   );
 };
@@ -117,8 +119,10 @@ export const ShareSheet = ({ session, results, isOpen, onClose, onShareReport })
 };
 
 const useStyles = createStylesHook(colors => ({
-  // A long message scrolls, so that the options stay in view.
+  // A long message scrolls, so that the options stay in view. With large text, they scroll too.
   previewArea: {
+    flexShrink: 1000,
+    minHeight: 96,
     marginHorizontal: PAGE_MARGIN,
     borderRadius: RADIUS.CARD,
     backgroundColor: colors.surfaceAlt,

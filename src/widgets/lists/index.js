@@ -1,3 +1,4 @@
+export { DropdownRow } from './DropdownRow';
 export { ListUpdateSheet } from './ListUpdateSheet';
 export { RefreshSheets } from './RefreshSheets';
 export { TemplateButton } from './TemplateButton';

@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
 import { ROW_LAYOUT } from '../../theme';
-import { Dropdown, Typography } from '../../widgets';
+import { Dropdown } from '../controls/Dropdown';
+import { Typography } from '../display/Typography';
 
 /** A card row with a label and `hint` at the start, and a `Dropdown` at the end. */
 export const DropdownRow = ({ label, hint, isInvalid = false, ...dropdownProps }) => (
