@@ -38,7 +38,7 @@ const countAndNote = async page => {
   await scanTags(page, [...listTags(0, 5), ...listTags(1, 2)]);
   await finishCheck(page);
   await getProductRows(page, 'TS-0').click();
-  await getResultRows(page, 'TS-0').getByText('5 short').click();
+  await pressButton(getResultRows(page, 'TS-0'), 'Add a note');
   await getSheet(page).getByRole('textbox').fill('2');
   await pressButton(getSheet(page), 'Sold');
   await getText(page, 'Sold · 2 units').waitFor();

@@ -51,7 +51,7 @@ test('the results of products', async ({ page, account }) => {
   await openLatestResults(page);
 
   await getProductRows(page, 'LS-M-W').click();
-  await getResultRows(page, 'LS-M-W').getByText('5 short').click();
+  await pressButton(getResultRows(page, 'LS-M-W'), 'Add a note');
   await getSheet(page).getByRole('textbox').fill('9');
   await captureWithText(page, 'Type a number', 'products-note-invalid');
   await getSheet(page).getByRole('textbox').fill('2');

@@ -98,7 +98,7 @@ test('results with notes and history', async ({ page, account }) => {
   await captureScreen(page, 'results-note-saved', { hasToast: true });
   await captureScreen(page, 'results-notes');
 
-  await getText(page, ITEMS[419].stockCode).click();
+  await pressButton(getResultRows(page, 'At repair'), 'Edit note');
   await captureScreen(page, 'results-note-reasons');
   await pressButton(getSheet(page), 'Other');
   await pressButton(page, 'Save');
@@ -134,9 +134,10 @@ test('results with empty tabs', async ({ page, account }) => {
   await openLatestResults(page);
   await captureScreen(page, 'results-combined');
   await captureTabs(page, ['missing'], '-empty');
-  await pressButton(page, /^Includes tags/);
+  await pressButton(page, /Includes earlier reads$/);
+  await pressButton(getSheet(page), /^Includes tags/);
   await pressButton(getSheet(page), / 0 of 40 found/);
-  await getHeading(page, '0 of 40 found').waitFor();
+  await getHeading(page, '40 missing, unexplained').waitFor();
   await captureTabs(page, ['matched', 'extra', 'unknown'], '-empty');
 });
 

@@ -47,7 +47,7 @@ export const getProductRows = (page, text) =>
 
 /** Gives the row that contains `text` the note `reasonLabel`, such as "At repair". */
 export const noteResult = async (page, text, reasonLabel) => {
-  await getResultRows(page, text).getByText(text).click();
+  await pressButton(getResultRows(page, text), /^(Add a|Edit) note$/);
   await pressButton(getSheet(page), reasonLabel);
   await expect(getResultRows(page, text)).toContainText(reasonLabel);
 };

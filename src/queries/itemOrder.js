@@ -1,3 +1,5 @@
+import { getRowAmount } from '../domain/amounts';
+import { AMOUNT_FIELD_NAMES } from '../domain/fields';
 import { forEachInBatches } from '../tasks';
 import { compareText, sortInBatches } from './sorting';
 
@@ -7,15 +9,21 @@ const NUMBER_WIDTH = 15;
 const getSortKey = text =>
   (text ?? '').toLowerCase().replace(/\d+/g, digits => digits.padStart(NUMBER_WIDTH, '0'));
 
+// The amount that the row shows. A row without one sorts before 0.
+const getAmountKey = (item, field) => Number(getRowAmount(item, field) ?? -1);
+
 /**
- * Returns a copy of `items`, sorted by one text field and then by EPC. The EPC of a result is unique,
+ * Returns a copy of `items`, sorted by one field and then by EPC. The EPC of a result is unique,
  * so their order never depends on the order of the input.
  *
  * @param {{ field: string, isDescending: boolean }} order
  */
 export const sortItems = async (items, { field, isDescending }, options) => {
   const entries = [];
-  const addEntry = item => entries.push({ item, key: getSortKey(item[field]) });
+  const getKey = AMOUNT_FIELD_NAMES.includes(field)
+    ? item => getAmountKey(item, field)
+    : item => getSortKey(item[field]);
+  const addEntry = item => entries.push({ item, key: getKey(item) });
   await forEachInBatches(items, addEntry, { signal: options?.signal });
 
   const direction = isDescending ? -1 : 1;

@@ -1,4 +1,4 @@
-import { buildItem } from '../../dev/testing/builders';
+import { buildItem, buildItems } from '../../dev/testing/builders';
 import { sortItems } from './itemOrder';
 
 const sortLocations = async (locations, isDescending = false) => {
@@ -16,4 +16,13 @@ it('ignores letter case', async () => {
 
 it('puts absent values last in descending order', async () => {
   expect(await sortLocations(['Safe', null, 'Window'], true)).toEqual(['Window', 'Safe', null]);
+});
+
+it('sorts values as numbers, after the items without one', async () => {
+  const values = ['1.5', null, '10', '1.25'];
+  const items = buildItems(values.length, index => ({ value: values[index] }));
+
+  const sortedItems = await sortItems(items, { field: 'value', isDescending: false });
+
+  expect(sortedItems.map(({ value }) => value)).toEqual([null, '1.25', '1.5', '10']);
 });

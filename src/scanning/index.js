@@ -1,1 +1,2 @@
 export { Scanner } from './Scanner';
+export { recountWithoutScan } from './recountWithoutScan';

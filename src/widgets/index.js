@@ -44,6 +44,7 @@ export { CategoryTabs } from './stock/CategoryTabs';
 export { EpcText } from './stock/EpcText';
 export { FilterChips } from './stock/FilterChips';
 export { FindItemButton } from './stock/FindItemButton';
+export { ItemActionRow } from './stock/ItemActionRow';
 export { ItemSummary } from './stock/ItemSummary';
 export { RowHint } from './stock/RowHint';
 export { SessionRow } from './stock/SessionRow';

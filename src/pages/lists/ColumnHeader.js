@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { AMOUNT_FIELD_NAMES } from '../../domain/fields';
+import { useIsNarrowScreen } from '../../hooks';
 import { Icon, Touchable, Typography } from '../../widgets';
 
 const SortButton = ({ field, label, order, onChangeOrder }) => {
@@ -33,20 +35,20 @@ const SortButton = ({ field, label, order, onChangeOrder }) => {
 /** The column titles of the item table, which sort it, and the search `status` between them. */
 export const ColumnHeader = ({ mapping, status, ...orderProps }) => {
   const { t } = useTranslation('lists');
-  const trailingField = ['location', 'group'].find(field => mapping[field]);
+  const isNarrowScreen = useIsNarrowScreen();
+  const trailingFields = [['location', 'group'], AMOUNT_FIELD_NAMES]
+    .map(fields => fields.find(field => mapping[field]))
+    .filter(Boolean)
+    .slice(isNarrowScreen ? -1 : 0);
   return (
     <View style={styles.header}>
       <SortButton field="stockCode" label={t('itemColumn')} {...orderProps} />
       <Typography variant="caption" color="textMuted" aria-live="polite" style={styles.status}>
         {status}
       </Typography>
-      {trailingField ? (
-        <SortButton
-          field={trailingField}
-          label={t(`import:fields.${trailingField}`)}
-          {...orderProps}
-        />
-      ) : null}
+      {trailingFields.map(field => (
+        <SortButton key={field} field={field} label={t(`import:fields.${field}`)} {...orderProps} />
+      ))}
     </View>
   );
 };

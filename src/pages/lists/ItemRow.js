@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { AMOUNT_FIELD_NAMES } from '../../domain/fields';
 import { isProductRow } from '../../domain/products';
 import { useIsNarrowScreen } from '../../hooks';
 import { ROUTE } from '../../navigation/routes';
@@ -16,11 +17,11 @@ export const ItemRow = ({ list, item }) => {
     item.qty === 1 && !isProductRow(item) ? null : t('quantity', { qty: item.qty });
   const openItem = () => navigation.navigate(ROUTE.ITEM, { listId: list.id, item });
 
-  if (isNarrowScreen) {
+  if (isNarrowScreen || AMOUNT_FIELD_NAMES.some(name => list.mapping[name])) {
     const detail = [quantityText, item.group, item.location].filter(Boolean).join(' · ');
     return (
       <Touchable onPress={openItem} style={styles.row}>
-        <ItemSummary item={item} detail={detail} />
+        <ItemSummary item={item} detail={detail} amountUnits={list.amountUnits} />
       </Touchable>
     );
   }

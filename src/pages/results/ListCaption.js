@@ -1,23 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { CATEGORY } from '../../domain/classification';
+import { isWholeFile } from '../../domain/filter';
+import { getTextContext } from '../../domain/tagEncoding';
 import { canHoldNote } from '../../domain/tagNotes';
+import { useIsNarrowScreen } from '../../hooks';
+import { ROLL_UP_FIELDS } from '../../queries/rollUps';
 import { MIN_TOUCH_SIZE } from '../../theme';
-import { Button, Typography } from '../../widgets';
+import { Button, IconButton, Typography } from '../../widgets';
+import { useResultAccess } from './useResultAccess';
+import { VIEW_MODE } from './useResultView';
 
-/** The line above the rows: what they are, or how many are selected, and one action. */
-export const ListCaption = ({ context, view, rows, selection, isEditable }) => {
+const getExplanationKey = ({ mode, category }, filter) => {
+  if (mode === VIEW_MODE.TAG) return category;
+  if (mode === VIEW_MODE.REMOVED && !isWholeFile(filter)) return 'removedFromFilter';
+  return ROLL_UP_FIELDS.includes(mode) ? 'rollUp' : mode;
+};
+
+/** Shows the present order, and switches to the other. */
+const SortButton = ({ isSortedByValue, onChangeView }) => {
   const { t } = useTranslation('results');
-  const canSelect =
-    isEditable && rows.length > 0 && !view.rollUpField && canHoldNote(view.category);
+  const label = t(isSortedByValue ? 'sort.byStockCode' : 'sort.byValue');
+  const buttonProps = {
+    icon: 'swap-vertical',
+    onPress: () => onChangeView({ isSortedByValue: !isSortedByValue }),
+  };
+
+  return useIsNarrowScreen() ? (
+    <IconButton size={20} color="accent" label={label} {...buttonProps} />
+  ) : (
+    <Button
+      isCompact
+      variant="text"
+      label={t(isSortedByValue ? 'sort.value' : 'sort.stockCode')}
+      aria-label={label}
+      {...buttonProps}
+    />
+  );
+};
+
+/** The line above the rows: what they are, or how many are selected, their order and one action. */
+export const ListCaption = ({ session, view, rows, selection, hasValues, onChangeView }) => {
+  const { t } = useTranslation('results');
+  const navigation = useNavigation();
+  const { isEditable, canContinue } = useResultAccess(session);
+  const { category } = view;
+  const isTagView = view.mode === VIEW_MODE.TAG;
+  const canSort = hasValues && isTagView && category === CATEGORY.MISSING && !selection.isActive;
 
   const getAction = () => {
+    if (!isTagView) return null;
+    if (canContinue) {
+      return {
+        label: t('summary.continue'),
+        onPress: () => navigation.setParams({ isReadOnly: false }),
+      };
+    }
+    if (!isEditable || rows.length === 0 || !canHoldNote(category)) return null;
     if (!selection.isActive) return { label: t('notes.add'), onPress: selection.selectNone };
     if (rows.every(row => selection.epcs.has(row.epc))) {
       return { label: t('selection.none'), onPress: selection.selectNone };
     }
     return { label: t('selection.all'), onPress: () => selection.addRows(rows) };
   };
+  const action = getAction();
 
   return (
     <View style={styles.caption}>
@@ -27,10 +75,15 @@ export const ListCaption = ({ context, view, rows, selection, isEditable }) => {
         </Typography>
       ) : (
         <Typography variant="caption" color="textMuted" style={styles.text}>
-          {t(`explanations.${view.rollUpField ? 'rollUp' : view.category}`, { context })}
+          {t(`explanations.${getExplanationKey(view, session.filter)}`, {
+            context: getTextContext(session),
+          })}
         </Typography>
       )}
-      {canSelect ? <Button isCompact variant="text" {...getAction()} /> : null}
+      {canSort ? (
+        <SortButton isSortedByValue={view.isSortedByValue} onChangeView={onChangeView} />
+      ) : null}
+      {action ? <Button isCompact variant="text" {...action} style={styles.action} /> : null}
     </View>
   );
 };
@@ -45,5 +98,6 @@ const styles = StyleSheet.create({
     marginVertical: -12,
     paddingHorizontal: 2,
   },
+  action: { maxWidth: '50%' },
   text: { flex: 1, paddingVertical: 6 },
 });

@@ -6,7 +6,6 @@ import { useDisclosure, useIsNarrowScreen } from '../../hooks';
 import { Button, Page, ProgressSheet } from '../../widgets';
 import { NoteSheet } from './NoteSheet';
 import { ResultList } from './ResultList';
-import { ResultSummary } from './ResultSummary';
 import { ShareSheet } from './ShareSheet';
 import { useResultExport } from './useResultExport';
 import { useRowSelection } from './useRowSelection';
@@ -61,8 +60,7 @@ export const LoadedResults = ({ session, results, totals, header }) => {
       <ResultList
         session={session}
         results={results}
-
-        summary={<ResultSummary session={session} totals={totals} />}
+        totals={totals}
         selection={selection}
         onEditNotes={setRowsToNote}
       />

@@ -2,9 +2,13 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { getRowAmount } from '../../domain/amounts';
+import { AMOUNT_FIELD_NAMES } from '../../domain/fields';
 import { useFormatters } from '../../hooks';
+import { PRODUCT_FIELD } from '../../queries/productCounts';
 import { Touchable, Typography } from '../../widgets';
 import { UserMarks } from '../../widgets/results';
+import { formatLocationCounts } from './formatLocationCounts';
 
 const WIDTHS_BY_COLUMN = { expected: 58, counted: 56, difference: 46 };
 const MAX_NUMBER_FONT_SCALE = 1.3;
@@ -47,11 +51,32 @@ const getDifferenceStyle = difference => {
   return difference < 0 ? { sign: '−', color: 'missing' } : { sign: '+', color: 'extra' };
 };
 
+/** The value and weight of the difference of a product. */
+const DifferenceAmounts = ({ product, amountUnits }) => {
+  const { t } = useTranslation('import');
+  const { formatAmount } = useFormatters();
+  const { difference } = product;
+  const fieldNames = AMOUNT_FIELD_NAMES.filter(name => product[name]);
+  if (difference === 0 || fieldNames.length === 0) return null;
+
+  const formatField = name => {
+    const amount = getRowAmount(product, name, Math.abs(difference));
+    return `${t(`fields.${name}`)} ${formatAmount(amount, amountUnits[name])}`;
+  };
+  return (
+    <Typography variant="caption" color={getDifferenceStyle(difference).color}>
+      {fieldNames.map(formatField).join(' · ')}
+    </Typography>
+  );
+};
+
 /** A `ProductCount`: expected, counted and their difference. Pressing it shows its tags. */
-export const ProductRow = memo(({ product, onPress }) => {
+export const ProductRow = memo(({ product, session, onOpenScope }) => {
   const { t } = useTranslation('results');
-  const { formatNumber } = useFormatters();
-  const { stockCode, name, expectedCount, countedCount, difference } = product;
+  const formatters = useFormatters();
+  const { formatNumber } = formatters;
+  const { gtin, stockCode, name, expectedCount, countedCount, difference, locationCounts } =
+    product;
   const { sign, color } = getDifferenceStyle(difference);
   const cells = [
     { column: 'expected', text: formatNumber(expectedCount) },
@@ -69,7 +94,7 @@ export const ProductRow = memo(({ product, onPress }) => {
     <Touchable
       testID="product-row"
       aria-label={t('products.rowLabel', { title, expectedCount, countedCount })}
-      onPress={() => onPress(product)}
+      onPress={() => onOpenScope({ field: PRODUCT_FIELD, key: gtin, value: stockCode }, difference)}
       style={styles.row}
     >
       <View style={styles.product}>
@@ -81,6 +106,12 @@ export const ProductRow = memo(({ product, onPress }) => {
             {name}
           </Typography>
         ) : null}
+        {locationCounts.length > 0 && session.filter.location === null ? (
+          <Typography variant="caption" color="textMuted">
+            {formatLocationCounts(locationCounts, formatters)}
+          </Typography>
+        ) : null}
+        <DifferenceAmounts product={product} amountUnits={session.amountUnits} />
         <UserMarks row={product} />
       </View>
       {cells.map(({ text, ...cellProps }) => (

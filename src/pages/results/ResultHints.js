@@ -62,6 +62,24 @@ const ExtraHint = ({ result, filter }) => {
   );
 };
 
+/** Where a misplaced item was found, or where the tag of a product was read. */
+const LocationHint = ({ result: { foundLocation, gtin, isMisplaced } }) => {
+  const { t } = useTranslation('results');
+  const { formatFilterValue } = useFormatters();
+  if (foundLocation === null || !(isMisplaced || gtin)) return null;
+
+  const found = formatFilterValue(foundLocation);
+  return isMisplaced ? (
+    <RowHint icon="map-marker-alert" color="warning">
+      {t('hints.foundIn', { found })}
+    </RowHint>
+  ) : (
+    <RowHint icon="map-marker-outline" variant="caption" color="textMuted">
+      {t('hints.readIn', { found })}
+    </RowHint>
+  );
+};
+
 /** The lines under a row's EPC. Each appears only where it applies. */
 export const ResultHints = ({ result, session, previousOutcome, otherListName }) => {
   const { t } = useTranslation('results');
@@ -78,7 +96,8 @@ export const ResultHints = ({ result, session, previousOutcome, otherListName })
       <ShortfallHint row={result} />
       <UserMarks row={result} />
       {result.category === CATEGORY.MISSING ? renderHistory() : null}
-      {result.category === CATEGORY.EXTRA ? (
+      <LocationHint result={result} />
+      {result.category === CATEGORY.EXTRA && !result.isMisplaced ? (
         <ExtraHint result={result} filter={session.filter} />
       ) : null}
       {otherListName ? (

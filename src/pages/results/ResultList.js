@@ -1,137 +1,92 @@
-import { useCallback, useState } from 'react';
-
-import { CATEGORY } from '../../domain/classification';
-import { countsProducts, getTextContext } from '../../domain/tagEncoding';
-import { useSearch } from '../../hooks';
-import { PRODUCT_FIELD } from '../../queries/productCounts';
-import { loadOtherListNames, loadPreviousOutcomes } from '../../results';
+import { useIsNarrowScreen, useSearch } from '../../hooks';
+import { loadRemovedRows } from '../../results';
 import { CategoryTabs, ItemTable, LoadingState } from '../../widgets';
 import { EmptyResults } from './EmptyResults';
 import { ListCaption } from './ListCaption';
-import { ProductColumnHeader, ProductRow } from './ProductRow';
-import { ResultRow } from './ResultRow';
-import { RollUpRow } from './RollUpRow';
-import { useResultAccess } from './useResultAccess';
+import { ProductColumnHeader } from './ProductRow';
+import { RefillControls } from './RefillControls';
+import { ResultSummary } from './ResultSummary';
 import { useResultHints } from './useResultHints';
 import { useResultRows } from './useResultRows';
+import { useResultView, VIEW_MODE } from './useResultView';
+import { useRowRenderer } from './useRowRenderer';
 import { ViewControls } from './ViewControls';
+
+const NO_ROWS = [];
+const PRODUCT_TABLE_PROPS = { isStriped: true, columnHeader: <ProductColumnHeader /> };
 
 const getRowKey = row => row.epc ?? `${row.field}:${row.rollUp.key}`;
 
-/** Opens on the category that `difference`, counted less expected, points to. */
-const createTagView = (difference, scope = null) => {
-  const otherCategory = difference > 0 ? CATEGORY.EXTRA : CATEGORY.MATCHED;
-  return { rollUpField: null, category: difference < 0 ? CATEGORY.MISSING : otherCategory, scope };
-};
-
-const createInitialView = session => ({
-  ...createTagView(-session.counts.missing),
-  rollUpField: countsProducts(session) ? PRODUCT_FIELD : null,
-});
-
-/** The tabs, search and rows of a session, which scroll together with `summary`. */
-export const ResultList = ({ session, results, summary, selection, onEditNotes }) => {
-  const { isEditable } = useResultAccess(session);
-  const [view, setView] = useState(() => createInitialView(session));
-  const [query, setQuery] = useState('');
-  const list = useResultRows(results, view);
-  const { rows, isSearching } = useSearch(list.rows, query);
-
-  const previousOutcomes = useResultHints(loadPreviousOutcomes, {
+/** The summary, tabs, search and rows of a session, which scroll together. */
+export const ResultList = ({ session, results, totals, selection, onEditNotes }) => {
+  const { view, query, setQuery, changeView, openScope } = useResultView(
     session,
-    results,
-    isNeeded: view.category === CATEGORY.MISSING,
-  });
-  const otherListNames = useResultHints(loadOtherListNames, {
-    session,
-    results,
-    isNeeded: view.category === CATEGORY.UNKNOWN,
-  });
-
-  const changeView = patch => {
-    selection.stop();
-    setView({ ...view, ...patch });
-  };
-  const openCategory = category => changeView({ category, rollUpField: null });
-  const openRollUp = useCallback(({ field, rollUp: { key, value, missingTagCount } }) => {
-    setQuery('');
-    setView(createTagView(-missingTagCount, { field, key, value }));
-  }, []);
-  const openProduct = useCallback(({ difference, gtin, stockCode }) => {
-    setQuery('');
-    setView(createTagView(difference, { field: PRODUCT_FIELD, key: gtin, value: stockCode }));
-  }, []);
-
-  // Find item goes on from one product to the next.
-  const searchScope = view.scope?.field === PRODUCT_FIELD ? null : view.scope;
-  const { isActive: isSelecting, epcs: selectedEpcs, toggleEpc } = selection;
-  const renderRow = useCallback(
-    row => {
-      if ('difference' in row) return <ProductRow product={row} onPress={openProduct} />;
-      if (row.rollUp)
-        return (
-          <RollUpRow
-            row={row}
-            measure={countsProducts(session) ? 'units' : 'tags'}
-            onPress={openRollUp}
-          />
-        );
-      return (
-        <ResultRow
-          result={row}
-          session={session}
-          scope={searchScope}
-          previousOutcome={previousOutcomes?.get(row.epc)}
-          otherListName={otherListNames?.get(row.epc)}
-          isEditable={isEditable}
-          isSelecting={isSelecting}
-          isSelected={selectedEpcs.has(row.epc)}
-          onToggle={toggleEpc}
-          onEditNotes={onEditNotes}
-        />
-      );
-    },
-    [
-      isEditable,
-      isSelecting,
-      onEditNotes,
-      openProduct,
-      openRollUp,
-      otherListNames,
-      previousOutcomes,
-      selectedEpcs,
-      searchScope,
-      session,
-      toggleEpc,
-    ]
+    totals,
+    selection
   );
+  const removedRows =
+    useResultHints(loadRemovedRows, { session, results, isNeeded: true }) ?? NO_ROWS;
+  const list = useResultRows(view.mode === VIEW_MODE.REMOVED ? removedRows : results, view);
+  const { rows, isSearching } = useSearch(list.rows, query);
+  const renderRow = useRowRenderer({
+    session,
+    results,
+    view: list.view,
+    selection,
+    onOpenScope: openScope,
+    onEditNotes,
+  });
 
-  const isCategoryEmpty = !view.rollUpField && session.counts[view.category] === 0;
+  const openView = patch => changeView({ mode: VIEW_MODE.TAG, scope: null, ...patch });
+  const isTagView = view.mode === VIEW_MODE.TAG;
+  const isCategoryEmpty = isTagView && session.counts[view.category] === 0;
+
+  // On a small screen, the empty state needs their space.
+  const hasViewControls = !(useIsNarrowScreen() && isCategoryEmpty && !query && !view.scope);
+
+  const renderCaption = () => {
+    if (isCategoryEmpty || view.mode === VIEW_MODE.PRODUCT) return null;
+    const props = { session, view, onChangeView: changeView };
+    return view.mode === VIEW_MODE.REFILL ? (
+      <RefillControls {...props} products={list.view === view ? list.rows : NO_ROWS} />
+    ) : (
+      <ListCaption
+        {...props}
+        rows={rows}
+        selection={selection}
+        hasValues={totals.summary.missing.value !== null}
+      />
+    );
+  };
+
   const header = (
     <>
       {/* The keyboard leaves no room for both the summary and the matches. */}
-      {query ? null : summary}
-      <CategoryTabs
-        counts={list.scopeCounts ?? session.counts}
-        category={view.rollUpField ? null : view.category}
-        onChange={openCategory}
-      />
-      <ViewControls
-        session={session}
-        view={view}
-        query={query}
-        onChangeView={changeView}
-        onChangeQuery={setQuery}
-      />
-      {isCategoryEmpty || view.rollUpField === PRODUCT_FIELD ? null : (
-        <ListCaption
-          context={getTextContext(session)}
-          view={view}
-          rows={rows}
-          selection={selection}
-          isEditable={isEditable}
+      {query ? null : (
+        <ResultSummary
+          session={session}
+          totals={totals}
+          removedRows={removedRows}
+          onOpenView={openView}
         />
       )}
+      <CategoryTabs
+        counts={list.scopeCounts ?? session.counts}
+        category={isTagView ? view.category : null}
+        onChange={category => changeView({ category, mode: VIEW_MODE.TAG })}
+      />
+      {hasViewControls ? (
+        <ViewControls
+          session={session}
+          view={view}
+          query={query}
+          hasMisplacedRows={totals.summary.misplacedCount > 0}
+          hasRemovedRows={removedRows.length > 0}
+          onOpenView={openView}
+          onChangeQuery={setQuery}
+        />
+      ) : null}
+      {renderCaption()}
     </>
   );
   const emptyState =
@@ -143,17 +98,15 @@ export const ResultList = ({ session, results, summary, selection, onEditNotes }
         results={results}
         view={list.view}
         query={query}
-        onOpenCategory={category => changeView({ category, rollUpField: null, scope: null })}
+        onOpenCategory={category => openView({ category })}
       />
     );
-
-  const productProps = { isStriped: true, columnHeader: <ProductColumnHeader /> };
 
   return (
     <ItemTable
       rows={rows}
       renderRow={renderRow}
-      {...(list.view.rollUpField === PRODUCT_FIELD && productProps)}
+      {...(list.view.mode === VIEW_MODE.PRODUCT && PRODUCT_TABLE_PROPS)}
       getRowKey={getRowKey}
       header={header}
       emptyState={emptyState}

@@ -1,14 +1,15 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
+import { CATEGORY } from '../../domain/classification';
 import { canHoldNote } from '../../domain/tagNotes';
 import { createStylesHook } from '../../theme';
-import { Icon, ItemSummary, Touchable } from '../../widgets';
-import { ResultAction } from './ResultAction';
+import { Icon, ItemActionRow, ItemSummary, Touchable } from '../../widgets';
+import { hasActions, ResultActions } from './ResultActions';
 import { ResultHints } from './ResultHints';
+import { useItemPage } from './useItemPage';
 
-/** One tag. Where it can hold a note, pressing it edits the note or toggles its selection. */
+/** One tag. Pressing it opens its item, or toggles it while rows are being selected. */
 export const ResultRow = memo(
   ({
     result,
@@ -23,15 +24,17 @@ export const ResultRow = memo(
   }) => {
     const { t } = useTranslation('results');
     const styles = useStyles();
-
-    const summary = (
-      <ItemSummary
-        item={result}
-        detail={[result.group, result.location].filter(Boolean).join(' · ')}
-      >
-        <ResultHints result={result} session={session} {...hints} />
-      </ItemSummary>
-    );
+    const openItem = useItemPage(session);
+    const location =
+      result.isMisplaced && result.location
+        ? t('hints.belongsIn', { location: result.location })
+        : result.location;
+    const summaryProps = {
+      item: result,
+      detail: [result.group, location].filter(Boolean).join(' · '),
+      amountUnits: session.amountUnits,
+      children: <ResultHints result={result} session={session} {...hints} />,
+    };
 
     if (isSelecting) {
       return (
@@ -40,41 +43,44 @@ export const ResultRow = memo(
           role="checkbox"
           aria-checked={isSelected}
           onPress={() => onToggle(result.epc)}
-          style={[styles.row, styles.content, isSelected && styles.selected]}
+          style={[styles.selectable, isSelected && styles.selected]}
         >
           <Icon
             name={isSelected ? 'checkbox-marked' : 'checkbox-blank-outline'}
             size={24}
             color={isSelected ? 'accent' : 'textMuted'}
           />
-          {summary}
+          <ItemSummary {...summaryProps} />
         </Touchable>
       );
     }
 
+    const editNote =
+      isEditable && canHoldNote(result.category) ? () => onEditNotes([result]) : null;
+    const actions = hasActions(result, isEditable) ? (
+      <ResultActions result={result} sessionId={session.id} scope={scope} onEditNote={editNote} />
+    ) : null;
+
     return (
-      <View testID="result-row" style={styles.row}>
-        {isEditable && canHoldNote(result.category) ? (
-          <Touchable
-            accessibilityHint={t('notes.rowHint')}
-            onPress={() => onEditNotes([result])}
-            onLongPress={() => onToggle(result.epc)}
-            style={[styles.content, styles.fill]}
-          >
-            {summary}
-          </Touchable>
-        ) : (
-          <View style={[styles.content, styles.fill]}>{summary}</View>
-        )}
-        {isEditable ? <ResultAction result={result} sessionId={session.id} scope={scope} /> : null}
-      </View>
+      <ItemActionRow
+        testID="result-row"
+        {...summaryProps}
+        actions={actions}
+        // An unknown tag has no item.
+        onPress={result.category === CATEGORY.UNKNOWN ? editNote : () => openItem(result)}
+        onLongPress={editNote && (() => onToggle(result.epc))}
+      />
     );
   }
 );
 
 const useStyles = createStylesHook(colors => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingHorizontal: 14 },
-  content: { flexDirection: 'row', gap: 12, paddingVertical: 10 },
-  fill: { flex: 1 },
+  selectable: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: 14,
+    paddingVertical: 10,
+  },
   selected: { backgroundColor: colors.accentTint },
 }));

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { millisecondsInDay } from 'date-fns/constants';
 
 import { EPC_A, EPC_B, EPC_C, UNLISTED_EPC } from '../../../dev/testing/auditItems';
@@ -41,7 +41,7 @@ describe('a past session', () => {
 
   it('offers neither Find item nor notes', () => {
     expectRows([/RG-1001/, /RG-1002/]);
-    expect(screen.queryAllByRole('button', { name: /Find item|Add notes|RG-/ })).toEqual([]);
+    expect(screen.queryAllByRole('button', { name: /Find item|note/ })).toEqual([]);
   });
 
   it('offers no recount after 30 days', async () => {
@@ -124,7 +124,12 @@ describe('hints', () => {
 
 describe('notes', () => {
   const addNote = async (rowPattern, reasonLabel) => {
-    await pressButton(rowPattern);
+    const row = screen
+      .getAllByTestId('result-row')
+      .find(candidate => within(candidate).queryByText(rowPattern));
+    await runAndSettle(() =>
+      fireEvent.press(within(row).getByRole('button', { name: 'Add a note' }))
+    );
     await pressButton(reasonLabel);
   };
 
@@ -152,7 +157,7 @@ describe('notes', () => {
   it('counts the other missing rows as unexplained', async () => {
     await addNote(/RG-1000/, 'Sold');
 
-    expect(screen.getByText('3 missing, 2 unexplained')).toBeOnTheScreen();
+    expect(screen.getByText('2 missing, unexplained')).toBeOnTheScreen();
   });
 
   it('shows the text and age of a typed note', async () => {
@@ -180,6 +185,6 @@ describe('notes', () => {
 
     await pressButton('Undo');
 
-    expect(screen.getByText(/On loan|Sold/)).toHaveTextContent('On loan · today');
+    expect(screen.getByText(/^(On loan|Sold)/)).toHaveTextContent('On loan · today');
   });
 });

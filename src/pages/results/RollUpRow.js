@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { countsProducts } from '../../domain/tagEncoding';
 import { useFormatters } from '../../hooks';
 import { Icon, ProgressBar, Span, Touchable, Typography } from '../../widgets';
 
@@ -21,15 +22,38 @@ const MeasureLine = ({ measure, found, short }) => {
   );
 };
 
+/** The value and weight of the found or the missing part, and how many of its rows have none. */
+const AmountLine = ({ part, total, amountUnits, color }) => {
+  const { t } = useTranslation('results');
+  const { formatAbsentAmounts, formatAmounts } = useFormatters();
+  const text = [formatAmounts(total, amountUnits), formatAbsentAmounts(total)]
+    .filter(Boolean)
+    .join(' · ');
+  if (!text) return null;
+
+  return (
+    <Typography variant="caption" color={color}>
+      {t(`rollUp.amounts.${part}`, { text })}
+    </Typography>
+  );
+};
+
 /** One stock code, group or location: expected, found and short. Pressing it shows its tags. */
-export const RollUpRow = memo(({ row, measure, onPress }) => {
+export const RollUpRow = memo(({ row, session, onOpenScope }) => {
   const { formatFilterValue } = useFormatters();
-  const { value, foundTagCount, missingTagCount, foundUnitCount, missingUnitCount } = row.rollUp;
+  const { key, value, foundTagCount, missingTagCount, foundUnitCount, missingUnitCount } =
+    row.rollUp;
+  const { amountUnits } = session;
+  const measure = countsProducts(session) ? 'units' : 'tags';
   const title = formatFilterValue(value);
   const hasDistinctUnits = foundUnitCount !== foundTagCount || missingUnitCount !== missingTagCount;
 
   return (
-    <Touchable testID="roll-up-row" onPress={() => onPress(row)} style={styles.row}>
+    <Touchable
+      testID="roll-up-row"
+      onPress={() => onOpenScope({ field: row.field, key, value }, -missingTagCount)}
+      style={styles.row}
+    >
       <View style={styles.content}>
         <Typography numberOfLines={2}>
           <Span>{title}</Span> {row.name}
@@ -45,6 +69,18 @@ export const RollUpRow = memo(({ row, measure, onPress }) => {
         {hasDistinctUnits ? (
           <MeasureLine measure="units" found={foundUnitCount} short={missingUnitCount} />
         ) : null}
+        <AmountLine
+          part="found"
+          total={row.rollUp.found}
+          amountUnits={amountUnits}
+          color="textMuted"
+        />
+        <AmountLine
+          part="missing"
+          total={row.rollUp.missing}
+          amountUnits={amountUnits}
+          color="missing"
+        />
       </View>
       <Icon name="chevron-right" color="textMuted" />
     </Touchable>

@@ -2,25 +2,34 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { countsProducts } from '../../domain/tagEncoding';
-import { PRODUCT_FIELD } from '../../queries/productCounts';
-import { ROLL_UP_FIELDS } from '../../queries/rollUps';
 import { useFormatters } from '../../hooks';
+import { ROLL_UP_FIELDS } from '../../queries/rollUps';
 import { Chip, Dropdown, SearchField } from '../../widgets';
-
-const TAG_VIEW = 'tag';
+import { VIEW_MODE } from './useResultView';
 
 /** The search field, the choice of view, and a chip for the roll-up row that is open. */
-export const ViewControls = ({ session, view, query, onChangeView, onChangeQuery }) => {
+export const ViewControls = ({
+  session,
+  view,
+  query,
+  hasMisplacedRows,
+  hasRemovedRows,
+  onOpenView,
+  onChangeQuery,
+}) => {
   const { t } = useTranslation('results');
   const { formatFilterValue } = useFormatters();
-  const productViews = countsProducts(session) ? [PRODUCT_FIELD] : [];
-  const options = [...productViews, TAG_VIEW, ...ROLL_UP_FIELDS].map(value => ({
-    value,
-    label: t(`views.${value}`),
-  }));
+  const modes = [
+    countsProducts(session) && VIEW_MODE.PRODUCT,
+    VIEW_MODE.TAG,
+    ...ROLL_UP_FIELDS,
+    countsProducts(session) && session.countedLocations?.length > 1 && VIEW_MODE.REFILL,
+    hasMisplacedRows && VIEW_MODE.MISPLACED,
+    hasRemovedRows && VIEW_MODE.REMOVED,
+  ];
+  const options = modes.filter(Boolean).map(value => ({ value, label: t(`views.${value}`) }));
 
-  const selectView = value =>
-    onChangeView({ rollUpField: value === TAG_VIEW ? null : value, scope: null });
+  const selectMode = mode => onOpenView({ mode });
 
   return (
     <>
@@ -29,8 +38,8 @@ export const ViewControls = ({ session, view, query, onChangeView, onChangeQuery
         <Dropdown
           label={t('views.title')}
           options={options}
-          value={view.rollUpField ?? TAG_VIEW}
-          onChange={selectView}
+          value={view.mode}
+          onChange={selectMode}
           style={styles.dropdown}
         />
       </View>
@@ -39,7 +48,9 @@ export const ViewControls = ({ session, view, query, onChangeView, onChangeQuery
           isSelected
           label={t(`scope.${view.scope.field}`, { value: formatFilterValue(view.scope.value) })}
           trailingIcon="close"
-          onPress={() => selectView(view.scope.field === PRODUCT_FIELD ? PRODUCT_FIELD : TAG_VIEW)}
+          onPress={() =>
+            selectMode(view.scope.field === VIEW_MODE.PRODUCT ? VIEW_MODE.PRODUCT : VIEW_MODE.TAG)
+          }
           style={styles.scope}
         />
       ) : null}

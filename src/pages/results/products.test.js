@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import {
   expectCounts,
@@ -94,14 +94,14 @@ describe('Results', () => {
   describe('a note', () => {
     beforeEach(async () => {
       await pressButton(/^TS-2/);
-      await runAndSettle(() => fireEvent.press(screen.getByText('4 short')));
+      await pressButton('Add a note');
     });
 
     it('explains only its number of units', async () => {
       await pressButton('One fewer');
       await pressButton('Sold');
 
-      expectText('5 missing, 2 unexplained');
+      expectText('2 short, 2 over');
     });
 
     it('keeps its number of units for a typed reason', async () => {

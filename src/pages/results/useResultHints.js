@@ -3,7 +3,7 @@ import { useCallback, useState } from 'react';
 import { useAsyncData, useServices } from '../../hooks';
 
 /**
- * Runs `loadHints` once, when `isNeeded` first holds, and returns its map by EPC or
+ * Runs `loadHints` once, when `isNeeded` first holds, and returns its result or
  * `null`. It reads other sessions or lists, so an edit of this session does not repeat it.
  */
 export const useResultHints = (loadHints, { session, results, isNeeded }) => {

@@ -1,31 +1,29 @@
 import { useCallback } from 'react';
 
-import { countCategories } from '../../domain/classification';
-import { listProductCounts, PRODUCT_FIELD } from '../../queries/productCounts';
-import { listCategoryResults, orderForReview } from '../../queries/resultOrder';
-import { filterByScope, rollUpResults } from '../../queries/rollUps';
+import { CATEGORY, countCategories } from '../../domain/classification';
 import { useAsyncData } from '../../hooks';
+import { listMisplacedRows } from '../../queries/misplacedRows';
+import { listProductCounts } from '../../queries/productCounts';
+import { listRefills } from '../../queries/refills';
+import { listCategoryResults, orderForReview } from '../../queries/resultOrder';
+import { sortByValue } from '../../queries/resultSummary';
+import { filterByScope, rollUpResults } from '../../queries/rollUps';
 import { forEachInBatches } from '../../tasks';
-
-/**
- * @typedef {object} ResultView What the list shows.
- * @property {?string} rollUpField One row per value of this field, or `null` for one per tag.
- * @property {string} category The category of the tags.
- * @property {?{ field: string, key: string, value: string }} scope Limits the tags to a roll-up.
- */
+import { VIEW_MODE } from './useResultView';
 
 const NO_ROWS = [];
 
-const loadTagView = async (results, { category, scope }, options) => {
+const loadTagView = async (results, { category, scope, isSortedByValue }, options) => {
   const scopedResults = filterByScope(results, scope);
+  const rows = await listCategoryResults(scopedResults, category, options);
+  const needsValueOrder = isSortedByValue && category === CATEGORY.MISSING;
   return {
-    rows: orderForReview(await listCategoryResults(scopedResults, category, options)),
+    rows: orderForReview(needsValueOrder ? await sortByValue(rows, options) : rows),
     scopeCounts: scope && countCategories(scopedResults),
   };
 };
 
-const loadRollUpView = async (results, field, options) => {
-  if (field === PRODUCT_FIELD) return { rows: await listProductCounts(results, options) };
+const listRollUpRows = async (results, field, options) => {
   const rows = [];
   // `useSearch` reads `stockCode` and `name`.
   const addRow = rollUp =>
@@ -36,7 +34,24 @@ const loadRollUpView = async (results, field, options) => {
       name: field === 'stockCode' ? rollUp.name : null,
     });
   await forEachInBatches(await rollUpResults(results, field, options), addRow, options);
-  return { rows };
+  return rows;
+};
+
+const loadView = async (results, view, options) => {
+  switch (view.mode) {
+    case VIEW_MODE.TAG:
+      return loadTagView(results, view, options);
+    case VIEW_MODE.PRODUCT:
+      return { rows: await listProductCounts(results, options) };
+    case VIEW_MODE.MISPLACED:
+      return { rows: await listMisplacedRows(results, options) };
+    case VIEW_MODE.REFILL:
+      return { rows: await listRefills(results, view.refillLocation, options) };
+    case VIEW_MODE.REMOVED:
+      return { rows: results };
+    default:
+      return { rows: await listRollUpRows(results, view.mode, options) };
+  }
 };
 
 /**
@@ -44,16 +59,11 @@ const loadRollUpView = async (results, field, options) => {
  * previous view's rows stay for one time slice, so that a quick change shows no loading state. A
  * view with a scope also has `scopeCounts`, its counts by category.
  *
- * @param {ResultView} view
+ * @param {import('./useResultView').ResultView} view
  */
 export const useResultRows = (results, view) => {
   const loadRows = useCallback(
-    async options => ({
-      view,
-      ...(await (view.rollUpField
-        ? loadRollUpView(results, view.rollUpField, options)
-        : loadTagView(results, view, options))),
-    }),
+    async options => ({ view, ...(await loadView(results, view, options)) }),
     [results, view]
   );
   const { data, progress } = useAsyncData(loadRows);

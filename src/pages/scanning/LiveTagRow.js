@@ -1,19 +1,14 @@
-import { StyleSheet, View } from 'react-native';
-
-import { ROW_LAYOUT } from '../../theme';
-import { FindItemButton, ItemSummary } from '../../widgets';
+import { FindItemButton, ItemActionRow } from '../../widgets';
 import { ShortfallHint, UserMarks } from '../../widgets/results';
 
-export const LiveTagRow = ({ item, onFind }) => (
-  <View style={styles.row}>
-    <ItemSummary item={item} detail={[item.group, item.location].filter(Boolean).join(' · ')}>
-      <ShortfallHint row={item} />
-      <UserMarks row={item} />
-    </ItemSummary>
-    {onFind ? <FindItemButton onPress={onFind} /> : null}
-  </View>
+export const LiveTagRow = ({ item, amountUnits, onFind }) => (
+  <ItemActionRow
+    item={item}
+    detail={[item.group, item.location].filter(Boolean).join(' · ')}
+    amountUnits={amountUnits}
+    actions={onFind ? <FindItemButton onPress={onFind} /> : null}
+  >
+    <ShortfallHint row={item} />
+    <UserMarks row={item} />
+  </ItemActionRow>
 );
-
-const styles = StyleSheet.create({
-  row: { ...ROW_LAYOUT, paddingVertical: 10 },
-});

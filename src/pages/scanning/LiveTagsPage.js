@@ -55,7 +55,7 @@ const LiveTagsView = ({ snapshot, initialCategory }) => {
   const [category, setCategory] = useState(initialCategory);
   const [query, setQuery] = useState('');
   const { readRate } = snapshot;
-  const { id: sessionId, counts, status } = snapshot.session;
+  const { id: sessionId, amountUnits, counts, status } = snapshot.session;
   const listName = useListName(snapshot.session);
   const context = getTextContext(snapshot.session);
   const count = counts[category];
@@ -68,9 +68,15 @@ const LiveTagsView = ({ snapshot, initialCategory }) => {
         scanner.pause();
         navigation.navigate(ROUTE.FIND_ITEM, { sessionId, epc: item.epc });
       };
-      return <LiveTagRow item={item} onFind={category === CATEGORY.MISSING ? findItem : null} />;
+      return (
+        <LiveTagRow
+          item={item}
+          amountUnits={amountUnits}
+          onFind={category === CATEGORY.MISSING ? findItem : null}
+        />
+      );
     },
-    [category, navigation, scanner, sessionId]
+    [amountUnits, category, navigation, scanner, sessionId]
   );
 
   return (

@@ -3,9 +3,11 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAsyncData, useHasScanAccess, useServices } from '../../hooks';
+import { recountWithoutScan } from '../../scanning';
 import { LoadingState } from '../../widgets';
 import { SubscriptionRequired } from '../../widgets/subscription';
 import { CarryOverReview } from './CarryOverReview';
+import { openResults } from './openResults';
 import { ScanStatusPage } from './ScanStatusPage';
 import { SessionConflict } from './SessionConflict';
 import { SessionError } from './SessionError';
@@ -20,8 +22,13 @@ const SessionCreator = ({ request }) => {
   const createSession = useCallback(
     async options => {
       const confirmReview = review => ask(review, options.signal);
-      const sessionId = await scanner.createSession({ ...request, confirmReview }, options);
-      if (!options.signal.aborted) navigation.replaceParams({ sessionId });
+      const fullRequest = { ...request, confirmReview };
+      const { sessionId, isFinished } = request.isUpdate
+        ? await recountWithoutScan(scanner, fullRequest, options)
+        : { sessionId: await scanner.createSession(fullRequest, options) };
+      if (options.signal.aborted) return;
+      if (isFinished) openResults(navigation, sessionId);
+      else navigation.replaceParams({ sessionId });
     },
     [ask, navigation, request, scanner]
   );

@@ -4,24 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { useAsyncData, useServices } from '../../hooks';
-import { ROUTE } from '../../navigation/routes';
 import { selectScanSession } from '../../selectors/recordSelectors';
 import { LoadingState } from '../../widgets';
+import { openResults } from './openResults';
 import { ScanStatusPage } from './ScanStatusPage';
 import { ScanView } from './ScanView';
 import { SessionError } from './SessionError';
 import { useOpenSession } from './useOpenSession';
-
-/** Replaces this page, and also the outdated Results that a recount was started from. */
-const openResults = (navigation, sessionId) => {
-  const earlierRoutes = navigation
-    .getState()
-    .routes.filter(({ name }) => name !== ROUTE.SCAN_SESSION && name !== ROUTE.RESULTS);
-  navigation.reset({
-    index: earlierRoutes.length,
-    routes: [...earlierRoutes, { name: ROUTE.RESULTS, params: { sessionId } }],
-  });
-};
 
 /** Shows the session `sessionId` while it is open, and leaves once it is finished or discarded. */
 export const OpenSessionLoader = ({ sessionId }) => {

@@ -126,7 +126,7 @@ describe('with a paused check', () => {
     fixture.storage.clearFaults();
     await pressButton('Try again');
 
-    expect(screen.getByText('1 of 3 found')).toBeOnTheScreen();
+    expect(screen.getByLabelText('1 of 3 found')).toBeOnTheScreen();
   });
 });
 

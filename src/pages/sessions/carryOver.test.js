@@ -108,7 +108,7 @@ describe('the day after a check with reads at 9:20 and 16:20', () => {
   });
 
   it('states the period of the reads', () => {
-    expectText('Read yesterday 9:20 to 16:20');
+    expectText('Yesterday 9:20 to 16:20');
   });
 
   it('says before a recount that the oldest read is over a day old', async () => {
@@ -229,6 +229,6 @@ describe('a finished check with a missing item', () => {
 
     await pressButton(/^Replaced by a later check/);
 
-    expectText('12 of 12 found');
+    expect(screen.getByLabelText('12 of 12 found')).toBeOnTheScreen();
   });
 });

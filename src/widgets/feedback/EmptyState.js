@@ -5,27 +5,58 @@ import { RADIUS, useTheme } from '../../theme';
 import { Icon } from '../display/Icon';
 import { Typography } from '../display/Typography';
 
-/** Fills the free space with an `icon` or `illustration`, an explanation, and buttons as children. */
-export const EmptyState = ({ icon, tone = 'accent', illustration, title, message, children }) => {
+const IconCircle = ({ icon, tone }) => {
   const { colors } = useTheme();
+  return (
+    <View style={[styles.circle, styles.outerCircle, { backgroundColor: colors[`${tone}Tint`] }]}>
+      <View style={[styles.circle, { backgroundColor: colors.surface }]}>
+        <Icon name={icon} size={36} color={tone} />
+      </View>
+    </View>
+  );
+};
+
+/**
+ * Fills the free space with an `icon` or `illustration`, an explanation, and buttons as children.
+ *
+ * @param {object} props
+ * @param {boolean} [props.isCompact] For little free space: no picture, and smaller text.
+ */
+export const EmptyState = ({
+  icon,
+  tone = 'accent',
+  illustration,
+  title,
+  message,
+  isCompact = false,
+  children,
+}) => {
   const isNarrowScreen = useIsNarrowScreen();
 
   return (
-    <View style={[styles.container, isNarrowScreen && styles.narrowContainer]}>
-      {illustration ?? (
-        <View
-          style={[styles.circle, styles.outerCircle, { backgroundColor: colors[`${tone}Tint`] }]}
-        >
-          <View style={[styles.circle, { backgroundColor: colors.surface }]}>
-            <Icon name={icon} size={36} color={tone} />
-          </View>
-        </View>
-      )}
-      <Typography role="heading" aria-level={2} variant="headline" align="center">
+    <View
+      style={[
+        styles.container,
+        isNarrowScreen && styles.narrowContainer,
+        isCompact && styles.compactContainer,
+      ]}
+    >
+      {isCompact ? null : (illustration ?? <IconCircle icon={icon} tone={tone} />)}
+      <Typography
+        role="heading"
+        aria-level={2}
+        variant={isCompact ? 'heading' : 'headline'}
+        align="center"
+      >
         {title}
       </Typography>
       {message ? (
-        <Typography color="textMuted" align="center" style={styles.message}>
+        <Typography
+          variant={isCompact ? 'caption' : 'body'}
+          color="textMuted"
+          align="center"
+          style={styles.message}
+        >
           {message}
         </Typography>
       ) : null}
@@ -44,6 +75,7 @@ const styles = StyleSheet.create({
     paddingVertical: 24,
   },
   narrowContainer: { paddingHorizontal: 0, paddingVertical: 12 },
+  compactContainer: { gap: 2, paddingVertical: 0 },
   circle: { padding: 16, borderRadius: RADIUS.PILL },
   outerCircle: { padding: 20, marginBottom: 8 },
   message: { alignSelf: 'stretch' },

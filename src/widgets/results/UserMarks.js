@@ -17,19 +17,21 @@ const NoteHint = ({ row }) => {
 
   return (
     <RowHint icon={NOTE_ICONS[note.reason]} color="warning">
-      {[note.text ?? t(`notes.reasons.${note.reason}`), units, age].filter(Boolean).join(' · ')}
+      {[note.text ?? t(`notes.reasons.${note.reason}`), units, age, note.notedBy]
+        .filter(Boolean)
+        .join(' · ')}
     </RowHint>
   );
 };
 
-/** What a user said about a row: that it was found, or else its note. */
+/** What a user said about a row, and who: that it was found, or else its note. */
 export const UserMarks = ({ row }) => {
   const { t } = useTranslation('results');
   if (!row.foundManually) return getNotedCount(row) > 0 ? <NoteHint row={row} /> : null;
 
   return (
     <RowHint icon="hand-back-right-outline" color="matched">
-      {t('hints.manualFind')}
+      {[t('hints.manualFind'), row.foundBy].filter(Boolean).join(' · ')}
     </RowHint>
   );
 };

@@ -4,12 +4,11 @@ import { FlatList, StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { getExpectedCount } from '../../domain/classification';
-import { useDisclosure, useFormatters } from '../../hooks';
+import { useFormatters } from '../../hooks';
 import { ROUTE } from '../../navigation/routes';
 import { selectScanSession } from '../../selectors/recordSelectors';
 import { PAGE_MARGIN } from '../../theme';
 import { BottomSheet, ListRow } from '../../widgets';
-import { SummaryLink } from './SummaryLink';
 
 const SourceRow = ({ source, onOpen }) => {
   const { t } = useTranslation('results');
@@ -33,33 +32,19 @@ const SourceRow = ({ source, onOpen }) => {
   );
 };
 
-/** One line for the sessions that a recount or a combination took its reads from. It lists them. */
-export const SourceSessions = ({ sources }) => {
+/** Lists the sessions that a recount or a combination took its reads from. */
+export const SourceSessionsSheet = ({ sources, isOpen, onClose }) => {
   const { t } = useTranslation('results');
   const navigation = useNavigation();
-  const sheet = useDisclosure();
   const openSource = sessionId => navigation.push(ROUTE.RESULTS, { sessionId, isReadOnly: true });
 
   return (
-    <>
-      <SummaryLink
-        icon="call-merge"
-        color="textMuted"
-        label={t('summary.sources', { count: sources.length })}
-        onPress={sheet.open}
+    <BottomSheet isScrollable={false} isOpen={isOpen} onClose={onClose} title={t('sources.title')}>
+      <FlatList
+        data={sources}
+        renderItem={({ item }) => <SourceRow source={item} onOpen={openSource} />}
       />
-      <BottomSheet
-        isScrollable={false}
-        isOpen={sheet.isOpen}
-        onClose={sheet.close}
-        title={t('sources.title')}
-      >
-        <FlatList
-          data={sources}
-          renderItem={({ item }) => <SourceRow source={item} onOpen={openSource} />}
-        />
-      </BottomSheet>
-    </>
+    </BottomSheet>
   );
 };
 
