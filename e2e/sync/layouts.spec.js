@@ -92,3 +92,19 @@ test.beforeEach(async ({ launchPhone }) => {
     expect(await readFromPhones()).toMatchObject([expected, expected]);
   });
 });
+
+test('a note follows its item through a Remap to numbers', async () => {
+  const importOptions = { ...list.importOptions, tagEncoding: 'number' };
+  const items = buildShortItems().map(item => ({
+    ...item,
+    epc: padNumber(item.epc),
+    sourceTag: item.epc,
+  }));
+  await saveNote(phones[0]);
+
+  await phones[0].database.replaceStockListItems(list.id, { importOptions }, items);
+  await syncUntilSettled(phones);
+
+  const expected = { notedEpcs: [PADDED_EPCS[0]] };
+  expect(await readFromPhones()).toMatchObject([expected, expected]);
+});

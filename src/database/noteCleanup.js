@@ -1,5 +1,6 @@
 import { NOTE_REASON } from '../domain/records';
-import { convertToEpc } from '../domain/tagLayout';
+import { TAG_ENCODING } from '../domain/tagEncoding';
+import { convertsTags, convertToEpc } from '../domain/tagLayout';
 import { catchDamage } from './accountStorage';
 import { COLLECTION } from './format';
 import { getPendingList } from './stockLists';
@@ -20,19 +21,18 @@ export const createNoteCleanup = (store, tagNotes, readResults) => {
     }
   };
 
-  /** Maps those of `epcs` that items had without the list's layout to the EPCs that they have now. */
-  const findCorrectedEpcs = async (
-    { importOptions: { tagEncoding, tagLayout } },
-    chunkIds,
-    epcs
-  ) => {
+  /** Maps those of `epcs` that items had before a correction or Remap to their present EPCs. */
+  const findCorrectedEpcs = async ({ importOptions }, chunkIds, epcs) => {
     const epcsByPreviousEpc = new Map();
-    if (!tagLayout || epcs.size === 0) return epcsByPreviousEpc;
+    if (!convertsTags(importOptions) || epcs.size === 0) return epcsByPreviousEpc;
+    const tagEncodings = new Set([TAG_ENCODING.HEX, importOptions.tagEncoding]);
     for (const chunkId of chunkIds) {
       const columns = await store.readChunk(chunkId);
       columns.sourceTag?.forEach((sourceTag, index) => {
-        const previousEpc = sourceTag && convertToEpc(sourceTag, { tagEncoding });
-        if (epcs.has(previousEpc)) epcsByPreviousEpc.set(previousEpc, columns.epc[index]);
+        for (const tagEncoding of tagEncodings) {
+          const previousEpc = sourceTag && convertToEpc(sourceTag, { tagEncoding });
+          if (epcs.has(previousEpc)) epcsByPreviousEpc.set(previousEpc, columns.epc[index]);
+        }
       });
     }
     return epcsByPreviousEpc;

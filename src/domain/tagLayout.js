@@ -30,6 +30,10 @@ const roundUpToWords = length => Math.ceil(length / WORD_LENGTH) * WORD_LENGTH;
 /** Returns the value that the tag column had for `item`. */
 export const getSourceTag = item => item.sourceTag ?? item.epc;
 
+/** Tells whether the items of a list with these `importOptions` can have had other EPCs before. */
+export const convertsTags = ({ tagEncoding, tagLayout }) =>
+  Boolean(tagLayout) || isPaddedEncoding(tagEncoding);
+
 /** Returns `value` as upper-case hexadecimal digits, or `null` if it has other characters. */
 export const parseHexDigits = value => {
   if (HEX_PATTERN.test(value)) return value;

@@ -1,4 +1,4 @@
-import { convertToEpc, getSourceTag } from '../domain/tagLayout';
+import { convertsTags, convertToEpc, getSourceTag } from '../domain/tagLayout';
 import { forEachInBatches, StepRunner } from '../tasks';
 
 /**
@@ -6,7 +6,7 @@ import { forEachInBatches, StepRunner } from '../tasks';
  * than a correction of the list. Where it read the item's tag as unknown, that row replaces the item's.
  */
 export const convertSourceResults = async (results, tagIndex, importOptions, options) => {
-  if (!importOptions.tagLayout) return results;
+  if (!convertsTags(importOptions)) return results;
 
   const sourceEpcs = new Set();
   const convertedResults = [];
