@@ -7,11 +7,17 @@
 // Bounds the cost of a read, and the size of a stored one, at a power that reaches many locations.
 const MAX_PEAK_COUNT = 4;
 
-export const getPeak = (peaks, locationKey) => peaks?.find(([key]) => key === locationKey)?.[1];
+// Each read runs these functions. They index a peak, because destructuring it creates an iterator.
+export const getPeak = (peaks, locationKey) => peaks?.find(peak => peak[0] === locationKey)?.[1];
+
+/** Tells whether both have the same locations in the same order, whatever their signals. */
+export const hasSameLocations = (peaks, otherPeaks) =>
+  peaks?.length === otherPeaks?.length &&
+  (!peaks || peaks.every((peak, index) => peak[0] === otherPeaks[index][0]));
 
 /** Returns `null` if no peak remains. */
 export const removePeak = (peaks, locationKey) => {
-  const otherPeaks = peaks.filter(([key]) => key !== locationKey);
+  const otherPeaks = peaks.filter(peak => peak[0] !== locationKey);
   return otherPeaks.length > 0 ? otherPeaks : null;
 };
 
@@ -21,13 +27,14 @@ export const removePeak = (peaks, locationKey) => {
  *
  * @param {?LocationPeaks} peaks
  */
-export const addPeak = (peaks, [locationKey, peakDb], ownKey) => {
-  if (!peaks) return [[locationKey, peakDb]];
-  if (getPeak(peaks, locationKey) >= peakDb) return peaks;
+export const addPeak = (peaks, newPeak, ownKey) => {
+  if (!peaks) return [newPeak];
+  const locationKey = newPeak[0];
+  if (getPeak(peaks, locationKey) >= newPeak[1]) return peaks;
 
   const nextPeaks = removePeak(peaks, locationKey) ?? [];
-  const index = nextPeaks.findLastIndex(([, otherDb]) => otherDb >= peakDb) + 1;
-  nextPeaks.splice(index, 0, [locationKey, peakDb]);
+  const index = nextPeaks.findLastIndex(peak => peak[1] >= newPeak[1]) + 1;
+  nextPeaks.splice(index, 0, newPeak);
   if (nextPeaks.length <= MAX_PEAK_COUNT) return nextPeaks;
 
   const [weakestKey] = nextPeaks.findLast(([key]) => key !== ownKey);

@@ -1,4 +1,4 @@
-import { addPeak } from '../domain/locationPeaks';
+import { addPeak, getPeak, hasSameLocations } from '../domain/locationPeaks';
 import { isStepDone } from '../domain/locationProgress';
 import { countsProducts } from '../domain/tagEncoding';
 import { createTextNormalizer } from '../domain/text';
@@ -117,10 +117,12 @@ export class LocationIndex {
 
   /** Follows a change of the read of `epc`. Either read is `undefined` for an unread tag. */
   replaceRead(epc, previousRead, tagRead) {
-    if (previousRead && tagRead && previousRead.locationPeaks === tagRead.locationPeaks) return;
+    const isRepeat = previousRead && tagRead;
+    if (isRepeat && previousRead.locationPeaks === tagRead.locationPeaks) return;
+    this.changeCount += 1;
+    if (isRepeat && hasSameLocations(previousRead.locationPeaks, tagRead.locationPeaks)) return;
     if (previousRead) this.#countRead(epc, previousRead, -1);
     if (tagRead) this.#countRead(epc, tagRead, 1);
-    this.changeCount += 1;
   }
 
   #addCountedKey(key) {
@@ -130,12 +132,13 @@ export class LocationIndex {
   }
 
   #countRead(epc, tagRead, delta) {
-    for (const [key] of tagRead.locationPeaks ?? []) {
+    tagRead.locationPeaks?.forEach(peak => {
+      const key = peak[0];
       this.#addCountedKey(key);
       if (!this.#epcsByKey.has(key)) this.#epcsByKey.set(key, new Set());
       if (delta > 0) this.#epcsByKey.get(key).add(epc);
       else this.#epcsByKey.get(key).delete(epc);
-    }
+    });
     const item = this.counter && this.#matcher.getItem(epc);
     if (item) this.counter.addCount(this.#getProgressKey(item, tagRead), item.epc, delta);
   }
@@ -148,6 +151,6 @@ export class LocationIndex {
     const homeKey = this.getKey(item.location);
     if (!locationPeaks) return homeKey;
     if (this.#countsProducts) return locationPeaks[0][0];
-    return hasUnlocatedRead || locationPeaks.some(([key]) => key === homeKey) ? homeKey : null;
+    return hasUnlocatedRead || getPeak(locationPeaks, homeKey) !== undefined ? homeKey : null;
   }
 }

@@ -14,6 +14,7 @@ import {
   SearchField,
 } from '../../widgets';
 import { SyncRefusalBanner } from '../../widgets/sync';
+import { ByLocationSwitch } from './ByLocationSwitch';
 import { ColumnHeader } from './ColumnHeader';
 import { ItemRow } from './ItemRow';
 import { useSortedItems } from './useSortedItems';
@@ -81,6 +82,7 @@ export const ItemBrowser = ({
           action={{ label: t('skipped.review'), onPress: onReviewSkippedRows }}
         />
       ) : null}
+      <ByLocationSwitch listId={list.id} filter={filter} filteredItems={filteredItems} />
     </>
   );
 

@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CATEGORY } from '../../domain/classification';
 import { getTextContext } from '../../domain/tagEncoding';
-import { useListName, useServices } from '../../hooks';
-import { ROUTE } from '../../navigation/routes';
+import { useListName } from '../../hooks';
 import {
   CATEGORY_ICONS,
   CategoryTabs,
@@ -20,6 +19,7 @@ import { ReaderChip } from '../../widgets/reader';
 import { LiveTagRow } from './LiveTagRow';
 import { ScanButton } from './ScanButton';
 import { ScanFaults } from './ScanFaults';
+import { useFindItem } from './useFindItem';
 import { useLiveRows } from './useLiveRows';
 import { useOpenSession } from './useOpenSession';
 
@@ -50,8 +50,6 @@ const NoRowsState = ({ category, context, count, query, isLoading }) => {
 
 const LiveTagsView = ({ snapshot, initialCategory }) => {
   const { t } = useTranslation('scanning');
-  const { scanner } = useServices();
-  const navigation = useNavigation();
   const [category, setCategory] = useState(initialCategory);
   const [query, setQuery] = useState('');
   const { readRate } = snapshot;
@@ -60,23 +58,14 @@ const LiveTagsView = ({ snapshot, initialCategory }) => {
   const context = getTextContext(snapshot.session);
   const count = counts[category];
   const rows = useLiveRows(sessionId, { category, count, query });
+  const findItem = useFindItem(sessionId);
 
   const renderRow = useCallback(
     item => {
-      const findItem = () => {
-        // The inventory must stop before the search starts, because a stop also ends a search.
-        scanner.pause();
-        navigation.navigate(ROUTE.FIND_ITEM, { sessionId, epc: item.epc });
-      };
-      return (
-        <LiveTagRow
-          item={item}
-          amountUnits={amountUnits}
-          onFind={category === CATEGORY.MISSING ? findItem : null}
-        />
-      );
+      const onFind = category === CATEGORY.MISSING ? () => findItem(item.epc) : null;
+      return <LiveTagRow item={item} amountUnits={amountUnits} onFind={onFind} />;
     },
-    [amountUnits, category, navigation, scanner, sessionId]
+    [amountUnits, category, findItem]
   );
 
   return (

@@ -1,9 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 
 import { useAsyncData, useHasScanAccess, useServices } from '../../hooks';
 import { recountWithoutScan } from '../../scanning';
+import { selectScanSession } from '../../selectors/recordSelectors';
+import { selectIsByLocation } from '../../selectors/settingsSelectors';
 import { LoadingState } from '../../widgets';
 import { SubscriptionRequired } from '../../widgets/subscription';
 import { CarryOverReview } from './CarryOverReview';
@@ -13,16 +16,22 @@ import { SessionConflict } from './SessionConflict';
 import { SessionError } from './SessionError';
 import { usePrompt } from './usePrompt';
 
+const selectListId = (state, { listId, sourceSessionIds }) =>
+  listId ?? selectScanSession(state, sourceSessionIds[0])?.listId;
+
 const SessionCreator = ({ request }) => {
   const { t } = useTranslation('scanning');
   const { scanner } = useServices();
   const navigation = useNavigation();
   const { prompt, ask } = usePrompt();
+  const isByLocation = useSelector(state =>
+    selectIsByLocation(state, selectListId(state, request))
+  );
 
   const createSession = useCallback(
     async options => {
       const confirmReview = review => ask(review, options.signal);
-      const fullRequest = { ...request, confirmReview };
+      const fullRequest = { ...request, isByLocation, confirmReview };
       const { sessionId, isFinished } = request.isUpdate
         ? await recountWithoutScan(scanner, fullRequest, options)
         : { sessionId: await scanner.createSession(fullRequest, options) };
@@ -30,7 +39,7 @@ const SessionCreator = ({ request }) => {
       if (isFinished) openResults(navigation, sessionId);
       else navigation.replaceParams({ sessionId });
     },
-    [ask, navigation, request, scanner]
+    [ask, isByLocation, navigation, request, scanner]
   );
   const { error, progress, reload } = useAsyncData(createSession);
 
