@@ -13,6 +13,7 @@ import {
   NoMatchState,
   SearchField,
 } from '../../widgets';
+import { CountedByChip } from '../../widgets/scanning';
 import { SyncRefusalBanner } from '../../widgets/sync';
 import { ByLocationSwitch } from './ByLocationSwitch';
 import { ColumnHeader } from './ColumnHeader';
@@ -75,6 +76,7 @@ export const ItemBrowser = ({
 
   const notices = (
     <>
+      <CountedByChip />
       <SyncRefusalBanner recordId={list.id} />
       {list.skippedRowCount > 0 ? (
         <Banner
