@@ -42,7 +42,10 @@ export const ItemSummary = ({ item, detail, amountUnits, actionWidth = 0, childr
               <Span>{item.stockCode}</Span> {item.name}
             </Typography>
           ) : (
-            <Typography>{t('notInList')}</Typography>
+            <Typography>
+              {item.sourceTag ? <Span>{item.sourceTag} · </Span> : null}
+              {t('notInList')}
+            </Typography>
           )}
           {detail ? (
             <Typography variant="caption" color="textMuted" numberOfLines={2}>

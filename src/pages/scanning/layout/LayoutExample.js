@@ -46,7 +46,7 @@ export const LayoutExample = ({ example: { sourceTag, epc }, tagLayout }) => {
   return (
     <Card hasRows>
       <ExampleRow label={t('example.file')}>
-        {digits?.length % GROUP_LENGTH === 0 ? (
+        {digits && digits.length % GROUP_LENGTH === 0 ? (
           <MarkedDigits digits={digits} startIndex={tagLayout.hasPcWord ? GROUP_LENGTH : 0} />
         ) : (
           <Typography variant="mono">
