@@ -76,7 +76,7 @@ test.describe('on a second phone, with no reload', () => {
 
     await finishCheck(page);
 
-    await expect(getText(otherPage, '3 missing')).toBeVisible();
+    await expect(getText(otherPage, '3 unexplained').first()).toBeVisible();
   });
 
   test('a later Mark as found appears in the open results', async ({ page }) => {
@@ -169,9 +169,10 @@ test('a phone with full storage deletes a check', async ({ page, account }) => {
   await setStorageFaults(page, { write: true });
   await openTab(page, 'Sessions');
 
+  await pressButton(page, 'More options');
+  await pressButton(page, 'Delete');
   await pressButton(page, 'Delete session');
-  await pressButton(getSheet(page), /^Delete/);
 
-  await expect(getButton(page, 'Delete session')).toBeHidden();
+  await expect(getButton(page, 'More options')).toBeHidden();
   await expect(getSheet(page)).toBeHidden();
 });

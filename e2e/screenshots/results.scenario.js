@@ -176,11 +176,14 @@ test('results of a very large check', async ({ page, account }) => {
 });
 
 test('results that are not on the phone', async ({ page, account, openPhone, server }) => {
-  await seedPhone({ page, account }, async ({ addList, addFinishedCheck }) =>
-    addFinishedCheck(await addList(ITEMS), listReadEpcs(ITEMS, 70), { ageMs: 9 * DAY_MS })
-  );
+  await seedPhone({ page, account }, async ({ addList, addFinishedCheck, database }) => {
+    const list = await addList(ITEMS);
+    await addFinishedCheck(list, listReadEpcs(ITEMS, 70), { ageMs: 9 * DAY_MS });
+    // Home downloads the results that the state of a list needs.
+    await database.deleteStockList(list.id);
+  });
   const otherPhone = await openPhone();
-  const sessionRow = getButton(otherPhone, /missing$/);
+  const sessionRow = otherPhone.getByTestId('session-row');
   const resultsRoute = { method: 'GET', pathPrefix: '/sessions/' };
   await sessionRow.waitFor();
   // Fonts load on first use, which must come before the phone is offline.

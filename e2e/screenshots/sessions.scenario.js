@@ -50,7 +50,9 @@ test('Sessions', async ({ page, account }) => {
   await openTab(page, 'Sessions');
   await captureScreen(page, 'sessions-list');
 
-  await getButton(page, 'Delete session').first().click();
+  await getButton(page, 'More options').first().click();
+  await captureScreen(page, 'sessions-menu');
+  await pressButton(page, 'Delete');
   await captureScreen(page, 'sessions-delete');
   await pressButton(page, 'Cancel');
 

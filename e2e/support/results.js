@@ -18,11 +18,12 @@ export const shareFile = async (page, buttonName) => {
   return { fileName: download.suggestedFilename(), bytes: await readFile(await download.path()) };
 };
 
+/** Returns the finished sessions on Home or in Sessions. */
+export const listSessionRows = page => page.getByTestId('session-row').filter({ visible: true });
+
 /** Opens the most recent session from Home, and waits for its rows to load. */
 export const openLatestResults = async page => {
-  await getButton(page, /(missing|extra|All found)$/)
-    .first()
-    .click();
+  await listSessionRows(page).first().click();
   await getButton(page, 'Export CSV').waitFor();
 };
 

@@ -35,6 +35,7 @@ export { BottomSheet } from './sheets/BottomSheet';
 export { ConfirmSheet } from './sheets/ConfirmSheet';
 export { DiscardChangesSheet } from './sheets/DiscardChangesSheet';
 export { MenuSheet } from './sheets/MenuSheet';
+export { OptionSheet } from './sheets/OptionSheet';
 export { ProgressSheet } from './sheets/ProgressSheet';
 export { SheetHost, useIsSheetOpen } from './sheets/SheetHost';
 export { AuditLabel } from './stock/AuditLabel';

@@ -59,7 +59,7 @@ describe('a past session', () => {
 
   it.each([
     ['Results', ['More options', 'Delete']],
-    ['Sessions', ['Back', 'Delete session']],
+    ['Sessions', ['Back', 'More options', 'Delete']],
   ])('is deleted from %s after a confirmation', async (_, buttonNames) => {
     for (const name of buttonNames) await pressButton(name);
 

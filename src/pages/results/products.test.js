@@ -50,12 +50,12 @@ describe('a barcode list', () => {
   });
 });
 
-it('shows a surplus on Home instead of "All found"', async () => {
+it('shows a surplus on Home beside "All found"', async () => {
   await fixture.runScanSession([0, 1, 2, 3].flatMap(index => listTags(index, 5)));
 
   await openHome(fixture);
 
-  expectText('10 extra');
+  expectText('All found, 10 over');
 });
 
 describe('Results', () => {

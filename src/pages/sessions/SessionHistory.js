@@ -3,42 +3,52 @@ import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useIsNarrowScreen, usePausedSession } from '../../hooks';
+import { useDisclosure, useFormatters, useIsNarrowScreen, usePausedSession } from '../../hooks';
 import { ROUTE } from '../../navigation/routes';
 import { Button, Chip, EmptyState, IconButton, ItemTable, Page, PageHeader } from '../../widgets';
-import { DeleteSessionSheet, OpenSessionCard } from '../../widgets/scanning';
+import { OpenSessionCard } from '../../widgets/scanning';
 import { SyncIndicator } from '../../widgets/sync';
 import { SessionCountsRow } from './SessionCountsRow';
+import { SessionMenu } from './SessionMenu';
 
-/** The finished sessions, newest first. Without `onCombine`, Combine is not offered. */
-export const SessionHistory = ({ sessions, onCombine }) => {
+/** The finished sessions by day, newest first. Without `onCombine`, Combine is not offered. */
+export const SessionHistory = ({ sessions, filterChip, onCombine }) => {
   const { t } = useTranslation('sessions');
   const navigation = useNavigation();
+  const { formatDay } = useFormatters();
   const combineIcon = useIsNarrowScreen() ? null : 'call-merge';
   const hasOpenSession = usePausedSession() !== null;
-  const [sessionToDelete, setSessionToDelete] = useState(null);
+  const [menuSession, setMenuSession] = useState(null);
+  const { isOpen: isMenuOpen, open: openMenu, close: closeMenu } = useDisclosure();
+
+  const openResults = useCallback(
+    ({ id }) => navigation.navigate(ROUTE.RESULTS, { sessionId: id, isReadOnly: true }),
+    [navigation]
+  );
 
   const renderRow = useCallback(
     session => (
       <View style={styles.row}>
         <SessionCountsRow
           session={session}
+          isDayShown={false}
           trailing={null}
-          onPress={() =>
-            navigation.navigate(ROUTE.RESULTS, { sessionId: session.id, isReadOnly: true })
-          }
+          onPress={() => openResults(session)}
           style={styles.session}
         />
         <IconButton
-          icon="trash-can-outline"
+          icon="dots-vertical"
           size={22}
           color="textMuted"
-          label={t('delete.confirm')}
-          onPress={() => setSessionToDelete(session)}
+          label={t('common:actions.more')}
+          onPress={() => {
+            setMenuSession(session);
+            openMenu();
+          }}
         />
       </View>
     ),
-    [navigation, t]
+    [openMenu, openResults, t]
   );
 
   const status = (
@@ -47,6 +57,21 @@ export const SessionHistory = ({ sessions, onCombine }) => {
       {onCombine ? (
         <Chip icon={combineIcon} label={t('combine.title')} onPress={onCombine} />
       ) : null}
+    </>
+  );
+
+  const header = (
+    <>
+      <View style={styles.chips}>
+        {filterChip}
+        <Chip
+          icon="clipboard-text-clock-outline"
+          label={t('activity:title')}
+          style={styles.activityLink}
+          onPress={() => navigation.navigate(ROUTE.ACTIVITY)}
+        />
+      </View>
+      {hasOpenSession ? <OpenSessionCard /> : null}
     </>
   );
 
@@ -67,19 +92,24 @@ export const SessionHistory = ({ sessions, onCombine }) => {
         rows={sessions}
         renderRow={renderRow}
         getRowKey={({ id }) => id}
-        header={hasOpenSession ? <OpenSessionCard /> : null}
+        getSectionTitle={({ finishedAt }) => formatDay(finishedAt)}
+        header={header}
         emptyState={emptyState}
       />
-      <DeleteSessionSheet
-        session={sessionToDelete}
-        isOpen={sessionToDelete !== null}
-        onClose={() => setSessionToDelete(null)}
+      <SessionMenu
+        session={menuSession}
+        isOpen={isMenuOpen}
+        onClose={closeMenu}
+        onOpenResults={openResults}
       />
     </Page>
   );
 };
 
 const styles = StyleSheet.create({
+  // The chips' touch targets extend into the gaps above and below the row.
+  chips: { flexDirection: 'row', gap: 8, marginVertical: -6 },
+  activityLink: { flexShrink: 0 },
   row: { flexDirection: 'row' },
   session: { flex: 1, paddingEnd: 0 },
 });

@@ -89,7 +89,8 @@ describe('with one check for each location of a group', () => {
     await runRingChecks(['Front']);
     await openSessions();
 
-    await pressButton('Delete session');
+    await pressButton('More options');
+    await pressButton('Delete');
 
     expectText(/^The results of .*Filtered: group Rings \/ location Front/);
   });
@@ -104,7 +105,7 @@ describe('the day after a check with reads at 9:20 and 16:20', () => {
     await fixture.scanner.finishSession(sessionId);
     setTime(11, 10, 21);
     await openHome(fixture);
-    await pressButton(/2 missing$/);
+    await pressButton(/2 unexplained$/);
   });
 
   it('states the period of the reads', () => {
@@ -176,7 +177,7 @@ it('shows a manual find as manual in the next check', async () => {
   await runCheck(EPCS.slice(1));
   await openHome(fixture);
 
-  await pressButton(/1 missing$/);
+  await pressButton(/1 unexplained$/);
 
   expectRows([/Marked as found today 7:19/]);
 });
@@ -198,7 +199,7 @@ describe('a finished check with a missing item', () => {
     setTime(10, 9 + hourCount);
     await openHome(fixture);
 
-    await pressButton(/1 missing$/);
+    await pressButton(/1 unexplained$/);
 
     expect(isEditable()).toBe(expected);
   });
@@ -217,7 +218,7 @@ describe('a finished check with a missing item', () => {
     await runLaterCheck();
     await openHome(fixture);
 
-    await pressButton(/1 missing$/);
+    await pressButton(/1 unexplained$/);
 
     expect(screen.queryAllByRole('button', { name: /Find item|Recount|Continue/ })).toEqual([]);
   });

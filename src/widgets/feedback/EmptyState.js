@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { useIsNarrowScreen } from '../../hooks';
+import { useIsNarrowScreen, useIsShortScreen } from '../../hooks';
 import { RADIUS, useTheme } from '../../theme';
 import { Icon } from '../display/Icon';
 import { Typography } from '../display/Typography';
@@ -32,6 +32,7 @@ export const EmptyState = ({
   children,
 }) => {
   const isNarrowScreen = useIsNarrowScreen();
+  const isShortScreen = useIsShortScreen();
 
   return (
     <View
@@ -41,7 +42,7 @@ export const EmptyState = ({
         isCompact && styles.compactContainer,
       ]}
     >
-      {isCompact ? null : (illustration ?? <IconCircle icon={icon} tone={tone} />)}
+      {isCompact || isShortScreen ? null : (illustration ?? <IconCircle icon={icon} tone={tone} />)}
       <Typography
         role="heading"
         aria-level={2}

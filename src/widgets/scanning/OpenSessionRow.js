@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { getExpectedCount } from '../../domain/classification';
 import { useFormatters, useListName } from '../../hooks';
 import { Typography } from '../display/Typography';
-import { SessionRow } from '../stock/SessionRow';
+import { ListRow } from '../layout/ListRow';
+import { SessionRing } from '../stock/SessionRing';
 
 /** A paused session: its list, label, start time and how far it has come. */
 export const OpenSessionRow = ({ session }) => {
@@ -13,15 +14,14 @@ export const OpenSessionRow = ({ session }) => {
   const listName = useListName(session);
 
   return (
-    <SessionRow
-      session={session}
+    <ListRow
+      leading={<SessionRing counts={counts} />}
       title={t('openSession.title', { listName })}
       subtitle={`${formatDateTime(startedAt)} · ${formatAuditLabel(filter)}`}
-      trailing={null}
     >
       <Typography variant="caption" color="textMuted">
         {t('foundOfExpected', { found: counts.matched, expected: getExpectedCount(counts) })}
       </Typography>
-    </SessionRow>
+    </ListRow>
   );
 };

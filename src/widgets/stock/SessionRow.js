@@ -1,68 +1,53 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { getFoundPercent } from '../../domain/classification';
-import { countsProducts } from '../../domain/tagEncoding';
 import { useFormatters, useIsNarrowScreen, useListName } from '../../hooks';
-import { Icon } from '../display/Icon';
-import { ProgressRing } from '../display/ProgressRing';
 import { Typography } from '../display/Typography';
 import { ListRow } from '../layout/ListRow';
+import { getVerdictTone } from '../results/getVerdictTone';
+import { SessionRing } from './SessionRing';
 
-/** A surplus is as much a difference from a barcode list as a shortfall is. */
-const getOutcome = session => {
-  const { missing, extra } = session.counts;
-  if (missing > 0) return { key: 'missingCount', color: 'missing', value: missing };
-  if (extra > 0 && countsProducts(session))
-    return { key: 'extraCount', color: 'extra', value: extra };
-  return { key: 'allFound', color: 'matched' };
-};
-
-/** A finished session: its share found, list, date, label and missing count. */
-export const SessionRow = ({ session, children, ...rowProps }) => {
-  const { t } = useTranslation();
-  const { formatAuditLabel, formatDateTime } = useFormatters();
-  const { sourceSessions } = session;
+/**
+ * A finished session: its share found, list, time, label, who counted and its verdict. The verdict's
+ * headline ends the row, unless `trailing` or a narrow screen moves it under the subtitle.
+ */
+export const SessionRow = ({ session, isDayShown = true, trailing, children, ...rowProps }) => {
+  const { t } = useTranslation('sessions');
+  const { formatAuditLabel, formatDateTime, formatTime, formatVerdict } = useFormatters();
+  const { countedBy, filter, finishedAt, sourceSessions, summary } = session;
   const listName = useListName(session);
+  const isHeadlineInline = useIsNarrowScreen() || trailing !== undefined;
   const titleKey = sourceSessions.length === 1 ? 'recountTitle' : 'combinedTitle';
-  const percent = getFoundPercent(session.counts);
-  const isComplete = session.counts.missing === 0;
-  const { key, color, value } = getOutcome(session);
-  const isNarrowScreen = useIsNarrowScreen();
+  const time = isDayShown ? formatDateTime(finishedAt) : formatTime(finishedAt);
 
-  const outcome = (
-    <Typography
-      variant="captionStrong"
-      color={color}
-      style={isNarrowScreen ? null : styles.trailingOutcome}
-    >
-      {t(`session.${key}`, { value })}
+  const { kind, shortHeadline, amounts, findings } = formatVerdict(session);
+  const color = getVerdictTone(kind, summary);
+  const details = [amounts, ...findings.map(({ text }) => text)].filter(Boolean).join(' · ');
+  const headline = (
+    <Typography variant="captionStrong" color={color} style={!isHeadlineInline && styles.trailing}>
+      {shortHeadline}
     </Typography>
   );
 
   return (
     <ListRow
-      leading={
-        <ProgressRing percent={percent} size={44} strokeWidth={4}>
-          {isComplete ? (
-            <Icon name="check" color="matched" />
-          ) : (
-            <Typography variant="label" size={11} allowFontScaling={false}>
-              {t('percent', { value: percent })}
-            </Typography>
-          )}
-        </ProgressRing>
-      }
-      title={sourceSessions.length === 0 ? listName : t(`sessions:${titleKey}`, { listName })}
-      subtitle={`${formatDateTime(session.finishedAt)} · ${formatAuditLabel(session.filter)}`}
-      trailing={isNarrowScreen ? null : outcome}
+      testID="session-row"
+      leading={<SessionRing counts={session.counts} />}
+      title={sourceSessions.length === 0 ? listName : t(titleKey, { listName })}
+      subtitle={[time, formatAuditLabel(filter), countedBy].filter(Boolean).join(' · ')}
+      trailing={isHeadlineInline ? (trailing ?? null) : headline}
       {...rowProps}
     >
-      {children ?? (isNarrowScreen ? outcome : null)}
+      <View style={styles.verdict}>
+        {isHeadlineInline ? headline : null}
+        {details ? <Typography variant="caption">{details}</Typography> : null}
+      </View>
+      {children}
     </ListRow>
   );
 };
 
 const styles = StyleSheet.create({
-  trailingOutcome: { maxWidth: '28%', textAlign: 'right' },
+  verdict: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
+  trailing: { maxWidth: '34%', textAlign: 'right' },
 });
