@@ -67,7 +67,6 @@ export const SessionHistory = ({ sessions, filterChip, onCombine }) => {
         <Chip
           icon="clipboard-text-clock-outline"
           label={t('activity:title')}
-          style={styles.activityLink}
           onPress={() => navigation.navigate(ROUTE.ACTIVITY)}
         />
       </View>
@@ -108,8 +107,7 @@ export const SessionHistory = ({ sessions, filterChip, onCombine }) => {
 
 const styles = StyleSheet.create({
   // The chips' touch targets extend into the gaps above and below the row.
-  chips: { flexDirection: 'row', gap: 8, marginVertical: -6 },
-  activityLink: { flexShrink: 0 },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8, marginVertical: -6 },
   row: { flexDirection: 'row' },
   session: { flex: 1, paddingEnd: 0 },
 });
