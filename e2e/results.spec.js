@@ -5,6 +5,7 @@ import { importSheet, publishSheet, startCheck } from './support/lists';
 import {
   expectResultCounts,
   getResultRows,
+  listSessionRows,
   openLatestResults,
   openResultsTab,
 } from './support/results';
@@ -78,9 +79,7 @@ test('an update from the sheet shows a second phone what left the list and what 
   await expectResultCounts(page, { matched: 8, missing: 1 });
 
   const otherPhone = await openPhone();
-  await getButton(otherPhone, /Whole file.*1 unexplained/)
-    .first()
-    .click();
+  await listSessionRows(otherPhone).filter({ hasText: '1 unexplained' }).click();
   await expect(getResultRows(otherPhone)).toHaveText([/RG-1001/]);
   await pressButton(otherPhone, '1 left the list');
   await expect(otherPhone.getByTestId('removed-row')).toHaveText([/RG-1000.*Was missing/]);

@@ -17,22 +17,23 @@ export class RowTotal {
 
   /** @param {string[]} amountFields The result of `listAmountFields` for the whole session. */
   constructor(amountFields) {
-    this.#amountTotals = new Map(amountFields.map(name => [name, new AmountTotal()]));
+    this.#amountTotals = amountFields.map(name => ({ name, total: new AmountTotal() }));
   }
 
   add(row, count = getRowCount(row)) {
     if (count === 0) return;
     this.#count += count;
-    this.#amountTotals.forEach((total, name) => total.add(row[name], countRowUnits(row, count)));
+    for (const { name, total } of this.#amountTotals)
+      total.add(row[name], countRowUnits(row, count));
   }
 
   /** @returns {import('../domain/verdict').Total} */
   getTotal() {
-    const amounts = AMOUNT_FIELD_NAMES.map(name => {
-      const total = this.#amountTotals.get(name);
-      return [name, total ? { amount: total.getAmount(), absentCount: total.absentCount } : null];
-    });
-    return { count: this.#count, ...Object.fromEntries(amounts) };
+    const rowTotal = { count: this.#count, value: null, weight: null };
+    for (const { name, total } of this.#amountTotals) {
+      rowTotal[name] = { amount: total.getAmount(), absentCount: total.absentCount };
+    }
+    return rowTotal;
   }
 }
 

@@ -57,9 +57,9 @@ export const listCategoryRows = async (tagIndex, notesByEpc, search, options) =>
     const row = tagIndex.matcher.getRow(epc);
     if (!isMatch(row)) return;
     const note = findNote(tagIndex, notesByEpc, row, category);
-    const foundManually = tagIndex.getRead(epc)?.foundManually;
+    const { foundManually, foundBy } = tagIndex.getRead(epc) ?? {};
     const rows = query && hasExactCode(row) ? exactRows : otherRows;
-    rows.push(note || foundManually ? { ...row, note, foundManually } : row);
+    rows.push(note || foundManually ? { ...row, note, foundManually, foundBy } : row);
   };
   await forEachInBatches(tagIndex.listEpcs(), collectRow, options);
   return orderForReview(exactRows).concat(orderForReview(otherRows));

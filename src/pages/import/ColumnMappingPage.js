@@ -89,9 +89,10 @@ export const ColumnMappingPage = ({ navigation, route }) => {
 
   const submitForm = () => saving.run(list ? reviewChanges : saveList);
 
-  const returnToList = () => {
+  const closeImport = () => {
     discardGuard.allowClose();
-    navigation.popTo(ROUTE.LIST_DETAIL, { listId: list.id });
+    // Closes this page and Import. List detail or Results opened them.
+    navigation.pop(2);
   };
 
   const saveLabel = form.version
@@ -139,7 +140,7 @@ export const ColumnMappingPage = ({ navigation, route }) => {
           list={list}
           update={update}
           onClose={() => setUpdate(null)}
-          onUpdated={returnToList}
+          onUpdated={closeImport}
         />
       ) : (
         <TextField

@@ -35,12 +35,13 @@ const UpdateButton = ({ session, onRecount }) => {
   );
 };
 
-/** The two ways to settle missing items: a newer file, or more scanning. */
+/** The two ways to settle a difference: a newer file or, for missing items, more scanning. */
 export const RecountActions = ({ session }) => {
   const { t } = useTranslation('results');
   const navigation = useNavigation();
   const { canRecount } = useResultAccess(session);
-  if (!canRecount) return null;
+  const missingCount = session.counts.missing;
+  if (!canRecount || missingCount + session.summary.surplusCount === 0) return null;
 
   const openRecount = request =>
     navigation.navigate(ROUTE.SCAN_SESSION, { sourceSessionIds: [session.id], ...request });
@@ -48,13 +49,15 @@ export const RecountActions = ({ session }) => {
   return (
     <View style={styles.actions}>
       <UpdateButton session={session} onRecount={() => openRecount({ isUpdate: true })} />
-      <Button
-        isCompact
-        variant="text"
-        label={t('sessions:review.recount')}
-        aria-label={t('summary.recount', { value: session.counts.missing })}
-        onPress={() => openRecount()}
-      />
+      {missingCount > 0 ? (
+        <Button
+          isCompact
+          variant="text"
+          label={t('sessions:review.recount')}
+          aria-label={t('summary.recount', { value: missingCount })}
+          onPress={() => openRecount()}
+        />
+      ) : null}
     </View>
   );
 };

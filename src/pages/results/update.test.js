@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { convertItemsToRows } from '../../../dev/samples';
 import { buildEpc, buildItem, buildItems } from '../../../dev/testing/builders';
 import { buildPickedFile } from '../../../dev/testing/buildPickedFile';
 import { expectCounts, expectRows, openHome } from '../../../dev/testing/checkScreens';
@@ -83,6 +84,16 @@ it('asks for the file if the phone cannot open it again', async () => {
     await pressButton(name);
 
   expectCounts({ Matched: 10, Missing: 0 });
+});
+
+it('returns from a Remap of changed headers to the Results', async () => {
+  const [headers, ...rows] = convertItemsToRows(FOUND_ITEMS);
+  files.reopenFile.mockResolvedValue(buildPickedFile({ rows: [headers.with(0, 'RFID'), ...rows] }));
+
+  for (const name of ['Update with today’s file', 'Remap', /^(Review|Save)/, 'Update list'])
+    await pressButton(name);
+
+  expectCounts({ Matched: 10, Missing: 2 });
 });
 
 describe('while another check is open', () => {

@@ -27,7 +27,6 @@ export const useResultAccess = session => {
     laterSession,
     isEditable: canEdit && !isReadOnly,
     canContinue: canEdit && isReadOnly,
-    canRecount:
-      hasList && !laterSession && session.counts.missing > 0 && canCarryOver(session, now),
+    canRecount: hasList && !laterSession && canCarryOver(session, now),
   };
 };

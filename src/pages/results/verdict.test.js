@@ -108,6 +108,18 @@ it('names several notices in one line, which opens them in full', async () => {
   expect(screen.getByText(/^2 rows were left out/)).toBeOnTheScreen();
 });
 
+it('offers an update, but no recount, for a surplus of a product', async () => {
+  const product = { ...buildProduct(0, 0), gtin: buildProduct(0, 0).epc };
+  const results = [
+    buildResult({ ...product, category: null }),
+    buildResult({ gtin: product.gtin, category: CATEGORY.EXTRA }),
+  ];
+
+  await openStoredResults(results, { tagEncoding: 'barcode' });
+
+  expectVerdict(/Update with today’s file$/);
+});
+
 describe('misplaced items', () => {
   beforeEach(async () => {
     await openStoredResults([

@@ -5,7 +5,7 @@ import { selectRecordRefusalState } from '../../selectors/syncSelectors';
 import { Banner } from '../feedback/Banner';
 import { useSyncNow } from './useSyncNow';
 
-/** Renders nothing unless a change to the list, session or reminder cannot be sent. */
+/** Renders nothing unless a change to the list or reminder cannot be sent. */
 export const SyncRefusalBanner = ({ recordId }) => {
   const { t } = useTranslation('sync');
   const refusalState = useSelector(state => selectRecordRefusalState(state, recordId));
