@@ -1,5 +1,9 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+
 import { encodeUtf8 } from '../../src/domain/text';
 import { buildEpc } from './builders';
+import misplacedLocations from './fixtures/locations-trays.misplaced.json';
 import { inspectCheck } from './inspectCheck';
 
 const LIST = encodeUtf8(`EPC,SKU,Location\n${buildEpc(1)},A,Safe\n${buildEpc(2)},B,Window`);
@@ -23,6 +27,17 @@ it('goes location by location when the reads have locations', async () => {
     { stockCode: 'A', foundLocation: 'Safe', isMisplaced: false },
     { stockCode: 'B', foundLocation: 'Safe', isMisplaced: true },
   ]);
+});
+
+it('tells moves from stray reads in thirty simulated trays', async () => {
+  const readFixture = name => readFileSync(path.join(__dirname, 'fixtures', name), 'utf8');
+  const list = encodeUtf8(readFixture('locations-trays.csv'));
+
+  const { results } = await inspectCheck(list, readFixture('locations-trays.reads.txt'));
+
+  const rows = results.filter(row => row.isMisplaced);
+  expect(rows.filter(row => row.foundLocation !== misplacedLocations[row.epc])).toEqual([]);
+  expect(rows.length).toBeGreaterThanOrEqual(0.9 * Object.keys(misplacedLocations).length);
 });
 
 it('totals the amounts of the missing items', async () => {

@@ -23,6 +23,14 @@ export const sliceColumns = (columns, startIndex, rowCount) =>
     ])
   );
 
+// Most optional fields are empty in every row, and a loop passes over those faster than `some`.
+const hasValue = (rows, name, emptyValue) => {
+  for (let index = 0; index < rows.length; index += 1) {
+    if ((rows[index][name] ?? emptyValue) !== emptyValue) return true;
+  }
+  return false;
+};
+
 export const createRowCodec = fields => {
   const emptyRow = buildEmptyRow(fields);
   const emptyEntries = Object.entries(emptyRow);
@@ -31,8 +39,8 @@ export const createRowCodec = fields => {
     encode: rows => {
       const columns = {};
       for (const [name, emptyValue] of emptyEntries) {
-        const values = rows.map(row => row[name] ?? emptyValue);
-        if (values.some(value => value !== emptyValue)) columns[name] = values;
+        if (hasValue(rows, name, emptyValue))
+          columns[name] = rows.map(row => row[name] ?? emptyValue);
       }
       return columns;
     },

@@ -6,16 +6,17 @@ import { AppError } from '../domain/AppError';
 import { CATEGORY, countReadTags } from '../domain/classification';
 import { RECORD_TYPE, SESSION_STATUS } from '../domain/records';
 import { isFinished } from '../domain/sessions';
-import { addInventoryRead, createManualRead } from '../domain/tagReads';
+import { createManualRead } from '../domain/tagReads';
 import { createEvent, StepRunner, throwIfCancelled } from '../tasks';
 import { buildResults, listCategoryRows } from './buildResults';
 import { Inventory } from './Inventory';
 import { listLocationRows } from './listLocationRows';
+import { ReadRecorder } from './ReadRecorder';
 import { correctSessionLayout, findLayoutOffer } from './sessionLayout';
 import { listDiscardDrafts, listFinishDrafts, logFind } from './sessionActivity';
 import { buildDraft, loadSessionTags, restoreSession, saveDraft } from './sessionLoading';
 import { buildSnapshot, getLiveSession } from './snapshot';
-import { clearLocationReads, deleteRead, setRead } from './tagChanges';
+import { clearLocationReads, deleteRead } from './tagChanges';
 
 const { DRAFT, PAUSED, SCANNING } = SESSION_STATUS;
 export const PUBLISH_INTERVAL_MS = 250;
@@ -27,6 +28,7 @@ const createClosedError = sessionId =>
 export class Scanner {
   #services;
   #inventory;
+  #recorder;
   #session = null;
   /** `{ tagIndex, journal }`, once the session is loaded. */
   #tags = null;
@@ -35,20 +37,20 @@ export class Scanner {
   #snapshot;
   #lifecycleMutex = new Mutex();
   #changeEvent = createEvent();
-  #newTagEvent = createEvent();
-  #locationCompleteEvent = createEvent();
   #publishThrottled = throttle(() => this.#publish(), PUBLISH_INTERVAL_MS);
 
   /** `listener()` is throttled for reads, and immediate for any other change. */
   onChange = this.#changeEvent.subscribe;
-  onNewTag = this.#newTagEvent.subscribe;
-  /** `listener()` when the last expected item of the location that is being counted is found. */
-  onLocationComplete = this.#locationCompleteEvent.subscribe;
 
   constructor({ clock, database, reader, resultRepository }) {
-    this.#services = { clock, database, reader, resultRepository };
+    this.#services = { clock, database, resultRepository };
+    this.#recorder = new ReadRecorder({ clock, reader });
+    this.onNewTag = this.#recorder.onNewTag;
+    this.onLocationComplete = this.#recorder.onLocationComplete;
     this.#inventory = new Inventory(reader, {
-      onTag: tag => this.#addInventoryRead(tag),
+      onTag: tag => {
+        if (this.#recorder.addInventoryRead(this.#tags, tag)) this.#publishThrottled();
+      },
       onInterval: () => {
         this.#tags.tagIndex.locations?.markCounted();
         this.flush();
@@ -193,7 +195,8 @@ export class Scanner {
     const tags = this.#getTags(sessionId);
     if (tags.tagIndex.getCategory(find.epc) === CATEGORY.MISSING) {
       if (this.#session.status === DRAFT) this.#updateSession({ status: PAUSED });
-      this.#addRead(createManualRead(find, clock.getTime(), database.getOperator().name));
+      const tagRead = createManualRead(find, clock.getTime(), database.getOperator().name);
+      this.#recorder.addRead(tags, tagRead);
       logFind(this.#services, ACTIVITY_TYPE.ITEM_FOUND, this.#getLiveSession(), tags, find.epc);
     }
     await this.#flushOrThrow();
@@ -295,25 +298,6 @@ export class Scanner {
     const readerStopped = this.#inventory.stop();
     if (this.#session?.status === SCANNING) this.#updateSession({ status: PAUSED });
     return readerStopped;
-  }
-
-  #addRead(tagRead) {
-    const { locations } = this.#tags.tagIndex;
-    const hadShortfall = locations?.hasShortfall();
-    setRead(this.#tags, tagRead);
-    if (hadShortfall && !locations.hasShortfall()) this.#locationCompleteEvent.emit();
-  }
-
-  #addInventoryRead(tag) {
-    const { clock, reader } = this.#services;
-    const { tagIndex } = this.#tags;
-    const previousRead = tagIndex.getRead(tag.epc);
-    const tagRead = addInventoryRead(previousRead, tag, clock.getTime());
-    tagIndex.locations?.locateRead(tagRead, previousRead, tag.rssi - reader.getPowerDbm());
-    this.#addRead(tagRead);
-    const hasNewPeak = tagIndex.locations && tagRead.locationPeaks !== previousRead?.locationPeaks;
-    if (!previousRead || hasNewPeak) this.#publishThrottled();
-    if (!previousRead) this.#newTagEvent.emit();
   }
 
   async #flushOrThrow() {

@@ -36,6 +36,7 @@ export { ConfirmSheet } from './sheets/ConfirmSheet';
 export { DiscardChangesSheet } from './sheets/DiscardChangesSheet';
 export { MenuSheet } from './sheets/MenuSheet';
 export { OptionSheet } from './sheets/OptionSheet';
+export { OptionList } from './sheets/OptionList';
 export { ProgressSheet } from './sheets/ProgressSheet';
 export { SheetHost, useIsSheetOpen } from './sheets/SheetHost';
 export { AuditLabel } from './stock/AuditLabel';

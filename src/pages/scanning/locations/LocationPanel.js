@@ -128,6 +128,7 @@ const useStyles = createStylesHook(colors => ({
     alignItems: 'center',
     justifyContent: 'flex-start',
     gap: 6,
+    paddingVertical: 4,
   },
   name: { flexShrink: 1 },
   footer: {

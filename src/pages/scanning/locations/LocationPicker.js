@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { isStepDone } from '../../../domain/locationProgress';
 import { useDisclosure, useServices, useToast } from '../../../hooks';
-import { BottomSheet, ConfirmSheet } from '../../../widgets';
-import { OptionList } from '../../../widgets/sheets/OptionList';
+import { BottomSheet, ConfirmSheet, OptionList } from '../../../widgets';
 import { LocationOption } from './LocationOption';
 import { useLocationName } from './useLocationName';
 
