@@ -81,7 +81,7 @@ export const ScanView = memo(({ snapshot }) => {
         <PageHeader
           title={listName}
           subtitle={isWholeFile(filter) ? formatAuditLabel(filter) : null}
-          status={<ReaderChip isShort={isByLocation} />}
+          status={<ReaderChip isShort={headerAction !== null} />}
           actions={headerAction}
         />
       }

@@ -43,14 +43,16 @@ export const Chip = ({
         ]}
       >
         {icon ? <Icon name={icon} size={16} color={color} /> : null}
-        <Typography
-          variant="captionStrong"
-          color={color}
-          numberOfLines={1}
-          style={styles.shrinkable}
-        >
-          {label}
-        </Typography>
+        {label ? (
+          <Typography
+            variant="captionStrong"
+            color={color}
+            numberOfLines={1}
+            style={styles.shrinkable}
+          >
+            {label}
+          </Typography>
+        ) : null}
         {trailingIcon ? <Icon name={trailingIcon} size={16} color={color} /> : null}
       </View>
     </Touchable>

@@ -16,7 +16,7 @@ const getAppearance = ({ isConnected, pendingConnection, batteryPercent }, isBat
     : { labelKey, icon: 'bluetooth-connect', tone: 'matched' };
 };
 
-/** The reader's status in a page header. It opens the Reader page. */
+/** The reader's status in a page header. It opens the Reader page. `isShort` leaves room for an action. */
 export const ReaderChip = ({ isShort = false }) => {
   const { t } = useTranslation('reader');
   const navigation = useNavigation();
@@ -26,11 +26,16 @@ export const ReaderChip = ({ isShort = false }) => {
   const values = { batteryPercent: readerState.batteryPercent };
   const label = t(`chip.${labelKey}`, values);
 
+  const getVisibleLabel = () => {
+    if (isShort && isNarrowScreen) return null;
+    return isShort || isNarrowScreen ? t(`shortChip.${labelKey}`, values) : label;
+  };
+
   return (
     <Chip
       {...appearance}
       aria-label={label}
-      label={isShort || isNarrowScreen ? t(`shortChip.${labelKey}`, values) : label}
+      label={getVisibleLabel()}
       onPress={() => navigation.navigate(ROUTE.READER)}
     />
   );
