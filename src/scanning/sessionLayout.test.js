@@ -1,4 +1,5 @@
 import { createMemoryStorage } from '../../dev/standIns/memoryStorage';
+import { readEvents } from '../../dev/testing/activityEvents';
 import { buildEpc } from '../../dev/testing/builders';
 import { buildPickedFile } from '../../dev/testing/buildPickedFile';
 import { buildNote } from '../../dev/testing/databaseFixture';
@@ -55,6 +56,14 @@ it("gives the items real EPCs, and keeps the file's values", async () => {
   expect(await fixture.database.readItems(getList().snapshotId)).toMatchObject(
     SHORT_NUMBERS.map(number => ({ epc: padNumber(number), sourceTag: number }))
   );
+});
+
+it('logs the correction', async () => {
+  await acceptOffer();
+
+  expect(await readEvents(fixture.database)).toMatchObject([
+    { type: 'listCorrected', listId, listChange: { changedCount: SHORT_NUMBERS.length } },
+  ]);
 });
 
 it('stores the reads that follow the correction', async () => {
