@@ -1,6 +1,6 @@
 import { Mutex } from 'async-mutex';
 
-import { eraseAccountData, repairDatabase } from './database';
+import { eraseAccountData, moveAccountData, repairDatabase, saveAccountEmail } from './database';
 import { startRuntime } from './runtime';
 import { createEvent } from './tasks';
 
@@ -73,8 +73,15 @@ export class RuntimeHost {
   async #replaceRuntime(prepareOptions) {
     try {
       await this.#stopRuntime();
+      const runtimeOptions = await prepareOptions();
+      if (runtimeOptions.credentials) {
+        // A full disk must not stop the launch. The next one repeats the write.
+        await saveAccountEmail(this.#deviceServices.storage, runtimeOptions.credentials).catch(
+          () => {}
+        );
+      }
       const runtime = await startRuntime({
-        ...(await prepareOptions()),
+        ...runtimeOptions,
         deviceServices: this.#deviceServices,
         changeCredentials: (credentials, options) =>
           this.#mutex.runExclusive(() => this.#changeCredentials(runtime, credentials, options)),
@@ -85,13 +92,18 @@ export class RuntimeHost {
     }
   }
 
-  async #changeCredentials(runtime, credentials, { signOutReason, shouldEraseData } = {}) {
+  async #changeCredentials(runtime, credentials, options = {}) {
+    const { signOutReason, shouldEraseData, lostAccountId } = options;
     // Several requests of one runtime can each report a 401.
     if (runtime !== this.#state.runtime) return;
 
     const { account, keychain, storage } = runtime.services;
     await this.#replaceRuntime(async () => {
       if (shouldEraseData) await eraseAccountData({ storage, accountId: account.id });
+      if (lostAccountId) {
+        const targetAccountId = credentials.accountId;
+        await moveAccountData({ storage, sourceAccountId: lostAccountId, targetAccountId });
+      }
       await (credentials ? keychain.saveCredentials(credentials) : keychain.clearCredentials());
       return { credentials, signOutReason, previousEmail: shouldEraseData ? null : account.email };
     });

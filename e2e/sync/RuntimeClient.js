@@ -90,6 +90,13 @@ export class RuntimeClient {
     this.#connectRuntime();
   }
 
+  /** Dispatches a thunk that signs in or out. */
+  async runAccountAction(thunk) {
+    await this.store.dispatch(thunk);
+    this.credentials = await this.#deviceServices.keychain.readCredentials();
+    this.#connectRuntime();
+  }
+
   setOnline(isOnline) {
     this.isOnline = isOnline;
     this.#deviceServices.network.emitChange(isOnline);

@@ -1,4 +1,5 @@
 import {
+  fetchDeletionStatus,
   sendAccountDeletion,
   sendResetCode,
   sendResetConfirmation,
@@ -6,6 +7,7 @@ import {
   sendSignIn,
   sendSignUp,
 } from '../api/accountApi';
+import { listPreviousAccountIds } from '../database';
 import { AppError } from '../domain/AppError';
 import { pendingResetChanged } from '../reducers/passwordResetReducer';
 import { selectPendingReset } from '../selectors/accountSelectors';
@@ -14,12 +16,21 @@ import { selectLanguage } from '../selectors/settingsSelectors';
 const EXPIRY_SIGN_OUT = { signOutReason: 'expired' };
 const DELETION_SIGN_OUT = { signOutReason: 'deleted', shouldEraseData: true };
 
+/** Returns the ID of an account with the same e-mail that the server lost and this phone holds. */
+const findLostAccountId = async ({ api, storage }, credentials) => {
+  for (const accountId of await listPreviousAccountIds(storage, credentials)) {
+    if ((await fetchDeletionStatus(api, accountId)).isLost) return accountId;
+  }
+  return null;
+};
+
 const authenticateWith =
   (sendRequest, body) =>
-  async (dispatch, getState, { account, api }) => {
+  async (dispatch, getState, { account, api, storage }) => {
     const credentials = await sendRequest(api, body);
+    const lostAccountId = await findLostAccountId({ api, storage }, credentials);
     dispatch(pendingResetChanged(null));
-    await account.changeCredentials(credentials);
+    await account.changeCredentials(credentials, { lostAccountId });
   };
 
 export const signIn = ({ email, password }) => authenticateWith(sendSignIn, { email, password });

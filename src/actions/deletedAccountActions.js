@@ -4,12 +4,13 @@ import { fetchDeletionStatus } from '../api/accountApi';
 import { eraseAccountData, listStoredAccountIds } from '../database';
 import { signOutReasonChanged } from '../reducers/signOutReducer';
 
-const eraseDeletedAccounts =
+const checkStoredAccounts =
   () =>
   async (dispatch, getState, { account, api, storage }) => {
     const accountIds = (await listStoredAccountIds(storage)).filter(id => id !== account.id);
     for (const accountId of accountIds) {
-      const { isDeleted } = await fetchDeletionStatus(api, accountId);
+      const { isDeleted, isLost } = await fetchDeletionStatus(api, accountId);
+      if (isLost) dispatch(signOutReasonChanged('lost'));
       if (isDeleted) {
         await eraseAccountData({ storage, accountId });
         // With several accounts on the phone, the notice could be about someone else's.
@@ -19,8 +20,9 @@ const eraseDeletedAccounts =
   };
 
 /**
- * A signed-out account keeps its data on the phone and gets no 401 that reports its deletion. This
- * asks the server about each one: at launch, on reconnection and on return to the foreground.
+ * A signed-out account keeps its data on the phone and gets no 401 that reports its deletion, or
+ * its loss in a restore. This asks the server about each one: at launch, on reconnection and on
+ * return to the foreground.
  */
 export const watchDeletedAccounts =
   () =>
@@ -29,7 +31,7 @@ export const watchDeletedAccounts =
     const checkAccounts = isAvailable => {
       if (!isAvailable) return;
       // The next occasion repeats a failed attempt.
-      mutex.runExclusive(() => dispatch(eraseDeletedAccounts())).catch(() => {});
+      mutex.runExclusive(() => dispatch(checkStoredAccounts())).catch(() => {});
     };
     const unsubscribeFunctions = [network, appState].map(source => source.onChange(checkAccounts));
 

@@ -1,12 +1,14 @@
 import { createTestStore } from '../../dev/testing/testStore';
 import { getAccountKeyPrefix, listStoredAccountIds } from '../database';
 import { AppError } from '../domain/AppError';
+import { selectSignOutReason } from '../selectors/accountSelectors';
 import { waitForTimeout } from '../tasks';
 import { watchDeletedAccounts } from './deletedAccountActions';
 
 const OTHER_ACCOUNT_ID = 'account-2';
 const api = { get: jest.fn() };
 let services;
+let store;
 
 const answerWith = data => api.get.mockResolvedValue({ data });
 
@@ -20,10 +22,9 @@ const hasOtherAccount = async () =>
 
 beforeEach(async () => {
   api.get.mockReset();
-  const fixture = await createTestStore({ api });
-  ({ services } = fixture);
+  ({ services, store } = await createTestStore({ api }));
   await services.storage.setItem(`${getAccountKeyPrefix(OTHER_ACCOUNT_ID)}page`, '{}');
-  fixture.store.dispatch(watchDeletedAccounts());
+  store.dispatch(watchDeletedAccounts());
 });
 
 it.each(['network', 'appState'])('erases a deleted account on a change of %s', async name => {
@@ -40,6 +41,15 @@ it('keeps an account that the server does not report as deleted', async () => {
   await emitAvailability(services.network);
 
   expect(await hasOtherAccount()).toBe(true);
+});
+
+it('keeps and reports an account that the server has lost', async () => {
+  answerWith({ isDeleted: false, isLost: true });
+
+  await emitAvailability(services.network);
+
+  expect(await hasOtherAccount()).toBe(true);
+  expect(selectSignOutReason(store.getState())).toBe('lost');
 });
 
 it.each(['network_unavailable', 'not_found'])('keeps an account after %s', async code => {

@@ -84,7 +84,7 @@ export interface paths {
     };
     /**
      * Get Deletion Status
-     * @description For a phone that is signed out. An unknown ID gets the same answer as a live account.
+     * @description For a phone that is signed out, and has data under `account_id`.
      */
     get: operations['get_deletion_status'];
     put?: never;
@@ -775,6 +775,11 @@ export interface components {
     DeletionStatus: {
       /** Isdeleted */
       isDeleted: boolean;
+      /**
+       * Islost
+       * @description Neither present nor deleted, as after a restore.
+       */
+      isLost: boolean;
     };
     /**
      * EarlierRead

@@ -6,6 +6,7 @@ export {
   listStoredAccountIds,
   READ_FAILED_CODE,
 } from './accountStorage';
+export { listPreviousAccountIds, moveAccountData, saveAccountEmail } from './accountTransfer';
 export { splitArray } from './chunks';
 export { getEditTime } from './edits';
 export { LOSS_KIND } from './losses';

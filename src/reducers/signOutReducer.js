@@ -3,7 +3,7 @@ import { createSlice } from '@reduxjs/toolkit';
 const signOutSlice = createSlice({
   name: 'signOut',
   initialState: {
-    /** @type {'expired' | 'deleted' | null} What Sign in explains. */
+    /** @type {'expired' | 'deleted' | 'lost' | null} What Sign in explains. */
     reason: null,
   },
   reducers: {

@@ -3,7 +3,7 @@ from uuid import UUID
 from fastapi import APIRouter, Response
 
 from tallywave.accounts import service
-from tallywave.accounts.deletions import is_account_deleted
+from tallywave.accounts.deletions import is_account_deleted, is_account_lost
 from tallywave.accounts.dependencies import CurrentAccount, TokenServiceDep
 from tallywave.accounts.errors import (
     CredentialsInvalidError,
@@ -73,6 +73,9 @@ def delete_account(
 def get_deletion_status(
     account_id: UUID, database: DatabaseDep, response: Response
 ) -> DeletionStatus:
-    """For a phone that is signed out. An unknown ID gets the same answer as a live account."""
+    """For a phone that is signed out, and has data under `account_id`."""
     response.headers["Cache-Control"] = "no-store"
-    return DeletionStatus(is_deleted=is_account_deleted(database, account_id))
+    return DeletionStatus(
+        is_deleted=is_account_deleted(database, account_id),
+        is_lost=is_account_lost(database, account_id),
+    )

@@ -38,6 +38,7 @@ class AccountDeletionBody(ApiModel):
 
 class DeletionStatus(ApiModel):
     is_deleted: bool
+    is_lost: bool = Field(description="Neither present nor deleted, as after a restore.")
 
 
 class Credentials(ApiModel):

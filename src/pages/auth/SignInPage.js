@@ -14,7 +14,7 @@ import { LanguageSwitch } from './LanguageSwitch';
 import { useAuthForm } from './useAuthForm';
 
 const SCHEMA = object({ email: EMAIL_SCHEMA, password: PASSWORD_SCHEMA });
-const TONES_BY_SIGN_OUT_REASON = { expired: 'warning', deleted: 'extra' };
+const TONES_BY_SIGN_OUT_REASON = { expired: 'warning', deleted: 'extra', lost: 'warning' };
 
 export const SignInPage = ({ navigation, route }) => {
   const { t } = useTranslation('auth');
