@@ -1,9 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildEpc, buildItems, TEST_TIME } from '../../../dev/testing/builders';
-import { expectRows, openHome } from '../../../dev/testing/checkScreens';
+import { expectRows, openEditableResults, openHome } from '../../../dev/testing/checkScreens';
 import { BARCODE_LIST_FIELDS, buildProduct, listTags } from '../../../dev/testing/products';
-import { pressButton, runAndSettle } from '../../../dev/testing/renderApp';
+import { pressButton } from '../../../dev/testing/renderApp';
 import { createScanStore } from '../../../dev/testing/scanStore';
 import { WHOLE_FILE_FILTER } from '../../domain/filter';
 
@@ -23,7 +23,7 @@ const runCheck = (epcs, location = null) => {
 
 const openFirstItem = async () => {
   await openHome(fixture);
-  await pressButton(/refreshed|\d (items|products?) ·/);
+  await pressButton(/\d (items|products?) ·/);
   await pressButton(/^(RG-1000|Floor$)/);
 };
 
@@ -87,6 +87,16 @@ describe('an item', () => {
     await pressButton(/Missing/);
 
     expect(screen.getByLabelText('Missing: 2')).toBeOnTheScreen();
+  });
+
+  it('shows the mark that Find has made in the results that opened it', async () => {
+    await openEditableResults(fixture, ALL_EPCS.slice(1));
+    await pressButton(/^RG-1000/);
+
+    for (const name of [/Find item/, 'Mark as found', 'Mark as found', 'Done'])
+      await pressButton(name);
+
+    expectHistory([/Marked as found, without a read/]);
   });
 
   it('searches for its tag without a check, and offers no mark', async () => {

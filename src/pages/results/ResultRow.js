@@ -24,7 +24,7 @@ export const ResultRow = memo(
   }) => {
     const { t } = useTranslation('results');
     const styles = useStyles();
-    const openItem = useItemPage(session);
+    const openItem = useItemPage(session, { isEditable });
     const location =
       result.isMisplaced && result.location
         ? t('hints.belongsIn', { location: result.location })
