@@ -27,8 +27,8 @@ export const EventRow = ({ event }) => {
       testID="activity-row"
       leading={<EventIcon event={event} />}
       title={title}
-      subtitle={joinParts([listName, label, event.operatorName])}
-      subtitleLineCount={2}
+      subtitle={joinParts([listName, event.operatorName, label])}
+      subtitleLineCount={4}
       trailing={
         <Typography variant="caption" color="textMuted">
           {formatTime(isLate ? logTime : occurredAt)}
