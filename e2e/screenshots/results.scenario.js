@@ -181,6 +181,7 @@ test('results that are not on the phone', async ({ page, account, openPhone, ser
     await addFinishedCheck(list, listReadEpcs(ITEMS, 70), { ageMs: 9 * DAY_MS });
     // Home downloads the results that the state of a list needs.
     await database.deleteStockList(list.id);
+    await addList(WATCHES, { name: 'Watches 2027-01-02' });
   });
   const otherPhone = await openPhone();
   const sessionRow = otherPhone.getByTestId('session-row');
