@@ -4,7 +4,7 @@ import { chooseOption, getButton, pressButton, returnHome } from '../support/app
 import { test } from '../support/fixtures';
 import { importSheet, publishSheet, startCheck } from '../support/lists';
 import { openLatestResults, openResultsTab } from '../support/results';
-import { finishCheck, scanTags } from '../support/scanning';
+import { finishCheck, getCounter, scanTags } from '../support/scanning';
 import { buildDailyResults, seedResults, seedResultsWithEveryNotice } from '../support/seedResults';
 import { captureScreen, captureWithText } from './captureScreen';
 
@@ -49,6 +49,10 @@ test('the verdict of a daily check', async ({ page, account }) => {
   await returnHome(page);
   await pressButton(page, /^Gold showroom.* items/);
   await captureWithText(page, 'NK-1007', 'list-detail-values');
+  await startCheck(page);
+  await getCounter(page, 'missing').click();
+  await getButton(page, 'Find item').first().waitFor();
+  await captureScreen(page, 'live-missing-values');
 });
 
 test('a verdict with every notice', async ({ page, account }) => {
