@@ -15,6 +15,7 @@ from tallywave.subscriptions.stores.factory import StoreSettings, create_store_c
 
 # Uvicorn stops, rather than restarts the worker, when a worker exits with this status.
 STARTUP_FAILURE_STATUS = 3
+LOG_FORMAT = "%(asctime)s %(levelname)s %(name)s %(message)s"
 
 SettingsType = TypeVar("SettingsType", bound=EnvironmentSettings)
 
@@ -23,7 +24,7 @@ logger = logging.getLogger(__name__)
 
 def configure_logging() -> None:
     # Libraries stay at WARNING: at INFO, HTTP clients log addresses that hold purchase tokens.
-    logging.basicConfig(format="%(asctime)s %(levelname)s %(name)s %(message)s")
+    logging.basicConfig(format=LOG_FORMAT)
     logging.getLogger("tallywave").setLevel(logging.INFO)
 
 

@@ -59,4 +59,5 @@ def delete_account(database: Session, account_id: UUID) -> None:
     database.execute(delete(Account).where(Account.id == account_id))
     database.execute(insert(DeletedAccount).values(id=account_id).on_conflict_do_nothing())
     publish_token_revocation(database, account_id)
+    # `replay_log` parses this message.
     logger.info("Deleted account %s", account_id)

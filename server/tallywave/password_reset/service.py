@@ -107,6 +107,7 @@ def replace_password(database: Session, account: Account, password: str) -> None
     account.token_version += 1
     database.execute(delete(ResetRequest).where(ResetRequest.account_id == account.id))
     publish_token_revocation(database, account.id)
+    # `replay_log` parses this message.
     logger.info("Reset the password of account %s", account.id)
 
 
