@@ -9,8 +9,9 @@ import {
   submitAccountDeletion,
   submitResetCode,
   submitSignIn,
+  submitSignUp,
 } from '../support/accounts';
-import { advanceTime, pressButton } from '../support/app';
+import { advanceTime, getHeading, pressButton } from '../support/app';
 import { test } from '../support/fixtures';
 import { captureScreen, captureWithText } from './captureScreen';
 
@@ -47,6 +48,15 @@ test.describe('signed out', () => {
     await page.context().setOffline(true);
     await pressButton(page, 'Sign in');
     await captureWithText(page, 'No connection', 'sign-in-offline');
+  });
+
+  test('Sign in after a restore that lost the account', async ({ page, server, account }) => {
+    await server.devApi.post('/backup');
+    await submitSignUp(page, `new-${account.email}`);
+    await getHeading(page, 'Import your first stock list').waitFor();
+    await server.devApi.post('/restore');
+    await page.reload();
+    await captureWithText(page, 'Create your account again', 'sign-in-lost');
   });
 
   test('Sign up', async ({ page, account }) => {

@@ -3,6 +3,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { buildItems, buildReminder } from '../../dev/testing/builders';
 import { damageDocuments, truncateChunks } from '../../dev/testing/storageInspection';
 import { getButton, getSheet, getText, openTab, pressButton } from '../support/app';
+import { resumeDamagedCheck } from '../support/damagedCheck';
 import { expect, test } from '../support/fixtures';
 import { seedPhone } from '../support/seedPhone';
 import { reloadWithDamage } from '../support/storage';
@@ -151,4 +152,14 @@ test('Launch with a damaged page and everything synced', async ({ page, account 
   await waitUntilSynced(page);
   await reloadWithDamage(page, storage => damageDocuments(storage, () => true));
   await captureWithText(page, 'None of your unsynced work', 'launch-damaged-synced');
+});
+
+test('Scan session with damaged items of a refreshed list', async ({ page, account }) => {
+  await resumeDamagedCheck({ page, account });
+  await captureScreen(page, 'scan-damaged-refreshed');
+});
+
+test('Scan session with damaged items of a deleted list', async ({ page, account }) => {
+  await resumeDamagedCheck({ page, account }, { isListDeleted: true });
+  await captureScreen(page, 'scan-damaged-deleted');
 });

@@ -27,6 +27,15 @@ export const createSessionOperations = (store, tagNotes, resultCache) => ({
       return putLocalSession(transaction, session);
     }),
 
+  /** Stores an open `session` that has another `snapshotId`, with the buffer of its `journal`. */
+  replaceSessionItems: (session, journal) =>
+    store.runTransaction(transaction => {
+      const { snapshotId } = requireDocument(transaction, recordType, session.id);
+      requireDocument(transaction, COLLECTION.ITEMS, session.snapshotId);
+      journal.putReads(transaction, session, []);
+      releaseSnapshot(transaction, snapshotId);
+    }),
+
   finishScanSession: (session, results, options) =>
     store.runBulkWrite(async writer => {
       const { id, listId, snapshotId } = session;

@@ -9,6 +9,7 @@ import { isFinished } from '../domain/sessions';
 import { createManualRead } from '../domain/tagReads';
 import { createEvent, StepRunner, throwIfCancelled } from '../tasks';
 import { buildResults, listCategoryRows } from './buildResults';
+import { switchToCurrentItems } from './damagedItems';
 import { Inventory } from './Inventory';
 import { listLocationRows } from './listLocationRows';
 import { ReadRecorder } from './ReadRecorder';
@@ -101,6 +102,16 @@ export class Scanner {
       if (this.#tags) return;
       const tags = await loadSessionTags(this.#services.database, this.#session, options);
       this.#setSession(this.#session, tags);
+    });
+  }
+
+  /** Like `resumeSession`, for a session whose own items are damaged. It keeps its reads. */
+  resumeWithCurrentItems(sessionId, options) {
+    return this.#lifecycleMutex.runExclusive(async () => {
+      if (this.#session?.id !== sessionId) throw createClosedError(sessionId);
+      if (this.#tags) return;
+      const switched = await switchToCurrentItems(this.#services.database, this.#session, options);
+      this.#setSession(switched.session, switched.tags);
     });
   }
 

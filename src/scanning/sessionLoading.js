@@ -1,5 +1,6 @@
 import { v4 as createUuid } from 'uuid';
 
+import { catchDamage } from '../database';
 import { AppError } from '../domain/AppError';
 import { getSharedFilter } from '../domain/filter';
 import { canCountByLocation } from '../domain/locationProgress';
@@ -13,6 +14,17 @@ import { TagIndex } from './TagIndex';
 
 const restoreReads = (tagIndex, tagReads, options) =>
   forEachInBatches(tagReads, read => tagIndex.restoreRead(read), options);
+
+/** Returns what a session copies from the version of `list` that it checks. */
+export const getListFields = list => ({
+  listId: list.id,
+  listName: list.name,
+  listVersion: list.version,
+  snapshotId: list.snapshotId,
+  tagEncoding: list.importOptions.tagEncoding,
+  skippedRowCount: list.skippedRowCount,
+  amountUnits: list.amountUnits,
+});
 
 /**
  * Builds a draft against the current version of its list, without writing to storage.
@@ -46,13 +58,7 @@ export const buildDraft = async ({ clock, database, resultRepository }, request,
 
   const session = {
     id: createUuid(),
-    listId,
-    listName: list.name,
-    listVersion: list.version,
-    snapshotId: list.snapshotId,
-    tagEncoding,
-    skippedRowCount: list.skippedRowCount,
-    amountUnits: list.amountUnits,
+    ...getListFields(list),
     countedBy: null,
     filter,
     ...locationFields,
@@ -103,10 +109,17 @@ export const buildTagIndex = async (session, items, tagReads, options) => {
   return tagIndex;
 };
 
+export const ITEMS_DAMAGED_CODE = 'scan_items_damaged';
+
+const readSessionItems = (database, { id, snapshotId }, options) =>
+  catchDamage(database.readItems(snapshotId, options), cause => {
+    throw new AppError(ITEMS_DAMAGED_CODE, `The items of session ${id} are damaged`, { cause });
+  });
+
 /** Rebuilds the tags of the stored `session` from its item snapshot and journal. */
 export const loadSessionTags = async (database, session, options) => {
   const steps = new StepRunner(3, options);
-  const items = await steps.runNext(step => database.readItems(session.snapshotId, step));
+  const items = await steps.runNext(step => readSessionItems(database, session, step));
   const journal = await steps.runNext(step => database.openJournal(session.id, step));
   const tagIndex = await steps.runNext(step =>
     buildTagIndex(session, items, journal.listStoredReads(), step)

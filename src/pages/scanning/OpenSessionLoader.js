@@ -1,11 +1,13 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useCallback, useEffect } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { useAsyncData, useServices } from '../../hooks';
+import { ITEMS_DAMAGED_CODE } from '../../scanning';
 import { selectScanSession } from '../../selectors/recordSelectors';
 import { LoadingState } from '../../widgets';
+import { DamagedSession } from './DamagedSession';
 import { openResults } from './openResults';
 import { ScanStatusPage } from './ScanStatusPage';
 import { ScanView } from './ScanView';
@@ -20,9 +22,16 @@ export const OpenSessionLoader = ({ sessionId }) => {
   const isFocused = useIsFocused();
   const snapshot = useOpenSession(sessionId);
   const hasResults = useSelector(state => Boolean(selectScanSession(state, sessionId)));
+  const [usesCurrentItems, setUsesCurrentItems] = useState(false);
 
   const loading = useAsyncData(
-    useCallback(options => scanner.resumeSession(sessionId, options), [scanner, sessionId])
+    useCallback(
+      options =>
+        usesCurrentItems
+          ? scanner.resumeWithCurrentItems(sessionId, options)
+          : scanner.resumeSession(sessionId, options),
+      [scanner, sessionId, usesCurrentItems]
+    )
   );
   const shouldLeave = isFocused && !snapshot && !loading.isLoading && !loading.error;
 
@@ -40,6 +49,9 @@ export const OpenSessionLoader = ({ sessionId }) => {
   );
 
   if (snapshot) return <ScanView snapshot={snapshot} isFocused={isFocused} />;
+  if (loading.error?.code === ITEMS_DAMAGED_CODE) {
+    return <DamagedSession onUseCurrentItems={() => setUsesCurrentItems(true)} />;
+  }
 
   return (
     <ScanStatusPage>
