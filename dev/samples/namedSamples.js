@@ -70,7 +70,7 @@ const TILL_HEADERS = {
   group: 'Category',
   epc: 'Barcode',
   location: 'Location',
-  value: 'Price',
+  value: 'Price ($)',
   qty: 'Quantity',
 };
 
