@@ -55,6 +55,22 @@ test.describe('signed out', () => {
     await expectEmptyHome(page);
   });
 
+  test('gets its list back after a restore lost the account', async ({ page, server, account }) => {
+    await server.devApi.post('/backup');
+    await submitSignUp(page, `new-${account.email}`);
+    await importList(page, LIST);
+    await server.devApi.post('/restore');
+    await page.reload();
+
+    const notice = page.getByRole('status').filter({ hasText: 'Create your account again' });
+    await pressButton(notice, 'Create account');
+    await getHeading(page, 'Create account').waitFor();
+    await getField(page, 'Password').fill(NEW_PASSWORD);
+    await pressButton(page, 'Create account');
+
+    await expect(getText(page, LIST.name)).toBeVisible();
+  });
+
   test('refuses to sign up with the e-mail of an account', async ({ page, account }) => {
     await submitSignUp(page, account.email);
 

@@ -27,6 +27,7 @@ export const SignInPage = ({ navigation, route }) => {
     onSubmit: values => dispatch(signIn(values)),
   });
   const openPage = routeName => navigation.navigate(routeName, { email: form.values.email });
+  const signUpAction = { label: t('signUp.title'), onPress: () => openPage(ROUTE.SIGN_UP) };
 
   return (
     <Page contentStyle={styles.content}>
@@ -47,6 +48,7 @@ export const SignInPage = ({ navigation, route }) => {
           tone={TONES_BY_SIGN_OUT_REASON[signOutReason]}
           title={t(`signIn.${signOutReason}.title`)}
           message={t(`signIn.${signOutReason}.message`)}
+          action={signOutReason === 'lost' ? signUpAction : undefined}
         />
       ) : null}
       <View style={styles.form}>
@@ -65,12 +67,7 @@ export const SignInPage = ({ navigation, route }) => {
         <Typography size={14} color="textMuted">
           {t('signIn.newUser')}
         </Typography>
-        <Button
-          isCompact
-          variant="text"
-          label={t('signUp.title')}
-          onPress={() => openPage(ROUTE.SIGN_UP)}
-        />
+        <Button isCompact variant="text" {...signUpAction} />
       </View>
     </Page>
   );
