@@ -13,6 +13,7 @@ import { createPermissions } from './standIns/permissions';
 import { createReaderStandIn } from './standIns/reader';
 import { createSheetClientStandIn } from './standIns/sheetClient';
 import { createKeychain, createStorage } from './standIns/storage';
+import { createTextSize } from './standIns/textSize';
 
 /** Returns the app's `services`, and `standIns`: the same objects plus the remaining controls. */
 export const createBrowserServices = async () => {
@@ -53,5 +54,5 @@ export const createBrowserServices = async () => {
     storage,
   };
 
-  return { services, standIns: { ...services, devApi, reader } };
+  return { services, standIns: { ...services, devApi, reader, textSize: createTextSize() } };
 };

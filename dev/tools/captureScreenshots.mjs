@@ -1,5 +1,5 @@
 // npm run screenshots -- DIRECTORY [SCENARIO_FILE…] [--grep TITLE] [--variants light.en,dark.my]
-//                        [--width 320] [--scale 2] [--workers 1]
+//                        [--width 320] [--font-scale 1.3] [--scale 2] [--workers 1]
 import { spawnSync } from 'node:child_process';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
@@ -10,6 +10,7 @@ const { values: options, positionals } = parseArgs({
     grep: { type: 'string', default: '.' },
     variants: { type: 'string', default: 'light.en,dark.en,dark.my,light.my' },
     width: { type: 'string', default: '390' },
+    'font-scale': { type: 'string', default: '1' },
     scale: { type: 'string', default: '1' },
     workers: { type: 'string', default: '2' },
   },
@@ -37,6 +38,7 @@ const { status } = spawnSync(
       SCREENSHOT_DIRECTORY: path.resolve(outputDirectory),
       SCREENSHOT_VARIANTS: options.variants,
       SCREENSHOT_WIDTH: options.width,
+      SCREENSHOT_FONT_SCALE: options['font-scale'],
       SCREENSHOT_SCALE: options.scale,
     },
   }

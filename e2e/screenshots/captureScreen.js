@@ -16,16 +16,21 @@ const AXE_OPTIONS = {
 const applyVariant = async (page, variant) => {
   const [colorScheme, language] = variant.split('.');
   await page.emulateMedia({ colorScheme });
-  await page.evaluate(async deviceLanguage => {
-    const waitForFrame = () =>
-      new Promise(resolve => {
-        requestAnimationFrame(() => setTimeout(resolve));
-      });
-    window.standIns.locale.setLanguage(deviceLanguage);
-    await Promise.all([...document.fonts].map(font => font.load()));
-    await waitForFrame();
-    await waitForFrame();
-  }, language);
+  await page.evaluate(
+    async ({ deviceLanguage, fontScale }) => {
+      const waitForFrame = () =>
+        new Promise(resolve => {
+          requestAnimationFrame(() => setTimeout(resolve));
+        });
+      window.standIns.locale.setLanguage(deviceLanguage);
+      await Promise.all([...document.fonts].map(font => font.load()));
+      await waitForFrame();
+      window.standIns.textSize.setFontScale(fontScale);
+      await waitForFrame();
+      await waitForFrame();
+    },
+    { deviceLanguage: language, fontScale: Number(process.env.SCREENSHOT_FONT_SCALE) }
+  );
 };
 
 const findAccessibilityViolations = async page => {

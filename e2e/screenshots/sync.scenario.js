@@ -66,6 +66,16 @@ test('Sync with a refused list', async ({ page, account, server }) => {
   await captureScreen(page, 'list-detail-refused');
 });
 
+test('Sync with an outdated app', async ({ page, account }) => {
+  const refusal = { status: 426, json: { code: 'protocol_unsupported', message: 'Outdated.' } };
+  await page.route('**/api/lists/**', route => route.fulfill(refusal));
+  await seedPhone({ page, account }, addShowroom);
+  await getButton(page, /^Sync: Update Tallywave/).waitFor();
+  await captureScreen(page, 'home-outdated');
+  await pressButton(page, /^Sync: Update Tallywave/);
+  await captureScreen(page, 'sync-outdated');
+});
+
 test('Sync on a slow connection', async ({ page, account }) => {
   await page.route('**/chunks/1000', () => {});
   await seedPhone({ page, account }, seeder => addShowroom(seeder, 5000));
