@@ -1,7 +1,7 @@
 import { openDatabase } from '../../src/database';
 import { WHOLE_FILE_FILTER } from '../../src/domain/filter';
 import { DEFAULT_POWER_DBM } from '../../src/domain/readerPower';
-import { PUBLISH_INTERVAL_MS } from '../../src/scanning/Scanner';
+import { PUBLISH_INTERVAL_MS } from '../../src/scanning/OpenSession';
 import { createEvent } from '../../src/tasks';
 import { createMemoryStorage } from '../standIns/memoryStorage';
 import { ITEMS } from './auditItems';

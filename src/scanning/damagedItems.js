@@ -1,8 +1,6 @@
-import { AppError } from '../domain/AppError';
 import { canCountByLocation } from '../domain/locationProgress';
-import { RECORD_TYPE } from '../domain/records';
 import { forEachInBatches, StepRunner } from '../tasks';
-import { buildTagIndex, getListFields } from './sessionLoading';
+import { buildTagIndex, getListFields, requireList } from './sessionLoading';
 import { getLiveSession } from './snapshot';
 import { deleteRead } from './tagChanges';
 
@@ -21,8 +19,7 @@ const deleteOrphanFinds = (tags, options) => {
  */
 export const switchToCurrentItems = async (database, damagedSession, options) => {
   const { id, listId, filter, isByLocation } = damagedSession;
-  const list = database.getRecord(RECORD_TYPE.STOCK_LIST, listId);
-  if (!list) throw new AppError('scan_list_deleted', `List ${listId} does not exist`);
+  const list = requireList(database, listId);
 
   const steps = new StepRunner(4, options);
   const items = await steps.runNext(step => database.readItems(list.snapshotId, step));

@@ -4,7 +4,7 @@ import { AppError } from '../domain/AppError';
 import { SESSION_STATUS } from '../domain/records';
 import { hasReads } from '../domain/sessions';
 import { buildResult, buildResults } from './buildResults';
-import { loadSessionTags } from './sessionLoading';
+import { loadSession } from './sessionLoading';
 
 /** Buffers the event of a manual find of `epc`, or of its undo, while the tag counts as found. */
 export const logFind = ({ clock }, type, session, { tagIndex, journal }, epc) => {
@@ -25,7 +25,7 @@ export const listFinishDrafts = async (session, { journal }, results, options) =
 // A session can be discarded whatever has happened to its data.
 const loadResults = async ({ database, resultRepository }, session, tags) => {
   try {
-    const { tagIndex } = tags ?? (await loadSessionTags(database, session));
+    const { tagIndex } = tags ?? (await loadSession(database, session)).tags;
     return await buildResults(tagIndex, await resultRepository.loadNotes(session.listId));
   } catch (error) {
     if (error instanceof AppError) return null;
