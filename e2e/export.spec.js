@@ -39,7 +39,7 @@ test("workflow: the report's totals equal the screen's", async ({ page }) => {
   const { sheets } = await shareReport(page);
 
   const totals = Object.fromEntries(sheets.Summary);
-  await expect(getHeading(page, `${totals.Matched} of ${totals.Expected} found`)).toBeVisible();
+  await expect(getHeading(page, `${totals.Unexplained} missing, unexplained`)).toBeVisible();
   for (const category of ['Matched', 'Missing', 'Extra', 'Unknown']) {
     await expectResultCounts(page, { [category.toLowerCase()]: totals[category] });
     expect(sheets[category].slice(1)).toHaveLength(totals[category]);
