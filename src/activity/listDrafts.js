@@ -1,5 +1,6 @@
 import { ACTIVITY_TYPE } from '../domain/activity';
 import { getRowCount } from '../domain/products';
+import { sumBy } from '../domain/sumBy';
 import { createItemCounter } from '../domain/tagEncoding';
 import { getNotedCount } from '../domain/tagNotes';
 import { forEachInBatches } from '../tasks';
@@ -20,10 +21,7 @@ const buildListDraft = async (fields, list, listChange, { rows, isCompared }, op
     tagEncoding: list.importOptions.tagEncoding,
     amountUnits: list.amountUnits,
     listChange: { ...NO_CHANGE, ...listChange, isCompared },
-    unexplainedCount: rows.reduce(
-      (sum, row) => sum + Math.max(0, getCount(row) - getNotedCount(row)),
-      0
-    ),
+    unexplainedCount: sumBy(rows, row => Math.max(0, getCount(row) - getNotedCount(row))),
   };
 };
 

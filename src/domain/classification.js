@@ -29,6 +29,9 @@ export const countCategories = results => {
   return counts;
 };
 
+export const isExpectedRow = ({ category }) =>
+  category === CATEGORY.MATCHED || category === CATEGORY.MISSING;
+
 export const getExpectedCount = counts => counts.matched + counts.missing;
 
 /** Returns the number of distinct tags that a session with `counts` has found. */

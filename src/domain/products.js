@@ -1,3 +1,5 @@
+import { sumBy } from './sumBy';
+
 /*
  * A check of a barcode list has two kinds of result. A tag's row stands for one unit. Each product
  * inside the filter also has a product row, with its GTIN in `epc` and its shortfall in `qty`. That
@@ -11,6 +13,8 @@ export const isProductRow = row => row.gtin === row.epc;
 
 /** Returns what `row` adds to the count of its category. */
 export const getRowCount = row => (row.gtin === row.epc ? row.qty : 1);
+
+export const sumQuantities = rows => sumBy(rows, row => row.qty);
 
 /** Returns the EPC that a file shows for `row`. */
 export const getTagEpc = row => (isProductRow(row) ? null : row.epc);

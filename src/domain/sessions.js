@@ -42,6 +42,9 @@ export const alignSession = (session, clockOffsetMs) => {
   };
 };
 
+/** Converts a `time` in the rows of an aligned `session` to this phone's clock. */
+export const alignRowTime = (session, time) => time + (session.clockShiftMs ?? 0);
+
 /** Returns the finished ones of `sessions`, aligned, most recently finished first. */
 export const listAlignedSessions = (sessions, clockOffsetMs) =>
   listFinishedSessions(sessions.map(session => alignSession(session, clockOffsetMs)));

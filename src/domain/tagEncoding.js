@@ -1,3 +1,5 @@
+import { sumBy } from './sumBy';
+
 /** What the tag column of a list holds. */
 export const TAG_ENCODING = { HEX: 'hex', NUMBER: 'number', TEXT: 'text', BARCODE: 'barcode' };
 
@@ -17,7 +19,4 @@ export const getTextContext = options => (countsProducts(options) ? 'product' : 
 /** Returns a function that gives what an item adds to the expected count of a check. */
 export const createItemCounter = options => (countsProducts(options) ? item => item.qty : () => 1);
 
-export const countExpected = (items, options) => {
-  const countItem = createItemCounter(options);
-  return items.reduce((sum, item) => sum + countItem(item), 0);
-};
+export const countExpected = (items, options) => sumBy(items, createItemCounter(options));

@@ -11,6 +11,10 @@ const REASONS_BY_CATEGORY = {
 
 export const listNoteReasons = category => REASONS_BY_CATEGORY[category] ?? [];
 
+/** Tells whether `note`, which can be absent, has a reason for a row of `category`. */
+export const isNoteApplicable = (note, category) =>
+  listNoteReasons(category).includes(note?.reason);
+
 export const canHoldNote = category => category in REASONS_BY_CATEGORY;
 
 /** Returns how much of the count of `row` its note explains. A find can lower a product's. */

@@ -29,3 +29,6 @@ export const normalizeText = text =>
 
 /** Returns a memoized `normalizeText`, for columns in which few distinct values repeat. */
 export const createTextNormalizer = () => memoize(normalizeText);
+
+/** Returns the `parts` that have a value on one line, as in `Rings · Tray 2`. */
+export const joinParts = parts => parts.filter(Boolean).join(' · ');

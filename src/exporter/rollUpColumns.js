@@ -1,6 +1,7 @@
 import { getRowAmount } from '../domain/amounts';
 import { countsProducts } from '../domain/tagEncoding';
 import { formatFilterValue } from '../localization';
+import { hasOtherUnitCounts } from '../queries/rollUps';
 import { LIGHT_COLORS } from '../theme/colors';
 import { buildAmountColumn, createColumnBuilders, makeOptional } from './reportColumns';
 import { buildBarcodeColumn } from './resultColumns';
@@ -21,10 +22,6 @@ const listCountColumns = (measure, t) => {
     { ...buildNumberColumn(missingKey), positiveStyle: SHORTAGE_STYLE },
   ];
 };
-
-const hasOtherUnitCounts = rollUp =>
-  rollUp.foundUnitCount !== rollUp.foundTagCount ||
-  rollUp.missingUnitCount !== rollUp.missingTagCount;
 
 /** Returns the columns of an amount of a `Total`: its sum, and the count of rows without it. */
 const listTotalColumns = (format, part, getTotal, t) => [

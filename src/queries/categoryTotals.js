@@ -1,4 +1,4 @@
-import { CATEGORY } from '../domain/classification';
+import { CATEGORY, isExpectedRow } from '../domain/classification';
 import { getNotedCount, listNoteReasons } from '../domain/tagNotes';
 import { forEachInBatches } from '../tasks';
 import { listAmountFields, RowTotal } from './resultSummary';
@@ -25,7 +25,7 @@ export const calculateCategoryTotals = async (results, options) => {
     const { category, note } = row;
     if (!LISTED_CATEGORIES.includes(category)) return;
     totals[category].add(row);
-    if (category !== CATEGORY.EXTRA) totals.expected.add(row);
+    if (isExpectedRow(row)) totals.expected.add(row);
     if (category === CATEGORY.MISSING && note) totals[note.reason].add(row, getNotedCount(row));
     if (row.isMisplaced) totals.misplaced.add(row);
   };

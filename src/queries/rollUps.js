@@ -1,5 +1,5 @@
 import { forEachInBatches, StepRunner } from '../tasks';
-import { CATEGORY } from '../domain/classification';
+import { CATEGORY, isExpectedRow } from '../domain/classification';
 import { createLabelComparator, FILTER_FIELDS } from '../domain/filter';
 import { listAmountFields, RowTotal } from './resultSummary';
 import { compareText, sortInBatches } from './sorting';
@@ -39,6 +39,11 @@ export const filterByScope = (results, scope) => {
     result => getKey(result) === scope.key && result.category !== CATEGORY.UNKNOWN
   );
 };
+
+/** Tells whether a tag of `rollUp` stands for another number of units than one. */
+export const hasOtherUnitCounts = rollUp =>
+  rollUp.foundUnitCount !== rollUp.foundTagCount ||
+  rollUp.missingUnitCount !== rollUp.missingTagCount;
 
 // Choosing the lowest spelling makes a roll-up independent of the order of the results.
 const getMinimumText = (current, candidate) =>
@@ -111,7 +116,7 @@ export const rollUpResults = async (results, field, options) => {
   const rollUps = [];
 
   const addResult = result => {
-    if (result.category !== CATEGORY.MATCHED && result.category !== CATEGORY.MISSING) return;
+    if (!isExpectedRow(result)) return;
     const key = getKey(result);
     if (!totalsByKey.has(key)) totalsByKey.set(key, new RollUpTotal(key, amountFields));
     totalsByKey.get(key).add(result, result[field]);

@@ -1,4 +1,4 @@
-import { CATEGORY } from '../domain/classification';
+import { CATEGORY, isExpectedRow } from '../domain/classification';
 import { countsProducts } from '../domain/tagEncoding';
 import { countProducts } from '../queries/productCounts';
 import { sortByValue } from '../queries/resultSummary';
@@ -13,8 +13,8 @@ const listRemovedTags = async (sourceResults, results, options) => {
 
   const removedRows = [];
   const addRow = row => {
-    const wasExpected = row.category === CATEGORY.MATCHED || row.category === CATEGORY.MISSING;
-    if (wasExpected && !listedEpcs.has(row.epc)) removedRows.push({ ...row, isRemoved: true });
+    if (isExpectedRow(row) && !listedEpcs.has(row.epc))
+      removedRows.push({ ...row, isRemoved: true });
   };
   await forEachInBatches(sourceResults, addRow, options);
   return removedRows;

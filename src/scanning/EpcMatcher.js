@@ -30,7 +30,7 @@ export class EpcMatcher {
     return this.#hasTextTags ? { epc, sourceTag: decodeAscii(epc) } : { epc };
   }
 
-  countVacancies(item) {
+  countRemainingMatches(item) {
     return this.#isInFilter(item) ? 1 : 0;
   }
 

@@ -1,6 +1,6 @@
 import { createGtinDecoder } from '../domain/gtin';
 import limits from '../domain/limits.json';
-import { findLastMatchedEpc, VALUE_SEPARATOR } from '../domain/products';
+import { findLastMatchedEpc, sumQuantities, VALUE_SEPARATOR } from '../domain/products';
 import { normalizeText } from '../domain/text';
 
 /** Lists the distinct values of `field`, because a tag does not tell which row it belongs to. */
@@ -23,7 +23,7 @@ const mergeRows = rows => {
     ...item,
     group: joinValues(namedRows, 'group'),
     location: joinValues(namedRows, 'location'),
-    qty: rows.reduce((sum, { qty }) => sum + qty, 0),
+    qty: sumQuantities(rows),
   };
 };
 
@@ -70,7 +70,7 @@ export class ProductMatcher {
   getRow(epc) {
     const item = this.getItem(epc);
     if (!item) return { epc, gtin: this.#decodeGtin(epc) };
-    return { ...item, epc, qty: epc === item.gtin ? this.countVacancies(item) : 1 };
+    return { ...item, epc, qty: epc === item.gtin ? this.countRemainingMatches(item) : 1 };
   }
 
   /** Returns the rows of the list that add up to the expected units of a product. */
@@ -79,7 +79,7 @@ export class ProductMatcher {
     return product?.isInFilter ? product.rows : [];
   }
 
-  countVacancies({ gtin }) {
+  countRemainingMatches({ gtin }) {
     const { expectedCount, epcs } = this.#productsByGtin.get(gtin);
     return Math.max(0, expectedCount - epcs.size);
   }

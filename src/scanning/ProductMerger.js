@@ -1,6 +1,9 @@
 import { OUTCOME } from '../domain/carryOver';
 import { coversFilter } from '../domain/filter';
+import { sumQuantities } from '../domain/products';
 import { NOTE_REASON } from '../domain/records';
+import { alignRowTime } from '../domain/sessions';
+import { sumBy } from '../domain/sumBy';
 import { getNotedCount, isNoteExpired } from '../domain/tagNotes';
 import { createReadTombstone, isReadTombstone } from '../domain/tagReads';
 import { compareText } from '../queries/sorting';
@@ -14,8 +17,6 @@ import { forEachInBatches, StepRunner } from '../tasks';
  * @property {?import('../domain/records').TagNote} note
  * @property {?import('../domain/records').EarlierRead} earlierRead
  */
-
-const sumUnits = rows => rows.reduce((sum, { qty }) => sum + qty, 0);
 
 const compareReadTimes = (first, second) =>
   first.lastReadAt - second.lastReadAt || compareText(first.epc, second.epc);
@@ -38,7 +39,7 @@ const listMissedTags = ({ rows, tags }, source) => {
   const widerTags = unreadTags.filter(
     ({ finder }) => !coversSource(source, finder) && coversSource(finder, source)
   );
-  const outsideCount = sumUnits(rows.filter(row => !source.isInFilter(row)));
+  const outsideCount = sumQuantities(rows.filter(row => !source.isInFilter(row)));
   const excessCount = unreadTags.length - coveredTags.length - outsideCount;
   return coveredTags.concat(widerTags.slice(0, Math.max(0, excessCount)));
 };
@@ -46,11 +47,11 @@ const listMissedTags = ({ rows, tags }, source) => {
 /** Returns the note of one count, without the sold units that a refresh has since taken off. */
 const convertNote = ({ rows, tags }, { source, result }) => {
   const countedTags = tags.filter(tag => source.outcomes[tag.index] === OUTCOME.MATCHED);
-  const decrease = result.qty + countedTags.length - sumUnits(rows.filter(source.isInFilter));
+  const decrease = result.qty + countedTags.length - sumQuantities(rows.filter(source.isInFilter));
   const settledCount = result.note.reason === NOTE_REASON.SOLD ? Math.max(0, decrease) : 0;
   return {
     ...result.note,
-    notedAt: result.note.notedAt + (source.session.clockShiftMs ?? 0),
+    notedAt: alignRowTime(source.session, result.note.notedAt),
     unitCount: getNotedCount(result) - settledCount,
   };
 };
@@ -77,7 +78,7 @@ const listNotedTags = ({ rows, tags, note }, entries) => {
         entry.source.outcomes[tag.index] === OUTCOME.MISSED &&
         !isNoteExpired(entry.note, tag.lastReadAt)
     );
-  const excessCount = tags.length + note.unitCount - sumUnits(rows);
+  const excessCount = tags.length + note.unitCount - sumQuantities(rows);
   return tags.filter(isOverruled).slice(0, Math.max(0, excessCount));
 };
 
@@ -127,7 +128,7 @@ export class ProductMerger {
 
       const entries = selectNotes(product);
       if (entries.length === 0) return;
-      const unitCount = entries.reduce((sum, { note }) => sum + note.unitCount, 0);
+      const unitCount = sumBy(entries, ({ note }) => note.unitCount);
       product.note = { ...entries[0].note, unitCount };
       notedTags.push(...listNotedTags(product, entries));
     };
@@ -146,7 +147,7 @@ export class ProductMerger {
     const uncoveredRows = tags.length < qty ? rows.filter(isUncovered) : [];
     return {
       rows: uncoveredRows,
-      count: Math.min(sumUnits(uncoveredRows), Math.max(0, qty - tags.length)),
+      count: Math.min(sumQuantities(uncoveredRows), Math.max(0, qty - tags.length)),
     };
   }
 

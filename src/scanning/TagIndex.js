@@ -16,7 +16,7 @@ const RECENT_TAG_COUNT = 50;
  * @property {() => string[]} listItemEpcs In source order.
  * @property {(epc: string) => object | undefined} getItem
  * @property {(epc: string) => object} getRow The item fields of the result of `epc`.
- * @property {(item: object) => number} countVacancies How many unread tags would be matched.
+ * @property {(item: object) => number} countRemainingMatches How many unread tags would be matched.
  * @property {(item: object, epc: string) => boolean} isMatched Of a tag that is read.
  * @property {(item: object, epc: string) => void} [addTag] For items that have several tags.
  * @property {(item: object, epc: string) => void} [deleteTag]
@@ -50,7 +50,11 @@ export class TagIndex {
     const { counter, matcher } = tagIndex;
     const countItem = epc => {
       const item = matcher.getItem(epc);
-      counter.addCount(tagIndex.#classifyTag(item, epc, false), item, matcher.countVacancies(item));
+      counter.addCount(
+        tagIndex.#classifyTag(item, epc, false),
+        item,
+        matcher.countRemainingMatches(item)
+      );
     };
     const steps = new StepRunner(session.isByLocation ? 3 : 2, options);
     await steps.runNext(step => forEachInBatches(items, item => matcher.addItem(item), step));
@@ -138,14 +142,14 @@ export class TagIndex {
     const isListed = item !== undefined;
     const isExpected =
       isListed &&
-      (isRead ? this.matcher.isMatched(item, epc) : this.matcher.countVacancies(item) > 0);
+      (isRead ? this.matcher.isMatched(item, epc) : this.matcher.countRemainingMatches(item) > 0);
     return classifyTag({ isListed, isExpected, isRead });
   }
 
   // Moves `delta` from the category of an unread tag of `item` to the one that a read adds to.
   #moveCount(item, delta) {
     const isListed = item !== undefined;
-    const isExpected = isListed && this.matcher.countVacancies(item) > 0;
+    const isExpected = isListed && this.matcher.countRemainingMatches(item) > 0;
     this.counter.addCount(classifyTag({ isListed, isExpected, isRead: false }), item, -delta);
     this.counter.addCount(classifyTag({ isListed, isExpected, isRead: true }), item, delta);
   }

@@ -1,7 +1,7 @@
 import { buildEmptyRow, copyFields, READ_FIELDS, RESULT_FIELDS } from '../domain/fields';
 import { isProductRow } from '../domain/products';
 import { createExactCodePredicate, createSearchPredicate } from '../domain/search';
-import { listNoteReasons } from '../domain/tagNotes';
+import { isNoteApplicable } from '../domain/tagNotes';
 import { orderForReview } from '../queries/resultOrder';
 import { forEachInBatches } from '../tasks';
 import { TagLocator } from './TagLocator';
@@ -22,7 +22,7 @@ export const buildResult = (tagIndex, epc) => {
 /** Returns the note on `row`, or `null` unless its reason applies to `category`. */
 export const findNote = (tagIndex, notesByEpc, row, category) => {
   const note = isProductRow(row) ? tagIndex.getTombstone(row.epc)?.note : notesByEpc.get(row.epc);
-  return note && listNoteReasons(category).includes(note.reason) ? note : null;
+  return isNoteApplicable(note, category) ? note : null;
 };
 
 /**

@@ -1,12 +1,8 @@
 import { isWholeFile } from '../../domain/filter';
 import limits from '../../domain/limits.json';
+import { sumQuantities } from '../../domain/products';
 import { truncateText } from '../../importer';
-import {
-  countExpectedUnits,
-  countTotalUnits,
-  countUnitsByLocation,
-  sumQuantities,
-} from './productUnits';
+import { countExpectedUnits, countTotalUnits, countUnitsByLocation } from './productUnits';
 
 /** Why a row of the user's file stays as it is, in the order in which the user reads them. */
 export const UNCHANGED_REASON = {

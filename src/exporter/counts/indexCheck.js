@@ -1,4 +1,4 @@
-import { CATEGORY } from '../../domain/classification';
+import { isExpectedRow } from '../../domain/classification';
 import { isScientificNotation } from '../../domain/epc';
 import { createFilterPredicate } from '../../domain/filter';
 import { isProductRow, VALUE_SEPARATOR } from '../../domain/products';
@@ -33,10 +33,7 @@ export const getCodeKey = stockCode =>
 
 /** Returns the rows that a deleted list had inside the filter. A product row joins several. */
 const inferItems = result => {
-  if (!isProductRow(result)) {
-    const isItem = !result.gtin && [CATEGORY.MATCHED, CATEGORY.MISSING].includes(result.category);
-    return isItem ? [result] : [];
-  }
+  if (!isProductRow(result)) return !result.gtin && isExpectedRow(result) ? [result] : [];
   const locations = (result.location ?? '').split(VALUE_SEPARATOR);
   return locations.map(location => ({ ...result, location, qty: 0 }));
 };

@@ -1,12 +1,12 @@
 import { countRowUnits } from '../../domain/amounts';
-import { CATEGORY } from '../../domain/classification';
+import { CATEGORY, isExpectedRow } from '../../domain/classification';
+import { sumQuantities } from '../../domain/products';
 import { NOTE_REASON } from '../../domain/records';
+import { sumBy } from '../../domain/sumBy';
 import { getNotedCount } from '../../domain/tagNotes';
 
 /** The shop still owns what is away for these reasons. */
 const AWAY_REASONS = [NOTE_REASON.REPAIR, NOTE_REASON.LOAN];
-
-export const sumQuantities = rows => rows.reduce((sum, { qty }) => sum + qty, 0);
 
 /** Returns the units that one result adds to the stock of its product. */
 const countOwnedUnits = result => {
@@ -15,13 +15,9 @@ const countOwnedUnits = result => {
   return isAway ? countRowUnits(result, getNotedCount(result)) : 0;
 };
 
-export const countTotalUnits = ({ results }) =>
-  results.reduce((sum, result) => sum + countOwnedUnits(result), 0);
+export const countTotalUnits = ({ results }) => sumBy(results, countOwnedUnits);
 
-export const countExpectedUnits = ({ results }) =>
-  sumQuantities(
-    results.filter(({ category }) => category === CATEGORY.MATCHED || category === CATEGORY.MISSING)
-  );
+export const countExpectedUnits = ({ results }) => sumQuantities(results.filter(isExpectedRow));
 
 const getOnlyElement = elements => (new Set(elements).size === 1 ? elements[0] : null);
 

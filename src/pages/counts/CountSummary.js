@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { sumBy } from '../../domain/sumBy';
 import { Card, Icon, ListRow, Typography } from '../../widgets';
 
 /** How many rows get a count in the column `header`, and why the others stay as they are. */
 export const CountSummary = ({ header, changeCount, zeroCount, unchangedGroups, isByLocation }) => {
   const { t } = useTranslation('counts');
-  const unchangedCount = unchangedGroups.reduce((sum, { rowCount }) => sum + rowCount, 0);
+  const unchangedCount = sumBy(unchangedGroups, group => group.rowCount);
 
   return (
     <Card hasRows>

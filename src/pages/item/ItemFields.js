@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AMOUNT_FIELD_NAMES } from '../../domain/fields';
+import { sumQuantities } from '../../domain/products';
 import { useFormatters } from '../../hooks';
 import { BarcodeText, Card, EpcText, Typography } from '../../widgets';
 
@@ -24,7 +25,7 @@ export const ItemFields = ({ item, productRows, amountUnits }) => {
     if (!item.gtin) return item.qty === 1 ? null : formatNumber(item.qty);
     // The quantity in a result is not the list's.
     if (productRows.length === 0) return null;
-    return formatNumber(productRows.reduce((sum, { qty }) => sum + qty, 0));
+    return formatNumber(sumQuantities(productRows));
   };
   const getLocationText = () =>
     productRows.length > 1

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { CATEGORY } from '../../domain/classification';
+import { alignRowTime } from '../../domain/sessions';
 import { getNotedCount } from '../../domain/tagNotes';
 import { useFormatters } from '../../hooks';
 import { ROUTE } from '../../navigation/routes';
@@ -33,7 +34,7 @@ const NoteBanner = ({ note }) => {
 const getProductNote = ({ session, entry } = {}) => {
   if (!entry?.row.gtin || getNotedCount(entry.row) === 0) return null;
   const { note } = entry.row;
-  const notedAt = note.notedAt + (session.clockShiftMs ?? 0);
+  const notedAt = alignRowTime(session, note.notedAt);
   return { ...note, notedAt, unitCount: getNotedCount(entry.row) };
 };
 

@@ -1,6 +1,7 @@
 import { CATEGORY } from '../../domain/classification';
 import { listFilterValues } from '../../domain/filter';
 import { getObservationPeriod } from '../../domain/sessionHistory';
+import { alignRowTime } from '../../domain/sessions';
 import { getNotedCount } from '../../domain/tagNotes';
 import { CATEGORY_ICONS } from '../../widgets';
 
@@ -46,7 +47,7 @@ const describeProduct = ({ row, tagRows }, t) => {
 };
 
 const describeRead = (row, session, t) => {
-  const time = row.lastReadAt + (session.clockShiftMs ?? 0);
+  const time = alignRowTime(session, row.lastReadAt);
   const isCarried = session.sourceSessions.length > 0 && time < session.startedAt;
   const read = {
     time,

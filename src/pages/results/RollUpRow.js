@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { countsProducts } from '../../domain/tagEncoding';
 import { useFormatters } from '../../hooks';
+import { hasOtherUnitCounts } from '../../queries/rollUps';
 import { Icon, ProgressBar, Span, Touchable, Typography } from '../../widgets';
 
 /** @param {{ measure: 'tags' | 'units', found: number, short: number }} props */
@@ -46,7 +47,6 @@ export const RollUpRow = memo(({ row, session, onOpenScope }) => {
   const { amountUnits } = session;
   const measure = countsProducts(session) ? 'units' : 'tags';
   const title = formatFilterValue(value);
-  const hasDistinctUnits = foundUnitCount !== foundTagCount || missingUnitCount !== missingTagCount;
 
   return (
     <Touchable
@@ -66,7 +66,7 @@ export const RollUpRow = memo(({ row, session, onOpenScope }) => {
           />
         </View>
         <MeasureLine measure={measure} found={foundTagCount} short={missingTagCount} />
-        {hasDistinctUnits ? (
+        {hasOtherUnitCounts(row.rollUp) ? (
           <MeasureLine measure="units" found={foundUnitCount} short={missingUnitCount} />
         ) : null}
         <AmountLine

@@ -1,7 +1,9 @@
 import { CATEGORY } from '../../domain/classification';
 import { coversFilter, createFilterPredicate } from '../../domain/filter';
-import { isProductRow } from '../../domain/products';
+import { isProductRow, sumQuantities } from '../../domain/products';
 import { getObservationPeriod } from '../../domain/sessionHistory';
+import { alignRowTime } from '../../domain/sessions';
+import { sumBy } from '../../domain/sumBy';
 import { getNotedCount } from '../../domain/tagNotes';
 
 /**
@@ -11,8 +13,6 @@ import { getNotedCount } from '../../domain/tagNotes';
  * @property {object} result Its product row.
  * @property {?number} firstReadAt Of its tags. A count is as old as its oldest read.
  */
-
-const sumValues = (elements, name) => elements.reduce((sum, element) => sum + element[name], 0);
 
 const getCountTime = ({ session, firstReadAt }) =>
   firstReadAt ?? getObservationPeriod(session).lastReadAt;
@@ -45,7 +45,7 @@ export class ProductObservations {
 
     const count = product.counts.at(-1);
     if (count?.session !== session || result.category === null) return;
-    const readAt = result.lastReadAt + (session.clockShiftMs ?? 0);
+    const readAt = alignRowTime(session, result.lastReadAt);
     count.firstReadAt = Math.min(count.firstReadAt ?? readAt, readAt);
     count[result.category === CATEGORY.MATCHED ? 'matched' : 'surplusCount'] += 1;
     count.manualFindCount += Number(result.foundManually);
@@ -75,8 +75,8 @@ export class ProductObservations {
 
       // What newer counts inside this one have reported is not reported twice.
       const parts = newerParts.filter(({ filter }) => coversFilter(session.filter, filter));
-      const subtractParts = (value, name) => Math.max(0, value - sumValues(parts, name));
-      const listedCount = sumValues(ownRows, 'qty');
+      const subtractParts = (value, name) => Math.max(0, value - sumBy(parts, part => part[name]));
+      const listedCount = sumQuantities(ownRows);
       // Units beyond what the session expected arrived after it.
       const coveredCount = Math.min(listedCount, count.matched + count.surplusCount + result.qty);
       const qty = Math.min(coveredCount, subtractParts(result.qty, 'qty'));
@@ -94,7 +94,7 @@ export class ProductObservations {
       total.addFound(found, session.id, time);
       if (qty > 0) total.addMissing({ ...ownRows[0], gtin, qty, note }, session.id, time);
     }
-    total.addUnchecked(sumValues(uncoveredRows, 'qty'));
+    total.addUnchecked(sumQuantities(uncoveredRows));
   }
 
   #getFilterPredicate(session) {
