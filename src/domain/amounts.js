@@ -11,7 +11,7 @@ const { maxAmountWholeLength, maxAmountFractionLength: FRACTION_LENGTH } = limit
 const AMOUNT_PATTERN = new RegExp(
   `^\\d{1,${maxAmountWholeLength}}(?:\\.\\d{1,${FRACTION_LENGTH}})?$`
 );
-const MIN_SHOWN_FRACTION_LENGTH = 2;
+export const MIN_SHOWN_FRACTION_LENGTH = 2;
 const CURRENCY_SIGN_PATTERN = /[$€£¥฿₹]$/;
 
 const countMillionths = amount => {

@@ -1,6 +1,6 @@
 import { lightFormat } from 'date-fns/lightFormat';
 
-import { formatAmount } from '../domain/amounts';
+import { formatAmount, MIN_SHOWN_FRACTION_LENGTH } from '../domain/amounts';
 import { listAmountFields } from '../queries/resultSummary';
 import { createYieldFunction, forEachInBatches } from '../tasks';
 import { AMOUNT_STYLE, NUMBER_STYLE, TEXT_STYLE } from './cellStyles';
@@ -23,7 +23,7 @@ const AMOUNT_PADDING = 4;
 const MIN_TEXT_WIDTH = 13;
 // A column's width counts digits, and capital letters are wider.
 const TEXT_WIDTH_FACTOR = 1.25;
-const MIN_SHOWN_FRACTION_LENGTH = 2;
+
 // A spreadsheet rounds a number with more.
 const MAX_SIGNIFICANT_DIGIT_COUNT = 15;
 
@@ -41,18 +41,18 @@ export const convertAmountToCell = amount => {
 /** Resolves to the `style` and the `width` that show every decimal of the amounts of `rows`. */
 const measureAmounts = async (rows, name, options) => {
   let fractionLength = 0;
-  let roughTotal = 0;
+  let approximateTotal = 0;
   const measureRow = ({ [name]: amount, qty }) => {
     const fraction = amount.split('.')[1];
     if (fraction) {
       fractionLength = Math.max(fractionLength, fraction.length, MIN_SHOWN_FRACTION_LENGTH);
     }
-    roughTotal += Number(amount) * Math.max(qty, 1);
+    approximateTotal += Number(amount) * Math.max(qty, 1);
   };
   await forEachInBatches(rows, measureRow, options);
 
   const fractionFormat = fractionLength > 0 ? `.${'0'.repeat(fractionLength)}` : '';
-  const totalLength = formatAmount(roughTotal.toFixed(0)).length + fractionFormat.length;
+  const totalLength = formatAmount(approximateTotal.toFixed(0)).length + fractionFormat.length;
   return {
     style: { ...AMOUNT_STYLE, format: `#,##0${fractionFormat}${BLANK_FORMAT}` },
     width: Math.max(totalLength + AMOUNT_PADDING, MIN_AMOUNT_WIDTH),

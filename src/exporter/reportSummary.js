@@ -1,5 +1,6 @@
 import { getExpectedCount, getFoundPercent } from '../domain/classification';
 import { shiftReadPeriod } from '../domain/readPeriod';
+import { joinParts } from '../domain/text';
 import { VERDICT } from '../domain/verdict';
 import { formatAuditLabel } from '../localization';
 import { LIGHT_COLORS } from '../theme/colors';
@@ -54,9 +55,7 @@ const formatPeriod = ({ firstReadAt, lastReadAt }) =>
 
 const listSourceTexts = (sources, t) => {
   const formatSource = ({ finishedAt, filter }) =>
-    [formatReportTime(finishedAt), filter && formatAuditLabel(filter, t)]
-      .filter(Boolean)
-      .join(' · ');
+    joinParts([formatReportTime(finishedAt), filter && formatAuditLabel(filter, t)]);
   const texts = sources.slice(0, MAX_SOURCE_ROW_COUNT).map(formatSource);
   const otherCount = sources.length - texts.length;
   return otherCount > 0

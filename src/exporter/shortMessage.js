@@ -5,6 +5,7 @@ import { getRowAmount } from '../domain/amounts';
 import { getExpectedCount } from '../domain/classification';
 import { isProductRow } from '../domain/products';
 import { shiftReadPeriod } from '../domain/readPeriod';
+import { joinParts } from '../domain/text';
 import { truncateText } from '../importer';
 import { getUnexplainedCount, listUnexplainedRows } from '../queries/resultSummary';
 import { calculateResultTotals } from '../queries/resultTotals';
@@ -14,11 +15,7 @@ const MAX_ITEM_COUNT = 10;
 const MAX_NAME_LENGTH = 60;
 
 /** A line break in the user's text would pass for a line of the message. */
-const joinParts = parts =>
-  parts
-    .filter(Boolean)
-    .join(' · ')
-    .replace(/[^\S\u00A0]+/g, ' ');
+const buildLine = parts => joinParts(parts).replace(/[^\S\u00A0]+/g, ' ');
 
 const shortenName = name =>
   name?.length > MAX_NAME_LENGTH ? `${truncateText(name, MAX_NAME_LENGTH)}…` : name;
@@ -28,7 +25,7 @@ const formatPeriod = ({ readPeriod, finishedAt }, { t, formatters }) => {
   const { formatDate, formatTime } = formatters;
   const formatDateAndTime = time =>
     t('share:dateTime', { date: formatDate(time), time: formatTime(time) });
-  if (!readPeriod) return joinParts([formatDateAndTime(finishedAt), t('common:readPeriod.none')]);
+  if (!readPeriod) return buildLine([formatDateAndTime(finishedAt), t('common:readPeriod.none')]);
 
   const { firstReadAt, lastReadAt } = readPeriod;
   const start = formatDateAndTime(firstReadAt);
@@ -40,7 +37,7 @@ const formatPeriod = ({ readPeriod, finishedAt }, { t, formatters }) => {
 const formatCounts = ({ counts, summary }, verdict, t) => {
   // The headline has the surplus.
   const extraCount = counts.extra - summary.surplusCount;
-  return joinParts([
+  return buildLine([
     t('share:found', { found: counts.matched, expected: getExpectedCount(counts) }),
     ...verdict.findings.map(({ text }) => text),
     extraCount > 0 && t('share:extra', { value: extraCount }),
@@ -51,7 +48,7 @@ const formatCounts = ({ counts, summary }, verdict, t) => {
 const formatItem = (row, { amountUnits }, { t, formatters }) => {
   const count = getUnexplainedCount(row);
   const value = getRowAmount(row, 'value', count);
-  return joinParts([
+  return buildLine([
     [row.stockCode, row.name].map(shortenName).filter(Boolean).join(' '),
     shortenName(row.location),
     isProductRow(row) && t('share:short', { value: count }),
@@ -79,14 +76,14 @@ export const buildShortMessage = async (source, options) => {
   };
   const { skippedRowCount, sourceSessions } = session;
   const verdict = formatters.formatVerdict(session);
-  const amounts = joinParts([verdict.amounts, verdict.absentAmounts]);
+  const amounts = buildLine([verdict.amounts, verdict.absentAmounts]);
   const otherRowCount = rows.length - MAX_ITEM_COUNT;
 
-  const title = joinParts([session.listName, formatters.formatAuditLabel(session.filter)]);
+  const title = buildLine([session.listName, formatters.formatAuditLabel(session.filter)]);
   const headline = [verdict.headline, amounts].filter(Boolean).join(': ');
   return [
     title,
-    joinParts([formatPeriod(session, source), session.countedBy]),
+    buildLine([formatPeriod(session, source), session.countedBy]),
     formatCounts(session, verdict, t),
     sourceSessions.length > 0 && t('share:sources', { count: sourceSessions.length }),
     skippedRowCount > 0 && t('share:skippedRows', { count: skippedRowCount }),

@@ -1,3 +1,4 @@
+import { joinParts } from '../domain/text';
 import { forEachInBatches } from '../tasks';
 import { readCell, truncateText } from './cellText';
 import { findColumnIndex } from './table';
@@ -42,7 +43,7 @@ export const prepareVariantReader = async (table, mapping, options) => {
       .map(index => readCell(cells[index]))
       .filter(text => !DEFAULT_OPTION_PATTERN.test(text))
       .join(' / ');
-    const name = [item.name ?? product?.name, optionText].filter(Boolean).join(' · ');
+    const name = joinParts([item.name ?? product?.name, optionText]);
     return { name: truncateText(name) || null, group: item.group || product?.group || null };
   };
 };

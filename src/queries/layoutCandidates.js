@@ -80,10 +80,10 @@ const findPrefix = (digits, epc, padOptions) => {
 
   const rest = head.slice(0, head.length - body.length);
   const prefix = isLeft ? trimEnd(rest) : rest;
-  const isCoincidence =
+  const isFalsePositive =
     prefix.length > MAX_PREFIX_LENGTH_OF_SHORT_VALUE &&
     body.replace(LEADING_ZEROS_PATTERN, '').length <= MAX_SHORT_VALUE_LENGTH;
-  return isCoincidence ? null : prefix;
+  return isFalsePositive ? null : prefix;
 };
 
 const listLayouts = ({ digits, hasPcWord, isAscii }, epc) => {

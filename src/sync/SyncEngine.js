@@ -15,6 +15,7 @@ import {
   CHECKPOINT_UNKNOWN_CODE,
   listPendingChanges,
   OFFLINE_CODE,
+  RESULTS_OFFLINE_CODE,
   SLOW_LINK_CODE,
   TIMEOUT_CODE,
 } from './syncStatus';
@@ -129,7 +130,7 @@ export class SyncEngine {
       }
       return this.#context.downloader.downloadResults(sessionId, options);
     };
-    if (await this.#downloadRows(download, 'results_unavailable_offline')) return;
+    if (await this.#downloadRows(download, RESULTS_OFFLINE_CODE)) return;
     throw new AppError('results_lost', `The server has no results of session ${sessionId}`);
   }
 

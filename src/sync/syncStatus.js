@@ -1,6 +1,7 @@
 import { OPERATION } from '../database';
 
 export const OFFLINE_CODE = 'network_unavailable';
+export const RESULTS_OFFLINE_CODE = 'results_unavailable_offline';
 export const TIMEOUT_CODE = 'request_timeout';
 export const SLOW_LINK_CODE = 'link_too_slow';
 export const PROTOCOL_UNSUPPORTED_CODE = 'protocol_unsupported';

@@ -73,12 +73,13 @@ const createLocationCounter = (product, fileLocationKeys, check) => {
     if (!countsByKey) return { reason: UNCHANGED_REASON.LOCATION_UNKNOWN };
 
     // The till can have moved the product since the import. Its units then have no other row.
-    const isForeseen = expectedCountsByKey.has(key) || countsByKey.has(key) || hasEveryLocation;
+    const isKnownLocation =
+      expectedCountsByKey.has(key) || countsByKey.has(key) || hasEveryLocation;
     // Some tills name one shelf beside the quantity in the whole shop.
     const expectedCount = expectedCountsByKey.get(key) ?? 0;
     const isTotal =
       !hasEveryLocation && presentCount > expectedCount && presentCount >= listedCount;
-    return isForeseen && !isTotal
+    return isKnownLocation && !isTotal
       ? { count: countsByKey.get(key) ?? 0, expectedCount }
       : NOT_COVERED;
   };

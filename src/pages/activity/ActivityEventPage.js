@@ -4,7 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { getRowCount, isProductRow } from '../../domain/products';
+import { joinParts } from '../../domain/text';
 import { useAsyncData, useServices } from '../../hooks';
+import { formatUnitCount } from '../../localization';
 import { ROUTE } from '../../navigation/routes';
 import { selectScanSession } from '../../selectors/recordSelectors';
 import {
@@ -21,11 +23,10 @@ import {
 } from '../../widgets';
 import { NOTE_ICONS } from '../../widgets/results';
 import { EventCard } from './EventCard';
-import { joinParts } from './useEventText';
 
 const EventItemRow = ({ item, event: { amountUnits, listChange } }) => {
   const { t } = useTranslation();
-  const units = isProductRow(item) && t('itemCount', { count: item.qty, context: 'product' });
+  const units = isProductRow(item) && formatUnitCount(item.qty, t);
 
   return (
     <View testID="activity-item" style={styles.row}>

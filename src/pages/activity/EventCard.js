@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { CATEGORIES } from '../../domain/classification';
+import { joinParts } from '../../domain/text';
 import { useFormatters, useListName } from '../../hooks';
 import { Card, Typography } from '../../widgets';
 import { EventIcon } from './EventIcon';
-import { joinParts, useEventText } from './useEventText';
+import { useEventText } from './useEventText';
 import { useEventTimes } from './useEventTimes';
 
 const useFacts = (event, findings) => {

@@ -3,11 +3,12 @@ import { isSameDay } from 'date-fns/isSameDay';
 import { useTranslation } from 'react-i18next';
 
 import { isWholeFile } from '../../domain/filter';
+import { joinParts } from '../../domain/text';
 import { useFormatters, useListName } from '../../hooks';
 import { ROUTE } from '../../navigation/routes';
 import { ListRow, RowHint, Typography } from '../../widgets';
 import { EventIcon } from './EventIcon';
-import { joinParts, useEventText } from './useEventText';
+import { useEventText } from './useEventText';
 import { useEventTimes } from './useEventTimes';
 
 export const EventRow = ({ event }) => {

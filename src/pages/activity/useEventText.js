@@ -4,9 +4,8 @@ import { ACTIVITY_TYPE, hidesLoss } from '../../domain/activity';
 import { countReadTags } from '../../domain/classification';
 import { NOTE_REASON } from '../../domain/records';
 import { countsProducts, getTextContext } from '../../domain/tagEncoding';
+import { joinParts } from '../../domain/text';
 import { useFormatters } from '../../hooks';
-
-export const joinParts = parts => parts.filter(Boolean).join(' · ');
 
 /** Returns the `title` of an event, the `outcome` of its change, and the `findings` of its check. */
 export const useEventText = event => {

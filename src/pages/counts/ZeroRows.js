@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { joinParts } from '../../domain/text';
 import { Button, ListRow, SectionHeader, Toggle, Typography } from '../../widgets';
 
 /** Introduces the products that go to 0, and switches all of them at once. */
@@ -30,7 +31,7 @@ export const ZeroRow = ({ change, isKept, onKeep }) => {
   const zeroText = t(presentCount === null ? 'zeros.set' : 'zeros.setFrom', {
     value: presentCount,
   });
-  const name = [result.stockCode, location].filter(Boolean).join(' · ');
+  const name = joinParts([result.stockCode, location]);
 
   return (
     <ListRow

@@ -3,9 +3,12 @@ import { isSameDay } from 'date-fns/isSameDay';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { getTextContext } from '../../domain/tagEncoding';
+import { joinParts } from '../../domain/text';
 import { VERDICT } from '../../domain/verdict';
 import { useFormatters, useServices } from '../../hooks';
 import { ROUTE } from '../../navigation/routes';
+import { RESULTS_OFFLINE_CODE } from '../../sync';
 import { RADIUS, useTheme } from '../../theme';
 import { CATEGORY_ICONS, Icon, Touchable, Typography } from '../../widgets';
 import { getVerdictTone } from '../../widgets/results';
@@ -62,7 +65,7 @@ const CurrentState = ({ list, state, hasHiddenLoss }) => {
     verdict.absentAmounts,
     ...verdict.findings.map(({ text }) => text),
   ];
-  const context = list.productTotals ? 'product' : undefined;
+  const context = getTextContext(importOptions);
 
   const openChecks = () =>
     sessionId
@@ -78,7 +81,7 @@ const CurrentState = ({ list, state, hasHiddenLoss }) => {
       tone={tone}
       caption={caption}
       details={[
-        findings.filter(Boolean).join(' · '),
+        joinParts(findings),
         uncheckedCount > 0 && t('state.unchecked', { count: uncheckedCount, context }),
       ]}
       onPress={openChecks}
@@ -100,7 +103,7 @@ export const ListStateRow = ({ list, status, hasHiddenLoss }) => {
   }
   if (!error) return <StateLayout icon="sync" tone="textMuted" label={t('state.updating')} />;
 
-  const isOffline = error.code === 'results_unavailable_offline';
+  const isOffline = error.code === RESULTS_OFFLINE_CODE;
   return (
     <StateLayout
       icon={isOffline ? 'cloud-off-outline' : 'alert'}

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { SOURCE_TYPE } from '../../domain/records';
+import { joinParts } from '../../domain/text';
 import { createTable, getCellText, HEADER_SEARCH_ROW_COUNT, NO_HEADER_ROW } from '../../importer';
 import { ROUTE } from '../../navigation/routes';
 import { Banner, Button, Card, IconTile, ListRow, Page, PageHeader } from '../../widgets';
@@ -39,7 +40,7 @@ export const PreviewStep = ({ listId, source, table, onChangeTable, onChangeSour
     ...sheet.rows.slice(0, HEADER_SEARCH_ROW_COUNT).map(({ rowNumber, cells }) => ({
       value: rowNumber,
       label: t('row', { rowNumber }),
-      description: cells.map(getCellText).filter(Boolean).join(' · '),
+      description: joinParts(cells.map(getCellText)),
     })),
     { value: NO_HEADER_ROW, label: t('preview.noHeaderRow') },
   ];

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
+import { joinParts } from '../../domain/text';
 import { useFormatters } from '../../hooks';
 import { ROUTE } from '../../navigation/routes';
 import { useTheme } from '../../theme';
@@ -18,7 +19,7 @@ const EntryRow = ({ session, entry, onPress }) => {
       testID="history-row"
       leading={<Icon name={icon} color={color} />}
       title={title}
-      subtitle={[formatDateTime(time), author].filter(Boolean).join(' · ')}
+      subtitle={joinParts([formatDateTime(time), author])}
       onPress={onPress}
     >
       {details.filter(Boolean).map(detail => (
@@ -47,7 +48,7 @@ const PendingRow = ({ session, isLoading }) => {
       }
       title={t(isLoading ? 'common:loading' : 'history.unavailable')}
       titleColor="textMuted"
-      subtitle={[formatDateTime(session.finishedAt), session.countedBy].filter(Boolean).join(' · ')}
+      subtitle={joinParts([formatDateTime(session.finishedAt), session.countedBy])}
     />
   );
 };

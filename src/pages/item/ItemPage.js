@@ -4,7 +4,9 @@ import { useSelector } from 'react-redux';
 import { CATEGORY } from '../../domain/classification';
 import { alignRowTime } from '../../domain/sessions';
 import { getNotedCount } from '../../domain/tagNotes';
+import { joinParts } from '../../domain/text';
 import { useFormatters } from '../../hooks';
+import { formatNoteReason, formatUnitCount } from '../../localization';
 import { ROUTE } from '../../navigation/routes';
 import { selectScanSession, selectStockList } from '../../selectors/recordSelectors';
 import { Banner, Button, ErrorBanner, Page, PageHeader } from '../../widgets';
@@ -15,17 +17,17 @@ import { useItemHistory } from './useItemHistory';
 import { useListedItem } from './useListedItem';
 
 const NoteBanner = ({ note }) => {
-  const { t } = useTranslation('results');
+  const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
-  const { reason, text, notedAt, notedBy, unitCount } = note;
-  const units = unitCount && t('common:itemCount', { count: unitCount, context: 'product' });
+  const { reason, notedAt, notedBy, unitCount } = note;
+  const units = unitCount && formatUnitCount(unitCount, t);
 
   return (
     <Banner
       testID="item-note"
       icon={NOTE_ICONS[reason]}
-      title={text ?? t(`notes.reasons.${reason}`)}
-      message={[units, formatDateTime(notedAt), notedBy].filter(Boolean).join(' · ')}
+      title={formatNoteReason(note, t)}
+      message={joinParts([units, formatDateTime(notedAt), notedBy])}
     />
   );
 };

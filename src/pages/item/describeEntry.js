@@ -3,6 +3,8 @@ import { listFilterValues } from '../../domain/filter';
 import { getObservationPeriod } from '../../domain/sessionHistory';
 import { alignRowTime } from '../../domain/sessions';
 import { getNotedCount } from '../../domain/tagNotes';
+import { joinParts } from '../../domain/text';
+import { formatRowNote } from '../../localization';
 import { CATEGORY_ICONS } from '../../widgets';
 
 /**
@@ -17,13 +19,8 @@ import { CATEGORY_ICONS } from '../../widgets';
 
 const describeCategory = category => ({ icon: CATEGORY_ICONS[category], color: category });
 
-const describeNote = (row, t) => {
-  if (getNotedCount(row) === 0) return null;
-  const { reason, text, notedBy } = row.note;
-  const units =
-    row.gtin && t('common:itemCount', { count: getNotedCount(row), context: 'product' });
-  return [text ?? t(`results:notes.reasons.${reason}`), units, notedBy].filter(Boolean).join(' · ');
-};
+const describeNote = (row, t) =>
+  getNotedCount(row) > 0 ? joinParts([formatRowNote(row, t), row.note.notedBy]) : null;
 
 const describeProduct = ({ row, tagRows }, t) => {
   const { difference, expectedCount } = row;

@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux';
 import { useAsyncData, useReconnection, useServices } from '../../hooks';
 import { listCoveringSessions, loadHistoryEntry } from '../../results';
 import { selectFinishedSessions } from '../../selectors/recordSelectors';
+import { RESULTS_OFFLINE_CODE } from '../../sync';
 
 const getRevisionKey = ({ id, revision }) => `${id}/${revision}`;
 
@@ -33,7 +34,7 @@ export const useItemHistory = ({ listId, sessionId, itemEpc, itemRows }) => {
           entriesByKey.set(key, await loadHistoryEntry(services, session.id, itemEpc, { signal }));
           showNewEntry();
         } catch (error) {
-          if (signal.aborted || error.code === 'results_unavailable_offline') throw error;
+          if (signal.aborted || error.code === RESULTS_OFFLINE_CODE) throw error;
           firstError ??= error;
         }
       }
@@ -42,7 +43,7 @@ export const useItemHistory = ({ listId, sessionId, itemEpc, itemRows }) => {
     [entriesByKey, itemEpc, services, sessions]
   );
   const { error, isLoading, reload } = useAsyncData(loadEntries);
-  const isOffline = error?.code === 'results_unavailable_offline';
+  const isOffline = error?.code === RESULTS_OFFLINE_CODE;
   useReconnection(isOffline, reload);
 
   const steps = sessions

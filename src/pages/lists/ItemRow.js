@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AMOUNT_FIELD_NAMES } from '../../domain/fields';
 import { isProductRow } from '../../domain/products';
+import { joinParts } from '../../domain/text';
 import { useIsNarrowScreen } from '../../hooks';
 import { ROUTE } from '../../navigation/routes';
 import { ROW_LAYOUT } from '../../theme';
@@ -18,7 +19,7 @@ export const ItemRow = ({ list, item }) => {
   const openItem = () => navigation.navigate(ROUTE.ITEM, { listId: list.id, item });
 
   if (isNarrowScreen || AMOUNT_FIELD_NAMES.some(name => list.mapping[name])) {
-    const detail = [quantityText, item.group, item.location].filter(Boolean).join(' · ');
+    const detail = joinParts([quantityText, item.group, item.location]);
     return (
       <Touchable onPress={openItem} style={styles.row}>
         <ItemSummary item={item} detail={detail} amountUnits={list.amountUnits} />

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CATEGORY } from '../../domain/classification';
 import { isProductRow } from '../../domain/products';
+import { joinParts } from '../../domain/text';
 import { CATEGORY_ICONS, ItemActionRow, RowHint } from '../../widgets';
 import { UserMarks } from '../../widgets/results';
 import { useItemPage } from './useItemPage';
@@ -18,7 +19,7 @@ export const RemovedRow = memo(({ result, session }) => {
     <ItemActionRow
       testID="removed-row"
       item={result}
-      detail={[result.group, result.location].filter(Boolean).join(' · ')}
+      detail={joinParts([result.group, result.location])}
       amountUnits={session.amountUnits}
       onPress={() => openItem(result)}
     >

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CATEGORY } from '../../domain/classification';
 import { canHoldNote } from '../../domain/tagNotes';
+import { joinParts } from '../../domain/text';
 import { createStylesHook } from '../../theme';
 import { Icon, ItemActionRow, ItemSummary, Touchable } from '../../widgets';
 import { hasActions, ResultActions } from './ResultActions';
@@ -31,7 +32,7 @@ export const ResultRow = memo(
         : result.location;
     const summaryProps = {
       item: result,
-      detail: [result.group, location].filter(Boolean).join(' · '),
+      detail: joinParts([result.group, location]),
       amountUnits: session.amountUnits,
       children: <ResultHints result={result} session={session} {...hints} />,
     };

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { countsProducts } from '../../domain/tagEncoding';
+import { joinParts } from '../../domain/text';
 import { useFormatters } from '../../hooks';
 import { hasOtherUnitCounts } from '../../queries/rollUps';
 import { Icon, ProgressBar, Span, Touchable, Typography } from '../../widgets';
@@ -27,9 +28,7 @@ const MeasureLine = ({ measure, found, short }) => {
 const AmountLine = ({ part, total, amountUnits, color }) => {
   const { t } = useTranslation('results');
   const { formatAbsentAmounts, formatAmounts } = useFormatters();
-  const text = [formatAmounts(total, amountUnits), formatAbsentAmounts(total)]
-    .filter(Boolean)
-    .join(' · ');
+  const text = joinParts([formatAmounts(total, amountUnits), formatAbsentAmounts(total)]);
   if (!text) return null;
 
   return (

@@ -4,15 +4,15 @@ import { StyleSheet, View } from 'react-native';
 import { getExpectedCount, getFoundPercent } from '../../domain/classification';
 import { shiftReadPeriod } from '../../domain/readPeriod';
 import { getTextContext } from '../../domain/tagEncoding';
-import { VERDICT } from '../../domain/verdict';
+import { joinParts } from '../../domain/text';
 import { useFormatters, useIsNarrowScreen } from '../../hooks';
 import { ProgressRing, Typography } from '../../widgets';
+import { getVerdictTone } from '../../widgets/results';
 import { useResultAccess } from './useResultAccess';
 
 const RING_SIZE = 64;
 const NARROW_RING_SIZE = 48;
 const NARROW_HEADLINE_SIZE = 16;
-const LOSS_VERDICTS = [VERDICT.UNEXPLAINED, VERDICT.MISSING];
 
 const FoundRing = ({ counts, size }) => {
   const { t } = useTranslation('results');
@@ -55,7 +55,7 @@ export const VerdictHeadline = ({ session, totals }) => {
     absentAmounts,
     products &&
       t('products.agreeing', { value: products.agreeingCount, count: products.productCount }),
-    details.filter(Boolean).join(' · '),
+    joinParts(details),
   ];
 
   const captionLines = captions.filter(Boolean).map(caption => (
@@ -74,7 +74,7 @@ export const VerdictHeadline = ({ session, totals }) => {
             aria-level={2}
             variant="heading"
             size={isNarrowScreen ? NARROW_HEADLINE_SIZE : undefined}
-            color={LOSS_VERDICTS.includes(kind) ? 'missing' : 'text'}
+            color={getVerdictTone(kind) === 'missing' ? 'missing' : 'text'}
           >
             {headline}
           </Typography>

@@ -2,6 +2,7 @@ import { useCallback } from 'react';
 
 import { useAsyncData, useReconnection, useServices } from '../../hooks';
 import { calculateResultTotals } from '../../queries/resultTotals';
+import { RESULTS_OFFLINE_CODE } from '../../sync';
 
 /** Loads the results of `session`, and again when it changes or a lost connection returns. */
 export const useSessionResults = session => {
@@ -15,7 +16,7 @@ export const useSessionResults = session => {
     [resultRepository, session]
   );
   const loader = useAsyncData(loadData);
-  const isOffline = loader.error?.code === 'results_unavailable_offline';
+  const isOffline = loader.error?.code === RESULTS_OFFLINE_CODE;
   useReconnection(isOffline, loader.reload);
 
   return { ...loader, isDownloading: !resultRepository.hasResults(session.id), isOffline };

@@ -1,10 +1,11 @@
+import { joinParts } from '../../domain/text';
 import { FindItemButton, ItemActionRow } from '../../widgets';
 import { ShortfallHint, UserMarks } from '../../widgets/results';
 
 export const LiveTagRow = ({ item, amountUnits, onFind }) => (
   <ItemActionRow
     item={item}
-    detail={[item.group, item.location].filter(Boolean).join(' · ')}
+    detail={joinParts([item.group, item.location])}
     amountUnits={amountUnits}
     actions={onFind ? <FindItemButton onPress={onFind} /> : null}
   >

@@ -1,9 +1,10 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { useTranslation } from 'react-i18next';
 
-import { isProductRow } from '../../domain/products';
 import { getNotedCount } from '../../domain/tagNotes';
+import { joinParts } from '../../domain/text';
 import { useCurrentTime } from '../../hooks';
+import { formatRowNote } from '../../localization';
 import { RowHint } from '../stock/RowHint';
 import { NOTE_ICONS } from './noteIcons';
 
@@ -12,14 +13,10 @@ const NoteHint = ({ row }) => {
   const { t } = useTranslation('results');
   const ageInDays = differenceInCalendarDays(useCurrentTime(), note.notedAt);
   const age = ageInDays > 0 ? t('notes.daysAgo', { count: ageInDays }) : t('notes.today');
-  const units =
-    isProductRow(row) && t('common:itemCount', { count: getNotedCount(row), context: 'product' });
 
   return (
     <RowHint icon={NOTE_ICONS[note.reason]} color="warning">
-      {[note.text ?? t(`notes.reasons.${note.reason}`), units, age, note.notedBy]
-        .filter(Boolean)
-        .join(' · ')}
+      {joinParts([formatRowNote(row, t), age, note.notedBy])}
     </RowHint>
   );
 };
@@ -31,7 +28,7 @@ export const UserMarks = ({ row }) => {
 
   return (
     <RowHint icon="hand-back-right-outline" color="matched">
-      {[t('hints.manualFind'), row.foundBy].filter(Boolean).join(' · ')}
+      {joinParts([t('hints.manualFind'), row.foundBy])}
     </RowHint>
   );
 };

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { joinParts } from '../../domain/text';
 import { useFormatters, useIsNarrowScreen, useListName } from '../../hooks';
 import { Typography } from '../display/Typography';
 import { ListRow } from '../layout/ListRow';
@@ -22,7 +23,7 @@ export const SessionRow = ({ session, isDayShown = true, trailing, children, ...
 
   const { kind, shortHeadline, amounts, findings } = formatVerdict(session);
   const color = getVerdictTone(kind, summary);
-  const details = [amounts, ...findings.map(({ text }) => text)].filter(Boolean).join(' · ');
+  const details = joinParts([amounts, ...findings.map(({ text }) => text)]);
   const headline = (
     <Typography variant="captionStrong" color={color} style={!isHeadlineInline && styles.trailing}>
       {shortHeadline}
@@ -34,7 +35,7 @@ export const SessionRow = ({ session, isDayShown = true, trailing, children, ...
       testID="session-row"
       leading={<SessionRing counts={session.counts} />}
       title={sourceSessions.length === 0 ? listName : t(titleKey, { listName })}
-      subtitle={[time, formatAuditLabel(filter), countedBy].filter(Boolean).join(' · ')}
+      subtitle={joinParts([time, formatAuditLabel(filter), countedBy])}
       trailing={isHeadlineInline ? (trailing ?? null) : headline}
       {...rowProps}
     >

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { joinParts } from '../../../domain/text';
 import { useIsNarrowScreen } from '../../../hooks';
 import { Card, IconTile, ItemSummary } from '../../../widgets';
 
@@ -13,7 +14,7 @@ export const TargetCard = ({ item, icon, tone, children }) => {
   return (
     <Card style={styles.target}>
       {isNarrowScreen ? null : <IconTile name={icon} tone={tone} />}
-      <ItemSummary item={item} detail={details.filter(Boolean).join(' · ')}>
+      <ItemSummary item={item} detail={joinParts(details)}>
         {children}
       </ItemSummary>
     </Card>
