@@ -78,17 +78,17 @@ export const findColumnUnit = async ({ field, header, numbers: { numbersByCell }
     (typeof cell === 'object' ? findFormatUnit(cell.format) : numbersByCell.get(cell).unit) ||
     headerUnit;
 
-  const tallies = new Map([[getKey(headerUnit), { unit: headerUnit, count: 0 }]]);
+  const countsByKey = new Map([[getKey(headerUnit), { unit: headerUnit, count: 0 }]]);
   const countCell = cell => {
     if (!numbersByCell.get(cell)) return;
     const unit = getCellUnit(cell);
     const key = getKey(unit);
-    if (!tallies.has(key)) tallies.set(key, { unit, count: 0 });
-    tallies.get(key).count += 1;
+    if (!countsByKey.has(key)) countsByKey.set(key, { unit, count: 0 });
+    countsByKey.get(key).count += 1;
   };
   await forEachInBatches([...numbersByCell.keys()], countCell, options);
 
-  const [mostCommon, ...others] = [...tallies.values()]
+  const [mostCommon, ...others] = [...countsByKey.values()]
     .filter(({ unit }) => unit.length <= limits.maxUnitLength)
     .sort((first, second) => second.count - first.count);
   // A known unit in a few cells also holds for the bare numbers. Another word can be a remark.

@@ -2,17 +2,16 @@ import { createAmount } from '../domain/amounts';
 import { FIELD_TYPE } from '../domain/fields';
 import limits from '../domain/limits.json';
 import { memoize } from '../domain/memoize';
-import { countsProducts, TAG_ENCODING } from '../domain/tagEncoding';
-import { parseBarcode } from './barcodeCells';
+import { countsProducts } from '../domain/tagEncoding';
 import { readCell, truncateText } from './cellText';
-import { createEpcParser } from './epcCells';
 import { resolveNumber } from './parseNumber';
-import { createTextTagParser } from './textTagCells';
+import { createError, createWarning } from './rowIssues';
+import { createTagParser } from './tagCells';
 
 /**
  * @callback CellParser Returns the value of a field, and adds what is wrong with it to `issues`.
  * @param {import('./cellText').Cell | undefined} cell
- * @param {{ reason: string, value: string, isError?: boolean }[]} issues An error leaves the row out.
+ * @param {{ reason: string, value: string, isError?: boolean }[]} issues
  */
 
 /**
@@ -29,15 +28,14 @@ export const NUMBER_TYPES = [FIELD_TYPE.QUANTITY, FIELD_TYPE.AMOUNT];
 
 const DEFAULT_QTY = 1;
 // Shopify's quantity for a location that never has the product.
-const NOT_STOCKED_PATTERN = /^not stocked$/i;
+export const NOT_STOCKED_PATTERN = /^not stocked$/i;
 const NO_AMOUNT_PATTERN = /^[-–—]?$/;
 
 const createTextParser = readText => (cell, issues) => {
   const text = readText(cell);
   if (text.length <= limits.maxTextLength) return text || null;
-  const value = truncateText(text);
-  issues.push({ reason: 'text_truncated', value });
-  return value;
+  issues.push(createWarning('text_truncated', text));
+  return truncateText(text);
 };
 
 /** The quantity is all that a barcode list knows about a product, so a row cannot do without it. */
@@ -45,18 +43,18 @@ const createQuantityParser = ({ numbers }, choices) => {
   const isProduct = countsProducts(choices);
   const readQuantity = memoize(cell => {
     const text = readCell(cell);
-    if (!text) return { qty: DEFAULT_QTY, reason: isProduct && 'qty_empty' };
+    if (!text) return { qty: DEFAULT_QTY, issue: isProduct && createWarning('qty_empty', text) };
 
     const number = numbers.numbersByCell.get(cell);
     const value = number?.unit === '' ? resolveNumber(number, numbers.decimalMark) : '';
     if (/^\d+$/.test(value) && Number(value) <= limits.maxQty) return { qty: Number(value) };
-    if (!isProduct) return { qty: DEFAULT_QTY, reason: 'qty_invalid' };
+    if (!isProduct) return { qty: DEFAULT_QTY, issue: createWarning('qty_invalid', text) };
     const expectsNone = value.startsWith('-') || NOT_STOCKED_PATTERN.test(text);
-    return expectsNone ? { qty: 0 } : { qty: 0, reason: 'qty_unreadable', isError: true };
+    return { qty: 0, issue: !expectsNone && createError('qty_unreadable', text) };
   });
   return (cell, issues) => {
-    const { qty, reason, isError } = readQuantity(cell);
-    if (reason) issues.push({ reason, value: truncateText(readCell(cell)), isError });
+    const { qty, issue } = readQuantity(cell);
+    if (issue) issues.push(issue);
     return qty;
   };
 };
@@ -72,16 +70,10 @@ const createAmountParser =
     const text = readCell(cell);
     if (!NO_AMOUNT_PATTERN.test(text)) {
       const reason = amount === null ? `${field.name}_invalid` : 'amount_unit_differs';
-      issues.push({ reason, value: truncateText(text) });
+      issues.push(createWarning(reason, text));
     }
     return null;
   };
-
-const createTagParser = (column, choices) => {
-  if (countsProducts(choices)) return parseBarcode;
-  const isText = choices.tagEncoding === TAG_ENCODING.TEXT;
-  return (isText ? createTextTagParser : createEpcParser)(column, choices);
-};
 
 const FACTORIES_BY_TYPE = {
   [FIELD_TYPE.EPC]: createTagParser,

@@ -1,8 +1,8 @@
 import { countsProducts, TAG_ENCODING } from '../domain/tagEncoding';
 import { encodeAscii, STANDARD_EPC_LENGTH } from '../domain/tagLayout';
-import { parseBarcode } from './barcodeCells';
 import { guessMapping, isBarcodeHeader, restoreMapping } from './guessMapping';
 import { findColumnIndex, listHeaders, listSampleCells } from './table';
+import { parseBarcode } from './tagCells';
 import { HANDLE_PATTERN } from './variants';
 
 /**

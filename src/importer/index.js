@@ -1,4 +1,4 @@
-export { parseBarcode } from './barcodeCells';
+export { NOT_STOCKED_PATTERN } from './cellParsers';
 export { cleanText, getCellText, readCell, truncateText } from './cellText';
 export { diffItems } from './diffItems';
 export { guessMapping, isBarcodeHeader, listUnmappedFields } from './guessMapping';
@@ -36,4 +36,5 @@ export {
   listSampleCells,
   listSampleRows,
 } from './table';
+export { parseBarcode } from './tagCells';
 export { checkHasItems, validateTable } from './validateTable';

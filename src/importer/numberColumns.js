@@ -1,3 +1,4 @@
+import { sumBy } from '../domain/sumBy';
 import { forEachInBatches } from '../tasks';
 import { readCell } from './cellText';
 import { DECIMAL_MARK, parseNumber, resolveNumber } from './parseNumber';
@@ -16,8 +17,8 @@ import { DECIMAL_MARK, parseNumber, resolveNumber } from './parseNumber';
 
 /** Parses each distinct cell of a column, and counts those that fit only one decimal mark. */
 const scanColumn = async (rows, index, options) => {
-  const column = { numbersByCell: new Map(), pointCount: 0, commaCount: 0, ambiguousCell: null };
-  const { numbersByCell } = column;
+  const numbersByCell = new Map();
+  const column = { index, numbersByCell, pointCount: 0, commaCount: 0, ambiguousCell: null };
   const addRow = ({ cells }) => {
     const cell = cells[index];
     if (numbersByCell.has(cell)) return;
@@ -34,8 +35,8 @@ const scanColumn = async (rows, index, options) => {
 
 /** A few mistyped cells do not hide what the others show. */
 const findShownMark = columns => {
-  const pointCount = columns.reduce((sum, column) => sum + column.pointCount, 0);
-  const commaCount = columns.reduce((sum, column) => sum + column.commaCount, 0);
+  const pointCount = sumBy(columns, column => column.pointCount);
+  const commaCount = sumBy(columns, column => column.commaCount);
   if (pointCount > 2 * commaCount) return DECIMAL_MARK.POINT;
   return commaCount > 2 * pointCount ? DECIMAL_MARK.COMMA : null;
 };
@@ -58,14 +59,12 @@ export const readNumberColumns = async (rows, indexes, chosenMark, options) => {
 
   const columnsByIndex = new Map();
   let ambiguousNumber = null;
-  scannedColumns.forEach((column, position) => {
+  for (const column of scannedColumns) {
     const shownMark =
       findShownMark([column]) ?? findShownMark(scannedColumns.filter(other => other !== column));
     if (!shownMark && column.ambiguousCell) ambiguousNumber ??= describeAmbiguity(column);
-    columnsByIndex.set(indexes[position], {
-      numbersByCell: column.numbersByCell,
-      decimalMark: shownMark ?? chosenMark ?? DECIMAL_MARK.POINT,
-    });
-  });
+    const decimalMark = shownMark ?? chosenMark ?? DECIMAL_MARK.POINT;
+    columnsByIndex.set(column.index, { numbersByCell: column.numbersByCell, decimalMark });
+  }
   return { columnsByIndex, ambiguousNumber };
 };

@@ -1,26 +1,26 @@
 import { isScientificNotation } from '../domain/epc';
-import { FIELD_TYPE, ITEM_FIELDS } from '../domain/fields';
+import { buildEmptyRow, FIELD_TYPE, ITEM_FIELDS, STORED_ITEM_FIELDS } from '../domain/fields';
 import { countsProducts } from '../domain/tagEncoding';
 import { getSourceTag } from '../domain/tagLayout';
 import { findColumnUnit } from './amountUnits';
 import { createCellParser, NUMBER_TYPES } from './cellParsers';
 import { getCellText, readCell, truncateText } from './cellText';
 import { readNumberColumns } from './numberColumns';
+import { createError, createWarning } from './rowIssues';
 import { createShiftDetector } from './rowKinds';
 import { findColumnIndex, listSampleRows } from './table';
 import { prepareVariantReader } from './variants';
 
 /** Returns a function that turns the cells of a row into `{ item, issues }`. */
-const createRowParser = (columns, choices, isShifted, readVariant) => {
+const createRowParser = (table, columns, choices, readVariant) => {
+  const isShifted = createShiftDetector(table, choices);
   const parsers = columns.map(column => ({
     ...column,
     parseCell: createCellParser(column, choices),
   }));
   const mappedParsers = parsers.filter(({ index }) => index !== undefined);
-  const emptyItem = {
-    ...Object.fromEntries(parsers.map(({ field, parseCell }) => [field.name, parseCell('', [])])),
-    sourceTag: null,
-  };
+  const emptyItem = buildEmptyRow(STORED_ITEM_FIELDS);
+  for (const { field, parseCell } of parsers) emptyItem[field.name] = parseCell('', []);
   const keepsSourceTag = !countsProducts(choices);
   const tagIndex = columns.find(({ field }) => field.type === FIELD_TYPE.EPC).index;
 
@@ -28,17 +28,12 @@ const createRowParser = (columns, choices, isShifted, readVariant) => {
     const item = { ...emptyItem };
     const issues = [];
     // The cause of the row's other issues, so it comes first.
-    if (isShifted(cells)) {
-      issues.push({
-        reason: 'cells_shifted',
-        value: truncateText(cells.map(getCellText).join(', ')),
-        isError: true,
-      });
-    }
+    if (isShifted(cells))
+      issues.push(createError('cells_shifted', cells.map(getCellText).join(', ')));
     // Without a JIT compiler, an index is several times faster than an iterator.
-    for (let position = 0; position < mappedParsers.length; position += 1) {
-      const { field, index, parseCell } = mappedParsers[position];
-      item[field.name] = parseCell(cells[index], issues);
+    for (let index = 0; index < mappedParsers.length; index += 1) {
+      const parser = mappedParsers[index];
+      item[parser.field.name] = parser.parseCell(cells[parser.index], issues);
     }
 
     if (keepsSourceTag && cells[tagIndex] !== item.epc) {
@@ -48,16 +43,16 @@ const createRowParser = (columns, choices, isShifted, readVariant) => {
     if (readVariant) Object.assign(item, readVariant(cells, item));
 
     if (!item.stockCode) {
-      issues.push({ reason: 'stock_code_empty', value: getSourceTag(item), isError: true });
+      issues.push(createError('stock_code_empty', getSourceTag(item)));
     } else if (isScientificNotation(item.stockCode)) {
-      issues.push({ reason: 'stock_code_precision_lost', value: item.stockCode });
+      issues.push(createWarning('stock_code_precision_lost', item.stockCode));
     }
     return { item, issues };
   };
 };
 
 /**
- * Studies the mapped columns of `table`. Resolves to `parseRow`, the `amountUnits`, and the
+ * Analyzes the mapped columns of `table`. Resolves to `parseRow`, the `amountUnits`, and the
  * `ambiguousNumber` that `decimalMark` decides, if there is one.
  *
  * @param {import('./importChoices').ImportChoices} choices
@@ -92,11 +87,6 @@ export const prepareRowParser = async (table, choices, options) => {
 
   const readVariant =
     countsProducts(choices) && (await prepareVariantReader(table, mapping, options));
-  const parseRow = createRowParser(
-    columns,
-    choices,
-    createShiftDetector(table, choices),
-    readVariant
-  );
+  const parseRow = createRowParser(table, columns, choices, readVariant);
   return { parseRow, amountUnits, ambiguousNumber };
 };

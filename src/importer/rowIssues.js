@@ -1,3 +1,5 @@
+import { truncateText } from './cellText';
+
 /**
  * @typedef {object} RowIssue
  * @property {number} rowNumber
@@ -8,6 +10,11 @@
  * @property {number} [firstRowNumber] Of a duplicate: the row that is kept.
  * @property {number} [expectedLength] Of a short EPC: the length that most EPCs have.
  */
+
+export const createWarning = (reason, text) => ({ reason, value: truncateText(text) });
+
+/** An error leaves the row out. */
+export const createError = (reason, text) => ({ ...createWarning(reason, text), isError: true });
 
 export const isTagIssue = ({ reason }) => /^(?:epc|barcode)_/.test(reason);
 

@@ -1,12 +1,20 @@
+import { isScientificNotation, normalizeEpc } from '../domain/epc';
+import limits from '../domain/limits.json';
 import { isPaddedEncoding } from '../domain/tagEncoding';
 import { normalizeText } from '../domain/text';
 import { readCell } from './cellText';
-import { resemblesEpc } from './epcCells';
 import { findColumnIndex, listRowsAboveHeader, listSampleRows } from './table';
 
 const TOTAL_PATTERN = /(?:^|\s)(?:sub-?)?totals?(?:$|[\s:(])|စုစုပေါင်း|^ပေါင်း$/i;
 
 export const isTotalLabel = text => TOTAL_PATTERN.test(text);
+
+/** Tells whether `text` is an EPC, or one with a mistyped character or lost digits. */
+const resemblesEpc = text => {
+  const epc = normalizeEpc(text);
+  const isMostlyHex = epc.replace(/[0-9A-F]/g, '').length <= 1;
+  return (epc.length >= limits.minEpcLength && isMostlyHex) || isScientificNotation(epc);
+};
 
 const endsWithEmptyCell = cells => !readCell(cells.at(-1));
 

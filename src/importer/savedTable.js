@@ -50,16 +50,17 @@ const findSavedSheet = (sheets, savedName) =>
 
 const compareHeaders = (table, { mapping, importOptions }) => {
   const headers = listHeaders(table);
+  const namedHeaders = listNamedHeaders(table);
   const savedHeaders = new Set([...importOptions.headers, ...Object.values(mapping)]);
   return {
     table,
-    keptCount: listNamedHeaders(table).filter(header => savedHeaders.has(header)).length,
-    addedHeaders: listNamedHeaders(table).filter(header => !savedHeaders.has(header)),
+    keptCount: namedHeaders.filter(header => savedHeaders.has(header)).length,
+    addedHeaders: namedHeaders.filter(header => !savedHeaders.has(header)),
     removedHeaders: [...savedHeaders].filter(header => !headers.includes(header)),
   };
 };
 
-/** The user can have chosen the header row, so only a known EPC header or an item displaces it. */
+/** The user can have chosen the header row, so only a known EPC header or an item overrides it. */
 const findFallbackTable = (sheet, headerRowNumber) => {
   const savedTable = createTable(sheet, headerRowNumber);
   const guessedTable = createTable(sheet);

@@ -69,13 +69,8 @@ class RowCollector {
 
     const firstRowNumber = this.#rowNumbersByEpc.get(epc);
     if (firstRowNumber) {
-      this.duplicateRows.push({
-        rowNumber,
-        reason: 'epc_duplicate',
-        value: getSourceTag(item),
-        item,
-        firstRowNumber,
-      });
+      const value = getSourceTag(item);
+      this.duplicateRows.push({ rowNumber, reason: 'epc_duplicate', value, item, firstRowNumber });
       return;
     }
 
@@ -89,13 +84,8 @@ class RowCollector {
     // Any title is valid text, and many are valid numbers.
     const isTitle = isPaddedEncoding(this.#choices.tagEncoding) && !item.stockCode;
     if (isTitle || issues.some(isTagIssue)) return;
-    this.invalidRows.push({
-      rowNumber,
-      reason: 'row_above_header',
-      value: getSourceTag(item),
-      item,
-      cells,
-    });
+    const value = getSourceTag(item);
+    this.invalidRows.push({ rowNumber, reason: 'row_above_header', value, item, cells });
   }
 
   listShortEpcRows() {
@@ -167,10 +157,9 @@ export const validateTable = async (table, choices, options) => {
 
 /** A list needs at least one item. */
 export const checkHasItems = ({ items, invalidRows }) => {
-  if (items.length === 0) {
-    throw new AppError(
-      'no_valid_rows',
-      `No row gives an item, and ${invalidRows.length} are invalid`
-    );
-  }
+  if (items.length > 0) return;
+  throw new AppError(
+    'no_valid_rows',
+    `No row gives an item, and ${invalidRows.length} are invalid`
+  );
 };

@@ -2,6 +2,7 @@ import {
   findColumnIndex,
   listHeaders,
   listSampleRows,
+  NOT_STOCKED_PATTERN,
   readCell,
   readNumberColumns,
   resolveNumber,
@@ -18,8 +19,6 @@ import { createProductLookup, findPresentHeader, getHeaderLocation } from './cou
  * @property {boolean} isStocked `false` for Shopify's "not stocked".
  * @property {boolean} isShifted An unquoted delimiter has moved its cells.
  */
-
-const NOT_STOCKED_PATTERN = /^not stocked$/i;
 
 /** Some programs end every data row with a delimiter, so the header alone does not give this. */
 const getUsualCellCount = ({ sheet, headerCells, rows }) => {
