@@ -8,6 +8,7 @@ import { SUBSCRIPTION_PHASE } from '../domain/entitlement';
 import { getPaymentOutcome } from '../domain/purchaseRules';
 import { entitlementReceived, pendingPurchaseReported } from '../reducers/subscriptionReducer';
 import { selectEntitlement, selectUnreportedPlanId } from '../selectors/subscriptionSelectors';
+import { subscribeToReconnection } from '../tasks';
 
 export const PURCHASE_BOUND_CODE = 'purchase_bound_to_other_account';
 
@@ -97,15 +98,11 @@ export const watchSubscription =
   () =>
   (dispatch, getState, { clock, network, payments }) => {
     const verifySubscription = () => dispatch(verifyInBackground());
-    let wasOnline = true;
 
     const stopFunctions = [
       clock.onChange(verifySubscription),
       payments.onChange(verifySubscription),
-      network.onChange(isOnline => {
-        if (isOnline && !wasOnline) verifySubscription();
-        wasOnline = isOnline;
-      }),
+      subscribeToReconnection(network, verifySubscription),
     ];
     verifySubscription();
 

@@ -18,7 +18,7 @@ export const resetItems = (transaction, snapshotId) =>
  * list's items or a session's results stays, until the user refreshes or deletes that record.
  */
 export const repairChunk = (transaction, chunkId) => {
-  const listUsers = collection =>
+  const listReferrers = collection =>
     transaction.getAll(collection).filter(({ chunkIds }) => chunkIds.includes(chunkId));
   const removeChunk = (collection, document) =>
     transaction.put(collection, {
@@ -26,22 +26,22 @@ export const repairChunk = (transaction, chunkId) => {
       chunkIds: document.chunkIds.filter(id => id !== chunkId),
     });
 
-  for (const journal of listUsers(COLLECTION.JOURNAL)) removeChunk(COLLECTION.JOURNAL, journal);
+  for (const journal of listReferrers(COLLECTION.JOURNAL)) removeChunk(COLLECTION.JOURNAL, journal);
 
-  for (const noteTable of listUsers(COLLECTION.TAG_NOTES)) {
+  for (const noteTable of listReferrers(COLLECTION.TAG_NOTES)) {
     removeChunk(COLLECTION.TAG_NOTES, noteTable);
     updateSyncState(transaction, { needsReconciliation: true });
   }
 
   // An event keeps its totals. Reconciliation fetches its items, if the server has them.
-  for (const event of listUsers(COLLECTION.ACTIVITY_EVENT)) {
+  for (const event of listReferrers(COLLECTION.ACTIVITY_EVENT)) {
     removeChunk(COLLECTION.ACTIVITY_EVENT, event);
-    listUsers(COLLECTION.OUTBOX).forEach(entry => removeChunk(COLLECTION.OUTBOX, entry));
+    listReferrers(COLLECTION.OUTBOX).forEach(entry => removeChunk(COLLECTION.OUTBOX, entry));
     updateSyncState(transaction, { needsReconciliation: true });
   }
 
-  const areResultsDamaged = listUsers(COLLECTION.RESULTS).length > 0;
-  for (const entry of listUsers(COLLECTION.OUTBOX)) {
+  const areResultsDamaged = listReferrers(COLLECTION.RESULTS).length > 0;
+  for (const entry of listReferrers(COLLECTION.OUTBOX)) {
     if (entry.operation === OPERATION.SAVE_NOTES) {
       // Reconciliation uploads the list's own copy of these notes, unless that is damaged too.
       const listName = getEntryListName(transaction, entry);
@@ -53,11 +53,12 @@ export const repairChunk = (transaction, chunkId) => {
     }
   }
 
-  if (listUsers(COLLECTION.OUTBOX).length > 0) return;
-  for (const { id } of listUsers(COLLECTION.RESULTS)) transaction.delete(COLLECTION.RESULTS, id);
+  if (listReferrers(COLLECTION.OUTBOX).length > 0) return;
+  for (const { id } of listReferrers(COLLECTION.RESULTS))
+    transaction.delete(COLLECTION.RESULTS, id);
   // The server keeps only the current snapshot of a list.
   const currentSnapshotIds = transaction.getAll(COLLECTION.STOCK_LIST).map(list => list.snapshotId);
-  for (const { id } of listUsers(COLLECTION.ITEMS)) {
+  for (const { id } of listReferrers(COLLECTION.ITEMS)) {
     if (currentSnapshotIds.includes(id)) resetItems(transaction, id);
   }
 };

@@ -6,7 +6,7 @@ import { CHUNK_KEY_PREFIX, FORMAT_VERSION_KEY, PAGE_KEY_PREFIX, UNSYNCED_WORK_KE
 const ENTRY_START_PATTERN = /(?=\["\w+",\{")/;
 
 /** Returns the entries that are still whole. The character after each is a comma or a bracket. */
-const salvageEntries = text =>
+const recoverEntries = text =>
   text
     .split(ENTRY_START_PATTERN)
     .map(part => parseValue(part) ?? parseValue(part.slice(0, -1)))
@@ -16,7 +16,7 @@ const parsePage = (key, text) => {
   const entries = parseValue(text ?? '[]');
   return Array.isArray(entries)
     ? { key, entries }
-    : { key, entries: salvageEntries(text), isDamaged: true };
+    : { key, entries: recoverEntries(text), isDamaged: true };
 };
 
 /**

@@ -17,6 +17,8 @@ export const FIELD_TYPE = {
   AMOUNT: 'amount',
 };
 
+export const NUMBER_TYPES = [FIELD_TYPE.QUANTITY, FIELD_TYPE.AMOUNT];
+
 /** @type {Field[]} In the order of Match columns. */
 export const ITEM_FIELDS = [
   // Upper-case hexadecimal.

@@ -1,4 +1,4 @@
-import { FIELD_TYPE, ITEM_FIELDS } from '../domain/fields';
+import { ITEM_FIELDS, NUMBER_TYPES } from '../domain/fields';
 import { NUMBER_STYLE, TEXT_STYLE } from './cellStyles';
 import { MIME_TYPE } from './mimeTypes';
 import { writeWorkbook } from './workbook';
@@ -16,9 +16,7 @@ export const buildTemplateFile = async t => {
   const columns = ITEM_FIELDS.map(({ name, type, columnWidth }) => ({
     title: t(`import:fields.${name}`),
     width: columnWidth,
-    style: [FIELD_TYPE.QUANTITY, FIELD_TYPE.AMOUNT].includes(type)
-      ? PLAIN_NUMBER_STYLE
-      : TEXT_STYLE,
+    style: NUMBER_TYPES.includes(type) ? PLAIN_NUMBER_STYLE : TEXT_STYLE,
   }));
   const table = { name: t('import:template.sheetName'), columns, records: [] };
   return {

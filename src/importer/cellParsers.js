@@ -24,8 +24,6 @@ import { createTagParser } from './tagCells';
  * @property {(cell: import('./cellText').Cell) => boolean} [hasUnit] For an amount.
  */
 
-export const NUMBER_TYPES = [FIELD_TYPE.QUANTITY, FIELD_TYPE.AMOUNT];
-
 const DEFAULT_QTY = 1;
 // Shopify's quantity for a location that never has the product.
 export const NOT_STOCKED_PATTERN = /^not stocked$/i;

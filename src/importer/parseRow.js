@@ -1,9 +1,15 @@
 import { isScientificNotation } from '../domain/epc';
-import { buildEmptyRow, FIELD_TYPE, ITEM_FIELDS, STORED_ITEM_FIELDS } from '../domain/fields';
+import {
+  buildEmptyRow,
+  FIELD_TYPE,
+  ITEM_FIELDS,
+  NUMBER_TYPES,
+  STORED_ITEM_FIELDS,
+} from '../domain/fields';
 import { countsProducts } from '../domain/tagEncoding';
 import { getSourceTag } from '../domain/tagLayout';
 import { findColumnUnit } from './amountUnits';
-import { createCellParser, NUMBER_TYPES } from './cellParsers';
+import { createCellParser } from './cellParsers';
 import { getCellText, readCell, truncateText } from './cellText';
 import { readNumberColumns } from './numberColumns';
 import { createError, createWarning } from './rowIssues';

@@ -46,20 +46,20 @@ const dependsOnEntry = ({ operation, recordId, payload }, earlierEntry) => {
  *
  * @param {import('./SyncEngine').SyncContext} context
  * @param {Map<object, string>} refusalCodesByEntry New refusals are added. Refused entries are
- *   skipped, except for lack of room, which any phone or a subscription can make.
+ *   skipped, except those over the quota, which any phone or a subscription can free.
  * @returns {Promise<?Error>} The failure of an entry that needs a retry.
  */
 export const pushChanges = async (context, refusalCodesByEntry) => {
   const { database } = context;
   const { outbox } = database;
-  const needsRoom = entry => refusalCodesByEntry.get(entry) === QUOTA_EXCEEDED_CODE;
+  const isOverQuota = entry => refusalCodesByEntry.get(entry) === QUOTA_EXCEEDED_CODE;
   const unsentEntries = [];
   let entryError = null;
-  let hasMadeRoom = false;
+  let hasFreedQuota = false;
 
   for (const entry of outbox.listEntries()) {
     const isBlocked = unsentEntries.some(earlierEntry => dependsOnEntry(entry, earlierEntry));
-    const isRefused = refusalCodesByEntry.has(entry) && !needsRoom(entry);
+    const isRefused = refusalCodesByEntry.has(entry) && !isOverQuota(entry);
     if (isBlocked || isRefused || !outbox.isEntryCurrent(entry)) {
       unsentEntries.push(entry);
       continue;
@@ -71,7 +71,7 @@ export const pushChanges = async (context, refusalCodesByEntry) => {
       if (outbox.isEntryCurrent(entry)) await outbox.removeEntry(entry);
       else unsentEntries.push(entry);
       refusalCodesByEntry.delete(entry);
-      hasMadeRoom ||= entry.operation === OPERATION.DELETE && unsentEntries.some(needsRoom);
+      hasFreedQuota ||= entry.operation === OPERATION.DELETE && unsentEntries.some(isOverQuota);
     } catch (error) {
       if (isOrphan(database, entry, error)) await outbox.removeEntry(entry);
       else if (isRefusal(error)) refusalCodesByEntry.set(entry, error.code);
@@ -80,5 +80,5 @@ export const pushChanges = async (context, refusalCodesByEntry) => {
       unsentEntries.push(entry);
     }
   }
-  return hasMadeRoom ? pushChanges(context, refusalCodesByEntry) : entryError;
+  return hasFreedQuota ? pushChanges(context, refusalCodesByEntry) : entryError;
 };

@@ -6,4 +6,5 @@ export {
   waitForTimeout,
 } from './batches';
 export { createEvent } from './events';
+export { subscribeToReconnection } from './reconnection';
 export { StepRunner } from './StepRunner';

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { createFilterPredicate, WHOLE_FILE_FILTER } from '../../domain/filter';
-import { countExpected, getTextContext } from '../../domain/tagEncoding';
-import { useAsyncData, useDisclosure, useServices } from '../../hooks';
+import { WHOLE_FILE_FILTER } from '../../domain/filter';
+import { getTextContext } from '../../domain/tagEncoding';
+import { useDisclosure } from '../../hooks';
 import { ROUTE } from '../../navigation/routes';
 import { selectStockList } from '../../selectors/recordSelectors';
 import {
@@ -17,7 +17,13 @@ import {
   Page,
   PageHeader,
 } from '../../widgets';
-import { RefreshSheets, useIssuesPage, useListRefresh, useListSummary } from '../../widgets/lists';
+import {
+  RefreshSheets,
+  useFilteredItems,
+  useIssuesPage,
+  useListRefresh,
+  useListSummary,
+} from '../../widgets/lists';
 import { ItemBrowser } from './ItemBrowser';
 import { ListMenu } from './ListMenu';
 
@@ -36,29 +42,14 @@ const DeletedList = () => {
 const ListDetail = ({ list }) => {
   const { t } = useTranslation('lists');
   const summary = useListSummary(list);
-  const { listRepository } = useServices();
   const navigation = useNavigation();
   const menu = useDisclosure();
   const refresh = useListRefresh(list);
   const openIssues = useIssuesPage(list.name);
   const [filter, setFilter] = useState(WHOLE_FILE_FILTER);
 
-  const { data: items, ...loading } = useAsyncData(
-    useCallback(
-      options => listRepository.loadItems(list.snapshotId, options),
-      [listRepository, list.snapshotId]
-    )
-  );
-  const filteredItems = useMemo(
-    () => items?.filter(createFilterPredicate(filter)),
-    [items, filter]
-  );
-
+  const { items, filteredItems, expectedCount, loading } = useFilteredItems(list, filter);
   const { importOptions, productTotals, rowCount } = list;
-  const expectedCount = useMemo(
-    () => filteredItems && countExpected(filteredItems, importOptions),
-    [filteredItems, importOptions]
-  );
 
   const reviewSkippedRows = () => {
     const { skippedRows: issues, skippedRowCount } = list;

@@ -4,15 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { buildShortMessage } from '../../exporter';
-import {
-  useAsyncAction,
-  useAsyncData,
-  useErrorToast,
-  useFormatters,
-  useListName,
-  useServices,
-  useToast,
-} from '../../hooks';
+import { useAsyncAction, useAsyncData, useErrorToast, useServices, useToast } from '../../hooks';
 import { ROUTE } from '../../navigation/routes';
 import { createStylesHook, PAGE_MARGIN, RADIUS } from '../../theme';
 import {
@@ -24,6 +16,7 @@ import {
   LoadingState,
   Typography,
 } from '../../widgets';
+import { useExportSource } from './useExportSource';
 
 const MessagePreview = ({ message }) => {
   const styles = useStyles();
@@ -46,14 +39,9 @@ const MessagePreview = ({ message }) => {
 const ShareOptions = ({ session, results, onChoose }) => {
   const { t } = useTranslation('results');
   const styles = useStyles();
-  const formatters = useFormatters();
-  const listName = useListName(session);
+  const source = useExportSource(session, results);
   const message = useAsyncData(
-    useCallback(
-      options =>
-        buildShortMessage({ session: { ...session, listName }, results, t, formatters }, options),
-      [session, listName, results, t, formatters]
-    )
+    useCallback(options => buildShortMessage(source, options), [source])
   );
 
   const options = [

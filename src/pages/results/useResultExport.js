@@ -1,14 +1,8 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  useAsyncAction,
-  useErrorToast,
-  useFormatters,
-  useListName,
-  useServices,
-  useToast,
-} from '../../hooks';
+import { useAsyncAction, useErrorToast, useServices, useToast } from '../../hooks';
+import { useExportSource } from './useExportSource';
 
 /**
  * Returns `shareFile(buildFile)`, which builds a file of the session and opens the share sheet,
@@ -17,8 +11,7 @@ import {
 export const useResultExport = (session, results) => {
   const { t } = useTranslation('results');
   const { share } = useServices();
-  const formatters = useFormatters();
-  const listName = useListName(session);
+  const source = useExportSource(session, results);
   const showToast = useToast();
   const showError = useErrorToast();
   const action = useAsyncAction();
@@ -33,7 +26,6 @@ export const useResultExport = (session, results) => {
 
   const shareFile = buildFile =>
     action.run(async options => {
-      const source = { session: { ...session, listName }, results, t, formatters };
       setIsWriting(true);
       const file = await buildFile(source, options).finally(() => setIsWriting(false));
       if (await share.shareFile(file)) showToast(t('export.done'));

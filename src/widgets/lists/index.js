@@ -2,6 +2,7 @@ export { DropdownRow } from './DropdownRow';
 export { ListUpdateSheet } from './ListUpdateSheet';
 export { RefreshSheets } from './RefreshSheets';
 export { TemplateButton } from './TemplateButton';
+export { useFilteredItems } from './useFilteredItems';
 export { useIssuesPage } from './useIssuesPage';
 export { useListRefresh } from './useListRefresh';
 export { useListSummary } from './useListSummary';

@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 
 import { getRowCount, isProductRow } from '../../../domain/products';
+import { sumBy } from '../../../domain/sumBy';
 import { isExplained } from '../../../domain/tagNotes';
 
 /**
@@ -17,10 +18,7 @@ export const useSearchQueue = (data, firstEpc) => {
     () => new Set(data?.readEpcs.concat(earlierFinds.map(find => find.foundEpc))),
     [data, earlierFinds]
   );
-  const missingCount = useMemo(
-    () => data?.items.reduce((sum, item) => sum + getRowCount(item), 0),
-    [data]
-  );
+  const missingCount = useMemo(() => sumBy(data?.items ?? [], getRowCount), [data]);
 
   const index = data?.items.findIndex(item => item.epc === step.epc) ?? -1;
   if (index === -1) return null;

@@ -44,11 +44,11 @@ export const ReaderShape = ({ isOn = true, ...position }) => {
 };
 
 /** Radio waves that spread to the right from the origin. */
-export const WavesShape = ({ color = 'accent', count = WAVE_PATHS.length, ...position }) => {
+export const WavesShape = ({ color = 'accent', ...position }) => {
   const { colors } = useTheme();
   return (
     <Positioned {...position}>
-      {WAVE_PATHS.slice(0, count).map((path, index) => (
+      {WAVE_PATHS.map((path, index) => (
         <Path
           key={path}
           d={path}
