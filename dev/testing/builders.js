@@ -73,6 +73,7 @@ export const buildScanSession = overrides => ({
   countedBy: null,
   summary: null,
   countedLocations: [],
+  uncountedLocations: [],
   readPeriod: null,
   sourceSessions: [],
   revision: 1,

@@ -1,7 +1,11 @@
 import { AppError } from '../domain/AppError';
 import { CATEGORY } from '../domain/classification';
-import { coversFilter, createFilterPredicate } from '../domain/filter';
 import { hasReads } from '../domain/sessions';
+import {
+  coversScope,
+  createScopePredicate,
+  createUncountedPredicate,
+} from '../domain/sessionScope';
 import { forEachInBatches, throwIfCancelled } from '../tasks';
 
 /** Resolves to `null` for an expected failure, which must not stop the change that is logged. */
@@ -17,9 +21,7 @@ const listLatestSessions = (resultRepository, listId) => {
   const sessions = [];
   for (const session of resultRepository.listSessions()) {
     if (session.listId !== listId || !hasReads(session)) continue;
-    if (!sessions.some(({ filter }) => coversFilter(filter, session.filter))) {
-      sessions.push(session);
-    }
+    if (!sessions.some(laterSession => coversScope(laterSession, session))) sessions.push(session);
   }
   return sessions;
 };
@@ -33,19 +35,21 @@ export const loadMissedRows = async (resultRepository, listId, { signal } = {}) 
   const laterPredicates = [];
   const laterExtraEpcs = new Set();
   let isCompared = true;
-  const inspectRow = row => {
-    if (row.category === CATEGORY.EXTRA) laterExtraEpcs.add(row.epc);
-    if (row.category !== CATEGORY.MISSING || laterExtraEpcs.has(row.epc)) return;
-    if (!laterPredicates.some(isInFilter => isInFilter(row))) rows.push(row);
-  };
 
-  for (const { id, counts, filter } of listLatestSessions(resultRepository, listId)) {
+  for (const session of listLatestSessions(resultRepository, listId)) {
+    const { id, counts } = session;
+    const isUncounted = createUncountedPredicate(session);
+    const inspectRow = row => {
+      if (row.category === CATEGORY.EXTRA) laterExtraEpcs.add(row.epc);
+      if (row.category !== CATEGORY.MISSING || laterExtraEpcs.has(row.epc)) return;
+      if (!isUncounted(row) && !laterPredicates.some(isInScope => isInScope(row))) rows.push(row);
+    };
     if (counts.missing + counts.extra > 0) {
       const results = await loadResultsIfAvailable(resultRepository, id, { signal });
       await forEachInBatches(results ?? [], inspectRow, { signal });
       isCompared &&= results !== null;
     }
-    laterPredicates.push(createFilterPredicate(filter));
+    laterPredicates.push(createScopePredicate(session));
   }
   return { rows, isCompared };
 };

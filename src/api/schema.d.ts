@@ -1334,6 +1334,8 @@ export interface components {
       sourceSessions: components['schemas']['SourceSession'][];
       /** Countedlocations */
       countedLocations: string[];
+      /** Uncountedlocations */
+      uncountedLocations: string[];
       /** Revision */
       revision: number;
     };
@@ -1385,6 +1387,8 @@ export interface components {
       sourceSessions: components['schemas']['SourceSession'][];
       /** Countedlocations */
       countedLocations: string[];
+      /** Uncountedlocations */
+      uncountedLocations: string[];
       /** Revision */
       revision: number;
       /**

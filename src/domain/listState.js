@@ -1,7 +1,8 @@
 import { getSourceRelation, SOURCE_RELATION } from './carryOver';
-import { coversFilter, isWholeFile } from './filter';
+import { coversFilter } from './filter';
 import { compareObservations, getObservationPeriod } from './sessionHistory';
 import { EDIT_PERIOD_MS, hasReads } from './sessions';
+import { coversWholeFile } from './sessionScope';
 import { countsProducts } from './tagEncoding';
 
 /* The functions here take aligned sessions. */
@@ -64,7 +65,7 @@ const listObservingSessions = (sessions, list) =>
 /** Returns the whole-file session whose oldest read is the latest. */
 const findLastWholeFileSession = sessions =>
   sessions
-    .filter(({ filter }) => isWholeFile(filter))
+    .filter(coversWholeFile)
     .sort((first, second) => getFirstReadTime(second) - getFirstReadTime(first))[0];
 
 /** Returns the sessions that can hold the newest observation of an item of `list`, newest first. */

@@ -61,6 +61,7 @@
  * @property {?import('./readPeriod').ReadPeriod} readPeriod As of Finish, carried reads included.
  * @property {SourceSession[]} sourceSessions Origins of carried reads.
  * @property {string[]} countedLocations Where the reader has run, in this session or a source.
+ * @property {string[]} uncountedLocations Set at Finish: those inside the filter that were left out.
  * @property {boolean} [isByLocation] Of an open session: it goes location by location.
  * @property {?string} [currentLocation] Of such a session: the location that is being counted.
  * @property {boolean} [wasInterrupted] Of an open session: the app was killed while it scanned.

@@ -1,5 +1,5 @@
-import { coversFilter } from './filter';
 import { hasReads, listFinishedSessions } from './sessions';
+import { coversScope } from './sessionScope';
 
 /* The functions here take aligned sessions. */
 
@@ -23,7 +23,7 @@ const supersedes = (candidate, session) => {
   return (
     hasReads(candidate) &&
     getObservationPeriod(candidate).firstReadAt > getObservationPeriod(session).lastReadAt &&
-    coversFilter(candidate.filter, session.filter)
+    coversScope(candidate, session)
   );
 };
 

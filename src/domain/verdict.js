@@ -27,6 +27,7 @@ export const VERDICT = {
 };
 
 export const FINDING = {
+  UNCOUNTED: 'uncounted',
   SURPLUS: 'surplus',
   MISPLACED: 'misplaced',
   FOUND_MANUALLY: 'foundManually',
@@ -39,8 +40,9 @@ const getVerdictKind = ({ counts, summary }) => {
   return summary.unexplained.count > 0 ? VERDICT.UNEXPLAINED : VERDICT.EXPLAINED;
 };
 
-const listFindings = summary =>
+const listFindings = ({ summary, uncountedLocations = [] }) =>
   Object.entries({
+    [FINDING.UNCOUNTED]: uncountedLocations.length,
     ...summary.notedCounts,
     [FINDING.SURPLUS]: summary.surplusCount,
     [FINDING.MISPLACED]: summary.misplacedCount,
@@ -58,5 +60,5 @@ const listFindings = summary =>
 export const getVerdict = session => ({
   kind: getVerdictKind(session),
   unexplained: session.summary?.unexplained ?? null,
-  findings: session.summary ? listFindings(session.summary) : [],
+  findings: session.summary ? listFindings(session) : [],
 });

@@ -31,7 +31,7 @@ export const createVerdictFormatters = (i18n, language) => {
     const texts = findings.map(({ type, count }) => ({
       type,
       count,
-      text: t(`findings.${type}`, { value: count }),
+      text: t(`findings.${type}`, { count, value: count }),
     }));
     const surplus = texts.find(({ type }) => type === FINDING.SURPLUS);
     const formatHeadline = group => {

@@ -1,7 +1,7 @@
 import { CATEGORY } from '../domain/classification';
-import { createFilterPredicate } from '../domain/filter';
 import { compareObservations } from '../domain/sessionHistory';
 import { hasReads } from '../domain/sessions';
+import { createScopePredicate } from '../domain/sessionScope';
 import { countProducts } from '../queries/productCounts';
 import { scanResults } from './scanResults';
 
@@ -14,12 +14,11 @@ const HISTORY_LENGTH = 10;
  */
 
 /**
- * Returns the latest aligned `sessions` of a list that had reads and whose filter covers one of
+ * Returns the latest aligned `sessions` of a list that had reads and whose scope covers one of
  * `itemRows`, newest first. The session `sessionId` needs neither.
  */
 export const listCoveringSessions = (sessions, { listId, itemRows, sessionId }) => {
-  const coversItem = session =>
-    hasReads(session) && itemRows.some(createFilterPredicate(session.filter));
+  const coversItem = session => hasReads(session) && itemRows.some(createScopePredicate(session));
   return sessions
     .filter(session => session.listId === listId)
     .filter(session => session.id === sessionId || coversItem(session))

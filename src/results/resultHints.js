@@ -1,8 +1,8 @@
 import { listEarlierSessions } from '../domain/sessionHistory';
 import { CATEGORY } from '../domain/classification';
-import { createFilterPredicate } from '../domain/filter';
 import { createGtinDecoder } from '../domain/gtin';
 import { RECORD_TYPE } from '../domain/records';
+import { createScopePredicate } from '../domain/sessionScope';
 import { countsProducts } from '../domain/tagEncoding';
 import { forEachInBatches } from '../tasks';
 
@@ -30,7 +30,7 @@ const loadAvailableResults = async (resultRepository, sessionId, options) => {
 };
 
 /**
- * Looks each missing item up in the latest earlier session whose filter covers it. Manual finds are
+ * Looks each missing item up in the latest earlier session whose scope covers it. Manual finds are
  * included, because an undo makes them missing again.
  *
  * @returns {Promise<Map<string, PreviousOutcome>>} By EPC, where the outcome is known.
@@ -40,7 +40,7 @@ export const loadPreviousOutcomes = async ({ resultRepository }, { session, resu
   let uncoveredRows = results.filter(row => row.category === CATEGORY.MISSING || row.foundManually);
 
   for (const earlierSession of listEarlierSessions(session, resultRepository.listSessions())) {
-    const isCovered = createFilterPredicate(earlierSession.filter);
+    const isCovered = createScopePredicate(earlierSession);
     const coveredEpcs = new Set();
     const remainingRows = [];
     const assignRow = row => (isCovered(row) ? coveredEpcs.add(row.epc) : remainingRows.push(row));

@@ -4,6 +4,7 @@ import { AppError } from '../domain/AppError';
 import { CATEGORY } from '../domain/classification';
 import { RECORD_TYPE, SESSION_STATUS } from '../domain/records';
 import { isFinished } from '../domain/sessions';
+import { listUncountedLocations } from '../domain/sessionScope';
 import { StepRunner, throwIfCancelled } from '../tasks';
 import { buildResults, listCategoryRows } from './buildResults';
 import { switchToCurrentItems } from './damagedItems';
@@ -88,10 +89,18 @@ export class Scanner {
       const { tags } = this.#requireLoaded(sessionId);
       await this.pause();
 
-      const { wasInterrupted, isByLocation, currentLocation, ...fields } =
-        this.#openSession.getLiveSession();
-      const countedBy = this.#openSession.getCountedBy();
-      const session = { ...fields, countedBy, finishedAt: clock.getTime() };
+      const liveSession = this.#openSession.getLiveSession();
+      const { wasInterrupted, isByLocation, currentLocation, ...fields } = liveSession;
+      const session = {
+        ...fields,
+        countedBy: this.#openSession.getCountedBy(),
+        uncountedLocations: listUncountedLocations(
+          liveSession,
+          tags.tagIndex.counter.listLocations(),
+          resultRepository.listSessions()
+        ),
+        finishedAt: clock.getTime(),
+      };
       const notesByEpc = await resultRepository.loadNotes(session.listId);
       const steps = new StepRunner(2, options);
       const results = await steps.runNext(step => buildResults(tags.tagIndex, notesByEpc, step));

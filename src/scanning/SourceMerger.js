@@ -5,6 +5,7 @@ import { createFilterPredicate } from '../domain/filter';
 import { isProductRow } from '../domain/products';
 import { getReadPeriod } from '../domain/readPeriod';
 import { getObservationPeriod } from '../domain/sessionHistory';
+import { createUncountedPredicate } from '../domain/sessionScope';
 import { isNoteExpired, listNoteReasons } from '../domain/tagNotes';
 import { createReadTombstone } from '../domain/tagReads';
 import { normalizeText } from '../domain/text';
@@ -85,6 +86,7 @@ export class SourceMerger {
       index: this.#sources.length,
       session,
       isInFilter: createFilterPredicate(session.filter),
+      isUncounted: createUncountedPredicate(session),
       locationKeys: session.countedLocations.map(normalizeText),
       // By the index of a tag. It is 0 where the source did not cover the tag.
       outcomes: new Uint8Array(this.#tags.length + results.length),
@@ -202,6 +204,7 @@ export class SourceMerger {
       return;
     }
     if (category === null) return;
+    if (category === CATEGORY.MISSING && !earlierRead && source.isUncounted(result)) return;
     const tag = this.#getTag(epc);
 
     if (category === CATEGORY.MISSING) {
@@ -212,7 +215,7 @@ export class SourceMerger {
       tag.isRemoved = true;
     } else {
       const isSurplus = category === CATEGORY.EXTRA && source.isInFilter(result);
-      if (category === CATEGORY.MATCHED || isSurplus) {
+      if ((category === CATEGORY.MATCHED && !source.isUncounted(result)) || isSurplus) {
         outcomes[tag.index] = OUTCOME.MATCHED;
         tag.finder = source;
       }

@@ -29,15 +29,18 @@ export const getSourceSessions = (finishedSessions, sessionIds, now) => {
 };
 
 /** Names `items` by the field in which the sources are narrower than the new session. */
-const listUncoveredNames = (items, { filter, sourceSessions }) => {
+const listUncoveredNames = (items, { session, sources }) => {
+  const isNarrower = (source, name) =>
+    source.filter[name] !== null || (name === 'location' && source.uncountedLocations.length > 0);
   const field = ['location', 'group'].find(
-    name => filter[name] === null && sourceSessions.some(source => source.filter[name] !== null)
+    name => session.filter[name] === null && sources.some(source => isNarrower(source, name))
   );
   return field ? listFilterValues(items, field).map(({ value }) => value) : [];
 };
 
 /** @returns {?CarryOverReview} `null` if there is nothing to tell or ask. */
-const buildReview = ({ uncoveredItems, ...summary }, session, finishedSessions) => {
+const buildReview = ({ uncoveredItems, ...summary }, draft, finishedSessions) => {
+  const { session } = draft;
   const { readPeriod, missedCount, notedCount, removedCount, uncoveredCount } = summary;
   const hasReads = readPeriod !== null;
   const isStale = hasReads && isReadStale(readPeriod.firstReadAt, session.startedAt);
@@ -46,7 +49,7 @@ const buildReview = ({ uncoveredItems, ...summary }, session, finishedSessions) 
   const itemCount = missedCount + notedCount + removedCount + uncoveredCount;
   if (itemCount === 0 && !isStale && !isSuperseded) return null;
 
-  const uncoveredNames = listUncoveredNames(uncoveredItems, session);
+  const uncoveredNames = listUncoveredNames(uncoveredItems, draft);
   return { ...summary, session, uncoveredNames, isStale, isSuperseded };
 };
 
@@ -71,7 +74,7 @@ export const carrySourcesOver = async (resultRepository, draft, options) => {
 
   const notesByEpc = await resultRepository.loadNotes(session.listId);
   const summary = await steps.runNext(step => merger.summarize(notesByEpc, step));
-  const review = buildReview(summary, session, resultRepository.listSessions());
+  const review = buildReview(summary, draft, resultRepository.listSessions());
   const answer = review ? await confirmReview(review) : { isCountedAgain: false };
   return steps.runNext(step => merger.listReads(answer, step));
 };

@@ -40,6 +40,7 @@ class ScanSession(FilterColumns, SyncedRow):
     read_period: Mapped[dict[str, int] | None] = mapped_column(JSON(none_as_null=True))
     source_sessions: Mapped[list[dict[str, Any]]] = mapped_column(JSON)
     counted_locations: Mapped[list[str]] = mapped_column(JSON)
+    uncounted_locations: Mapped[list[str]] = mapped_column(JSON)
     revision: Mapped[int]
     clock_offset_ms: Mapped[MillisecondsColumn]
     clock_latest_time: Mapped[MillisecondsColumn]

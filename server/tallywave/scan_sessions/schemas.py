@@ -128,6 +128,7 @@ class ScanSessionFields(ApiModel):
     read_period: ReadPeriod | None
     source_sessions: list[SourceSession] = Field(max_length=limits.MAX_SOURCE_SESSION_COUNT)
     counted_locations: list[CellText] = Field(max_length=limits.MAX_ITEM_COUNT)
+    uncounted_locations: list[CellText] = Field(max_length=limits.MAX_ITEM_COUNT)
     revision: Count
 
 

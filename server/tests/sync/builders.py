@@ -103,6 +103,7 @@ def build_session(rows, **overrides):
         "countedBy": None,
         "summary": None,
         "countedLocations": ["Tray 1"],
+        "uncountedLocations": ["Tray 2"],
         "skippedRowCount": 0,
         "filter": {"group": "Rings", "location": ""},
         "status": "finished",

@@ -15,6 +15,7 @@ const addSessionFields = (session, store) => {
     countedBy: null,
     summary: null,
     countedLocations: [],
+    uncountedLocations: [],
     rowCount: readTagCount + counts.missing,
     readPeriod: finishedAt && readTagCount > 0 ? { firstReadAt, lastReadAt: finishedAt } : null,
     sourceSessions: sourceSessions.map(source => ({

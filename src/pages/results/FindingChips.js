@@ -13,6 +13,7 @@ const MAX_VISIBLE_CHIP_COUNT = 2;
 const REMOVED_TYPE = 'removed';
 
 const CHIPS_BY_TYPE = {
+  [FINDING.UNCOUNTED]: { icon: 'map-marker-off', tone: 'warning', view: { mode: 'location' } },
   [FINDING.MISPLACED]: {
     icon: 'map-marker-alert',
     tone: 'warning',

@@ -1,6 +1,7 @@
-import { createFilterPredicate } from '../../domain/filter';
+import { CATEGORY } from '../../domain/classification';
 import { getLatestObservationTime } from '../../domain/listState';
 import { getObservationPeriod } from '../../domain/sessionHistory';
+import { createScopePredicate, createUncountedPredicate } from '../../domain/sessionScope';
 import { countsProducts } from '../../domain/tagEncoding';
 import { forEachInBatches } from '../../tasks';
 import { scanResults } from '../scanResults';
@@ -18,11 +19,14 @@ const addSessions = async (services, { observations, items, sessions }, options)
   let oldestKnownTime = -Infinity;
 
   const addSession = async session => {
-    const addRows = rows => rows.forEach(row => observations.addResult(session, row));
+    const isUncounted = createUncountedPredicate(session);
+    const isObserved = row => row.category !== CATEGORY.MISSING || !isUncounted(row);
+    const addRows = rows =>
+      rows.filter(isObserved).forEach(row => observations.addResult(session, row));
     await scanResults(services, session.id, addRows, options);
     if (session === sessions.at(-1)) return;
 
-    const isCovered = createFilterPredicate(session.filter);
+    const isCovered = createScopePredicate(session);
     const { firstReadAt } = getObservationPeriod(session);
     const updateKnownTime = (item, index) => {
       const coveredTime = isCovered(item) ? firstReadAt : -Infinity;

@@ -1,0 +1,66 @@
+import { coversFilter, createFilterPredicate, WHOLE_FILE_FILTER } from './filter';
+import { memoize } from './memoize';
+import { hasReads } from './sessions';
+import { countsProducts } from './tagEncoding';
+import { normalizeText } from './text';
+
+/*
+ * The scope of a finished session is its filter without its `uncountedLocations`. Its results call
+ * the items of those locations missing, but are no evidence against another session's finds.
+ */
+
+const createLocationPredicate = locations => {
+  const keys = new Set(locations.map(normalizeText));
+  return memoize(location => keys.has(normalizeText(location)));
+};
+
+/** Returns a predicate that tells whether a row belongs in a location that `session` left out. */
+export const createUncountedPredicate = session => {
+  const isUncounted = createLocationPredicate(session.uncountedLocations);
+  return row => isUncounted(row.location);
+};
+
+/** Returns a predicate that tells whether an item is inside the scope of `session`. */
+export const createScopePredicate = session => {
+  const isInFilter = createFilterPredicate(session.filter);
+  const isUncounted = createUncountedPredicate(session);
+  return item => isInFilter(item) && !isUncounted(item);
+};
+
+/** Returns a predicate that tells whether the scope of a session reaches into a location. */
+const createReachPredicate = session => {
+  const isInScope = createScopePredicate(session);
+  return location => isInScope({ group: session.filter.group, location });
+};
+
+/** Tells whether every item inside the scope of `otherSession` is inside that of `session`. */
+export const coversScope = (session, otherSession) =>
+  coversFilter(session.filter, otherSession.filter) &&
+  !session.uncountedLocations.some(createReachPredicate(otherSession));
+
+export const coversWholeFile = session =>
+  coversScope(session, { filter: WHOLE_FILE_FILTER, uncountedLocations: [] });
+
+/**
+ * Returns the `uncountedLocations` of an open `session`: where the reader has not run, in it or in a
+ * source, and most items are unread. A product's tags do not tell which location's row they fill,
+ * so a barcode list has none.
+ *
+ * @param {import('./locationProgress').LocationProgress[]} locations
+ * @param {import('./records').ScanSession[]} sessions Those that can be its sources.
+ */
+export const listUncountedLocations = (session, locations, sessions) => {
+  const { countedLocations, isByLocation, sourceSessions } = session;
+  if (countsProducts(session) || (!isByLocation && sourceSessions.length === 0)) return [];
+
+  const sourcePredicates = sourceSessions.flatMap(({ id, filter }) => {
+    const source = sessions.find(candidate => candidate.id === id);
+    if (!source) return createReachPredicate({ filter, uncountedLocations: [] });
+    return hasReads(source) ? createReachPredicate(source) : [];
+  });
+  const predicates = [createLocationPredicate(countedLocations), ...sourcePredicates];
+  return locations
+    .filter(({ counts }) => counts.missing > counts.matched)
+    .map(({ location }) => location)
+    .filter(location => !predicates.some(isCounted => isCounted(location)));
+};
