@@ -13,6 +13,7 @@ export { useIsAppActive } from './useIsAppActive';
 export { useIsNarrowScreen } from './useIsNarrowScreen';
 export { useIsShortScreen } from './useIsShortScreen';
 export { useListName } from './useListName';
+export { useMaxLabelFontScale } from './useMaxLabelFontScale';
 export { ImportDraftProvider, useImportDraft, useInitialImportDraft } from './useImportDraft';
 export { useReconnection } from './useReconnection';
 export { ReducedMotionContext, useReducedMotion } from './useReducedMotion';

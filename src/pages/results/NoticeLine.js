@@ -29,7 +29,7 @@ const styles = StyleSheet.create({
     gap: 8,
     minHeight: 44,
     paddingHorizontal: 14,
-    paddingVertical: 4,
+    paddingVertical: 6,
   },
   text: { flex: 1 },
 });

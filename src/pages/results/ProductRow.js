@@ -15,6 +15,14 @@ const MAX_NUMBER_FONT_SCALE = 1.3;
 // A number of more characters fits its column only in the smaller size.
 const MAX_FULL_SIZE_LENGTH = 4;
 const LONG_NUMBER_FONT_SIZE = 11;
+// Below this window width per unit of font scale, the numbers leave no room for a product's name.
+const MIN_SINGLE_LINE_WIDTH = 340;
+
+/** Returns whether a row has its numbers on a line below the product. */
+const useIsStacked = () => {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < MIN_SINGLE_LINE_WIDTH;
+};
 
 /** Its width follows the font scale. */
 const NumberCell = ({ column, ...textProps }) => {
@@ -31,12 +39,15 @@ const NumberCell = ({ column, ...textProps }) => {
 
 export const ProductColumnHeader = () => {
   const { t } = useTranslation('results');
+  const isStacked = useIsStacked();
 
   return (
     <View aria-hidden style={styles.row}>
-      <Typography variant="label" color="textMuted" style={styles.product}>
-        {t('products.columns.product')}
-      </Typography>
+      {isStacked ? null : (
+        <Typography variant="label" color="textMuted" style={styles.product}>
+          {t('products.columns.product')}
+        </Typography>
+      )}
       {Object.keys(WIDTHS_BY_COLUMN).map(column => (
         <NumberCell key={column} column={column} variant="label" color="textMuted">
           {t(`products.columns.${column}`)}
@@ -74,6 +85,7 @@ const DifferenceAmounts = ({ product, amountUnits }) => {
 export const ProductRow = memo(({ product, session, onOpenScope }) => {
   const { t } = useTranslation('results');
   const formatters = useFormatters();
+  const isStacked = useIsStacked();
   const { formatNumber } = formatters;
   const { gtin, stockCode, name, expectedCount, countedCount, difference, locationCounts } =
     product;
@@ -95,9 +107,9 @@ export const ProductRow = memo(({ product, session, onOpenScope }) => {
       testID="product-row"
       aria-label={t('products.rowLabel', { title, expectedCount, countedCount })}
       onPress={() => onOpenScope({ field: PRODUCT_FIELD, key: gtin, value: stockCode }, difference)}
-      style={styles.row}
+      style={[styles.row, isStacked && styles.stackedRow]}
     >
-      <View style={styles.product}>
+      <View style={isStacked ? styles.stackedProduct : styles.product}>
         <Typography variant="bodyStrong" numberOfLines={2}>
           {stockCode}
         </Typography>
@@ -131,10 +143,13 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 4,
+    justifyContent: 'flex-end',
+    columnGap: 4,
     paddingHorizontal: 14,
     paddingVertical: 10,
   },
+  stackedRow: { flexWrap: 'wrap' },
   product: { flex: 1 },
+  stackedProduct: { width: '100%' },
   number: { fontVariant: ['tabular-nums'] },
 });

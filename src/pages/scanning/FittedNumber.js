@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { TEXT_VARIANTS } from '../../theme';
+import { MAX_FONT_SCALE, TEXT_VARIANTS } from '../../theme';
 import { Typography } from '../../widgets';
 
 // The advance of the widest digit, and of a separator, relative to the font size.
@@ -19,11 +19,11 @@ const getWidthRatio = (text, language) =>
   );
 
 /** A formatted number that shrinks until it fits on one line. */
-export const FittedNumber = ({ text, variant, ...textProps }) => {
+export const FittedNumber = ({ text, variant, maxFontScale = MAX_FONT_SCALE, ...textProps }) => {
   const { i18n } = useTranslation();
   const { fontScale } = useWindowDimensions();
   const [width, setWidth] = useState(0);
-  const fullSize = TEXT_VARIANTS[variant].fontSize * fontScale;
+  const fullSize = TEXT_VARIANTS[variant].fontSize * Math.min(fontScale, maxFontScale);
   const fittedSize = width > 0 ? width / getWidthRatio(text, i18n.language) : fullSize;
   const spacing = {
     minHeight: Math.round(fullSize * LINE_HEIGHT_RATIO),

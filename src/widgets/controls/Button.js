@@ -1,5 +1,6 @@
 import { ActivityIndicator, View } from 'react-native';
 
+import { useMaxLabelFontScale } from '../../hooks';
 import { RADIUS, createStylesHook, useTheme } from '../../theme';
 import { Icon } from '../display/Icon';
 import { Typography } from '../display/Typography';
@@ -34,6 +35,7 @@ export const Button = ({
 }) => {
   const styles = useStyles();
   const { colors } = useTheme();
+  const maxFontScale = useMaxLabelFontScale();
   const color = CONTENT_COLORS[variant];
 
   return (
@@ -53,6 +55,7 @@ export const Button = ({
           color={color}
           align="center"
           numberOfLines={labelLineCount}
+          maxFontSizeMultiplier={maxFontScale}
           style={styles.label}
         >
           {label}

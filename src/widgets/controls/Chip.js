@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { useMaxLabelFontScale } from '../../hooks';
 import { RADIUS, createStylesHook, useTheme } from '../../theme';
 import { Icon } from '../display/Icon';
 import { Typography } from '../display/Typography';
@@ -26,6 +27,7 @@ export const Chip = ({
 }) => {
   const styles = useStyles();
   const { colors } = useTheme();
+  const maxFontScale = useMaxLabelFontScale();
   const color = isSelected ? 'accent' : tone;
   const toneStyle = tone && {
     backgroundColor: colors[`${tone}Tint`],
@@ -48,6 +50,7 @@ export const Chip = ({
             variant="captionStrong"
             color={color}
             numberOfLines={1}
+            maxFontSizeMultiplier={maxFontScale}
             style={styles.shrinkable}
           >
             {label}

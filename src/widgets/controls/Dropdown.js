@@ -1,4 +1,4 @@
-import { useDisclosure } from '../../hooks';
+import { useDisclosure, useMaxLabelFontScale } from '../../hooks';
 import { RADIUS, createStylesHook } from '../../theme';
 import { Icon } from '../display/Icon';
 import { Typography } from '../display/Typography';
@@ -19,6 +19,7 @@ export const Dropdown = ({
   style,
 }) => {
   const styles = useStyles();
+  const maxFontScale = useMaxLabelFontScale();
   const sheet = useDisclosure();
   const selectedOption = options.find(option => option.value === value);
   const text = selectedOption?.label ?? placeholder;
@@ -33,6 +34,7 @@ export const Dropdown = ({
         <Typography
           color={selectedOption && value !== null ? 'text' : 'textMuted'}
           numberOfLines={1}
+          maxFontSizeMultiplier={maxFontScale}
           style={styles.text}
         >
           {text}

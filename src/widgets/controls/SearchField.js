@@ -1,14 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useIsNarrowScreen } from '../../hooks';
 import { Icon } from '../display/Icon';
 import { IconButton } from './IconButton';
 import { InputBox } from './InputBox';
 
 const MAX_QUERY_LENGTH = 100;
 
+/** On a narrow screen, "Search" replaces `placeholder`. */
 export const SearchField = ({ value, onChangeText, placeholder, style }) => {
   const { t } = useTranslation();
+  const isNarrowScreen = useIsNarrowScreen();
   const clearButton = (
     <IconButton
       icon="close-circle"
@@ -23,7 +26,7 @@ export const SearchField = ({ value, onChangeText, placeholder, style }) => {
     <InputBox
       role="searchbox"
       aria-label={t('actions.search')}
-      placeholder={placeholder ?? t('actions.search')}
+      placeholder={placeholder && !isNarrowScreen ? placeholder : t('actions.search')}
       value={value}
       onChangeText={onChangeText}
       autoCapitalize="none"

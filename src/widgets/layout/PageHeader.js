@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useIsNarrowScreen } from '../../hooks';
+import { useIsNarrowScreen, useMaxLabelFontScale } from '../../hooks';
 import { PAGE_MARGIN } from '../../theme';
 import { IconButton } from '../controls/IconButton';
 import { Typography } from '../display/Typography';
@@ -16,6 +16,7 @@ import { Typography } from '../display/Typography';
 export const PageHeader = ({ title, subtitle, isRoot = false, status, actions }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const maxFontScale = useMaxLabelFontScale();
   const rootVariant = useIsNarrowScreen() ? 'headline' : 'title';
 
   return (
@@ -35,11 +36,17 @@ export const PageHeader = ({ title, subtitle, isRoot = false, status, actions })
           // A tab's title is large already, and shares its line with chips that grow with the text.
           allowFontScaling={!isRoot}
           numberOfLines={1}
+          maxFontSizeMultiplier={maxFontScale}
         >
           {title}
         </Typography>
         {subtitle ? (
-          <Typography variant="caption" color="textMuted" numberOfLines={2}>
+          <Typography
+            variant="caption"
+            color="textMuted"
+            numberOfLines={2}
+            maxFontSizeMultiplier={maxFontScale}
+          >
             {subtitle}
           </Typography>
         ) : null}

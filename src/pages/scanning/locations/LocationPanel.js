@@ -3,7 +3,13 @@ import { View } from 'react-native';
 
 import { getExpectedCount, getFoundPercent } from '../../../domain/classification';
 import { findCurrentStep, getStepPercent, isStepDone } from '../../../domain/locationProgress';
-import { useAnnouncement, useDisclosure, useFormatters, useIsNarrowScreen } from '../../../hooks';
+import {
+  useAnnouncement,
+  useDisclosure,
+  useFormatters,
+  useIsNarrowScreen,
+  useMaxLabelFontScale,
+} from '../../../hooks';
 import { createStylesHook, RADIUS } from '../../../theme';
 import { Icon, ProgressBar, ProgressRing, Touchable, Typography } from '../../../widgets';
 import { FittedNumber } from '../FittedNumber';
@@ -14,6 +20,7 @@ import { useLocationName } from './useLocationName';
 const RING_SIZE = 116;
 const NARROW_RING_SIZE = 96;
 const MAX_LARGE_NAME_LENGTH = 10;
+const NARROW_MAX_LARGE_NAME_LENGTH = 7;
 
 const StepRing = ({ step }) => {
   const { t } = useTranslation('locations');
@@ -35,7 +42,13 @@ const StepRing = ({ step }) => {
         aria-label={t('scanning:foundOfExpected', { found, expected })}
         style={{ width: size * 0.68 }}
       >
-        <FittedNumber variant="title" color="onPanel" align="center" text={formatNumber(found)} />
+        <FittedNumber
+          variant="title"
+          maxFontScale={1}
+          color="onPanel"
+          align="center"
+          text={formatNumber(found)}
+        />
         <Typography
           variant="caption"
           color="onPanelMuted"
@@ -79,6 +92,10 @@ const CheckProgress = ({ counts }) => {
 export const LocationPanel = ({ snapshot }) => {
   const { t } = useTranslation('locations');
   const styles = useStyles();
+  const maxFontScale = useMaxLabelFontScale();
+  const maxLargeNameLength = useIsNarrowScreen()
+    ? NARROW_MAX_LARGE_NAME_LENGTH
+    : MAX_LARGE_NAME_LENGTH;
   const picker = useDisclosure();
   const { session, locationSteps, readRate } = snapshot;
   const step = findCurrentStep(snapshot);
@@ -92,7 +109,12 @@ export const LocationPanel = ({ snapshot }) => {
       <View style={styles.body}>
         <StepRing step={step} />
         <View style={styles.summary}>
-          <Typography variant="caption" color={isDone ? 'panelMatched' : 'onPanelMuted'}>
+          <Typography
+            variant="caption"
+            color={isDone ? 'panelMatched' : 'onPanelMuted'}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
             {t(isDone ? 'panel.done' : 'panel.counting')} · {t('panel.position', position)}
           </Typography>
           <Touchable
@@ -101,9 +123,10 @@ export const LocationPanel = ({ snapshot }) => {
             style={styles.pickerButton}
           >
             <Typography
-              variant={name.length > MAX_LARGE_NAME_LENGTH ? 'heading' : 'title'}
+              variant={name.length > maxLargeNameLength ? 'heading' : 'title'}
               color="onPanel"
               numberOfLines={3}
+              maxFontSizeMultiplier={maxFontScale}
               style={styles.name}
             >
               {name}
@@ -139,5 +162,10 @@ const useStyles = createStylesHook(colors => ({
     borderTopWidth: 1,
     borderColor: colors.panelTrack,
   },
-  footerText: { flexDirection: 'row', justifyContent: 'space-between', gap: 12 },
+  footerText: {
+    flexDirection: 'row',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    gap: 12,
+  },
 }));
