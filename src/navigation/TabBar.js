@@ -1,11 +1,15 @@
 import { View } from 'react-native';
 
+import { useMaxLabelFontScale } from '../hooks';
 import { createStylesHook } from '../theme';
 import { Icon, Touchable, Typography } from '../widgets';
+
+const MAX_LABEL_FONT_SCALE = 1.15;
 
 /** Replaces React Navigation's bar, whose fixed height clips Myanmar labels. */
 export const TabBar = ({ state, descriptors, navigation, insets }) => {
   const styles = useStyles();
+  const maxFontScale = Math.min(useMaxLabelFontScale(), MAX_LABEL_FONT_SCALE);
 
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
@@ -27,7 +31,7 @@ export const TabBar = ({ state, descriptors, navigation, insets }) => {
               variant="label"
               color={color}
               numberOfLines={1}
-              maxFontSizeMultiplier={1.15}
+              maxFontSizeMultiplier={maxFontScale}
             >
               {title}
             </Typography>

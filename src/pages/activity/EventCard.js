@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { CATEGORIES } from '../../domain/classification';
 import { joinParts } from '../../domain/text';
-import { useFormatters, useListName } from '../../hooks';
+import { useFormatters, useIsNarrowScreen, useListName } from '../../hooks';
 import { Card, Typography } from '../../widgets';
 import { EventIcon } from './EventIcon';
 import { useEventText } from './useEventText';
@@ -38,6 +38,7 @@ export const EventCard = ({ event }) => {
   const { t } = useTranslation('activity');
   const { title, outcome, findings } = useEventText(event);
   const facts = useFacts(event, findings);
+  const isStacked = useIsNarrowScreen();
 
   return (
     <Card hasRows>
@@ -52,11 +53,11 @@ export const EventCard = ({ event }) => {
       </View>
       <View style={styles.section}>
         {facts.map(([name, text]) => (
-          <View key={name} style={styles.fact}>
-            <Typography variant="caption" color="textMuted" style={styles.label}>
+          <View key={name} style={!isStacked && styles.fact}>
+            <Typography variant="caption" color="textMuted" style={!isStacked && styles.label}>
               {t(`facts.${name}`)}
             </Typography>
-            <Typography variant="captionStrong" style={styles.text}>
+            <Typography variant="captionStrong" style={!isStacked && styles.text}>
               {text}
             </Typography>
           </View>
@@ -70,6 +71,6 @@ const styles = StyleSheet.create({
   section: { gap: 8, padding: 14 },
   summary: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   text: { flex: 1 },
-  fact: { flexDirection: 'row', gap: 12 },
+  fact: { flexDirection: 'row', alignItems: 'baseline', gap: 12 },
   label: { width: '30%' },
 });

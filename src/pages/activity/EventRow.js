@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { isWholeFile } from '../../domain/filter';
 import { joinParts } from '../../domain/text';
-import { useFormatters, useListName } from '../../hooks';
+import { useFormatters, useIsNarrowScreen, useListName } from '../../hooks';
 import { ROUTE } from '../../navigation/routes';
 import { ListRow, RowHint, Typography } from '../../widgets';
 import { EventIcon } from './EventIcon';
@@ -22,19 +22,22 @@ export const EventRow = ({ event }) => {
   const label = filter && !isWholeFile(filter) && formatAuditLabel(filter);
   // An event is listed under the day of its arrival.
   const isLate = !isSameDay(occurredAt, logTime);
+  const time = formatTime(isLate ? logTime : occurredAt);
+  const isTimeInline = useIsNarrowScreen();
+  const timeLabel = (
+    <Typography variant="caption" color="textMuted">
+      {time}
+    </Typography>
+  );
 
   return (
     <ListRow
       testID="activity-row"
       leading={<EventIcon event={event} />}
       title={title}
-      subtitle={joinParts([listName, event.operatorName, label])}
+      subtitle={joinParts([isTimeInline && time, listName, event.operatorName, label])}
       subtitleLineCount={4}
-      trailing={
-        <Typography variant="caption" color="textMuted">
-          {formatTime(isLate ? logTime : occurredAt)}
-        </Typography>
-      }
+      trailing={isTimeInline ? null : timeLabel}
       onPress={() => navigation.navigate(ROUTE.ACTIVITY_EVENT, { event })}
     >
       {outcome ? <Typography variant="caption">{joinParts([outcome, findings])}</Typography> : null}

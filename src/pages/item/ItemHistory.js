@@ -11,15 +11,18 @@ import { describeEntry } from './describeEntry';
 
 const EntryRow = ({ session, entry, onPress }) => {
   const { t } = useTranslation('item');
-  const { formatDateTime } = useFormatters();
+  const { formatAuditLabel, formatDateTime } = useFormatters();
   const { icon, color, title, time, author, details } = describeEntry(entry, session, t);
+  // A check of one location expects only the units of a product that belong there.
+  const isPartialCount = entry.row.gtin && session.filter.location !== null;
+  const auditLabel = isPartialCount && formatAuditLabel(session.filter);
 
   return (
     <ListRow
       testID="history-row"
       leading={<Icon name={icon} color={color} />}
       title={title}
-      subtitle={joinParts([formatDateTime(time), author])}
+      subtitle={joinParts([formatDateTime(time), author, auditLabel])}
       onPress={onPress}
     >
       {details.filter(Boolean).map(detail => (

@@ -130,6 +130,14 @@ describe('a product', () => {
     expectHistory([/Counted 4 of 3/, /Counted 4 of 5/]);
   });
 
+  it('names the location of a count that covered only one', async () => {
+    await runCheck(listTags(1, 3), 'Stock room');
+
+    await openFirstItem();
+
+    expectHistory([/Counted 3 of 3.*location Stock room/]);
+  });
+
   it('searches for any of its tags', async () => {
     await openFirstItem();
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useIsNarrowScreen } from '../../hooks';
+import { useIsNarrowScreen, useMaxLabelFontScale } from '../../hooks';
 import { Icon } from '../display/Icon';
 import { IconButton } from './IconButton';
 import { InputBox } from './InputBox';
@@ -12,6 +12,7 @@ const MAX_QUERY_LENGTH = 100;
 export const SearchField = ({ value, onChangeText, placeholder, style }) => {
   const { t } = useTranslation();
   const isNarrowScreen = useIsNarrowScreen();
+  const maxFontScale = useMaxLabelFontScale();
   const clearButton = (
     <IconButton
       icon="close-circle"
@@ -32,6 +33,7 @@ export const SearchField = ({ value, onChangeText, placeholder, style }) => {
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"
+      maxFontSizeMultiplier={maxFontScale}
       maxLength={MAX_QUERY_LENGTH}
       leading={<Icon name="magnify" color="textMuted" style={styles.icon} />}
       trailing={value ? clearButton : null}

@@ -29,8 +29,9 @@ const ItemCodes = ({ item }) => {
  */
 export const ItemSummary = ({ item, detail, amountUnits, actionWidth = 0, children }) => {
   const { t } = useTranslation();
+  const isNarrowScreen = useIsNarrowScreen();
   // An EPC does not fit beside a button on a narrow screen.
-  const hasFullWidthCodes = useIsNarrowScreen();
+  const hasFullWidthCodes = isNarrowScreen;
   const codes = <ItemCodes item={item} />;
 
   return (
@@ -38,7 +39,7 @@ export const ItemSummary = ({ item, detail, amountUnits, actionWidth = 0, childr
       <View style={styles.titles}>
         <View style={styles.fill}>
           {item.stockCode ? (
-            <Typography numberOfLines={2}>
+            <Typography numberOfLines={isNarrowScreen ? 3 : 2}>
               <Span>{item.stockCode}</Span> {item.name}
             </Typography>
           ) : (

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
 import { getSignalPercent } from '../../../domain/signalStrength';
-import { useFormatters, useIsShortScreen } from '../../../hooks';
+import { useFormatters, useIsShortScreen, useMaxLabelFontScale } from '../../../hooks';
 import { createStylesHook, useTheme } from '../../../theme';
 import { Button, Icon, Typography } from '../../../widgets';
 import { SignalMeter } from './SignalMeter';
@@ -37,7 +37,11 @@ const MeterReading = ({ status, rssi }) => {
       >
         {t('percent', { value: getSignalPercent(rssi) })}
       </Typography>
-      <Typography color="onPanelMuted" style={{ paddingTop: descenderHeight }}>
+      <Typography
+        color="onPanelMuted"
+        maxFontSizeMultiplier={1}
+        style={{ paddingTop: descenderHeight }}
+      >
         {t('dbm', { value: rssi })}
       </Typography>
     </>
@@ -56,6 +60,7 @@ export const SignalPanel = ({ status, context, rssi, error, action }) => {
   const styles = useStyles();
   const { formatError } = useFormatters();
   const isShortScreen = useIsShortScreen();
+  const maxFontScale = useMaxLabelFontScale();
   const signalPercent = rssi === null ? 0 : getSignalPercent(rssi);
   const meterProps =
     status === 'found' ? { percent: 100, color: 'panelMatched' } : { percent: signalPercent };
@@ -83,6 +88,7 @@ export const SignalPanel = ({ status, context, rssi, error, action }) => {
           variant={isShortScreen ? 'caption' : 'body'}
           color="onPanelMuted"
           align="center"
+          maxFontSizeMultiplier={maxFontScale}
           style={styles.hint}
         >
           {status === 'stopped' ? formatError(error) : t(`status.${status}.hint`, { context })}

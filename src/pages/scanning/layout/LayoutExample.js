@@ -1,11 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { encodeAscii, PAD_SIDE, parseHexDigits } from '../../../domain/tagLayout';
 import { FONT } from '../../../theme';
 import { Card, Span, Typography } from '../../../widgets';
 
 const GROUP_LENGTH = 4;
+// The width of a 24-digit EPC at a font scale of 1.
+const EPC_WIDTH = 200;
 
 /** `digits` in groups of four, with the part between `startIndex` and `endIndex` in bold. */
 const MarkedDigits = ({ digits, startIndex = 0, endIndex = digits.length }) => {
@@ -22,14 +24,18 @@ const MarkedDigits = ({ digits, startIndex = 0, endIndex = digits.length }) => {
   );
 };
 
-const ExampleRow = ({ label, children }) => (
-  <View accessible style={styles.row}>
-    <Typography variant="caption" color="textMuted" style={styles.label}>
-      {label}
-    </Typography>
-    <View style={styles.value}>{children}</View>
-  </View>
-);
+const ExampleRow = ({ label, children }) => {
+  const { fontScale } = useWindowDimensions();
+
+  return (
+    <View accessible style={styles.row}>
+      <Typography variant="caption" color="textMuted" style={styles.label}>
+        {label}
+      </Typography>
+      <View style={[styles.value, { flexBasis: EPC_WIDTH * fontScale }]}>{children}</View>
+    </View>
+  );
+};
 
 /** Returns where `epc` has `digits`. A tag that is shorter than they are is marked whole. */
 const findRange = (epc, digits, { padSide, prefix }) => {
@@ -80,5 +86,5 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   label: { minWidth: 84 },
-  value: { flexGrow: 1, flexShrink: 1, flexBasis: 200 },
+  value: { flexGrow: 1, flexShrink: 1 },
 });
