@@ -1,8 +1,3 @@
-"""Servers hold data like this dump. Never regenerate it: a later version must migrate it."""
-
-from pathlib import Path
-from types import SimpleNamespace
-
 import psycopg
 import pytest
 from alembic.autogenerate import compare_metadata
@@ -10,25 +5,19 @@ from alembic.migration import MigrationContext
 from sqlalchemy import select
 
 from dev.app import create_app_with_stand_ins
-from dev.database import create_temporary_database, migrate_database
 from dev.settings import DevSettings
 from tallywave.models import metadata
-from tallywave.sync.dependencies import PROTOCOL_VERSION
-from tests.accounts.requests import sign_in
+from tests.database_dumps import read_dump, restore_dump, sign_in_phone
 from tests.sync.builders import build_item_row, build_note, build_result_row, decode_rows
-from tests.sync.sync_client import SyncClient
 
-DUMP = (Path(__file__).parent / "fixtures" / "database_format_1.sql").read_text(encoding="utf-8")
+DUMP = read_dump(1)
 SESSION_ID = "13fcf8a7-4107-44ea-8714-320bdf8ea49d"
 DELETED_SOURCE_ID = "a51261af-60eb-4af3-82aa-e65dc07e51ae"
 
 
 @pytest.fixture(scope="module")
 def restored_settings(settings):
-    with create_temporary_database(settings.database_url) as database_url:
-        with psycopg.connect(database_url) as connection:
-            connection.execute(DUMP)
-        migrate_database(database_url)
+    with restore_dump(settings, DUMP) as database_url:
         yield DevSettings(database_url=database_url)
 
 
@@ -39,10 +28,7 @@ def app(restored_settings, stand_ins):
 
 @pytest.fixture
 def phone(client, clock):
-    """Signs in with the stored password hash."""
-    token = sign_in(client).raise_for_status().json()["token"]
-    headers = {"Authorization": f"Bearer {token}", "X-Protocol-Version": PROTOCOL_VERSION}
-    return SyncClient(client, SimpleNamespace(headers=headers), clock)
+    return sign_in_phone(client, clock)
 
 
 def test_migrates_to_the_schema_of_the_models(client):
@@ -88,13 +74,10 @@ def test_keeps_its_change_feed(phone, page_field, expected_fields):
     ],
 )
 def test_copies_the_filter_of_a_source(settings, source_id, expected_filter):
-    with create_temporary_database(settings.database_url) as database_url:
-        with psycopg.connect(database_url) as connection:
-            connection.execute(DUMP.replace(DELETED_SOURCE_ID, source_id))
-        migrate_database(database_url)
+    dump = DUMP.replace(DELETED_SOURCE_ID, source_id)
 
-        with psycopg.connect(database_url) as connection:
-            [(sources,)] = connection.execute("SELECT source_sessions FROM scan_sessions")
+    with restore_dump(settings, dump) as database_url, psycopg.connect(database_url) as connection:
+        [(sources,)] = connection.execute("SELECT source_sessions FROM scan_sessions")
 
     assert sources == [{"id": source_id, "finishedAt": 500, "filter": expected_filter}]
 
