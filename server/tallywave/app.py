@@ -58,7 +58,7 @@ def create_app(
 
     app = FastAPI(
         title="Tallywave API",
-        version="1.0.0",
+        version="2.0.0",
         lifespan=manage_lifespan,
         openapi_url=None,
         generate_unique_id_function=lambda route: route.name,
