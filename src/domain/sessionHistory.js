@@ -51,6 +51,13 @@ const createOriginLister = sessions => {
   };
 };
 
+/** Returns each `countedBy` of `session` and of all that its reads were carried from, sorted. */
+export const listOperatorNames = (session, sessions) => {
+  const originIds = new Set(createOriginLister(sessions)(session));
+  const origins = [session, ...sessions.filter(({ id }) => originIds.has(id))];
+  return [...new Set(origins.map(({ countedBy }) => countedBy).filter(Boolean))].sort();
+};
+
 /**
  * Returns the sessions that looked at the list before `session`, newest first. Sessions that share
  * an origin with it are parts of the same count, so they are not earlier sessions.

@@ -1,6 +1,6 @@
 import { buildScanSession } from '../../dev/testing/builders';
 import { WHOLE_FILE_FILTER } from './filter';
-import { findSupersedingSession, listEarlierSessions } from './sessionHistory';
+import { findSupersedingSession, listEarlierSessions, listOperatorNames } from './sessionHistory';
 import { SESSION_STATUS } from './records';
 
 const LIST_ID = 'list-1';
@@ -81,5 +81,18 @@ describe('listEarlierSessions', () => {
     ]);
 
     expect(checks).toEqual([yesterday]);
+  });
+});
+
+describe('listOperatorNames', () => {
+  it('names each person behind the sources of a session once, and nobody else', () => {
+    const source = buildCheck(10, { countedBy: 'Night shift' });
+    const unnamedRecount = buildRecount(20, source);
+    const namedRecount = { ...buildRecount(30, unnamedRecount), countedBy: 'Day shift' };
+    const otherCheck = buildCheck(5, { countedBy: 'Owner' });
+
+    const sessions = [namedRecount, unnamedRecount, source, otherCheck];
+
+    expect(listOperatorNames(namedRecount, sessions)).toEqual(['Day shift', 'Night shift']);
   });
 });

@@ -55,8 +55,8 @@ export const listUncountedLocations = (session, locations, sessions) => {
 
   const sourcePredicates = sourceSessions.flatMap(({ id, filter }) => {
     const source = sessions.find(candidate => candidate.id === id);
-    if (!source) return createReachPredicate({ filter, uncountedLocations: [] });
-    return hasReads(source) ? createReachPredicate(source) : [];
+    if (source) return hasReads(source) ? createReachPredicate(source) : [];
+    return createReachPredicate({ filter: filter ?? WHOLE_FILE_FILTER, uncountedLocations: [] });
   });
   const predicates = [createLocationPredicate(countedLocations), ...sourcePredicates];
   return locations

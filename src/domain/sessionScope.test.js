@@ -1,10 +1,11 @@
-import { buildItems } from '../../dev/testing/builders';
+import { buildItems, buildScanSession } from '../../dev/testing/builders';
 import { createListStateFixture } from '../../dev/testing/listStates';
 import { loadMissedRows } from '../activity/missedRows';
 import { listCoveringSessions } from '../results/itemHistory';
 import { WHOLE_FILE_FILTER } from './filter';
 import { listUnsettledEvents } from './listState';
 import { findSupersedingSession } from './sessionHistory';
+import { listUncountedLocations } from './sessionScope';
 import { FINDING, getVerdict } from './verdict';
 
 jest.useFakeTimers({ advanceTimers: true });
@@ -69,6 +70,13 @@ describe('uncountedLocations', () => {
     const combinedId = await fixture.combineChecks([id, filteredId]);
 
     expect(getSession(combinedId).uncountedLocations).toEqual(['Room 3']);
+  });
+
+  it('is empty for a recount of format 1 whose deleted source left no filter', () => {
+    const session = buildScanSession({ sourceSessions: [{ id: 'deleted', filter: null }] });
+    const locations = [{ location: 'Room 1', counts: { matched: 0, missing: 4 } }];
+
+    expect(listUncountedLocations(session, locations, [])).toEqual([]);
   });
 
   it('is a finding of the verdict', async () => {

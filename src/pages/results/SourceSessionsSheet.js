@@ -4,6 +4,7 @@ import { FlatList, StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { getExpectedCount } from '../../domain/classification';
+import { joinParts } from '../../domain/text';
 import { useFormatters } from '../../hooks';
 import { ROUTE } from '../../navigation/routes';
 import { selectScanSession } from '../../selectors/recordSelectors';
@@ -25,7 +26,7 @@ const SourceRow = ({ source, onOpen }) => {
   return (
     <ListRow
       title={source.filter ? formatAuditLabel(source.filter) : t('sources.unlabelled')}
-      subtitle={`${formatDateTime(source.finishedAt)} · ${outcome}`}
+      subtitle={joinParts([formatDateTime(source.finishedAt), session?.countedBy, outcome])}
       onPress={session ? () => onOpen(source.id) : undefined}
       style={styles.row}
     />

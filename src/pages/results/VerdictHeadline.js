@@ -8,6 +8,7 @@ import { joinParts } from '../../domain/text';
 import { useFormatters, useIsNarrowScreen } from '../../hooks';
 import { ProgressRing, Typography } from '../../widgets';
 import { getVerdictTone } from '../../widgets/results';
+import { useCountedBy } from './useCountedBy';
 import { useResultAccess } from './useResultAccess';
 
 const RING_SIZE = 64;
@@ -38,6 +39,7 @@ export const VerdictHeadline = ({ session, totals }) => {
   const { formatDateTime, formatReadPeriod, formatVerdict } = useFormatters();
   const isNarrowScreen = useIsNarrowScreen();
   const { isEditable } = useResultAccess(session);
+  const countedBy = useCountedBy(session);
   const { kind, headline, amounts, absentAmounts } = formatVerdict(session);
   const products = totals?.products;
 
@@ -48,7 +50,7 @@ export const VerdictHeadline = ({ session, totals }) => {
   const details = [
     readPeriod ? null : formatDateTime(session.finishedAt),
     formatReadPeriod(readPeriod, { isShort: true }),
-    session.countedBy,
+    countedBy,
     isEditable ? null : t('summary.readOnly'),
   ];
   const captions = [
