@@ -17,6 +17,13 @@ export const compareObservations = (first, second) =>
   getObservationPeriod(first).lastReadAt - getObservationPeriod(second).lastReadAt ||
   first.finishedAt - second.finishedAt;
 
+export const sortNewestFirst = sessions =>
+  [...sessions].sort((first, second) => compareObservations(second, first));
+
+/** Returns the sessions of a list that read a tag, with the newest observations first. */
+export const listObservingSessions = (sessions, listId) =>
+  sortNewestFirst(sessions.filter(session => session.listId === listId && hasReads(session)));
+
 const supersedes = (candidate, session) => {
   if (candidate.listId !== session.listId) return false;
   if (candidate.sourceSessions.some(({ id }) => id === session.id)) return true;
@@ -34,9 +41,6 @@ const supersedes = (candidate, session) => {
  */
 export const findSupersedingSession = (session, sessions) =>
   sessions.find(candidate => supersedes(candidate, session));
-
-const listSessionsOfList = (sessions, listId) =>
-  listFinishedSessions(sessions.filter(session => session.listId === listId));
 
 /** Returns a function that lists the IDs of a session and of all that its reads were carried from. */
 const createOriginLister = sessions => {
@@ -65,12 +69,8 @@ export const listOperatorNames = (session, sessions) => {
 export const listEarlierSessions = (session, sessions) => {
   const listOriginIds = createOriginLister(sessions);
   const originIds = new Set(listOriginIds(session));
-  return listSessionsOfList(sessions, session.listId)
-    .filter(
-      candidate =>
-        hasReads(candidate) &&
-        compareObservations(candidate, session) <= 0 &&
-        !listOriginIds(candidate).some(id => originIds.has(id))
-    )
-    .sort((first, second) => compareObservations(second, first));
+  const isEarlier = candidate =>
+    compareObservations(candidate, session) <= 0 &&
+    !listOriginIds(candidate).some(id => originIds.has(id));
+  return listObservingSessions(listFinishedSessions(sessions), session.listId).filter(isEarlier);
 };

@@ -1,10 +1,9 @@
 import { formatAmount } from '../domain/amounts';
 import { AMOUNT_FIELD_NAMES } from '../domain/fields';
 import { getTextContext } from '../domain/tagEncoding';
+import { joinParts } from '../domain/text';
 import { FINDING, getVerdict, VERDICT } from '../domain/verdict';
 import { localizeDigits } from './numbers';
-
-const joinParts = parts => parts.filter(Boolean).join(' · ') || null;
 
 export const createVerdictFormatters = (i18n, language) => {
   const t = i18n.getFixedT(language, 'verdict');
@@ -15,7 +14,7 @@ export const createVerdictFormatters = (i18n, language) => {
       AMOUNT_FIELD_NAMES.filter(name => total[name]?.amount).map(name =>
         localizeDigits(formatAmount(total[name].amount, amountUnits[name]), language)
       )
-    );
+    ) || null;
 
   /** "1 has no value", or `null` if every row of a `Total` has the amounts of its list. */
   const formatAbsentAmounts = total =>
@@ -23,7 +22,7 @@ export const createVerdictFormatters = (i18n, language) => {
       AMOUNT_FIELD_NAMES.filter(name => total[name]?.absentCount).map(name =>
         t(`absent.${name}`, { count: total[name].absentCount })
       )
-    );
+    ) || null;
 
   /** Returns the texts of `getVerdict`. A surplus of products is part of the headlines. */
   const formatVerdict = session => {

@@ -1,5 +1,5 @@
 import { CATEGORY } from '../domain/classification';
-import { compareObservations } from '../domain/sessionHistory';
+import { sortNewestFirst } from '../domain/sessionHistory';
 import { hasReads } from '../domain/sessions';
 import { createScopePredicate } from '../domain/sessionScope';
 import { countProducts } from '../queries/productCounts';
@@ -19,11 +19,10 @@ const HISTORY_LENGTH = 10;
  */
 export const listCoveringSessions = (sessions, { listId, itemRows, sessionId }) => {
   const coversItem = session => hasReads(session) && itemRows.some(createScopePredicate(session));
-  return sessions
-    .filter(session => session.listId === listId)
-    .filter(session => session.id === sessionId || coversItem(session))
-    .sort((first, second) => compareObservations(second, first))
-    .slice(0, HISTORY_LENGTH);
+  const coveringSessions = sessions.filter(
+    session => session.listId === listId && (session.id === sessionId || coversItem(session))
+  );
+  return sortNewestFirst(coveringSessions).slice(0, HISTORY_LENGTH);
 };
 
 /**

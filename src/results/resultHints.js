@@ -4,6 +4,7 @@ import { createGtinDecoder } from '../domain/gtin';
 import { RECORD_TYPE } from '../domain/records';
 import { createScopePredicate } from '../domain/sessionScope';
 import { countsProducts } from '../domain/tagEncoding';
+import { RESULTS_OFFLINE_CODE } from '../sync';
 import { forEachInBatches } from '../tasks';
 
 /**
@@ -24,7 +25,7 @@ const loadAvailableResults = async (resultRepository, sessionId, options) => {
   try {
     return await resultRepository.loadResults(sessionId, options);
   } catch (error) {
-    if (error.code === 'results_unavailable_offline') return [];
+    if (error.code === RESULTS_OFFLINE_CODE) return [];
     throw error;
   }
 };

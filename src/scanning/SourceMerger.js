@@ -1,16 +1,16 @@
-import { getSourceRelation, OUTCOME, SOURCE_RELATION } from '../domain/carryOver';
+import { OUTCOME } from '../domain/carryOver';
 import { CATEGORY } from '../domain/classification';
 import { copyFields, READ_FIELDS } from '../domain/fields';
 import { createFilterPredicate } from '../domain/filter';
 import { isProductRow } from '../domain/products';
 import { getReadPeriod } from '../domain/readPeriod';
-import { getObservationPeriod } from '../domain/sessionHistory';
 import { createUncountedPredicate } from '../domain/sessionScope';
-import { isNoteExpired, listNoteReasons } from '../domain/tagNotes';
+import { isNoteApplicable, isNoteExpired } from '../domain/tagNotes';
 import { createReadTombstone } from '../domain/tagReads';
 import { normalizeText } from '../domain/text';
 import { forEachInBatches, StepRunner } from '../tasks';
 import { ProductMerger } from './ProductMerger';
+import { listLaterMisses, resolveConflicts } from './sourceConflicts';
 import { mergeSourcePeaks } from './sourcePeaks';
 
 /**
@@ -36,25 +36,6 @@ const shiftEarlierRead = ({ readAt, missedAt, foundManually }, shiftMs) => ({
   missedAt: missedAt && missedAt + shiftMs,
   foundManually,
 });
-
-const countFinds = (earlierOutcomes, laterOutcomes) => {
-  const finds = { sharedCount: 0, earlierOnlyCount: 0, laterOnlyCount: 0 };
-  for (let index = 0; index < earlierOutcomes.length; index += 1) {
-    const earlier = earlierOutcomes[index];
-    const later = laterOutcomes[index];
-    if (earlier === OUTCOME.MATCHED && later === OUTCOME.MATCHED) finds.sharedCount += 1;
-    else if (earlier === OUTCOME.MATCHED && later === OUTCOME.MISSED) finds.earlierOnlyCount += 1;
-    else if (earlier === OUTCOME.MISSED && later === OUTCOME.MATCHED) finds.laterOnlyCount += 1;
-  }
-  return finds;
-};
-
-const getRelation = (finder, source) => {
-  if (!finder.relations.has(source)) {
-    finder.relations.set(source, getSourceRelation(countFinds(finder.outcomes, source.outcomes)));
-  }
-  return finder.relations.get(source);
-};
 
 /**
  * Merges the results of finished sessions into the reads that a new session starts with, in one
@@ -116,9 +97,9 @@ export class SourceMerger {
       const note = notesByEpc.get(tag.epc);
       if (!(note || tag.isMissed) || !this.#isExpected(tag.epc)) return;
 
-      const explainsMiss = listNoteReasons(CATEGORY.MISSING).includes(note?.reason);
+      const explainsMiss = isNoteApplicable(note, CATEGORY.MISSING);
       if (explainsMiss && !isNoteExpired(note, tag.lastReadAt)) this.#notedTags.add(tag);
-      const sources = this.#listLaterMisses(tag);
+      const sources = listLaterMisses(this.#sources, tag);
       if (sources.length > 0) conflicts.push({ tag, sources });
     };
     const inspectItem = epc => {
@@ -136,7 +117,10 @@ export class SourceMerger {
     this.#notedTags = new Set(notedProductTags);
     await steps.runNext(step => forEachInBatches(this.#tags, inspectTag, step));
     await steps.runNext(step => forEachInBatches(this.#tagIndex.listEpcs(), inspectItem, step));
-    const isRepeatLikely = await steps.runNext(step => this.#assignConflicts(conflicts, step));
+    const { sourcesByTag, isRepeatLikely } = await steps.runNext(step =>
+      resolveConflicts(conflicts, step)
+    );
+    this.#missingSourcesByTag = sourcesByTag;
     return {
       readPeriod: getReadPeriod(foundTags),
       missedCount: this.#missingSourcesByTag.size,
@@ -230,39 +214,5 @@ export class SourceMerger {
         tag.locationPeaks = mergeSourcePeaks(tag.locationPeaks, result, context);
       }
     }
-  }
-
-  /** Returns the sources that missed `tag` after its last read, oldest first. */
-  #listLaterMisses({ index, finder, lastReadAt }) {
-    if (!finder) return [];
-    // A source before the finder also counts if the finder only carries a read older than it.
-    const isLater = ({ index: sourceIndex, session }) =>
-      sourceIndex > finder.index
-        ? lastReadAt <= session.finishedAt
-        : lastReadAt < getObservationPeriod(session).firstReadAt;
-    return this.#sources.filter(
-      source => source.outcomes[index] === OUTCOME.MISSED && isLater(source)
-    );
-  }
-
-  /**
-   * Chooses the source that decides each conflict, and resolves to whether one is a repeat. Among
-   * several counts of the stock, the parts of one count do not decide against each other.
-   */
-  async #assignConflicts(conflicts, options) {
-    let hasRepeat = false;
-    const assignOtherCount = ({ tag, sources }) => {
-      for (const source of sources) {
-        const relation = getRelation(tag.finder, source);
-        if (relation === SOURCE_RELATION.REPEAT) hasRepeat = true;
-        if (relation !== SOURCE_RELATION.PARTS) this.#missingSourcesByTag.set(tag, source);
-      }
-    };
-    const assignLast = ({ tag, sources }) => this.#missingSourcesByTag.set(tag, sources.at(-1));
-
-    await forEachInBatches(conflicts, assignOtherCount, options);
-    if (this.#missingSourcesByTag.size === 0)
-      await forEachInBatches(conflicts, assignLast, options);
-    return hasRepeat;
   }
 }

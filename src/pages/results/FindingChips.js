@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { CATEGORY } from '../../domain/classification';
 import { getRowCount } from '../../domain/products';
+import { sumBy } from '../../domain/sumBy';
 import { FINDING } from '../../domain/verdict';
 import { useFormatters } from '../../hooks';
 import { Chip } from '../../widgets';
@@ -34,7 +35,7 @@ const getChip = type =>
 export const FindingChips = ({ session, removedRows, onOpenView }) => {
   const { t } = useTranslation('results');
   const { formatVerdict } = useFormatters();
-  const removedCount = removedRows.reduce((sum, row) => sum + getRowCount(row), 0);
+  const removedCount = sumBy(removedRows, getRowCount);
   const findings = formatVerdict(session).findings.concat(
     removedCount > 0
       ? { type: REMOVED_TYPE, text: t('summary.removed', { value: removedCount }) }
