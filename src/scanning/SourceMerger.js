@@ -68,6 +68,9 @@ export class SourceMerger {
       session,
       isInFilter: createFilterPredicate(session.filter),
       isUncounted: createUncountedPredicate(session),
+      hasMergedSource: session.sourceSessions.some(({ id }) =>
+        this.#sources.some(other => other.session.id === id)
+      ),
       locationKeys: session.countedLocations.map(normalizeText),
       // By the index of a tag. It is 0 where the source did not cover the tag.
       outcomes: new Uint8Array(this.#tags.length + results.length),
@@ -201,7 +204,9 @@ export class SourceMerger {
       const isSurplus = category === CATEGORY.EXTRA && source.isInFilter(result);
       if ((category === CATEGORY.MATCHED && !source.isUncounted(result)) || isSurplus) {
         outcomes[tag.index] = OUTCOME.MATCHED;
-        tag.finder = source;
+        // A read that is carried from another source keeps the finder that it had there.
+        const isCarried = source.hasMergedSource && result.lastReadAt + shiftMs < session.startedAt;
+        if (!isCarried || tag.result === null) tag.finder = source;
       }
       const isNewest = result.lastReadAt + shiftMs >= tag.lastReadAt;
       if (isNewest) {

@@ -104,6 +104,17 @@ describe('a find', () => {
     ]);
   });
 
+  it('that a neighbouring check made still counts beside an earlier Combine of both', async () => {
+    const sourceIds = [
+      await runCheck(EPCS.slice(0, 11), FRONT),
+      await runCheck(EPCS.slice(11), BACK),
+    ];
+    fixture.clock.time += HOUR_MS;
+    const combinedId = await combineSessions(sourceIds);
+
+    expect(await listMissingEpcs(await combineSessions([...sourceIds, combinedId]))).toEqual([]);
+  });
+
   it('is in the union for any order of sources that count different parts', async () => {
     const property = fc.asyncProperty(
       fc.subarray(EPCS),
@@ -194,6 +205,17 @@ describe('an item that a later source missed', () => {
     const missingEpcs = await listMissingEpcs(await combineSessions(sourceIds));
 
     expect(missingEpcs).toEqual([EPCS[0], ...EPCS.slice(11)]);
+  });
+
+  it('is missing beside an earlier Combine that took both checks for parts', async () => {
+    const sourceIds = [await runCheck(EPCS), await runCheck(EPCS.slice(1))];
+    fixture.clock.time += HOUR_MS;
+    fixture.confirmReview.mockResolvedValueOnce({ isCountedAgain: false });
+    const combinedId = await combineSessions(sourceIds);
+
+    const sessionId = await combineSessions([...sourceIds, combinedId]);
+
+    expect(await listMissingEpcs(sessionId)).toEqual([EPCS[0]]);
   });
 
   it('is missing although a newer recount carries its old read', async () => {
