@@ -28,7 +28,7 @@ export const splitArray = (elements, maxLength) =>
 export const forEachChunk = async (chunks, options, callback) => {
   for (const [index, chunk] of chunks.entries()) {
     await callback(chunk);
-    options?.onProgress?.((index + 1) / chunks.length);
+    await options?.onProgress?.((index + 1) / chunks.length);
     throwIfCancelled(options?.signal);
   }
 };
@@ -51,7 +51,7 @@ export const writeRows = async (writer, rows, codec, options) => {
 
     rowsByChunkId.set(await writer.writeChunk(text), batch);
     startIndex += batch.length;
-    options?.onProgress?.(startIndex / rows.length);
+    await options?.onProgress?.(startIndex / rows.length);
     throwIfCancelled(options?.signal);
   }
   return rowsByChunkId;

@@ -18,11 +18,11 @@ const decodeItemRows = (columns, itemEpc) => {
  *
  * @param {string} [options.itemEpc] Selects the rows of one tag or, as a GTIN, of one product.
  */
-export const scanStoredResults = async (store, sessionId, onRows, { itemEpc, signal }) => {
+export const scanStoredResults = async (store, sessionId, onRows, { itemEpc, ...options }) => {
   if (!hasAllResults(store, sessionId)) return false;
   const chunkIds = store.get(COLLECTION.RESULTS, sessionId)?.chunkIds ?? [];
   await store.retainChunks(chunkIds, () =>
-    forEachChunk(chunkIds, { signal }, async chunkId => {
+    forEachChunk(chunkIds, options, async chunkId => {
       const columns = await store.readChunk(chunkId);
       onRows(itemEpc ? decodeItemRows(columns, itemEpc) : RESULT_CODEC.decode(columns));
     })

@@ -3,6 +3,7 @@ import { countCategories } from '../domain/classification';
 import { RECORD_TYPE } from '../domain/records';
 import { isFinished } from '../domain/sessions';
 import { summarizeResults } from '../queries/resultSummary';
+import { createYieldFunction } from '../tasks';
 import { catchDamage } from './accountStorage';
 import { appendEvents } from './activityEvents';
 import { writeChunks } from './chunks';
@@ -73,7 +74,9 @@ const replaceRows = async (writeRows, rowsByChunkId, changedRows) => {
     results.push(changedRow ?? row);
   };
 
+  const yieldIfDue = createYieldFunction();
   for (const [chunkId, rows] of rowsByChunkId) {
+    await yieldIfDue();
     const startIndex = results.length;
     const changedRowCount = rowsByIndex.size;
     rows.forEach(addResult);

@@ -12,9 +12,11 @@ export const listCategoryResults = (results, category, options) =>
   );
 
 /** Moves manual finds to the front and explained results to the end, and keeps the order otherwise. */
-export const orderForReview = results =>
-  [].concat(
-    results.filter(result => result.foundManually),
-    results.filter(result => !result.foundManually && !isExplained(result)),
-    results.filter(result => !result.foundManually && isExplained(result))
-  );
+export const orderForReview = results => {
+  const [manualFinds, otherResults, explainedResults] = [[], [], []];
+  for (const result of results) {
+    if (result.foundManually) manualFinds.push(result);
+    else (isExplained(result) ? explainedResults : otherResults).push(result);
+  }
+  return manualFinds.concat(otherResults, explainedResults);
+};

@@ -1,5 +1,6 @@
 import { countRows, NOT_FOUND_CODE, OPERATION, sliceColumns } from '../database';
 import { AppError } from '../domain/AppError';
+import { waitForIdleForeground } from '../tasks';
 
 export const UPLOAD_INCOMPLETE_CODE = 'upload_incomplete';
 
@@ -29,6 +30,7 @@ const sendInChunks = async (
   let chunkOffset = 0;
 
   for (const chunkId of entry.chunkIds) {
+    await waitForIdleForeground();
     if (!outbox.isEntryCurrent(entry)) return;
     const columns = await outbox.readChunk(chunkId);
     const endOffset = chunkOffset + countRows(columns);

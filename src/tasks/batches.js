@@ -8,7 +8,8 @@ export const CANCELLED_CODE = 'cancelled';
 /**
  * @typedef {object} TaskOptions
  * @property {AbortSignal} [signal]
- * @property {(fraction: number) => void} [onProgress] Receives values from 0 to 1.
+ * @property {(fraction: number) => any} [onProgress] Receives values from 0 to 1. If it returns a
+ *   promise, the task waits for it.
  */
 
 export const throwIfCancelled = signal => {
@@ -32,7 +33,7 @@ export const createYieldFunction = ({ signal, onProgress } = {}, timeSliceMs = T
   let sliceStartedAt = performance.now();
   return async fraction => {
     if (performance.now() - sliceStartedAt >= timeSliceMs) {
-      onProgress?.(fraction);
+      await onProgress?.(fraction);
       await waitForTimeout(0);
       sliceStartedAt = performance.now();
     }

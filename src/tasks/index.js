@@ -6,5 +6,6 @@ export {
   waitForTimeout,
 } from './batches';
 export { createEvent } from './events';
+export { reportForegroundWork, waitForIdleForeground } from './priority';
 export { subscribeToReconnection } from './reconnection';
 export { StepRunner } from './StepRunner';

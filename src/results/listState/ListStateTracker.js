@@ -2,12 +2,11 @@ import { v5 as hashToUuid } from 'uuid';
 
 import { listDecidingSessions } from '../../domain/listState';
 import { RECORD_TYPE } from '../../domain/records';
-import { createEvent } from '../../tasks';
+import { createEvent, waitForIdleForeground } from '../../tasks';
 import { computeListState } from './computeListState';
 
-// The screen that follows a change loads first, and takes longer for a larger list.
-const MIN_DELAY_MS = 300;
-const DELAY_PER_ROW_MS = 0.05;
+// The screen that follows a change starts to load first.
+const UPDATE_DELAY_MS = 300;
 
 /**
  * @typedef {object} ListStatus
@@ -108,8 +107,7 @@ export class ListStateTracker {
 
   #scheduleUpdate(input) {
     const controller = new AbortController();
-    const delayMs = Math.max(MIN_DELAY_MS, input.list.rowCount * DELAY_PER_ROW_MS);
-    const timer = setTimeout(() => this.#runUpdate(input, controller.signal), delayMs);
+    const timer = setTimeout(() => this.#runUpdate(input, controller.signal), UPDATE_DELAY_MS);
     this.#update = { key: input.key, controller, timer };
   }
 
@@ -122,7 +120,8 @@ export class ListStateTracker {
   async #runUpdate({ list, sessions, key }, signal) {
     const { database, syncEngine } = this.#services;
     try {
-      const state = await computeListState(this.#services, list, sessions, { signal });
+      const options = { signal, onProgress: waitForIdleForeground };
+      const state = await computeListState(this.#services, list, sessions, options);
       if (!signal.aborted) await database.saveListState(list.id, key, state);
     } catch (error) {
       const { lastSyncedAt } = syncEngine.getStatus();

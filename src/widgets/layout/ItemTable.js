@@ -89,7 +89,9 @@ export const ItemTable = ({
         </>
       }
       ListEmptyComponent={emptyState}
-      windowSize={5}
+      windowSize={3}
+      maxToRenderPerBatch={5}
+      updateCellsBatchingPeriod={20}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       style={styles.list}
