@@ -12,6 +12,7 @@ export const UNCHANGED_REASON = {
   REPEATED: 'repeated',
   LOCATION_UNKNOWN: 'locationUnknown',
   LIST_CHANGED: 'listChanged',
+  FILE_CHANGED: 'fileChanged',
   SKIPPED_ROWS: 'skippedRows',
   NOT_UNITS: 'notUnits',
   SHIFTED: 'shifted',
@@ -104,14 +105,21 @@ const countRows = (product, rows, { isByLocation, headerLocationKeys }, check) =
 };
 
 /** Returns the reason that keeps `row` unchanged although the check has a count for it, or `null`. */
-const findRowFault = (row, { count, expectedCount }, { skippedCodes }) => {
+const findRowFault = (row, { count, expectedCount }, { isListSource }, { skippedCodes }) => {
   const { cellCount, presentCount, isStocked, isShifted } = row;
   if (isShifted) return UNCHANGED_REASON.SHIFTED;
   if (presentCount !== null && !Number.isInteger(presentCount)) return UNCHANGED_REASON.NOT_UNITS;
   if (cellCount === count || (!isStocked && count === 0)) return UNCHANGED_REASON.EQUAL;
   // Where it is not known which rows were left out, only the till's own quantity rules them out.
   const canHaveSkippedRows = !skippedCodes && (presentCount ?? Infinity) > expectedCount;
-  return canHaveSkippedRows && isStocked ? UNCHANGED_REASON.SKIPPED_ROWS : null;
+  if (canHaveSkippedRows && isStocked) return UNCHANGED_REASON.SKIPPED_ROWS;
+
+  // The count would undo a sale or a delivery that the till has booked since the import.
+  const hasTillMoved =
+    isListSource &&
+    presentCount !== null &&
+    ![expectedCount, count].includes(Math.max(0, presentCount));
+  return hasTillMoved ? UNCHANGED_REASON.FILE_CHANGED : null;
 };
 
 /**
@@ -119,11 +127,11 @@ const findRowFault = (row, { count, expectedCount }, { skippedCodes }) => {
  *
  * @param {import('./indexCheck').Product} product
  * @param {import('./countRows').CountRow[]} rows
- * @param {{ isByLocation: boolean, headerLocationKeys: string[] }} layout
+ * @param {{ isByLocation: boolean, isListSource: boolean, headerLocationKeys: string[] }} layout
  * @param {import('./indexCheck').CheckIndex} check
  */
 export const countProduct = (product, rows, layout, check) =>
   countRows(product, rows, layout, check).map((outcome, index) => {
-    const reason = outcome.reason ?? findRowFault(rows[index], outcome, check);
+    const reason = outcome.reason ?? findRowFault(rows[index], outcome, layout, check);
     return reason ? { reason } : outcome;
   });

@@ -7,6 +7,7 @@ import {
   readNumberColumns,
   resolveNumber,
 } from '../../importer';
+import { countsProducts } from '../../domain/tagEncoding';
 import { forEachInBatches, StepRunner } from '../../tasks';
 import { createProductLookup, findPresentHeader, getHeaderLocation } from './countColumns';
 
@@ -43,9 +44,10 @@ const prepareNumberReaders = async (table, indexes, options) => {
 /**
  * Reads the rows of the user's file, and groups those that `check` knows by product.
  * `headerLocations` are the locations that have count columns of their own, if the chosen one has.
+ * With `isListSource`, the list took its expected units from the file's column of quantities.
  *
  * @param {import('./countColumns').CountColumns} columns
- * @returns {Promise<{ rowsByProduct: Map<object, CountRow[]>, locations: Set<string>, headerLocations: string[] }>}
+ * @returns {Promise<{ rowsByProduct: Map<object, CountRow[]>, locations: Set<string>, headerLocations: string[], isListSource: boolean }>}
  */
 export const readCountRows = async (table, columns, check, options) => {
   const presentHeader = findPresentHeader(table, columns.count, check);
@@ -86,5 +88,6 @@ export const readCountRows = async (table, columns, check, options) => {
     });
   };
   await steps.runNext(step => forEachInBatches(table.rows, addRow, step));
-  return { rowsByProduct, locations, headerLocations };
+  const isListSource = countsProducts(check.session) && check.list?.mapping.qty === presentHeader;
+  return { rowsByProduct, locations, headerLocations, isListSource };
 };

@@ -14,7 +14,7 @@ import { readCountRows } from './countRows';
 /**
  * @typedef {object} CountPlan
  * @property {CountChange[]} changes
- * @property {CountChange[]} zeroChanges Those that take a product's stock to 0.
+ * @property {CountChange[]} zeroChanges Those to 0 of the products of which no tag was found.
  * @property {{ reason: string, rowCount: number }[]} unchangedGroups
  * @property {boolean} isByLocation The file names locations of the list. Any other location is
  *   the till's name for the whole shop.
@@ -31,13 +31,18 @@ export const planCounts = async (table, columns, check, options) => {
   if (table.sheet.error) throw table.sheet.error;
   const { locationKeys, getLocationKey } = check;
   const steps = new StepRunner(2, options);
-  const { rowsByProduct, locations, headerLocations } = await steps.runNext(step =>
+  const { rowsByProduct, locations, headerLocations, isListSource } = await steps.runNext(step =>
     readCountRows(table, columns, check, step)
   );
   const isByLocation = [...locations].some(name => locationKeys.has(getLocationKey(name)));
-  const layout = { isByLocation, headerLocationKeys: headerLocations.map(getLocationKey) };
+  const layout = {
+    isByLocation,
+    isListSource,
+    headerLocationKeys: headerLocations.map(getLocationKey),
+  };
 
   const changes = [];
+  const zeroChanges = [];
   const rowCountsByReason = Object.fromEntries(
     Object.values(UNCHANGED_REASON).map(key => [key, 0])
   );
@@ -46,6 +51,7 @@ export const planCounts = async (table, columns, check, options) => {
   const addProduct = product => {
     const rows = rowsByProduct.get(product);
     rowCountsByReason[UNCHANGED_REASON.NOT_LISTED] -= rows.length;
+    const hasFoundTag = product.results.some(({ lastReadAt }) => lastReadAt !== null);
     countProduct(product, rows, layout, check).forEach(({ reason, count }, index) => {
       if (reason) {
         rowCountsByReason[reason] += 1;
@@ -53,7 +59,9 @@ export const planCounts = async (table, columns, check, options) => {
       }
       const { rowNumber, presentCount } = rows[index];
       const location = isByLocation ? rows[index].location : null;
-      changes.push({ rowNumber, count, presentCount, location, result: product.results[0] });
+      const change = { rowNumber, count, presentCount, location, result: product.results[0] };
+      changes.push(change);
+      if (count === 0 && presentCount !== 0 && !hasFoundTag) zeroChanges.push(change);
     });
   };
   // One product can have thousands of tags, so a fixed batch of products could block.
@@ -68,7 +76,7 @@ export const planCounts = async (table, columns, check, options) => {
 
   return {
     changes,
-    zeroChanges: changes.filter(({ count, presentCount }) => count === 0 && presentCount !== 0),
+    zeroChanges,
     unchangedGroups: Object.entries(rowCountsByReason)
       .filter(([, rowCount]) => rowCount > 0)
       .map(([reason, rowCount]) => ({ reason, rowCount })),

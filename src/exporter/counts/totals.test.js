@@ -257,3 +257,39 @@ describe('a row of the file', () => {
     expect(plan.zeroChanges).toMatchObject([{ presentCount: 2, result: { stockCode: 'TS-1' } }]);
   });
 });
+
+describe('the export that a barcode list was imported from', () => {
+  const check = {
+    items: [buildProduct(0, 5)],
+    epcs: listTags(0, 4),
+    listFields: { mapping: { stockCode: 'SKU', qty: 'On hand (current)' } },
+  };
+  const fillRow = row => fillLines(check, ['SKU,On hand (current),On hand (new)', row]);
+
+  it.each([
+    ['a delivery', 'TS-0,15,'],
+    ['a sale', 'TS-0,3,'],
+  ])('keeps %s that the till has booked since', async (_, row) => {
+    expect(await fillRow(row)).toEqual({ lines: [row], reasons: { fileChanged: 1 } });
+  });
+
+  it.each([
+    ['the list', 'TS-0,5,'],
+    ['the count', 'TS-0,4,'],
+  ])('gets the count where the till agrees with %s', async (_, row) => {
+    expect((await fillRow(row)).lines).toEqual([`${row}4`]);
+  });
+});
+
+it('does not offer to keep the old location of a product whose tags are in another', async () => {
+  const epcs = listTags(0, 5);
+  const check = await buildCheck({
+    items: SPLIT_ITEMS.slice(0, 2),
+    epcs,
+    resultFields: Object.fromEntries(epcs.map(epc => [epc, { foundLocation: 'Back' }])),
+  });
+
+  const { plan } = await fillFile(check, 'SKU,Location,Qty\nTS-0,Floor,3\nTS-0,Back,2');
+
+  expect(plan).toMatchObject({ changes: [{ count: 0 }, { count: 5 }], zeroChanges: [] });
+});
