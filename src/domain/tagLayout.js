@@ -52,6 +52,10 @@ export const encodeAscii = value => {
   return digits.toUpperCase();
 };
 
+/** Tells whether the tag of `item` holds the file's value as ASCII text. */
+export const hasTextTag = ({ epc, sourceTag }) =>
+  Boolean(sourceTag) && epc.length >= 2 * sourceTag.length && epc.includes(encodeAscii(sourceTag));
+
 /** Returns the ASCII text that `epc` holds after any prefix, or `null` if it is mostly binary. */
 export const decodeAscii = epc => {
   const characters = epc.replace(/../g, byte => String.fromCharCode(parseInt(byte, 16)));

@@ -1,19 +1,18 @@
-import { TAG_ENCODING } from '../domain/tagEncoding';
-import { decodeAscii } from '../domain/tagLayout';
+import { decodeAscii, hasTextTag } from '../domain/tagLayout';
 
 /** The `Matcher` of a list that has one item for each tag. */
 export class EpcMatcher {
   #itemsByEpc = new Map();
   #isInFilter;
-  #hasTextTags;
+  #hasTextTags = false;
 
-  constructor(isInFilter, tagEncoding) {
-    this.#hasTextTags = tagEncoding === TAG_ENCODING.TEXT;
+  constructor(isInFilter) {
     this.#isInFilter = isInFilter;
   }
 
   addItem(item) {
     this.#itemsByEpc.set(item.epc, item);
+    this.#hasTextTags ||= hasTextTag(item);
   }
 
   listItemEpcs() {

@@ -37,10 +37,7 @@ export class TagIndex {
 
   constructor(session) {
     this.isInFilter = createFilterPredicate(session.filter);
-    this.matcher = new (countsProducts(session) ? ProductMatcher : EpcMatcher)(
-      this.isInFilter,
-      session.tagEncoding
-    );
+    this.matcher = new (countsProducts(session) ? ProductMatcher : EpcMatcher)(this.isInFilter);
     this.locations = hasLocatedReads(session) ? new LocationIndex(session, this.matcher) : null;
   }
 

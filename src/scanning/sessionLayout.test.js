@@ -16,6 +16,7 @@ import { listOrphanKeys } from '../../dev/testing/storageInspection';
 import { ACTIVITY_TYPE } from '../domain/activity';
 import { WHOLE_FILE_FILTER } from '../domain/filter';
 import { NOTE_REASON, RECORD_TYPE } from '../domain/records';
+import { encodeAscii } from '../domain/tagLayout';
 
 const CORRECTED_COUNTS = { matched: 3, missing: 2, extra: 0, unknown: 0 };
 const LIST_FIELDS = { mapping: { epc: 'EPC', stockCode: 'SKU' } };
@@ -254,5 +255,24 @@ describe('a refresh after the correction', () => {
     expect((await planRefresh([...SHORT_NUMBERS, '123'])).added).toMatchObject([
       { epc: padNumber('123') },
     ]);
+  });
+});
+
+describe('an unknown tag after a correction', () => {
+  const encodeTag = text => encodeAscii(text).padEnd(24, '0');
+  const UNKNOWN_EPC = encodeTag('RG-2041');
+
+  it.each([
+    ['shows its text when the tags hold ASCII', encodeTag, 'RG-2041'],
+    ['shows no text when the tags hold digits', padNumber, null],
+  ])('%s', async (_, getEpc, expectedText) => {
+    await fixture.scanner.discardSession(sessionId);
+    sessionId = await scanShortTags(fixture, listId, [...SHORT_NUMBERS.map(getEpc), UNKNOWN_EPC]);
+    await acceptOffer();
+
+    await fixture.scanner.finishSession(sessionId);
+
+    const results = await fixture.resultRepository.loadResults(sessionId);
+    expect(results.at(-1)).toMatchObject({ epc: UNKNOWN_EPC, sourceTag: expectedText });
   });
 });
