@@ -1,6 +1,6 @@
 import { v4 as createUuid } from 'uuid';
 
-import { splitByBytes } from './chunks';
+import { encodeUtf8 } from '../domain/text';
 import { getDocumentKey, PAGE_KEY_PREFIX } from './format';
 
 export const MAX_PAGE_BYTES = 64 * 1024;
@@ -13,6 +13,25 @@ export const MAX_PAGE_BYTES = 64 * 1024;
  */
 
 const getEntryKey = ([collection, document]) => getDocumentKey(collection, document.id);
+
+/** Fills one part after another up to `MAX_PAGE_BYTES`. A larger entry is a part of its own. */
+const splitEntries = entries => {
+  const parts = [];
+  let freeByteCount = 0;
+  for (const entry of entries) {
+    const text = JSON.stringify(entry);
+    // A comma or the closing bracket follows each entry.
+    const byteCount = encodeUtf8(text).length + 1;
+    if (byteCount > freeByteCount) {
+      parts.push({ entries: [], texts: [] });
+      freeByteCount = MAX_PAGE_BYTES - '['.length;
+    }
+    parts.at(-1).entries.push(entry);
+    parts.at(-1).texts.push(text);
+    freeByteCount -= byteCount;
+  }
+  return parts;
+};
 
 /** Groups documents into pages, so that launch reads a few values rather than one per record. */
 export class PageTable {
@@ -51,11 +70,11 @@ export class PageTable {
       .filter(({ document }) => document)
       .map(({ collection, document }) => [collection, document]);
 
-    const parts = splitByBytes([...keptEntries, ...changedEntries], MAX_PAGE_BYTES);
+    const parts = splitEntries([...keptEntries, ...changedEntries]);
     return Array.from({ length: Math.max(parts.length, oldPages.length) }, (_, index) => {
-      const { elements, text } = parts[index] ?? { elements: [], text: '[]' };
+      const { entries = [], texts = [] } = parts[index] ?? {};
       const key = oldPages[index]?.key ?? PAGE_KEY_PREFIX + createUuid();
-      return { page: { key, entries: elements }, text };
+      return { page: { key, entries }, text: `[${texts.join()}]` };
     });
   }
 }

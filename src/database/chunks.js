@@ -5,17 +5,6 @@ import { throwIfCancelled } from '../tasks';
 // Leaves room for longer rows, and for later notes.
 const TARGET_CHUNK_BYTES = 0.8 * limits.maxChunkBytes;
 
-/** Halves `elements` until the JSON `text` of each part fits `maxBytes` or holds one element. */
-export const splitByBytes = (elements, maxBytes) => {
-  const text = JSON.stringify(elements);
-  if (elements.length <= 1 || encodeUtf8(text).length <= maxBytes) {
-    return [{ elements, text }];
-  }
-  return splitArray(elements, Math.ceil(elements.length / 2)).flatMap(half =>
-    splitByBytes(half, maxBytes)
-  );
-};
-
 export const splitArray = (elements, maxLength) =>
   Array.from({ length: Math.ceil(elements.length / maxLength) }, (_, index) =>
     elements.slice(index * maxLength, (index + 1) * maxLength)
