@@ -14,10 +14,13 @@ export const buildResultExport = (session, results, language = 'en') => {
   return { session, results, t: i18n.t, formatters };
 };
 
-/** @param {{ language?: string, sessionFields?: object, taskOptions?: object }} [options] */
-export const writeReportBytes = (results, { language, sessionFields, taskOptions } = {}) =>
+/** @param {{ language?: string, sessionFields?: object, removedRows?: object[], taskOptions?: object }} [options] */
+export const writeReportBytes = (
+  results,
+  { language, sessionFields, removedRows, taskOptions } = {}
+) =>
   buildResultsReport(
-    buildResultExport(buildScanSession(sessionFields), results, language),
+    { ...buildResultExport(buildScanSession(sessionFields), results, language), removedRows },
     taskOptions
   );
 

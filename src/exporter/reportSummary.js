@@ -37,7 +37,7 @@ const getTitleStyle = (fontSize, textColor = LIGHT_COLORS.text) => ({
   height: 2 * fontSize,
 });
 
-const listVerdictRows = ({ session, formatters, t }, { counts, summary }, widths) => {
+const listVerdictRows = ({ session, removedText, formatters, t }, { counts, summary }, widths) => {
   const verdict = formatters.formatVerdict({ ...session, counts, summary });
   return [
     [t('results:report.summary.title'), getTitleStyle(12, LIGHT_COLORS.accent)],
@@ -45,6 +45,7 @@ const listVerdictRows = ({ session, formatters, t }, { counts, summary }, widths
     [verdict.amounts, getTitleStyle(14)],
     [verdict.absentAmounts, MUTED_STYLE],
     [verdict.findings.map(({ text }) => text).join(' · ')],
+    [removedText],
   ]
     .filter(([text]) => text)
     .map(([text, style]) => [buildWideCell(text, widths, style)]);

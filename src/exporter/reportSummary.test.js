@@ -23,6 +23,14 @@ it('leads with the verdict', async () => {
   ]);
 });
 
+it('says what left the list since the check that it recounts', async () => {
+  const removedRows = [buildMissing({ value: '700' }), buildResult({ value: '500' })];
+
+  const rows = await readSummaryRows([buildResult()], { removedRows });
+
+  expect(rows.slice(1, 3).flat()).toEqual(['All found', '2 left the list · 1,200']);
+});
+
 it('says how many rows of a total have no value', async () => {
   const rows = await readSummaryRows([buildResult({ value: '1200' }), buildResult()]);
 

@@ -8,6 +8,7 @@ import { buildResultsReport } from './resultsReport';
  * @typedef {object} ResultExport
  * @property {import('../domain/records').ScanSession} session
  * @property {import('../domain/records').SessionResult[]} results
+ * @property {object[]} [removedRows] Of a recount: what `loadRemovedRows` resolves to.
  * @property {import('i18next').TFunction} t
  * @property {ReturnType<import('../localization').createFormatters>} formatters
  */

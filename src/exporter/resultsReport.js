@@ -8,6 +8,7 @@ import { listCategoryResults, orderForReview } from '../queries/resultOrder';
 import { sortByValue } from '../queries/resultSummary';
 import { calculateResultTotals } from '../queries/resultTotals';
 import { rollUpResults } from '../queries/rollUps';
+import { formatRemovedRows } from './removedText';
 import { fitColumns, listAmountFormats } from './reportColumns';
 import { buildSummarySheet } from './reportSummary';
 import { listCategoryColumns, listMisplacedColumns } from './resultColumns';
@@ -18,6 +19,7 @@ import { writeWorkbook } from './workbook';
  * @typedef {import('./resultFiles').ResultExport & object} Report
  * @property {import('./reportColumns').AmountFormat[]} amountFormats
  * @property {boolean} hasFoundLocations The check knows where it read its tags.
+ * @property {?string} removedText
  */
 
 const buildRollUpTable = async (field, report, options) => ({
@@ -89,6 +91,7 @@ export const buildResultsReport = async (source, options) => {
   const report = {
     ...source,
     amountFormats: await listAmountFormats(source, cancellation),
+    removedText: await formatRemovedRows(source, cancellation),
     hasFoundLocations: results.some(row => row.foundLocation !== null),
   };
   const summarySheet = buildSummarySheet(report, {

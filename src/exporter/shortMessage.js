@@ -10,6 +10,7 @@ import { truncateText } from '../importer';
 import { getUnexplainedCount, listUnexplainedRows } from '../queries/resultSummary';
 import { calculateResultTotals } from '../queries/resultTotals';
 import { StepRunner } from '../tasks';
+import { formatRemovedRows } from './removedText';
 
 const MAX_ITEM_COUNT = 10;
 const MAX_NAME_LENGTH = 60;
@@ -86,6 +87,7 @@ export const buildShortMessage = async (source, options) => {
     buildLine([formatPeriod(session, source), session.countedBy]),
     formatCounts(session, verdict, t),
     sourceSessions.length > 0 && t('share:sources', { count: sourceSessions.length }),
+    await formatRemovedRows(source, options),
     skippedRowCount > 0 && t('share:skippedRows', { count: skippedRowCount }),
     headline,
     ...rows.slice(0, MAX_ITEM_COUNT).map(row => formatItem(row, session, source)),

@@ -3,17 +3,25 @@ import { useTranslation } from 'react-i18next';
 
 import { buildCsvFile, buildReportFile } from '../../exporter';
 import { useDisclosure, useIsNarrowScreen } from '../../hooks';
+import { loadRemovedRows } from '../../results';
 import { Button, Page, ProgressSheet } from '../../widgets';
 import { NoteSheet } from './NoteSheet';
 import { ResultList } from './ResultList';
 import { ShareSheet } from './ShareSheet';
+import { useExportSource } from './useExportSource';
 import { useResultExport } from './useResultExport';
+import { useResultHints } from './useResultHints';
 import { useRowSelection } from './useRowSelection';
+
+const NO_ROWS = [];
 
 /** The page once its rows are in memory: the list, the exports and the editing of notes. */
 export const LoadedResults = ({ session, results, totals, header }) => {
   const { t } = useTranslation('results');
-  const { shareFile, writing } = useResultExport(session, results);
+  const removedRows =
+    useResultHints(loadRemovedRows, { session, results, isNeeded: true }) ?? NO_ROWS;
+  const exportSource = useExportSource(session, results, removedRows);
+  const { shareFile, writing } = useResultExport(exportSource);
   const isNarrowScreen = useIsNarrowScreen();
   const shareSheet = useDisclosure();
   const selection = useRowSelection();
@@ -60,6 +68,7 @@ export const LoadedResults = ({ session, results, totals, header }) => {
       <ResultList
         session={session}
         results={results}
+        removedRows={removedRows}
         totals={totals}
         selection={selection}
         onEditNotes={setRowsToNote}
@@ -71,8 +80,7 @@ export const LoadedResults = ({ session, results, totals, header }) => {
         onSaved={finishNoting}
       />
       <ShareSheet
-        session={session}
-        results={results}
+        source={exportSource}
         isOpen={shareSheet.isOpen}
         onClose={shareSheet.close}
         onShareReport={() => shareFile(buildReportFile)}

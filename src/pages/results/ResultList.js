@@ -1,12 +1,10 @@
 import { useIsNarrowScreen, useSearch } from '../../hooks';
-import { loadRemovedRows } from '../../results';
 import { CategoryTabs, ItemTable, LoadingState } from '../../widgets';
 import { EmptyResults } from './EmptyResults';
 import { ListCaption } from './ListCaption';
 import { ProductColumnHeader } from './ProductRow';
 import { RefillControls } from './RefillControls';
 import { ResultSummary } from './ResultSummary';
-import { useResultHints } from './useResultHints';
 import { useResultRows } from './useResultRows';
 import { useResultView, VIEW_MODE } from './useResultView';
 import { useRowRenderer } from './useRowRenderer';
@@ -18,14 +16,12 @@ const PRODUCT_TABLE_PROPS = { isStriped: true, columnHeader: <ProductColumnHeade
 const getRowKey = row => row.epc ?? `${row.field}:${row.rollUp.key}`;
 
 /** The summary, tabs, search and rows of a session, which scroll together. */
-export const ResultList = ({ session, results, totals, selection, onEditNotes }) => {
+export const ResultList = ({ session, results, removedRows, totals, selection, onEditNotes }) => {
   const { view, query, setQuery, changeView, openScope } = useResultView(
     session,
     totals,
     selection
   );
-  const removedRows =
-    useResultHints(loadRemovedRows, { session, results, isNeeded: true }) ?? NO_ROWS;
   const list = useResultRows(view.mode === VIEW_MODE.REMOVED ? removedRows : results, view);
   const { rows, isSearching } = useSearch(list.rows, query);
   const renderRow = useRowRenderer({

@@ -16,7 +16,6 @@ import {
   LoadingState,
   Typography,
 } from '../../widgets';
-import { useExportSource } from './useExportSource';
 
 const MessagePreview = ({ message }) => {
   const styles = useStyles();
@@ -36,10 +35,9 @@ const MessagePreview = ({ message }) => {
 };
 
 /** Mounts with the open sheet, so that Results does not build a message that nobody reads. */
-const ShareOptions = ({ session, results, onChoose }) => {
+const ShareOptions = ({ source, onChoose }) => {
   const { t } = useTranslation('results');
   const styles = useStyles();
-  const source = useExportSource(session, results);
   const message = useAsyncData(
     useCallback(options => buildShortMessage(source, options), [source])
   );
@@ -75,7 +73,7 @@ const ShareOptions = ({ session, results, onChoose }) => {
 };
 
 /** Offers the ways to share the results of a finished session. */
-export const ShareSheet = ({ session, results, isOpen, onClose, onShareReport }) => {
+export const ShareSheet = ({ source, isOpen, onClose, onShareReport }) => {
   const { t } = useTranslation('results');
   const { share } = useServices();
   const navigation = useNavigation();
@@ -91,7 +89,7 @@ export const ShareSheet = ({ session, results, isOpen, onClose, onShareReport })
   const handlersByOption = {
     message: lines => sharing.run(() => shareMessage(lines).catch(showError)),
     report: onShareReport,
-    counts: () => navigation.navigate(ROUTE.COUNT_FILE, { sessionId: session.id }),
+    counts: () => navigation.navigate(ROUTE.COUNT_FILE, { sessionId: source.session.id }),
   };
 
   const chooseOption = (name, lines) => {
@@ -101,7 +99,7 @@ export const ShareSheet = ({ session, results, isOpen, onClose, onShareReport })
 
   return (
     <BottomSheet isOpen={isOpen} onClose={onClose} title={t('share.title')} isScrollable={false}>
-      <ShareOptions session={session} results={results} onChoose={chooseOption} />
+      <ShareOptions source={source} onChoose={chooseOption} />
     </BottomSheet>
   );
 };

@@ -59,6 +59,14 @@ it('lists the items that left the list, the missing ones first', async () => {
   expectRows([/RG-1001.*Was missing/, /RG-1002.*Was found/], 'removed-row');
 });
 
+it('says in the short message that items left the list', async () => {
+  await updateWithItems(FOUND_ITEMS);
+
+  await pressButton('Share');
+
+  expect(screen.getByTestId('short-message')).toHaveTextContent(/2 left the list.*All found/);
+});
+
 it('asks for a scan when the file has an item that no read covers', async () => {
   await updateWithItems([...ITEMS, NEW_ITEM]);
   expect(screen.getByText('1 item was not checked')).toBeOnTheScreen();

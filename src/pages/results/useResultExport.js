@@ -2,16 +2,14 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAsyncAction, useErrorToast, useServices, useToast } from '../../hooks';
-import { useExportSource } from './useExportSource';
 
 /**
  * Returns `shareFile(buildFile)`, which builds a file of the session and opens the share sheet,
  * and `writing`, the action for a `ProgressSheet`, which ends when the share sheet opens.
  */
-export const useResultExport = (session, results) => {
+export const useResultExport = source => {
   const { t } = useTranslation('results');
   const { share } = useServices();
-  const source = useExportSource(session, results);
   const showToast = useToast();
   const showError = useErrorToast();
   const action = useAsyncAction();
