@@ -41,7 +41,11 @@ export const SessionRow = ({ session, isDayShown = true, trailing, children, ...
     >
       <View style={styles.verdict}>
         {isHeadlineInline ? headline : null}
-        {details ? <Typography variant="caption">{details}</Typography> : null}
+        {details ? (
+          <Typography variant="caption" style={styles.details}>
+            {details}
+          </Typography>
+        ) : null}
       </View>
       {children}
     </ListRow>
@@ -50,5 +54,6 @@ export const SessionRow = ({ session, isDayShown = true, trailing, children, ...
 
 const styles = StyleSheet.create({
   verdict: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
+  details: { flexShrink: 1 },
   trailing: { maxWidth: '34%', textAlign: 'right' },
 });
