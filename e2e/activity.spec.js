@@ -52,7 +52,7 @@ test('owner: sees a check that was deleted before it synced', async ({ page }) =
   await entry.click();
   await expect(getActivityItems(ownerPhone)).toHaveText([/RG-1003/, /RG-1002/]);
   await returnHome(ownerPhone);
-  await expect(getText(ownerPhone, 'A check with unexplained items was deleted.')).toBeVisible();
+  await expect(getText(ownerPhone, 'A check with missing items was deleted.')).toBeVisible();
 });
 
 test('owner: sees an item that was marked as found with no signal', async ({ page }) => {

@@ -1,6 +1,7 @@
 import { ACTIVITY_TYPE } from '../domain/activity';
 import { hasReads } from '../domain/sessions';
 import { getNotedCount } from '../domain/tagNotes';
+import { isUnreadFind } from '../domain/tagReads';
 import { getUnexplainedCount, summarizeResults } from '../queries/resultSummary';
 import { forEachInBatches } from '../tasks';
 import { describeRow, describeRows } from './draftItems';
@@ -12,6 +13,10 @@ const describeSession = ({ id, filter, countedBy, counts, summary, tagEncoding, 
   amountUnits,
   session: { id, filter, countedBy, counts, summary },
 });
+
+/** The notes and manual finds of a check leave with it, so they explain none of these items. */
+const countUnreadItems = ({ counts, summary }, results) =>
+  counts.missing + (results?.filter(isUnreadFind).length ?? summary?.manualFindCount ?? 0);
 
 /**
  * Describes a check that is finished, discarded or deleted, with its unexplained items.
@@ -30,7 +35,7 @@ export const buildCheckDraft = async (fields, session, results, { signal } = {})
     ...describeSession({ ...session, summary }),
     ...itemFields,
     total,
-    unexplainedCount: isHidden ? total.count : 0,
+    unexplainedCount: isHidden ? countUnreadItems(session, results) : 0,
   };
 };
 

@@ -47,6 +47,27 @@ describe('a finished check', () => {
     });
   });
 
+  it('logs its deletion as a hidden loss although notes explained it', async () => {
+    await fixture.resultRepository.setNotes(session, { epcs: MISSING_EPCS, reason: 'sold' });
+
+    await fixture.resultRepository.deleteSession(session.id);
+
+    expect(await fixture.readLastEvent()).toMatchObject({ unexplainedCount: 2 });
+  });
+
+  it.each([
+    [0, 2],
+    [3, 0],
+  ])('after manual finds with %i reads, logs %i hidden losses', async (readCount, hiddenCount) => {
+    for (const epc of MISSING_EPCS) {
+      await fixture.resultRepository.markFound(session.id, { ...UNREAD_FIND, epc, readCount });
+    }
+
+    await fixture.resultRepository.deleteSession(session.id);
+
+    expect((await fixture.readLastEvent()).unexplainedCount).toBe(hiddenCount);
+  });
+
   it('logs the totals of a deletion whose results are unavailable', async () => {
     const error = new AppError('results_unavailable_offline', 'The rows are not on this device');
     jest.spyOn(fixture.syncEngine, 'downloadResults').mockRejectedValue(error);

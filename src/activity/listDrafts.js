@@ -59,7 +59,6 @@ export const buildImportDraft = ({ clock }, listFields, rowCount) =>
  * @returns {Promise<ActivityDraft>}
  */
 export const buildUpdateDraft = async (services, list, change, { signal } = {}) => {
-  const { clock, resultRepository } = services;
   const { diff, importOptions } = change;
   // Another layout gives every item another EPC.
   const isCorrected = importOptions.tagEncoding !== list.importOptions.tagEncoding;
@@ -68,9 +67,7 @@ export const buildUpdateDraft = async (services, list, change, { signal } = {}) 
     signal,
   });
   const hasLoss = [...lostCounts.values()].some(count => count > 0);
-  const missed = hasLoss
-    ? await loadMissedRows(resultRepository, list.id, { signal })
-    : NO_MISSED_ROWS;
+  const missed = hasLoss ? await loadMissedRows(services, list, { signal }) : NO_MISSED_ROWS;
 
   const countsByRow = new Map();
   const assignLoss = row => {
@@ -89,7 +86,7 @@ export const buildUpdateDraft = async (services, list, change, { signal } = {}) 
     changedCount: diff.changed.length,
   };
   return buildListDraft(
-    { type, deviceTime: clock.getTime() },
+    { type, deviceTime: services.clock.getTime() },
     list,
     listChange,
     { ...missed, rows: [...countsByRow.keys()] },
@@ -98,10 +95,10 @@ export const buildUpdateDraft = async (services, list, change, { signal } = {}) 
 };
 
 /** @returns {Promise<ActivityDraft>} */
-export const buildDeletionDraft = async ({ clock, resultRepository }, list) =>
+export const buildDeletionDraft = async (services, list) =>
   buildListDraft(
-    { type: ACTIVITY_TYPE.LIST_DELETED, deviceTime: clock.getTime() },
+    { type: ACTIVITY_TYPE.LIST_DELETED, deviceTime: services.clock.getTime() },
     list,
     { rowCount: list.rowCount },
-    await loadMissedRows(resultRepository, list.id)
+    await loadMissedRows(services, list)
   );

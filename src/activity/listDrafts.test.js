@@ -65,9 +65,32 @@ it.each([
   expect(await fixture.readLastEvent()).toMatchObject({ unexplainedCount });
 });
 
+it.each([
+  [0, 1],
+  [3, 0],
+])('judges a removal after a manual find with %i reads', async (readCount, unexplainedCount) => {
+  const session = await fixture.finishCheck(EPCS.slice(1));
+  await fixture.resultRepository.markFound(session.id, { epc: EPCS[0], rssi: null, readCount });
+
+  await fixture.refreshList(ITEMS.slice(1));
+
+  expect(await fixture.readLastEvent()).toMatchObject({ unexplainedCount });
+});
+
+it('sees the removal of a missed item that had moved to an unchecked location', async () => {
+  await fixture.finishCheck([EPCS[1]], { location: 'Tray 1' });
+  await fixture.refreshList(ITEMS.with(0, { ...ITEMS[0], location: 'Safe' }));
+  await fixture.finishCheck([EPCS[1]], { location: 'Tray 1' });
+
+  await fixture.refreshList(ITEMS.slice(1));
+
+  expect(await fixture.readLastEvent()).toMatchObject({ unexplainedCount: 1 });
+});
+
 it('says so if the results of the latest check are unavailable', async () => {
   await fixture.finishCheck(EPCS.slice(1));
   const error = new AppError('results_unavailable_offline', 'The rows are not on this device');
+  jest.spyOn(fixture.database, 'scanResults').mockResolvedValue(false);
   jest.spyOn(fixture.syncEngine, 'downloadResults').mockRejectedValue(error);
 
   await fixture.refreshList(ITEMS.slice(1));

@@ -1,5 +1,5 @@
 import { getSourceRelation, SOURCE_RELATION } from './carryOver';
-import { coversFilter } from './filter';
+import { coversFilter, isWholeFile } from './filter';
 import { compareObservations, getObservationPeriod } from './sessionHistory';
 import { EDIT_PERIOD_MS, hasReads } from './sessions';
 import { coversWholeFile } from './sessionScope';
@@ -32,14 +32,21 @@ const isRepeatOf = ({ counts }, { counts: otherCounts }) =>
     laterOnlyCount: otherCounts.missing,
   }) === SOURCE_RELATION.REPEAT;
 
+/** After a refresh, an item that `source` missed can be outside the filter of its `recount`. */
+const canOmitMisses = (recount, source) =>
+  source.counts.missing > 0 &&
+  source.snapshotId !== recount.snapshotId &&
+  !isWholeFile(recount.filter);
+
 /**
  * A Recount or Combine has every find of its sources, so it stands for them: the misses of one part
  * of a count are no losses. A source that counted the same stock again keeps its misses.
  */
 const listReplacedIds = sessions => {
   const sessionsById = new Map(sessions.map(session => [session.id, session]));
-  return sessions.flatMap(({ sourceSessions }) => {
-    const sources = sourceSessions.map(({ id }) => sessionsById.get(id)).filter(Boolean);
+  return sessions.flatMap(session => {
+    const sources = session.sourceSessions.map(({ id }) => sessionsById.get(id)).filter(Boolean);
+    if (sources.length === 1 && canOmitMisses(session, sources[0])) return [];
     const isRepeat = source => {
       const others = sources.filter(
         other => other !== source && coversFilter(other.filter, source.filter)

@@ -13,6 +13,10 @@ export const isScanning = session => session?.status === SESSION_STATUS.SCANNING
 /** A session without reads did not look for its items, so its misses say nothing about them. */
 export const hasReads = session => countReadTags(session.counts) > 0;
 
+/** Tells whether a finished `session` has items that are missing, or were until a manual find. */
+export const hasMisses = ({ counts, summary }) =>
+  counts.missing > 0 || summary?.manualFindCount > 0;
+
 /** Most recently finished first. */
 export const listFinishedSessions = sessions =>
   sessions.filter(isFinished).sort((first, second) => second.finishedAt - first.finishedAt);

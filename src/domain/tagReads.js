@@ -31,3 +31,6 @@ export const createReadTombstone = (epc, earlierRead = null) => ({
 });
 
 export const isReadTombstone = tagRead => tagRead.readCount === 0 && !tagRead.foundManually;
+
+/** Tells whether nothing but a person's word shows that the item of a read or result is there. */
+export const isUnreadFind = ({ foundManually, readCount }) => foundManually && readCount === 0;

@@ -64,10 +64,10 @@ export class ListRepository {
   #filterChecks = new Map();
   #filterCheckMutex = new Mutex();
 
-  constructor({ clock, database, resultRepository }) {
+  constructor({ clock, database, resultRepository, syncEngine }) {
     this.#clock = clock;
     this.#database = database;
-    this.#draftServices = { clock, resultRepository };
+    this.#draftServices = { clock, database, resultRepository, syncEngine };
   }
 
   loadItems(snapshotId, options) {

@@ -9,7 +9,7 @@ import { CATEGORY } from '../domain/classification';
 import { buildEmptyRow, READ_FIELDS } from '../domain/fields';
 import { isProductRow } from '../domain/products';
 import { RECORD_TYPE } from '../domain/records';
-import { listAlignedSessions } from '../domain/sessions';
+import { hasMisses, listAlignedSessions } from '../domain/sessions';
 import { canHoldNote, createTagNote } from '../domain/tagNotes';
 import { createManualRead } from '../domain/tagReads';
 import { cleanText } from '../importer';
@@ -149,8 +149,7 @@ export class ResultRepository {
   async deleteSession(sessionId) {
     const session = this.#database.getRecord(RECORD_TYPE.SCAN_SESSION, sessionId);
     if (!session) return;
-    const hasLoss = (session.summary?.unexplained.count ?? session.counts.missing) > 0;
-    const results = hasLoss ? await loadResultsIfAvailable(this, sessionId) : null;
+    const results = hasMisses(session) ? await loadResultsIfAvailable(this, sessionId) : null;
     const fields = { type: ACTIVITY_TYPE.CHECK_DELETED, deviceTime: this.#clock.getTime() };
     const activityDrafts = [await buildCheckDraft(fields, session, results)];
     await this.#database.deleteScanSession(sessionId, { activityDrafts });

@@ -6,7 +6,7 @@ import { RECORD_TYPE, SESSION_STATUS } from '../domain/records';
 import { isFinished } from '../domain/sessions';
 import { listUncountedLocations } from '../domain/sessionScope';
 import { StepRunner, throwIfCancelled } from '../tasks';
-import { buildResults, listCategoryRows } from './buildResults';
+import { buildResults, clampReadTimes, listCategoryRows } from './buildResults';
 import { switchToCurrentItems } from './damagedItems';
 import { listLocationRows } from './listLocationRows';
 import { OpenSession } from './OpenSession';
@@ -103,7 +103,8 @@ export class Scanner {
       };
       const notesByEpc = await resultRepository.loadNotes(session.listId);
       const steps = new StepRunner(2, options);
-      const results = await steps.runNext(step => buildResults(tags.tagIndex, notesByEpc, step));
+      const rows = await steps.runNext(step => buildResults(tags.tagIndex, notesByEpc, step));
+      const results = clampReadTimes(rows, session.finishedAt);
       const activityDrafts = await listFinishDrafts(session, tags, results, options);
       await steps.runNext(step =>
         database.finishScanSession(session, results, { ...step, activityDrafts })

@@ -45,6 +45,10 @@ export const buildResults = async (tagIndex, notesByEpc, options) => {
   return results;
 };
 
+/** A read from before the clock was set back would otherwise outrank the misses of later checks. */
+export const clampReadTimes = (results, finishedAt) =>
+  results.map(row => (row.lastReadAt > finishedAt ? { ...row, lastReadAt: finishedAt } : row));
+
 /** Resolves to the rows that are now in `category` and match the search `query`, for review. */
 export const listCategoryRows = async (tagIndex, notesByEpc, search, options) => {
   const { category, query = '' } = search;

@@ -25,11 +25,12 @@ export const useEventText = event => {
     const verdict = formatVerdict({ ...session, tagEncoding, amountUnits });
     const findings = verdict.findings.map(({ text }) => text);
     const loss = { value: total.count };
+    const hasLoss = hidesLoss(event) && total.count > 0;
     if (type === ACTIVITY_TYPE.CHECK_DISCARDED) {
       const readCount = t('readCount', { count: countReadTags(session.counts) });
-      return { parts: [readCount, hidesLoss(event) && t('hadUnread', loss), amounts], findings };
+      return { parts: [readCount, hasLoss && t('hadUnread', loss), amounts], findings };
     }
-    return { parts: [hidesLoss(event) ? t('hadLoss', loss) : verdict.headline, amounts], findings };
+    return { parts: [hasLoss ? t('hadLoss', loss) : verdict.headline, amounts], findings };
   };
 
   const listChangeCounts = () => {

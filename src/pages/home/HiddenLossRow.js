@@ -18,8 +18,8 @@ const countByKind = events => {
   return Object.entries(counts).filter(([, count]) => count > 0);
 };
 
-/** Says that `events` took unexplained items out of a list's state, and opens Activity. */
-export const HiddenLossRow = ({ events }) => {
+/** A warning that opens Activity. */
+export const ActivityNoticeRow = ({ texts }) => {
   const { t } = useTranslation('home');
   const styles = useStyles();
   const navigation = useNavigation();
@@ -28,9 +28,9 @@ export const HiddenLossRow = ({ events }) => {
     <Touchable onPress={() => navigation.navigate(ROUTE.ACTIVITY)} style={styles.row}>
       <Icon name="alert" size={20} color="warning" />
       <View style={styles.text}>
-        {countByKind(events).map(([kind, count]) => (
-          <Typography key={kind} variant="caption">
-            {t(`hiddenLoss.${kind}`, { count })}
+        {texts.map(text => (
+          <Typography key={text} variant="caption">
+            {text}
           </Typography>
         ))}
         <Typography variant="captionStrong" color="warning">
@@ -40,6 +40,13 @@ export const HiddenLossRow = ({ events }) => {
       <Icon name="chevron-right" color="warning" />
     </Touchable>
   );
+};
+
+/** Says that `events` took missing items out of a list's state. */
+export const HiddenLossRow = ({ events }) => {
+  const { t } = useTranslation('home');
+  const texts = countByKind(events).map(([kind, count]) => t(`hiddenLoss.${kind}`, { count }));
+  return <ActivityNoticeRow texts={texts} />;
 };
 
 const useStyles = createStylesHook(colors => ({

@@ -10,6 +10,7 @@ import { ReminderCards } from '../../widgets/reminders';
 import { OpenSessionCard } from '../../widgets/scanning';
 import { PendingPaymentBanner } from '../../widgets/subscription';
 import { SyncIndicator } from '../../widgets/sync';
+import { DeletedListNotices } from './DeletedListNotices';
 import { FirstImportPrompt } from './FirstImportPrompt';
 import { StockListSection } from './StockListSection';
 
@@ -33,6 +34,7 @@ export const HomePage = () => {
       <PendingPaymentBanner />
       <OpenSessionCard />
       <ReminderCards />
+      <DeletedListNotices />
       {lists.length > 0 ? <StockListSection lists={lists} /> : <FirstImportPrompt />}
       {recentSessions.length > 0 ? (
         <>

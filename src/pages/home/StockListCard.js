@@ -1,29 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
-import { useSelector } from 'react-redux';
 
-import { listUnsettledEvents } from '../../domain/listState';
 import { SOURCE_TYPE } from '../../domain/records';
 import { ROUTE } from '../../navigation/routes';
-import { selectHiddenLosses } from '../../selectors/activitySelectors';
-import { selectFinishedSessions } from '../../selectors/recordSelectors';
 import { Card, IconTile, ListRow } from '../../widgets';
 import { useListSummary } from '../../widgets/lists';
 import { HiddenLossRow } from './HiddenLossRow';
 import { ListStateRow } from './ListStateRow';
+import { useHiddenLosses } from './useHiddenLosses';
 
 const getIcon = ({ productTotals, sourceType }) => {
   if (productTotals) return 'barcode';
   return sourceType === SOURCE_TYPE.SHEET ? 'link-variant' : 'file-table-outline';
 };
 
-/** A list and its present state. */
-export const StockListCard = ({ list, status }) => {
+/** A list and its present state. With `isCollapsed`, it shows only if the list has a loss. */
+export const StockListCard = ({ list, status, isCollapsed }) => {
   const navigation = useNavigation();
   const summary = useListSummary(list);
-  const sessions = useSelector(selectFinishedSessions);
-  const events = useSelector(state => selectHiddenLosses(state, list.id));
-  const hiddenLosses = listUnsettledEvents(events, sessions, list);
+  const hiddenLosses = useHiddenLosses(list);
   const hasHiddenLoss = hiddenLosses.length > 0;
+  const hasLoss = hasHiddenLoss || status?.state?.summary.unexplained.count > 0;
+  if (isCollapsed && !hasLoss) return null;
 
   return (
     <Card hasRows testID="list-card">

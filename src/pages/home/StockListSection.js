@@ -16,7 +16,6 @@ export const StockListSection = ({ lists }) => {
   const { listStateTracker } = useServices();
   const statuses = useSyncExternalStore(listStateTracker.subscribe, listStateTracker.getSnapshot);
   const [isExpanded, setIsExpanded] = useState(false);
-  const visibleLists = isExpanded ? lists : lists.slice(0, COLLAPSED_LIST_COUNT);
 
   return (
     <>
@@ -29,8 +28,13 @@ export const StockListSection = ({ lists }) => {
           onPress={() => navigation.navigate(ROUTE.IMPORT)}
         />
       </SectionHeader>
-      {visibleLists.map(list => (
-        <StockListCard key={list.id} list={list} status={statuses.get(list.id)} />
+      {lists.map((list, index) => (
+        <StockListCard
+          key={list.id}
+          list={list}
+          status={statuses.get(list.id)}
+          isCollapsed={!isExpanded && index >= COLLAPSED_LIST_COUNT}
+        />
       ))}
       {lists.length > COLLAPSED_LIST_COUNT ? (
         <Button

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
+import { millisecondsInWeek } from 'date-fns/constants';
 
 import { buildActivityEvent, receiveEvents } from '../../../dev/testing/activityEvents';
-import { buildItems } from '../../../dev/testing/builders';
+import { buildItems, buildStockList } from '../../../dev/testing/builders';
 import { expectCounts, expectRows, openHome } from '../../../dev/testing/checkScreens';
 import { createListStateFixture } from '../../../dev/testing/listStates';
 import { pressButton } from '../../../dev/testing/renderApp';
@@ -69,7 +70,7 @@ it('shows a manual find beside "All found", on the list and on its session', asy
 });
 
 describe('after the check that had a loss is deleted', () => {
-  const NOTICE_PATTERN = /A check with unexplained items was deleted/;
+  const NOTICE_PATTERN = /A check with missing items was deleted/;
 
   beforeEach(async () => {
     await fixture.runCheck(EPCS);
@@ -115,4 +116,63 @@ it('keeps the notice of a removed row after a recount', async () => {
   await openHome(fixture);
 
   expect(screen.getByText('1 unexplained item was removed from the list.')).toBeOnTheScreen();
+});
+
+it('keeps a list with a loss in view behind five newer lists', async () => {
+  await fixture.runCheck(EPCS.slice(1));
+  for (let index = 1; index <= 6; index += 1) {
+    const time = fixture.list.createdAt + index;
+    const { id, snapshotId, ...fields } = buildStockList({
+      name: `List ${index}`,
+      createdAt: time,
+      lastRefreshedAt: time,
+    });
+    await fixture.database.createStockList(fields, ITEMS);
+  }
+
+  await openHome(fixture);
+
+  expectRows([/List 6/, /List 5/, /List 4/, /List 3/, /List 2/, /1 unexplained/], 'list-card');
+});
+
+describe('after the list is deleted', () => {
+  const queryNotice = () => screen.queryByText(/had missing items, and was deleted/);
+  const deleteList = () => fixture.listRepository.deleteList(fixture.list.id);
+
+  it('says that it had a loss', async () => {
+    await fixture.runCheck(EPCS.slice(1));
+    await deleteList();
+
+    await openHome(fixture);
+
+    expect(queryNotice()).toHaveTextContent(fixture.list.name, { exact: false });
+  });
+
+  it('says so if the check with the loss was deleted first', async () => {
+    await fixture.resultRepository.deleteSession(await fixture.runCheck(EPCS.slice(1)));
+    await deleteList();
+
+    await openHome(fixture);
+
+    expect(queryNotice()).toBeOnTheScreen();
+  });
+
+  it('says nothing if it had no loss', async () => {
+    await fixture.runCheck(EPCS);
+    await deleteList();
+
+    await openHome(fixture);
+
+    expect(queryNotice()).toBeNull();
+  });
+
+  it('ends the notice after a week', async () => {
+    await fixture.runCheck(EPCS.slice(1));
+    await deleteList();
+    fixture.clock.time += millisecondsInWeek + 1000;
+
+    await openHome(fixture);
+
+    expect(queryNotice()).toBeNull();
+  });
 });

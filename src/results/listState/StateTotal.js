@@ -4,6 +4,7 @@ import { getUnexplainedCount, summarizeResults } from '../../queries/resultSumma
 /** Adds observations up to a `ListState`. */
 export class StateTotal {
   #missingRows = [];
+  #unreadFinds = [];
   #foundCounts = { matched: 0, surplusCount: 0, misplacedCount: 0, manualFindCount: 0 };
   #uncheckedCount = 0;
   #period = { firstReadAt: Infinity, lastReadAt: -Infinity };
@@ -25,6 +26,16 @@ export class StateTotal {
     this.#missingRows.push(row);
     if (getUnexplainedCount(row) > 0) this.#unexplainedSessionIds.add(sessionId);
     this.#addObservation(sessionId, time);
+  }
+
+  /** Follows `addFound` for an item that was marked as found without a read. */
+  addUnreadFind(item) {
+    this.#unreadFinds.push(item);
+  }
+
+  /** Returns the items that their latest check did not read. */
+  listMissedRows() {
+    return this.#missingRows.concat(this.#unreadFinds);
   }
 
   /** @returns {Promise<import('../../domain/listState').ListState>} */

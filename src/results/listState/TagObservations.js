@@ -1,6 +1,7 @@
 import { CATEGORY } from '../../domain/classification';
 import { getObservationPeriod } from '../../domain/sessionHistory';
 import { listNoteReasons } from '../../domain/tagNotes';
+import { isUnreadFind } from '../../domain/tagReads';
 
 /** Keeps the newest read or miss of each item of a list with one tag for each item. */
 export class TagObservations {
@@ -19,6 +20,7 @@ export class TagObservations {
       isMissing: false,
       isMisplaced: false,
       foundManually: false,
+      readCount: 0,
     });
   }
 
@@ -37,6 +39,7 @@ export class TagObservations {
     observation.isMissing = isMissing;
     observation.isMisplaced = result.isMisplaced;
     observation.foundManually = result.foundManually;
+    observation.readCount = result.readCount;
   }
 
   getTime(item) {
@@ -49,8 +52,8 @@ export class TagObservations {
 
   /** @param {import('./StateTotal').StateTotal} total */
   addToTotal(epc, total) {
-    const { item, time, sessionId, isMissing, isMisplaced, foundManually } =
-      this.#observationsByEpc.get(epc);
+    const observation = this.#observationsByEpc.get(epc);
+    const { item, time, sessionId, isMissing, isMisplaced, foundManually } = observation;
     if (sessionId === null) {
       total.addUnchecked(1);
     } else if (isMissing) {
@@ -64,6 +67,7 @@ export class TagObservations {
         manualFindCount: Number(foundManually),
       };
       total.addFound(counts, sessionId, time);
+      if (isUnreadFind(observation)) total.addUnreadFind(item);
     }
   }
 }

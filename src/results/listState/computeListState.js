@@ -44,9 +44,9 @@ const addSessions = async (services, { observations, items, sessions }, options)
 
 /**
  * @param {object[]} sessions The result of `listDecidingSessions`.
- * @returns {Promise<import('../../domain/listState').ListState>}
+ * @returns {Promise<StateTotal>}
  */
-export const computeListState = async (services, list, sessions, options) => {
+export const sumObservations = async (services, list, sessions, options) => {
   const { database } = services;
   const items = await database.readItems(list.snapshotId, options);
   const observations = countsProducts(list.importOptions)
@@ -58,5 +58,9 @@ export const computeListState = async (services, list, sessions, options) => {
   const total = new StateTotal();
   const addToTotal = epc => observations.addToTotal(epc, total);
   await forEachInBatches(observations.listEpcs(), addToTotal, options);
-  return total.getState(options);
+  return total;
 };
+
+/** @returns {Promise<import('../../domain/listState').ListState>} */
+export const computeListState = async (services, list, sessions, options) =>
+  (await sumObservations(services, list, sessions, options)).getState(options);

@@ -1,6 +1,9 @@
+import { millisecondsInYear } from 'date-fns/constants';
+
 import { buildItems } from '../../../dev/testing/builders';
 import { createListStateFixture } from '../../../dev/testing/listStates';
 import { BARCODE_LIST_FIELDS, buildProduct, listTags } from '../../../dev/testing/products';
+import { WHOLE_FILE_FILTER } from '../../domain/filter';
 
 jest.useFakeTimers({ advanceTimers: true });
 
@@ -41,6 +44,26 @@ describe('a list of tags', () => {
     await fixture.runCheck(secondTray, 'Tray 2');
 
     expect(await countUnexplained()).toBe(0);
+  });
+
+  it('keeps a loss when a refresh moves the item out of the tray that is recounted', async () => {
+    const sessionId = await fixture.runCheck(firstTray.slice(1), 'Tray 1');
+    await replaceItems([{ ...items[0], location: 'Tray 2' }, ...items.slice(1)]);
+    await fixture.combineChecks([sessionId]);
+
+    expect(await countUnexplained()).toBe(1);
+  });
+
+  it('keeps a loss after a check whose clock was ahead until Finish', async () => {
+    const { clock, list, scanner } = fixture;
+    const correctTime = clock.time;
+    clock.time += millisecondsInYear;
+    const sessionId = await fixture.scanTags(epcs, { listId: list.id, filter: WHOLE_FILE_FILTER });
+    clock.time = correctTime;
+    await scanner.finishSession(sessionId);
+    await fixture.runCheck(epcs.slice(1));
+
+    expect(await countUnexplained()).toBe(1);
   });
 
   it('keeps a loss when a refresh moves the item to an unchecked tray', async () => {
