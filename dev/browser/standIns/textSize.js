@@ -1,5 +1,5 @@
 // The phone's text size setting. react-native-web has none, and ignores the props that limit it.
-import { Dimensions } from 'react-native';
+import { Dimensions, Text, TextInput } from 'react-native';
 
 import { createEvent } from '../../../src/tasks';
 
@@ -15,7 +15,7 @@ const DEFAULT_MINIMUM_FONT_SCALE = 0.25;
 // The props never reach the DOM, so they are read from the Text or TextInput that renders `element`.
 const getTextProps = element => {
   let fiber = element[Object.keys(element).find(key => key.startsWith('__reactFiber$'))];
-  while (fiber && !fiber.memoizedProps?.maxFontSizeMultiplier) fiber = fiber.return;
+  while (fiber && ![Text, TextInput].includes(fiber.elementType)) fiber = fiber.return;
   return fiber?.memoizedProps;
 };
 
@@ -27,7 +27,11 @@ const isTruncated = element => {
 };
 
 const scaleElement = ({ element, textProps, fontSize, lineHeight }, fontScale) => {
-  const { allowFontScaling = true, maxFontSizeMultiplier, adjustsFontSizeToFit } = textProps;
+  const {
+    allowFontScaling = true,
+    maxFontSizeMultiplier = Infinity,
+    adjustsFontSizeToFit,
+  } = textProps;
   const { minimumFontScale = DEFAULT_MINIMUM_FONT_SCALE } = textProps;
   const multiplier = allowFontScaling ? Math.min(fontScale, maxFontSizeMultiplier) : 1;
   const setFontSize = ratio =>

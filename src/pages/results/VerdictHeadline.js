@@ -5,7 +5,7 @@ import { getExpectedCount, getFoundPercent } from '../../domain/classification';
 import { shiftReadPeriod } from '../../domain/readPeriod';
 import { getTextContext } from '../../domain/tagEncoding';
 import { joinParts } from '../../domain/text';
-import { useFormatters, useIsNarrowScreen } from '../../hooks';
+import { useFormatters, useIsNarrowScreen, useMaxLabelFontScale } from '../../hooks';
 import { ProgressRing, Typography } from '../../widgets';
 import { getVerdictTone } from '../../widgets/results';
 import { useCountedBy } from './useCountedBy';
@@ -38,6 +38,7 @@ export const VerdictHeadline = ({ session, totals }) => {
   const { t } = useTranslation('results');
   const { formatDateTime, formatReadPeriod, formatVerdict } = useFormatters();
   const isNarrowScreen = useIsNarrowScreen();
+  const maxFontScale = useMaxLabelFontScale();
   const { isEditable } = useResultAccess(session);
   const countedBy = useCountedBy(session);
   const { kind, headline, amounts, absentAmounts } = formatVerdict(session);
@@ -75,13 +76,14 @@ export const VerdictHeadline = ({ session, totals }) => {
             role="heading"
             aria-level={2}
             variant="heading"
+            maxFontSizeMultiplier={maxFontScale}
             size={isNarrowScreen ? NARROW_HEADLINE_SIZE : undefined}
             color={getVerdictTone(kind) === 'missing' ? 'missing' : 'text'}
           >
             {headline}
           </Typography>
           {amounts ? (
-            <Typography variant="bodyStrong">
+            <Typography variant="bodyStrong" maxFontSizeMultiplier={maxFontScale}>
               {t('summary.amounts', { amounts, context: getTextContext(session) })}
             </Typography>
           ) : null}

@@ -33,7 +33,7 @@ export const Banner = ({
 
   return (
     <View style={[styles.banner, { backgroundColor: colors[`${tone}Tint`] }, style]} {...viewProps}>
-      <View style={styles.notice}>
+      <View style={[styles.notice, title && message && styles.fullWidthNotice]}>
         <Icon name={icon} size={20} color={tone} />
         <View style={styles.text}>
           {title ? (
@@ -73,5 +73,6 @@ const styles = StyleSheet.create({
     gap: 10,
     paddingVertical: 8,
   },
+  fullWidthNotice: { flexBasis: '100%' },
   text: { flex: 1 },
 });

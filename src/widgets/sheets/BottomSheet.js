@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { useMaxLabelFontScale } from '../../hooks';
 import { PAGE_MARGIN } from '../../theme';
 import { IconButton } from '../controls/IconButton';
 import { IconTile } from '../display/IconTile';
@@ -31,6 +32,7 @@ export const BottomSheet = ({
 }) => {
   const { t } = useTranslation();
   const isPageFocused = useIsFocused();
+  const maxFontScale = useMaxLabelFontScale();
 
   const content = isScrollable ? (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.section}>
@@ -49,6 +51,7 @@ export const BottomSheet = ({
           aria-level={2}
           variant="heading"
           numberOfLines={3}
+          maxFontSizeMultiplier={maxFontScale}
           style={styles.title}
         >
           {title}
