@@ -92,7 +92,7 @@ test('Scan session with faults', async ({ page, account }) => {
   await captureScreen(page, 'scan-write-failure');
 
   await pressButton(page, 'Finish');
-  await pressButton(page, 'Finish check');
+  await pressButton(getSheet(page), /^Finish/);
   await getHeading(page, 'The check is still open').waitFor();
   await captureScreen(page, 'scan-finish-failure');
 });
@@ -135,6 +135,7 @@ test('Scan session after a kill, with a long label and notes', async ({ page, ac
 
   await getCounter(page, 'missing').click();
   await captureWithText(page, /^Sold/, 'live-tags-noted');
+  await setTagsInRange(page, []);
   await getButton(page, 'Find item').last().click();
   await captureWithText(page, 'No signal', 'find-noted');
 });
@@ -174,7 +175,7 @@ test('Scan session while it opens and finishes', async ({ page, account }) => {
   await pressButton(page, 'Resume');
   await pressButton(page, 'Finish');
   await stallStorage(page, ['setItem', 'setMany']);
-  await pressButton(page, 'Finish check');
+  await pressButton(getSheet(page), /^Finish/);
   await getHeading(page, 'Finishing the check').waitFor();
   await captureScreen(page, 'scan-finishing');
 });

@@ -53,5 +53,5 @@ const useStyles = createStylesHook(colors => ({
   },
   activeBox: { borderColor: colors.accent },
   invalidBox: { borderColor: colors.missing },
-  text: { flex: 1 },
+  text: { flex: 1, paddingVertical: 8 },
 }));

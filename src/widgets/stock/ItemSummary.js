@@ -32,6 +32,7 @@ export const ItemSummary = ({ item, detail, amountUnits, actionWidth = 0, childr
   const isNarrowScreen = useIsNarrowScreen();
   // An EPC does not fit beside a button on a narrow screen.
   const hasFullWidthCodes = isNarrowScreen;
+  const lineCount = isNarrowScreen ? 3 : 2;
   const codes = <ItemCodes item={item} />;
 
   return (
@@ -39,7 +40,7 @@ export const ItemSummary = ({ item, detail, amountUnits, actionWidth = 0, childr
       <View style={styles.titles}>
         <View style={styles.fill}>
           {item.stockCode ? (
-            <Typography numberOfLines={isNarrowScreen ? 3 : 2}>
+            <Typography numberOfLines={lineCount}>
               <Span>{item.stockCode}</Span> {item.name}
             </Typography>
           ) : (
@@ -49,7 +50,7 @@ export const ItemSummary = ({ item, detail, amountUnits, actionWidth = 0, childr
             </Typography>
           )}
           {detail ? (
-            <Typography variant="caption" color="textMuted" numberOfLines={2}>
+            <Typography variant="caption" color="textMuted" numberOfLines={lineCount}>
               {detail}
             </Typography>
           ) : null}
