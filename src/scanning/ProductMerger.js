@@ -44,11 +44,27 @@ const listMissedTags = ({ rows, tags }, source) => {
   return coveredTags.concat(widerTags.slice(0, Math.max(0, excessCount)));
 };
 
-/** Returns the note of one count, without the sold units that a refresh has since taken off. */
-const convertNote = ({ rows, tags }, { source, result }) => {
+/** Returns by how many units the list has grown, or else shrunk, beyond what one count knew of. */
+const getUnitIncrease = ({ rows, tags }, { source, result }) => {
   const countedTags = tags.filter(tag => source.outcomes[tag.index] === OUTCOME.MATCHED);
-  const decrease = result.qty + countedTags.length - sumQuantities(rows.filter(source.isInFilter));
-  const settledCount = result.note.reason === NOTE_REASON.SOLD ? Math.max(0, decrease) : 0;
+  return sumQuantities(rows.filter(source.isInFilter)) - result.qty - countedTags.length;
+};
+
+/** Returns the units that a refresh has added, to rows that were counted, since the last count. */
+const countAddedUnits = product => {
+  const { rows, counts } = product;
+  const lastCounts = new Set(
+    rows.map(row => counts.findLast(({ source }) => source.isInFilter(row)))
+  );
+  const increase = sumBy([...lastCounts].filter(Boolean), count => getUnitIncrease(product, count));
+  return Math.max(0, increase);
+};
+
+/** Returns the note of one count, without the sold units that a refresh has since taken off. */
+const convertNote = (product, count) => {
+  const { source, result } = count;
+  const isSold = result.note.reason === NOTE_REASON.SOLD;
+  const settledCount = isSold ? Math.max(0, -getUnitIncrease(product, count)) : 0;
   return {
     ...result.note,
     notedAt: alignRowTime(source.session, result.note.notedAt),
@@ -140,14 +156,21 @@ export class ProductMerger {
     return notedTags;
   }
 
-  /** Returns the `rows` of a product that no source covered, and the `count` of their unread units. */
+  /**
+   * Returns the `rows` of a product that no source covered, and the `count` of the unread units that
+   * no source looked for: theirs, and those that were delivered since.
+   */
   findUncoveredRows({ gtin, qty }) {
-    const { rows, counts, tags } = this.#getProduct(gtin);
+    const product = this.#getProduct(gtin);
+    const { rows, counts, tags } = product;
     const isUncovered = row => row.qty > 0 && !counts.some(({ source }) => source.isInFilter(row));
     const uncoveredRows = tags.length < qty ? rows.filter(isUncovered) : [];
     return {
       rows: uncoveredRows,
-      count: Math.min(sumQuantities(uncoveredRows), Math.max(0, qty - tags.length)),
+      count: Math.min(
+        sumQuantities(uncoveredRows) + countAddedUnits(product),
+        Math.max(0, qty - tags.length)
+      ),
     };
   }
 

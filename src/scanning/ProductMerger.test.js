@@ -223,3 +223,35 @@ it('reports the found units of a product that has left the list', async () => {
 
   expect(getReview()).toMatchObject({ removedCount: 7, uncoveredCount: 1 });
 });
+
+describe('a delivery that a refresh adds', () => {
+  it('is reported as not checked, apart from the earlier shortfall', async () => {
+    const sourceId = await runCheck(TAGS.slice(1));
+    await refreshList(buildRows(8));
+
+    await combineSessions([sourceId]);
+
+    expect(getReview()).toMatchObject({ uncoveredCount: 3 });
+  });
+
+  it('is reported once when each location had its own check', async () => {
+    const sourceIds = [
+      await runCheck(FLOOR_TAGS, FLOOR),
+      await runCheck(STOCK_ROOM_TAGS, STOCK_ROOM),
+    ];
+    await refreshList(buildRows(8));
+
+    await combineSessions(sourceIds);
+
+    expect(getReview()).toMatchObject({ uncoveredCount: 3 });
+  });
+
+  it('needs no review if the check had read it as a surplus', async () => {
+    const sourceId = await runCheck(listTags(0, 13));
+    await refreshList(buildRows(8));
+
+    await combineSessions([sourceId]);
+
+    expect(getReview()).toBeUndefined();
+  });
+});
