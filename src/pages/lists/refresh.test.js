@@ -143,3 +143,20 @@ describe('with prices', () => {
     expect(screen.getByText(/changes its unit: Ks → \$/)).toBeOnTheScreen();
   });
 });
+
+it('shows the barcode and the location of a product row that changed', async () => {
+  const buildProductFile = qty =>
+    buildPickedFile({
+      rows: [
+        ['Barcode', 'SKU', 'Location', 'Quantity'],
+        ['036000291452', 'TS-1', 'Floor', '3'],
+        ['036000291452', 'TS-1', 'Stock room', qty],
+      ],
+    });
+  await importFile(buildProductFile('2'));
+
+  await refreshFrom(buildProductFile('7'));
+
+  expect(screen.getByText('Stock room')).toBeOnTheScreen();
+  expect(screen.getByText('036000291452')).toBeOnTheScreen();
+});

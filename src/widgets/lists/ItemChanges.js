@@ -14,7 +14,7 @@ const COLORS_BY_KIND = { added: 'matched', removed: 'missing', changed: 'extra' 
 const KINDS_BY_IMPORTANCE = ['removed', 'added', 'changed'];
 const MAX_ROW_COUNT = 30;
 
-const ChangeRow = ({ item, previousItem, fields = [], issue, units, previousUnits }) => {
+const ChangeRow = ({ item, previousItem, fields = [], issue, units, previousUnits, isProduct }) => {
   const { t } = useTranslation('lists');
   const { formatAmount } = useFormatters();
   const formatField = (field, value, amountUnits) => {
@@ -24,7 +24,10 @@ const ChangeRow = ({ item, previousItem, fields = [], issue, units, previousUnit
 
   return (
     <View style={styles.row}>
-      <ItemSummary item={item}>
+      <ItemSummary
+        item={isProduct ? { ...item, gtin: item.epc } : item}
+        detail={isProduct ? item.location : null}
+      >
         {fields.map(field => (
           <Typography key={field} variant="caption" color="extra" numberOfLines={3}>
             {t('update.fieldChange', {
@@ -51,7 +54,7 @@ const ChangeRow = ({ item, previousItem, fields = [], issue, units, previousUnit
  * The counts of an `ItemDiff` as tabs, above the first items of the selected kind. An item that goes
  * because its row is among `skippedRows` has the reason.
  */
-export const ItemChanges = ({ diff, skippedRows, units, previousUnits }) => {
+export const ItemChanges = ({ diff, skippedRows, units, previousUnits, isBarcodeList }) => {
   const { t } = useTranslation('lists');
   const { formatNumber } = useFormatters();
   const [kind, setKind] = useState(KINDS_BY_IMPORTANCE.find(name => diff[name].length > 0));
@@ -85,6 +88,7 @@ export const ItemChanges = ({ diff, skippedRows, units, previousUnits }) => {
             // eslint-disable-next-line react/no-array-index-key -- The rows of a product can be equal.
             key={index}
             {...change}
+            isProduct={isBarcodeList}
             units={units}
             previousUnits={previousUnits}
           />

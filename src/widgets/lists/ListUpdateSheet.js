@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { AMOUNT_FIELD_NAMES } from '../../domain/fields';
+import { countsProducts } from '../../domain/tagEncoding';
 import { useAsyncAction, useServices, useToast } from '../../hooks';
 import { Button } from '../controls/Button';
 import { ProgressBar } from '../display/ProgressBar';
@@ -60,6 +61,7 @@ const UpdateSummary = ({ list, update: { diff, version }, onOpenIssues }) => {
         skippedRows={result.skippedRows}
         units={result.amountUnits}
         previousUnits={list.amountUnits}
+        isBarcodeList={countsProducts(list.importOptions)}
       />
     </>
   );
