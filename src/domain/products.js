@@ -9,6 +9,12 @@ import { sumBy } from './sumBy';
 /** Joins the groups, and the locations, of the list rows that a product row stands for. */
 export const VALUE_SEPARATOR = ', ';
 
+/**
+ * Tells whether the `location` of a product joins several. Its units then cannot be totalled by the
+ * list's locations, because a tag does not tell which of them it belongs to.
+ */
+export const hasJoinedLocations = ({ location }) => Boolean(location?.includes(VALUE_SEPARATOR));
+
 export const isProductRow = row => row.gtin === row.epc;
 
 /** Returns what `row` adds to the count of its category. */

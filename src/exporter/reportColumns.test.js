@@ -176,6 +176,12 @@ describe('a check of a barcode list', () => {
     expect(await readRecords(results, sheetName, options)).toMatchObject([expectedRecord]);
   });
 
+  it('has no sheet by listed location when a product is listed in several', async () => {
+    const joinedResults = results.map(row => ({ ...row, location: 'Floor, Stock room' }));
+
+    expect((await writeReport(joinedResults, options)).SheetNames).not.toContain('By location');
+  });
+
   it('counts units on the summary', async () => {
     expect(await readRows(results, 'Summary', options)).toEqual(
       expect.arrayContaining([

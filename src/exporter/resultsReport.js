@@ -58,11 +58,11 @@ const buildFoundLocationTable = async (report, options) => ({
   records: await listFoundLocationTotals(report.results, options),
 });
 
-const buildTables = async (report, options) => {
+const buildTables = async (report, { products }, options) => {
   const tables = [];
   const addTable = async table => tables.push(await fitColumns(table, options));
 
-  for (const field of ['location', 'group']) {
+  for (const field of products?.hasJoinedLocations ? ['group'] : ['location', 'group']) {
     const table = await buildRollUpTable(field, report, options);
     if (table.records.some(({ value }) => value !== '')) await addTable(table);
   }
@@ -94,10 +94,11 @@ export const buildResultsReport = async (source, options) => {
     removedText: await formatRemovedRows(source, cancellation),
     hasFoundLocations: results.some(row => row.foundLocation !== null),
   };
+  const totals = await calculateResultTotals(results, cancellation);
   const summarySheet = buildSummarySheet(report, {
-    ...(await calculateResultTotals(results, cancellation)),
+    ...totals,
     categoryTotals: await calculateCategoryTotals(results, cancellation),
   });
-  const tables = await buildTables(report, cancellation);
+  const tables = await buildTables(report, totals, cancellation);
   return writeWorkbook({ leadingSheets: [summarySheet], tables }, options);
 };

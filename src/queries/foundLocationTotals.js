@@ -4,6 +4,9 @@ import { createTextNormalizer } from '../domain/text';
 import { forEachInBatches } from '../tasks';
 import { listAmountFields, RowTotal } from './resultSummary';
 
+/** The field by which the units of a barcode list are totalled where they were read. */
+export const FOUND_LOCATION_FIELD = 'foundLocation';
+
 /**
  * Totals the matched and extra results by the location in which they were read, in natural order.
  *

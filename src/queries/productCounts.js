@@ -18,8 +18,12 @@ export const PRODUCT_FIELD = 'gtin';
 
 const addLocationUnit = ({ locationCounts }, key, value) => {
   const entry = locationCounts.find(candidate => candidate.key === key);
-  if (entry) entry.count += 1;
-  else locationCounts.push({ key, value, count: 1 });
+  if (entry) {
+    entry.count += 1;
+    return;
+  }
+  locationCounts.push({ key, value, count: 1 });
+  locationCounts.sort((first, second) => compareText(first.key, second.key));
 };
 
 /** @returns {Promise<ProductCount[]>} For each product inside the filter, in source order. */

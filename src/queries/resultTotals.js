@@ -1,5 +1,5 @@
 import { forEachInBatches } from '../tasks';
-import { getRowCount } from '../domain/products';
+import { getRowCount, hasJoinedLocations } from '../domain/products';
 import { getReadPeriod } from '../domain/readPeriod';
 import { countProducts } from './productCounts';
 import { summarizeResults } from './resultSummary';
@@ -10,12 +10,14 @@ import { summarizeResults } from './resultSummary';
  * @property {Object<string, number>} units Units by category. Unknown tags have none.
  * @property {import('../domain/verdict').ResultSummary} summary Also of a session of format 1.
  * @property {?import('../domain/readPeriod').ReadPeriod} readPeriod On the clock of the rows.
- * @property {?{ productCount: number, agreeingCount: number }} products Of a barcode list.
+ * @property {?{ productCount: number, agreeingCount: number, hasJoinedLocations: boolean }}
+ *   products Of a barcode list.
  */
 
 const summarizeProducts = products => ({
   productCount: products.length,
   agreeingCount: products.filter(({ difference }) => difference === 0).length,
+  hasJoinedLocations: products.some(hasJoinedLocations),
 });
 
 /**

@@ -89,7 +89,7 @@ export const ResultsPage = ({ route }) => {
         session={session}
         isOpen={deleteSheet.isOpen}
         onClose={deleteSheet.close}
-        onDeleted={() => navigation.goBack()}
+        onDeleted={() => navigation.pop()}
       />
     </>
   );

@@ -7,12 +7,19 @@ import { ROLL_UP_FIELDS } from '../../queries/rollUps';
 import { Chip, Dropdown, SearchField } from '../../widgets';
 import { VIEW_MODE } from './useResultView';
 
+const listRollUpModes = ({ countedLocations }, { products }) =>
+  ROLL_UP_FIELDS.map(field =>
+    field === 'location' && products?.hasJoinedLocations
+      ? countedLocations.length > 0 && VIEW_MODE.FOUND_LOCATION
+      : field
+  );
+
 /** The search field, the choice of view, and a chip for the roll-up row that is open. */
 export const ViewControls = ({
   session,
   view,
   query,
-  hasMisplacedRows,
+  totals,
   hasRemovedRows,
   onOpenView,
   onChangeQuery,
@@ -22,9 +29,9 @@ export const ViewControls = ({
   const modes = [
     countsProducts(session) && VIEW_MODE.PRODUCT,
     VIEW_MODE.TAG,
-    ...ROLL_UP_FIELDS,
+    ...listRollUpModes(session, totals),
     countsProducts(session) && session.countedLocations?.length > 1 && VIEW_MODE.REFILL,
-    hasMisplacedRows && VIEW_MODE.MISPLACED,
+    totals.summary.misplacedCount > 0 && VIEW_MODE.MISPLACED,
     hasRemovedRows && VIEW_MODE.REMOVED,
   ];
   const options = modes.filter(Boolean).map(value => ({ value, label: t(`views.${value}`) }));

@@ -1,6 +1,5 @@
 /** "Floor: 4 · Stock room: 3", for the `locationCounts` of a product. */
 export const formatLocationCounts = (locationCounts, { formatFilterValue, formatNumber }) =>
-  [...locationCounts]
-    .sort((first, second) => second.count - first.count)
+  locationCounts
     .map(({ value, count }) => `${formatFilterValue(value)}: ${formatNumber(count)}`)
     .join(' · ');

@@ -84,6 +84,30 @@ describe('Results', () => {
     expect(screen.getAllByTestId('product-row')).toHaveLength(4);
   });
 
+  it('returns to the products on Back from the open one', async () => {
+    await pressButton(/^TS-1/);
+
+    await pressButton('Back');
+
+    expect(screen.getAllByTestId('product-row')).toHaveLength(4);
+  });
+
+  it('closes when the check is deleted while a product is open', async () => {
+    await pressButton(/^TS-1/);
+
+    await pressButton('More options');
+    await pressButton('Delete');
+    await pressButton(/^Delete/);
+
+    expect(screen.getByRole('heading', { name: 'Tallywave' })).toBeOnTheScreen();
+  });
+
+  it('has no totals by location when it cannot tell where the units are', async () => {
+    await pressButton(/^View/);
+
+    expect(screen.queryByRole('radio', { name: 'By location' })).toBeNull();
+  });
+
   it('totals a group in units', async () => {
     await pressButton(/^View/);
     await pressControl('radio', 'By group');

@@ -2,6 +2,7 @@ import { useCallback } from 'react';
 
 import { CATEGORY, countCategories } from '../../domain/classification';
 import { useAsyncData } from '../../hooks';
+import { listFoundLocationTotals } from '../../queries/foundLocationTotals';
 import { listMisplacedRows } from '../../queries/misplacedRows';
 import { listProductCounts } from '../../queries/productCounts';
 import { listRefills } from '../../queries/refills';
@@ -37,12 +38,22 @@ const listRollUpRows = async (results, field, options) => {
   return rows;
 };
 
+const listFoundLocationRows = async (results, options) =>
+  (await listFoundLocationTotals(results, options)).map(total => ({
+    field: VIEW_MODE.FOUND_LOCATION,
+    rollUp: { key: total.foundLocation, total },
+    stockCode: total.foundLocation,
+    name: null,
+  }));
+
 const loadView = async (results, view, options) => {
   switch (view.mode) {
     case VIEW_MODE.TAG:
       return loadTagView(results, view, options);
     case VIEW_MODE.PRODUCT:
       return { rows: await listProductCounts(results, options) };
+    case VIEW_MODE.FOUND_LOCATION:
+      return { rows: await listFoundLocationRows(results, options) };
     case VIEW_MODE.MISPLACED:
       return { rows: await listMisplacedRows(results, options) };
     case VIEW_MODE.REFILL:

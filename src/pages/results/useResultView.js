@@ -1,13 +1,16 @@
-import { useCallback, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useEffect, useState } from 'react';
 
 import { CATEGORY } from '../../domain/classification';
 import { countsProducts } from '../../domain/tagEncoding';
+import { FOUND_LOCATION_FIELD } from '../../queries/foundLocationTotals';
 import { PRODUCT_FIELD } from '../../queries/productCounts';
 
 /** The other modes are the `ROLL_UP_FIELDS`. */
 export const VIEW_MODE = {
   TAG: 'tag',
   PRODUCT: PRODUCT_FIELD,
+  FOUND_LOCATION: FOUND_LOCATION_FIELD,
   MISPLACED: 'misplaced',
   REFILL: 'refill',
   REMOVED: 'removed',
@@ -34,6 +37,7 @@ const createTagView = (difference, scope = null) => {
 
 /** Holds the `ResultView` and the search text. A change of view ends the `selection`. */
 export const useResultView = (session, totals, selection) => {
+  const navigation = useNavigation();
   const [query, setQuery] = useState('');
   const [view, setView] = useState(() => ({
     ...createTagView(-session.counts.missing),
@@ -51,6 +55,16 @@ export const useResultView = (session, totals, selection) => {
     selection.stop();
     setView({ ...view, ...patch });
   };
+
+  // The tags of a product or a roll-up look like a page, so Back closes them. `pop` still leaves.
+  useEffect(() => {
+    if (!view.scope) return undefined;
+    return navigation.addListener('beforeRemove', event => {
+      if (event.data.action.type !== 'GO_BACK' || !navigation.isFocused()) return;
+      event.preventDefault();
+      changeView({ mode: view.scope.field, scope: null });
+    });
+  });
 
   return { view, query, setQuery, changeView, openScope };
 };

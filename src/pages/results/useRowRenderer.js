@@ -3,6 +3,7 @@ import { useCallback } from 'react';
 import { CATEGORY } from '../../domain/classification';
 import { PRODUCT_FIELD } from '../../queries/productCounts';
 import { loadOtherListNames, loadPreviousOutcomes } from '../../results';
+import { FoundLocationRow } from './FoundLocationRow';
 import { ProductRow } from './ProductRow';
 import { RefillRow } from './RefillRow';
 import { RemovedRow } from './RemovedRow';
@@ -35,6 +36,9 @@ export const useRowRenderer = ({ session, results, view, selection, onOpenScope,
 
   return useCallback(
     row => {
+      if (row.field === VIEW_MODE.FOUND_LOCATION) {
+        return <FoundLocationRow row={row} session={session} onOpenScope={onOpenScope} />;
+      }
       if (row.rollUp) return <RollUpRow row={row} session={session} onOpenScope={onOpenScope} />;
       if (row.isRemoved) return <RemovedRow result={row} session={session} />;
       if (row.locationCounts) {

@@ -153,7 +153,7 @@ describe('products that were counted by location', () => {
 
   beforeEach(() => {
     const productRows = FOUND_LOCATIONS.map((_, index) => {
-      const product = buildProduct(index, 0);
+      const product = buildProduct(index, 0, { location: 'Floor, Stock room' });
       return buildResult({ ...product, gtin: product.epc, category: null });
     });
     const tagRows = FOUND_LOCATIONS.flatMap((locations, index) =>
@@ -169,9 +169,23 @@ describe('products that were counted by location', () => {
 
   it('show their count in each location', () => {
     expectRows(
-      [/TS-0.*Stock room: 2 · Floor: 1/, /TS-1.*Stock room: 2/, /TS-2.*Floor: 1/],
+      [/TS-0.*Floor: 1 · Stock room: 2/, /TS-1.*Stock room: 2/, /TS-2.*Floor: 1/],
       'product-row'
     );
+  });
+
+  it('are totalled by the location in which they were read', async () => {
+    await chooseView('By location');
+
+    expectRows([/^Floor2 units counted/, /^Stock room4 units counted/], 'roll-up-row');
+  });
+
+  it('show the tags that were read in one location', async () => {
+    await chooseView('By location');
+
+    await pressButton(/^Stock room/);
+
+    expect(screen.getByLabelText('Matched: 4')).toBeOnTheScreen();
   });
 
   it('list what the chosen location has none of', async () => {

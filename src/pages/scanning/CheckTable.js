@@ -2,15 +2,20 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { hasSeveralLocations, listExpectedLocations } from '../../domain/locationProgress';
+import { hasJoinedLocations } from '../../domain/products';
+import { countsProducts } from '../../domain/tagEncoding';
 import { LocationRow } from './LocationRow';
 import { ScanTable } from './ScanTable';
 
 const renderLocation = ({ location, counts }) => <LocationRow location={location} {...counts} />;
 
 /** The last tags or, on request, the progress of each location. */
-export const CheckTable = ({ header, snapshot: { recentResults, locations } }) => {
+export const CheckTable = ({ header, snapshot: { session, recentResults, locations } }) => {
   const { t } = useTranslation('scanning');
   const [showsLocations, setShowsLocations] = useState(false);
+  const hasLocationTotals =
+    hasSeveralLocations(locations) &&
+    !(countsProducts(session) && locations.some(hasJoinedLocations));
   const buildView = () => ({
     title: t('locations.title'),
     rows: listExpectedLocations(locations),
@@ -22,7 +27,7 @@ export const CheckTable = ({ header, snapshot: { recentResults, locations } }) =
       header={header}
       recentResults={recentResults}
       view={showsLocations ? buildView() : null}
-      viewLabel={hasSeveralLocations(locations) ? t('locations.show') : null}
+      viewLabel={hasLocationTotals ? t('locations.show') : null}
       onToggleView={() => setShowsLocations(!showsLocations)}
     />
   );
