@@ -13,7 +13,8 @@ const shortenText = text => text && truncateText(text, MAX_ITEM_TEXT_LENGTH);
 
 const convertToItem = (row, count) => ({
   epc: row.epc,
-  gtin: row.gtin,
+  // A list's own item has no such field, and the server requires it.
+  gtin: row.gtin ?? null,
   stockCode: shortenText(row.stockCode),
   name: shortenText(row.name),
   location: shortenText(row.location),

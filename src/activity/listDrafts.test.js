@@ -1,6 +1,7 @@
 import { createActivityFixture } from '../../dev/testing/activityFixture';
 import { buildItems } from '../../dev/testing/builders';
 import { buildProduct, listTags } from '../../dev/testing/products';
+import openApiDocument from '../../server/openapi.json';
 import { AppError } from '../domain/AppError';
 import { TAG_ENCODING } from '../domain/tagEncoding';
 
@@ -37,6 +38,17 @@ it('lists the removed items that the latest check had missed', async () => {
     total: { count: 1, value: { amount: '100' } },
     unexplainedCount: 1,
   });
+});
+
+it('gives a removed item every field that the server requires', async () => {
+  await fixture.finishCheck(EPCS.slice(1));
+
+  await fixture.refreshList(ITEMS.slice(1));
+
+  const [item] = (await fixture.readLastEvent()).items;
+  expect(Object.keys(item).sort()).toEqual(
+    openApiDocument.components.schemas.ActivityItem.required.toSorted()
+  );
 });
 
 it('does not count a removed item with a note as unexplained', async () => {
