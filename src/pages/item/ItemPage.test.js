@@ -62,6 +62,16 @@ describe('an item', () => {
     expectHistory([/Missing.*9:03/, /Marked as found, without a read.*9:02/, /Read.*9:01/]);
   });
 
+  it('marks the miss of a recount without a scan as carried', async () => {
+    const sessionId = await runCheck([buildEpc(1)]);
+    fixture.clock.time += MINUTE_MS;
+    await fixture.runScanSession([], { sourceSessionIds: [sessionId] });
+
+    await openFirstItem();
+
+    expectHistory([/Missing.*Carried over/, /^(?!.*Carried over).*Missing/]);
+  });
+
   it('keeps to the last ten checks', async () => {
     for (let index = 0; index < 11; index += 1) await runCheck(ALL_EPCS);
 

@@ -43,9 +43,12 @@ const describeProduct = ({ row, tagRows }, t) => {
   };
 };
 
+const isCarriedAt = (time, session) =>
+  session.sourceSessions.length > 0 && time < session.startedAt;
+
 const describeRead = (row, session, t) => {
   const time = alignRowTime(session, row.lastReadAt);
-  const isCarried = session.sourceSessions.length > 0 && time < session.startedAt;
+  const isCarried = isCarriedAt(time, session);
   const read = {
     time,
     author: row.foundBy ?? (isCarried ? null : session.countedBy),
@@ -76,6 +79,6 @@ export const describeEntry = (entry, session, t) => {
     ...check,
     ...describeCategory(CATEGORY.MISSING),
     title: t('common:category.missing'),
-    details: [describeNote(row, t)],
+    details: [isCarriedAt(check.time, session) && t('history.carried'), describeNote(row, t)],
   };
 };
