@@ -47,7 +47,7 @@ test('owner: sees a check that was deleted before it synced', async ({ page }) =
   const entry = await findOwnerEntry(page, 'Check deleted');
 
   await expect(entry).toContainText(`${LIST_NAME} · ${OPERATOR_NAME}`);
-  await expect(entry).toContainText('It had 2 missing, unexplained · 7,000,000');
+  await expect(entry).toContainText('It had 2 missing, unexplained · Value 7,000,000');
   await expect(getActivityRows(ownerPhone, 'Check finished')).toBeVisible();
   await entry.click();
   await expect(getActivityItems(ownerPhone)).toHaveText([/RG-1003/, /RG-1002/]);
@@ -65,7 +65,7 @@ test('owner: sees an item that was marked as found with no signal', async ({ pag
   const entry = await findOwnerEntry(page, 'RG-1003 marked as found');
 
   await expect(entry).toContainText(OPERATOR_NAME);
-  await expect(entry).toContainText('Without a read · 4,000,000');
+  await expect(entry).toContainText('Without a read · Value 4,000,000');
 });
 
 test('owner: sees that every missing item was noted as Sold', async ({ page }) => {
@@ -92,7 +92,7 @@ test('owner: sees a missing item whose row was removed from the file', async ({ 
 
   const entry = await findOwnerEntry(page, 'List refreshed');
 
-  await expect(entry).toContainText('2 removed · 1 last seen missing · 4,000,000');
+  await expect(entry).toContainText('2 removed · 1 last seen missing · Value 4,000,000');
   await entry.click();
   await expect(getActivityItems(ownerPhone)).toHaveText([/RG-1003/]);
   await expect(getText(ownerPhone, OPERATOR_NAME)).toBeVisible();

@@ -42,7 +42,7 @@ const listVerdictRows = ({ session, removedText, formatters, t }, { counts, summ
   return [
     [t('results:report.summary.title'), getTitleStyle(12, LIGHT_COLORS.accent)],
     [verdict.headline, getTitleStyle(20, HEADLINE_COLORS[verdict.kind])],
-    [verdict.amounts, getTitleStyle(14)],
+    [verdict.labeledAmounts, getTitleStyle(14)],
     [verdict.absentAmounts, MUTED_STYLE],
     [verdict.findings.map(({ text }) => text).join(' · ')],
     [removedText],

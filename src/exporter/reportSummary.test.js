@@ -17,7 +17,7 @@ it('leads with the verdict', async () => {
 
   expect((await readSummaryRows(results)).slice(1, 5).flat()).toEqual([
     '2 missing, unexplained',
-    '7,420,000',
+    'Value 7,420,000',
     '1 has no value',
     '1 sold · 1 found by hand',
   ]);

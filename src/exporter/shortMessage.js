@@ -77,7 +77,7 @@ export const buildShortMessage = async (source, options) => {
   };
   const { skippedRowCount, sourceSessions } = session;
   const verdict = formatters.formatVerdict(session);
-  const amounts = buildLine([verdict.amounts, verdict.absentAmounts]);
+  const amounts = buildLine([verdict.labeledAmounts, verdict.absentAmounts]);
   const otherRowCount = rows.length - MAX_ITEM_COUNT;
 
   const title = buildLine([session.listName, formatters.formatAuditLabel(session.filter)]);

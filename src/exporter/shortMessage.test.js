@@ -29,7 +29,7 @@ it('gives the list, label, period, who, counts, verdict and unexplained items', 
     'Gold showroom · Whole file',
     '10 Jan 2027, 8:42 to 9:00 · Evening shift',
     '2 of 5 found · 1 sold · 1 misplaced · 1 unknown tag',
-    '2 missing, unexplained: 9,870,000',
+    '2 missing, unexplained: Value 9,870,000',
     'NK-1007 Box chain · Tray 1 · 7,420,000',
     'RG-1000 Ruby ring 18K · Front counter · 2,450,000',
   ]);

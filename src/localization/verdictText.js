@@ -16,6 +16,12 @@ export const createVerdictFormatters = (i18n, language) => {
       )
     ) || null;
 
+  /** Like `formatAmounts`, and names a value that has no unit, which could be taken for a count. */
+  const formatLabeledAmounts = (total, amountUnits) => {
+    const amounts = formatAmounts(total, amountUnits);
+    return total.value?.amount && !amountUnits.value ? t('labeledAmounts', { amounts }) : amounts;
+  };
+
   /** "1 has no value", or `null` if every row of a `Total` has the amounts of its list. */
   const formatAbsentAmounts = total =>
     joinParts(
@@ -46,10 +52,11 @@ export const createVerdictFormatters = (i18n, language) => {
       headline: formatHeadline('headline'),
       shortHeadline: formatHeadline('shortHeadline'),
       amounts: unexplained && formatAmounts(unexplained, session.amountUnits),
+      labeledAmounts: unexplained && formatLabeledAmounts(unexplained, session.amountUnits),
       absentAmounts: unexplained && formatAbsentAmounts(unexplained),
       findings: texts.filter(finding => finding !== surplus),
     };
   };
 
-  return { formatAmounts, formatAbsentAmounts, formatVerdict };
+  return { formatAmounts, formatLabeledAmounts, formatAbsentAmounts, formatVerdict };
 };

@@ -32,6 +32,15 @@ test('leads with the unexplained items and their amounts', async () => {
   });
 });
 
+test.each([
+  [{}, 'Value 540'],
+  [{ value: 'Ks' }, '540\u00A0Ks'],
+])('labels a value only if it has no unit: %j', async (amountUnits, expectedText) => {
+  const verdict = await formatResults([buildMissing({ value: '540' })], { amountUnits });
+
+  expect(verdict.labeledAmounts).toBe(expectedText);
+});
+
 test('lists the explained, the misplaced and the manual finds in that order', async () => {
   const verdict = await formatResults([
     buildResult({ foundManually: true }),

@@ -10,9 +10,9 @@ import { useFormatters } from '../../hooks';
 /** Returns the `title` of an event, the `outcome` of its change, and the `findings` of its check. */
 export const useEventText = event => {
   const { t } = useTranslation('activity');
-  const { formatAmounts, formatVerdict } = useFormatters();
+  const { formatLabeledAmounts, formatVerdict } = useFormatters();
   const { type, session, listChange, note, total, itemCode, tagEncoding, amountUnits } = event;
-  const amounts = formatAmounts(total, amountUnits);
+  const amounts = formatLabeledAmounts(total, amountUnits);
 
   const formatSubject = () => {
     const { count } = total;

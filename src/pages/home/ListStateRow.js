@@ -61,7 +61,7 @@ const CurrentState = ({ list, state, hasHiddenLoss }) => {
     ? t('state.checked', { time: end })
     : t('state.checkedBetween', { start: formatDay(period.firstReadAt, { isInline: true }), end });
   const findings = [
-    verdict.amounts,
+    verdict.labeledAmounts,
     verdict.absentAmounts,
     ...verdict.findings.map(({ text }) => text),
   ];

@@ -21,9 +21,9 @@ export const SessionRow = ({ session, isDayShown = true, trailing, children, ...
   const titleKey = sourceSessions.length === 1 ? 'recountTitle' : 'combinedTitle';
   const time = isDayShown ? formatDateTime(finishedAt) : formatTime(finishedAt);
 
-  const { kind, shortHeadline, amounts, findings } = formatVerdict(session);
+  const { kind, shortHeadline, labeledAmounts, findings } = formatVerdict(session);
   const color = getVerdictTone(kind, summary);
-  const details = joinParts([amounts, ...findings.map(({ text }) => text)]);
+  const details = joinParts([labeledAmounts, ...findings.map(({ text }) => text)]);
   const headline = (
     <Typography variant="captionStrong" color={color} style={!isHeadlineInline && styles.trailing}>
       {shortHeadline}
