@@ -9,8 +9,7 @@ import { getSyncState } from './syncState';
 
 export const getEditTime = (record, part) => record?.editTimes?.[part] ?? 0;
 
-export const mapParts = (parts, getTime) =>
-  Object.fromEntries(parts.map(part => [part, getTime(part)]));
+const mapParts = (parts, getTime) => Object.fromEntries(parts.map(part => [part, getTime(part)]));
 
 /** Returns the server time of an edit at `deviceTime`, which is after the edit that it replaces. */
 export const computeEditTime = (source, deviceTime, replacedTime) =>

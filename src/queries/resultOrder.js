@@ -13,10 +13,13 @@ export const listCategoryResults = (results, category, options) =>
 
 /** Moves manual finds to the front and explained results to the end, and keeps the order otherwise. */
 export const orderForReview = results => {
-  const [manualFinds, otherResults, explainedResults] = [[], [], []];
+  const manualFinds = [];
+  const otherResults = [];
+  const explainedResults = [];
   for (const result of results) {
     if (result.foundManually) manualFinds.push(result);
-    else (isExplained(result) ? explainedResults : otherResults).push(result);
+    else if (isExplained(result)) explainedResults.push(result);
+    else otherResults.push(result);
   }
   return manualFinds.concat(otherResults, explainedResults);
 };

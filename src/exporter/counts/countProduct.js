@@ -115,11 +115,11 @@ const findRowFault = (row, { count, expectedCount }, { isListSource }, { skipped
   if (canHaveSkippedRows && isStocked) return UNCHANGED_REASON.SKIPPED_ROWS;
 
   // The count would undo a sale or a delivery that the till has booked since the import.
-  const hasTillMoved =
+  const hasQuantityChanged =
     isListSource &&
     presentCount !== null &&
     ![expectedCount, count].includes(Math.max(0, presentCount));
-  return hasTillMoved ? UNCHANGED_REASON.FILE_CHANGED : null;
+  return hasQuantityChanged ? UNCHANGED_REASON.FILE_CHANGED : null;
 };
 
 /**

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { countsProducts } from '../../domain/tagEncoding';
-import { joinParts } from '../../domain/text';
 import { useFormatters } from '../../hooks';
 import { hasOtherUnitCounts } from '../../queries/rollUps';
 import { Icon, ProgressBar, Span, Touchable, Typography } from '../../widgets';
+import { AmountLine } from './AmountLine';
 
 /** @param {{ measure: 'tags' | 'units', found: number, short: number }} props */
 const MeasureLine = ({ measure, found, short }) => {
@@ -21,20 +21,6 @@ const MeasureLine = ({ measure, found, short }) => {
         {short > 0 ? t('rollUp.short', { value: short }) : t('rollUp.complete')}
       </Typography>
     </View>
-  );
-};
-
-/** The value and weight of the found or the missing part, and how many of its rows have none. */
-const AmountLine = ({ part, total, amountUnits, color }) => {
-  const { t } = useTranslation('results');
-  const { formatAbsentAmounts, formatAmounts } = useFormatters();
-  const text = joinParts([formatAmounts(total, amountUnits), formatAbsentAmounts(total)]);
-  if (!text) return null;
-
-  return (
-    <Typography variant="caption" color={color}>
-      {t(`rollUp.amounts.${part}`, { text })}
-    </Typography>
   );
 };
 
