@@ -1,7 +1,7 @@
 import { getSourceRelation, SOURCE_RELATION } from './carryOver';
 import { coversFilter, isWholeFile } from './filter';
-import { compareObservations, getObservationPeriod } from './sessionHistory';
-import { EDIT_PERIOD_MS, hasReads } from './sessions';
+import { getObservationPeriod, listObservingSessions } from './sessionHistory';
+import { EDIT_PERIOD_MS } from './sessions';
 import { coversWholeFile } from './sessionScope';
 import { countsProducts } from './tagEncoding';
 
@@ -61,12 +61,10 @@ const listReplacedIds = sessions => {
 
 const getFirstReadTime = session => getObservationPeriod(session).firstReadAt;
 
-const listObservingSessions = (sessions, list) =>
-  sessions.filter(
-    session =>
-      session.listId === list.id &&
-      hasReads(session) &&
-      countsProducts(session) === countsProducts(list.importOptions)
+/** A Remap between tags and barcodes leaves no common key with the earlier sessions. */
+const listComparableSessions = (sessions, list) =>
+  listObservingSessions(sessions, list.id).filter(
+    session => countsProducts(session) === countsProducts(list.importOptions)
   );
 
 /** Returns the whole-file session whose oldest read is the latest. */
@@ -77,11 +75,9 @@ const findLastWholeFileSession = sessions =>
 
 /** Returns the sessions that can hold the newest observation of an item of `list`, newest first. */
 export const listDecidingSessions = (allSessions, list) => {
-  const observingSessions = listObservingSessions(allSessions, list);
-  const replacedIds = new Set(listReplacedIds(observingSessions));
-  const sessions = observingSessions
-    .filter(({ id }) => !replacedIds.has(id))
-    .sort((first, second) => compareObservations(second, first));
+  const comparableSessions = listComparableSessions(allSessions, list);
+  const replacedIds = new Set(listReplacedIds(comparableSessions));
+  const sessions = comparableSessions.filter(({ id }) => !replacedIds.has(id));
   const wholeFileSession = findLastWholeFileSession(sessions);
   if (!wholeFileSession) return sessions;
 
@@ -93,6 +89,6 @@ export const listDecidingSessions = (allSessions, list) => {
 
 /** Returns the `events` after which no whole-file check has read the stock of `list` afresh. */
 export const listUnsettledEvents = (events, sessions, list) => {
-  const session = findLastWholeFileSession(listObservingSessions(sessions, list));
+  const session = findLastWholeFileSession(listComparableSessions(sessions, list));
   return events.filter(({ occurredAt }) => !session || getFirstReadTime(session) <= occurredAt);
 };

@@ -1,6 +1,7 @@
 import { CATEGORY } from '../../domain/classification';
 import { getObservationPeriod } from '../../domain/sessionHistory';
-import { listNoteReasons } from '../../domain/tagNotes';
+import { alignRowTime } from '../../domain/sessions';
+import { isNoteApplicable } from '../../domain/tagNotes';
 import { isUnreadFind } from '../../domain/tagReads';
 
 /** Keeps the newest read or miss of each item of a list with one tag for each item. */
@@ -31,7 +32,7 @@ export class TagObservations {
     const isMissing = result.category === CATEGORY.MISSING;
     const time = isMissing
       ? getObservationPeriod(session).lastReadAt
-      : result.lastReadAt + (session.clockShiftMs ?? 0);
+      : alignRowTime(session, result.lastReadAt);
     if (time <= observation.time) return;
 
     observation.time = time;
@@ -58,7 +59,7 @@ export class TagObservations {
       total.addUnchecked(1);
     } else if (isMissing) {
       const note = this.#notesByEpc.get(epc);
-      const explainsMiss = listNoteReasons(CATEGORY.MISSING).includes(note?.reason);
+      const explainsMiss = isNoteApplicable(note, CATEGORY.MISSING);
       total.addMissing({ ...item, note: explainsMiss ? note : null }, sessionId, time);
     } else {
       const counts = {
