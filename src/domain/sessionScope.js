@@ -41,17 +41,25 @@ export const coversScope = (session, otherSession) =>
 export const coversWholeFile = session =>
   coversScope(session, { filter: WHOLE_FILE_FILTER, uncountedLocations: [] });
 
+/** Units that were read without Next have no part in a step, so the whole shortfall limits it. */
+const convertProductStep = ({ location, expectedCount, foundCount }, { counts }) => {
+  const missing = Math.min(expectedCount - foundCount, counts.missing);
+  return { location, counts: { matched: expectedCount - missing, missing } };
+};
+
 /**
  * Returns the `uncountedLocations` of an open `session`: where the reader has not run, in it or in a
  * source, and most items are unread. A product's tags do not tell which location's row they fill,
- * so a barcode list has none.
+ * so a barcode list has them only when it goes location by location.
  *
- * @param {import('./locationProgress').LocationProgress[]} locations
+ * @param {object} progress
+ * @param {import('./locationProgress').LocationProgress[]} progress.locations
+ * @param {?import('./locationProgress').LocationStep[]} progress.locationSteps
  * @param {import('./records').ScanSession[]} sessions Those that can be its sources.
  */
-export const listUncountedLocations = (session, locations, sessions) => {
+export const listUncountedLocations = (session, { locations, locationSteps }, sessions) => {
   const { countedLocations, isByLocation, sourceSessions } = session;
-  if (countsProducts(session) || (!isByLocation && sourceSessions.length === 0)) return [];
+  if (!isByLocation && (countsProducts(session) || sourceSessions.length === 0)) return [];
 
   const sourcePredicates = sourceSessions.flatMap(({ id, filter }) => {
     const source = sessions.find(candidate => candidate.id === id);
@@ -59,7 +67,10 @@ export const listUncountedLocations = (session, locations, sessions) => {
     return createReachPredicate({ filter: filter ?? WHOLE_FILE_FILTER, uncountedLocations: [] });
   });
   const predicates = [createLocationPredicate(countedLocations), ...sourcePredicates];
-  return locations
+  const progress = countsProducts(session)
+    ? locationSteps.map(step => convertProductStep(step, session))
+    : locations;
+  return progress
     .filter(({ counts }) => counts.missing > counts.matched)
     .map(({ location }) => location)
     .filter(location => !predicates.some(isCounted => isCounted(location)));

@@ -1,5 +1,6 @@
 import { buildItems, buildScanSession } from '../../dev/testing/builders';
 import { createListStateFixture } from '../../dev/testing/listStates';
+import { BARCODE_LIST_FIELDS, buildProduct, listTags } from '../../dev/testing/products';
 import { loadMissedRows } from '../activity/missedRows';
 import { listCoveringSessions } from '../results/itemHistory';
 import { WHOLE_FILE_FILTER } from './filter';
@@ -76,7 +77,7 @@ describe('uncountedLocations', () => {
     const session = buildScanSession({ sourceSessions: [{ id: 'deleted', filter: null }] });
     const locations = [{ location: 'Room 1', counts: { matched: 0, missing: 4 } }];
 
-    expect(listUncountedLocations(session, locations, [])).toEqual([]);
+    expect(listUncountedLocations(session, { locations }, [])).toEqual([]);
   });
 
   it('is a finding of the verdict', async () => {
@@ -130,7 +131,7 @@ describe('two checks of different locations', () => {
   });
 
   it('have missed only the items of their own locations', async () => {
-    const { rows } = await loadMissedRows(fixture.resultRepository, fixture.list.id);
+    const { rows } = await loadMissedRows(fixture, fixture.list);
 
     expect(rows.map(({ epc }) => epc)).toEqual([LOST_EPC]);
   });
@@ -142,5 +143,59 @@ describe('two checks of different locations', () => {
     await countLocations(ALL_ROOMS);
 
     expect(listUnsettledEvents(events, listSessions(), fixture.list)).toEqual([]);
+  });
+});
+
+describe('a barcode list', () => {
+  const FLOOR_TAGS = listTags(0, 3);
+  const STOCK_ROOM_TAGS = listTags(0, 5, 10);
+
+  beforeEach(async () => {
+    const items = [buildProduct(0, 3), buildProduct(0, 5, { location: 'Stock room' })];
+    fixture = await createListStateFixture({ items, listFields: BARCODE_LIST_FIELDS });
+  });
+
+  it('has no uncounted location if its units were read without Next', async () => {
+    const session = await countLocations({ Floor: [...FLOOR_TAGS, ...STOCK_ROOM_TAGS.slice(1)] });
+
+    expect(session.uncountedLocations).toEqual([]);
+  });
+
+  it('leaves the units of an uncounted location unchecked', async () => {
+    await countLocations({ Floor: FLOOR_TAGS.slice(1) });
+
+    expect(await fixture.waitForState()).toMatchObject({
+      counts: { matched: 2, missing: 1 },
+      uncheckedCount: 5,
+    });
+  });
+
+  describe('with one location in each of two checks', () => {
+    let sessions;
+
+    beforeEach(async () => {
+      sessions = [
+        await countLocations({ Floor: FLOOR_TAGS.slice(1) }),
+        await countLocations({ 'Stock room': STOCK_ROOM_TAGS }),
+      ];
+    });
+
+    it('adds them up in the state of the list', async () => {
+      expect(await fixture.waitForState()).toMatchObject({
+        counts: { matched: 7, missing: 1 },
+        uncheckedCount: 0,
+      });
+    });
+
+    it('keeps the earlier one current', () => {
+      expect(findSupersedingSession(sessions[0], listSessions())).toBeUndefined();
+    });
+
+    it('combines them without a question', async () => {
+      const combinedId = await fixture.combineChecks(sessions.map(({ id }) => id));
+
+      expect(fixture.confirmReview).not.toHaveBeenCalled();
+      expect(getSession(combinedId).counts).toMatchObject({ matched: 7, missing: 1 });
+    });
   });
 });

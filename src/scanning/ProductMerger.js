@@ -1,5 +1,4 @@
 import { OUTCOME } from '../domain/carryOver';
-import { coversFilter } from '../domain/filter';
 import { sumQuantities } from '../domain/products';
 import { NOTE_REASON } from '../domain/records';
 import { alignRowTime } from '../domain/sessions';
@@ -21,11 +20,10 @@ import { forEachInBatches, StepRunner } from '../tasks';
 const compareReadTimes = (first, second) =>
   first.lastReadAt - second.lastReadAt || compareText(first.epc, second.epc);
 
-const coversSource = (source, otherSource) =>
-  coversFilter(source.session.filter, otherSource.session.filter);
+const coversRow = (source, row) => source.isInFilter(row) && !source.isUncounted(row);
 
 const isSeparate = (source, otherSource) =>
-  !coversSource(source, otherSource) && !coversSource(otherSource, source);
+  !source.coversSource(otherSource) && !otherSource.coversSource(source);
 
 /**
  * Returns the tags of a product that `source` missed. A tag that a wider check found can be
@@ -35,11 +33,11 @@ const listMissedTags = ({ rows, tags }, source) => {
   const unreadTags = tags.filter(
     tag => tag.finder && source.outcomes[tag.index] !== OUTCOME.MATCHED
   );
-  const coveredTags = unreadTags.filter(({ finder }) => coversSource(source, finder));
+  const coveredTags = unreadTags.filter(({ finder }) => source.coversSource(finder));
   const widerTags = unreadTags.filter(
-    ({ finder }) => !coversSource(source, finder) && coversSource(finder, source)
+    ({ finder }) => !source.coversSource(finder) && finder.coversSource(source)
   );
-  const outsideCount = sumQuantities(rows.filter(row => !source.isInFilter(row)));
+  const outsideCount = sumQuantities(rows.filter(row => !coversRow(source, row)));
   const excessCount = unreadTags.length - coveredTags.length - outsideCount;
   return coveredTags.concat(widerTags.slice(0, Math.max(0, excessCount)));
 };
@@ -163,7 +161,7 @@ export class ProductMerger {
   findUncoveredRows({ gtin, qty }) {
     const product = this.#getProduct(gtin);
     const { rows, counts, tags } = product;
-    const isUncovered = row => row.qty > 0 && !counts.some(({ source }) => source.isInFilter(row));
+    const isUncovered = row => row.qty > 0 && !counts.some(({ source }) => coversRow(source, row));
     const uncoveredRows = tags.length < qty ? rows.filter(isUncovered) : [];
     return {
       rows: uncoveredRows,

@@ -90,13 +90,14 @@ export class Scanner {
       await this.pause();
 
       const liveSession = this.#openSession.getLiveSession();
+      const { counter, locations } = tags.tagIndex;
       const { wasInterrupted, isByLocation, currentLocation, ...fields } = liveSession;
       const session = {
         ...fields,
         countedBy: this.#openSession.getCountedBy(),
         uncountedLocations: listUncountedLocations(
           liveSession,
-          tags.tagIndex.counter.listLocations(),
+          { locations: counter.listLocations(), locationSteps: locations?.listSteps() },
           resultRepository.listSessions()
         ),
         finishedAt: clock.getTime(),

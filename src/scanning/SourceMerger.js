@@ -2,9 +2,10 @@ import { OUTCOME } from '../domain/carryOver';
 import { CATEGORY } from '../domain/classification';
 import { copyFields, READ_FIELDS } from '../domain/fields';
 import { createFilterPredicate } from '../domain/filter';
+import { memoize } from '../domain/memoize';
 import { isProductRow } from '../domain/products';
 import { getReadPeriod } from '../domain/readPeriod';
-import { createUncountedPredicate } from '../domain/sessionScope';
+import { coversScope, createUncountedPredicate } from '../domain/sessionScope';
 import { isNoteApplicable, isNoteExpired } from '../domain/tagNotes';
 import { createReadTombstone } from '../domain/tagReads';
 import { normalizeText } from '../domain/text';
@@ -68,6 +69,7 @@ export class SourceMerger {
       session,
       isInFilter: createFilterPredicate(session.filter),
       isUncounted: createUncountedPredicate(session),
+      coversSource: memoize(other => coversScope(session, other.session)),
       hasMergedSource: session.sourceSessions.some(({ id }) =>
         this.#sources.some(other => other.session.id === id)
       ),

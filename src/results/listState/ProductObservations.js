@@ -1,16 +1,18 @@
 import { CATEGORY } from '../../domain/classification';
-import { coversFilter, createFilterPredicate } from '../../domain/filter';
+import { createFilterPredicate } from '../../domain/filter';
+import { memoize } from '../../domain/memoize';
 import { isProductRow, sumQuantities } from '../../domain/products';
 import { getObservationPeriod } from '../../domain/sessionHistory';
 import { alignRowTime } from '../../domain/sessions';
+import { coversScope, createUncountedPredicate } from '../../domain/sessionScope';
 import { sumBy } from '../../domain/sumBy';
 import { getNotedCount } from '../../domain/tagNotes';
 
 /**
  * @typedef {object} Count What one session found of one product.
  * @property {object} session
- * @property {object[]} rows The product's present rows inside the session's filter.
- * @property {object} result Its product row.
+ * @property {object[]} rows The product's present rows inside the session's scope.
+ * @property {object} result Its product row, without the units of the uncounted locations.
  * @property {?number} firstReadAt Of its tags. A count is as old as its oldest read.
  */
 
@@ -24,7 +26,8 @@ const getCountTime = ({ session, firstReadAt }) =>
 export class ProductObservations {
   /** @type {Map<string, { rows: object[], counts: Count[] }>} */
   #productsByGtin = new Map();
-  #predicatesBySession = new Map();
+  #getFilterPredicate = memoize(session => createFilterPredicate(session.filter));
+  #getUncountedPredicate = memoize(createUncountedPredicate);
 
   addItem(item) {
     const product = this.#productsByGtin.get(item.epc);
@@ -37,9 +40,18 @@ export class ProductObservations {
     const product = this.#productsByGtin.get(result.gtin);
     if (!product) return;
     if (isProductRow(result)) {
-      const rows = product.rows.filter(this.#getFilterPredicate(session));
+      const filteredRows = product.rows.filter(this.#getFilterPredicate(session));
+      const isUncounted = this.#getUncountedPredicate(session);
+      const rows = filteredRows.filter(row => !isUncounted(row));
+      const qty = Math.max(0, result.qty - sumQuantities(filteredRows.filter(isUncounted)));
       const tagCounts = { matched: 0, surplusCount: 0, manualFindCount: 0 };
-      product.counts.push({ session, rows, result, firstReadAt: null, ...tagCounts });
+      product.counts.push({
+        session,
+        rows,
+        result: { ...result, qty },
+        firstReadAt: null,
+        ...tagCounts,
+      });
       return;
     }
 
@@ -74,7 +86,7 @@ export class ProductObservations {
       uncoveredRows = uncoveredRows.filter(row => !rows.includes(row));
 
       // What newer counts inside this one have reported is not reported twice.
-      const parts = newerParts.filter(({ filter }) => coversFilter(session.filter, filter));
+      const parts = newerParts.filter(part => coversScope(session, part.session));
       const subtractParts = (value, name) => Math.max(0, value - sumBy(parts, part => part[name]));
       const listedCount = sumQuantities(ownRows);
       // Units beyond what the session expected arrived after it.
@@ -87,7 +99,7 @@ export class ProductObservations {
       };
       const notedCount = subtractParts(getNotedCount(result), 'notedCount');
       const note = notedCount > 0 ? { ...result.note, unitCount: notedCount } : null;
-      newerParts.push({ filter: session.filter, qty, notedCount, ...found });
+      newerParts.push({ session, qty, notedCount, ...found });
 
       const time = getCountTime(count);
       total.addUnchecked(listedCount - coveredCount);
@@ -95,12 +107,5 @@ export class ProductObservations {
       if (qty > 0) total.addMissing({ ...ownRows[0], gtin, qty, note }, session.id, time);
     }
     total.addUnchecked(sumQuantities(uncoveredRows));
-  }
-
-  #getFilterPredicate(session) {
-    if (!this.#predicatesBySession.has(session)) {
-      this.#predicatesBySession.set(session, createFilterPredicate(session.filter));
-    }
-    return this.#predicatesBySession.get(session);
   }
 }
