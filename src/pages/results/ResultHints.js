@@ -81,10 +81,17 @@ const LocationHint = ({ result: { foundLocation, gtin, isMisplaced } }) => {
 };
 
 /** The lines under a row's EPC. Each appears only where it applies. */
-export const ResultHints = ({ result, session, previousOutcome, otherListName }) => {
+export const ResultHints = ({ result, session, previousOutcome, isUncounted, otherListName }) => {
   const { t } = useTranslation('results');
 
   const renderHistory = () => {
+    if (isUncounted) {
+      return (
+        <RowHint icon="map-marker-off" variant="caption" color="textMuted">
+          {t('locations:items.uncounted')}
+        </RowHint>
+      );
+    }
     if (result.earlierRead) {
       return <EarlierReadHint earlierRead={result.earlierRead} shiftMs={session.clockShiftMs} />;
     }

@@ -22,7 +22,11 @@ export const ResultList = ({ session, results, removedRows, totals, selection, o
     totals,
     selection
   );
-  const list = useResultRows(view.mode === VIEW_MODE.REMOVED ? removedRows : results, view);
+  const list = useResultRows(
+    session,
+    view.mode === VIEW_MODE.REMOVED ? removedRows : results,
+    view
+  );
   const { rows, isSearching } = useSearch(list.rows, query);
   const renderRow = useRowRenderer({
     session,

@@ -1,6 +1,7 @@
 import { useCallback } from 'react';
 
 import { CATEGORY, countCategories } from '../../domain/classification';
+import { createUncountedPredicate } from '../../domain/sessionScope';
 import { useAsyncData } from '../../hooks';
 import { listFoundLocationTotals } from '../../queries/foundLocationTotals';
 import { listMisplacedRows } from '../../queries/misplacedRows';
@@ -14,12 +15,21 @@ import { VIEW_MODE } from './useResultView';
 
 const NO_ROWS = [];
 
-const loadTagView = async (results, { category, scope, isSortedByValue }, options) => {
+/** The items of uncounted locations come last, so that they do not bury the real misses. */
+const orderMissingRows = (rows, { uncountedLocations }) => {
+  const isUncounted = createUncountedPredicate({ uncountedLocations });
+  return orderForReview(rows.filter(row => !isUncounted(row))).concat(rows.filter(isUncounted));
+};
+
+const loadTagView = async (results, view, options) => {
+  const { category, scope, isSortedByValue } = view;
   const scopedResults = filterByScope(results, scope);
   const rows = await listCategoryResults(scopedResults, category, options);
-  const needsValueOrder = isSortedByValue && category === CATEGORY.MISSING;
   return {
-    rows: orderForReview(needsValueOrder ? await sortByValue(rows, options) : rows),
+    rows:
+      category === CATEGORY.MISSING
+        ? orderMissingRows(isSortedByValue ? await sortByValue(rows, options) : rows, view)
+        : orderForReview(rows),
     scopeCounts: scope && countCategories(scopedResults),
   };
 };
@@ -72,10 +82,13 @@ const loadView = async (results, view, options) => {
  *
  * @param {import('./useResultView').ResultView} view
  */
-export const useResultRows = (results, view) => {
+export const useResultRows = ({ uncountedLocations }, results, view) => {
   const loadRows = useCallback(
-    async options => ({ view, ...(await loadView(results, view, options)) }),
-    [results, view]
+    async options => ({
+      view,
+      ...(await loadView(results, { ...view, uncountedLocations }, options)),
+    }),
+    [results, uncountedLocations, view]
   );
   const { data, progress } = useAsyncData(loadRows);
 

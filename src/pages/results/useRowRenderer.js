@@ -1,6 +1,7 @@
-import { useCallback } from 'react';
+import { useCallback, useMemo } from 'react';
 
 import { CATEGORY } from '../../domain/classification';
+import { createUncountedPredicate } from '../../domain/sessionScope';
 import { PRODUCT_FIELD } from '../../queries/productCounts';
 import { loadOtherListNames, loadPreviousOutcomes } from '../../results';
 import { FoundLocationRow } from './FoundLocationRow';
@@ -31,6 +32,7 @@ export const useRowRenderer = ({ session, results, view, selection, onOpenScope,
     results,
     isNeeded: category === CATEGORY.UNKNOWN,
   });
+  const isUncounted = useMemo(() => createUncountedPredicate(session), [session]);
   // Find item goes on from one product to the next.
   const searchScope = scope?.field === PRODUCT_FIELD ? null : scope;
 
@@ -54,6 +56,7 @@ export const useRowRenderer = ({ session, results, view, selection, onOpenScope,
           session={session}
           scope={searchScope}
           previousOutcome={previousOutcomes?.get(row.epc)}
+          isUncounted={isUncounted(row)}
           otherListName={otherListNames?.get(row.epc)}
           isEditable={isEditable}
           isSelecting={isSelecting}
@@ -66,6 +69,7 @@ export const useRowRenderer = ({ session, results, view, selection, onOpenScope,
     [
       isEditable,
       isSelecting,
+      isUncounted,
       mode,
       onEditNotes,
       onOpenScope,

@@ -39,6 +39,14 @@ const chooseView = async name => {
 
 const expectVerdict = pattern => expect(screen.getByTestId('verdict')).toHaveTextContent(pattern);
 
+it('lists the items of an uncounted location after the real misses', async () => {
+  const results = [buildMissing(1, { location: 'Safe' }), buildMissing(2, { location: 'Window' })];
+
+  await openStoredResults(results, { uncountedLocations: ['Safe'] });
+
+  expectRows([/^RG-2(?!.*Location not counted)/, /^RG-1.*Location not counted/]);
+});
+
 describe('a list with values and weights', () => {
   beforeEach(() =>
     openStoredResults(
