@@ -63,20 +63,23 @@ export const restoreSession = (transaction, session, remoteSession) => {
 };
 
 /** Writes the chunks in which `changedRows` replace the rows with their EPCs, or follow the last. */
-const replaceRows = async (writeRows, rowsByChunkId, changedRows) => {
+const replaceRows = async (writeRows, rowsByChunkId, changedRows, options) => {
   const unusedRowsByEpc = new Map(changedRows.map(row => [row.epc, row]));
   const rowsByIndex = new Map();
   const chunkIds = [];
   const results = [];
   const addResult = row => {
     const changedRow = unusedRowsByEpc.get(row.epc);
-    if (unusedRowsByEpc.delete(row.epc)) rowsByIndex.set(results.length, changedRow);
+    if (changedRow) {
+      unusedRowsByEpc.delete(row.epc);
+      rowsByIndex.set(results.length, changedRow);
+    }
     results.push(changedRow ?? row);
   };
 
-  const yieldIfDue = createYieldFunction();
+  const yieldIfDue = createYieldFunction(options);
   for (const [chunkId, rows] of rowsByChunkId) {
-    await yieldIfDue();
+    await yieldIfDue(Math.min(1, chunkIds.length / rowsByChunkId.size));
     const startIndex = results.length;
     const changedRowCount = rowsByIndex.size;
     rows.forEach(addResult);
@@ -107,7 +110,12 @@ export const createResultOperations = (store, tagNotes, rowCache) => {
    *
    * @param {{ entries: [epc: string, note: ?object][], changedAt: number }} [noteChange]
    */
-  const updateResults = (sessionId, changedResults, noteChange, { activityDrafts } = {}) =>
+  const updateResults = (
+    sessionId,
+    changedResults,
+    noteChange,
+    { activityDrafts, ...options } = {}
+  ) =>
     store.runBulkWrite(async writer => {
       const session = requireDocument(store, recordType, sessionId);
       if (!session.isStartedOnDevice) {
@@ -122,7 +130,8 @@ export const createResultOperations = (store, tagNotes, rowCache) => {
       const { results, chunkIds, rowsByIndex } = await replaceRows(
         rows => rowCache.writeRows(writer, rows),
         rowsByChunkId,
-        changedResults
+        changedResults,
+        options
       );
       const rowCount = results.length;
       const summary = await summarizeResults(results);

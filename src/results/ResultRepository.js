@@ -106,30 +106,31 @@ export class ResultRepository {
     if (!result.foundManually) return;
     // Marking the item as found ended the list's note on it.
     const entries = result.note ? [[epc, result.note]] : [];
-    const drafts = [this.#buildFindDraft(ACTIVITY_TYPE.FIND_UNDONE, sessionId, result)];
-    await this.#updateResults(sessionId, listChangedRows(results, epc, NO_READ), entries, drafts);
+    const activityDrafts = [this.#buildFindDraft(ACTIVITY_TYPE.FIND_UNDONE, sessionId, result)];
+    const rows = listChangedRows(results, epc, NO_READ);
+    await this.#updateResults(sessionId, rows, entries, { activityDrafts });
   }
 
   /**
    * Gives the rows `epcs` one note, or removes their notes if `reason` is `null`. `unitCount` is for
    * products. Resolves to the `NoteChange` that undoes it.
    */
-  async setNotes(session, { epcs, reason, text, unitCount }) {
+  async setNotes(session, { epcs, reason, text, unitCount }, options) {
     const fields = { reason, text: cleanText(text), unitCount, notedBy: this.#getOperatorName() };
     const note = reason && createTagNote(fields, this.#clock.getTime());
     const notes = new Map(epcs.map(epc => [epc, note]));
-    return this.applyNoteChange({ session, sessionNotes: notes, listNotes: notes });
+    return this.applyNoteChange({ session, sessionNotes: notes, listNotes: notes }, options);
   }
 
   /** Resolves to the `NoteChange` that undoes this one. */
-  async applyNoteChange({ session, sessionNotes, listNotes }) {
+  async applyNoteChange({ session, sessionNotes, listNotes }, { onProgress } = {}) {
     const previousListNotes = await this.loadNotes(session.listId);
     const reverseChange = { session, sessionNotes: new Map(), listNotes: new Map() };
     const changes = [];
 
     await forEachInBatches(await this.loadResults(session.id), row => {
       const { epc, category, note } = row;
-      if (!sessionNotes.has(epc) || !canHoldNote(category)) return;
+      if (!canHoldNote(category) || !sessionNotes.has(epc)) return;
       changes.push({
         row: { ...row, note: fitNote(sessionNotes.get(epc), row) },
         previousRow: row,
@@ -141,8 +142,8 @@ export class ResultRepository {
     const changedRows = changes.map(({ row }) => row);
     const tagRows = changedRows.filter(row => !isProductRow(row));
     const entries = tagRows.map(({ epc }) => [epc, listNotes.get(epc)]);
-    const drafts = await buildNoteDrafts(this.#clock.getTime(), session, changes);
-    await this.#updateResults(session.id, changedRows, entries, drafts);
+    const activityDrafts = await buildNoteDrafts(this.#clock.getTime(), session, changes);
+    await this.#updateResults(session.id, changedRows, entries, { activityDrafts, onProgress });
     return reverseChange;
   }
 
@@ -164,8 +165,8 @@ export class ResultRepository {
     return buildFindDraft({ type, deviceTime: this.#clock.getTime() }, session, row);
   }
 
-  #updateResults(sessionId, rows, entries, activityDrafts) {
+  #updateResults(sessionId, rows, entries, options) {
     const noteChange = { entries, changedAt: this.#clock.getTime() };
-    return this.#database.updateResults(sessionId, rows, noteChange, { activityDrafts });
+    return this.#database.updateResults(sessionId, rows, noteChange, options);
   }
 }

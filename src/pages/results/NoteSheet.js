@@ -24,14 +24,13 @@ export const NoteSheet = ({ session, rows, onClose, onSaved }) => {
   const undoChange = change => resultRepository.applyNoteChange(change).catch(showError);
 
   const saveNote = ({ reason, text, unitCount }) =>
-    action.run(async () => {
+    action.run(async options => {
       const epcs = rows.map(row => row.epc);
-      const reverseChange = await resultRepository.setNotes(session, {
-        epcs,
-        reason,
-        text,
-        unitCount,
-      });
+      const reverseChange = await resultRepository.setNotes(
+        session,
+        { epcs, reason, text, unitCount },
+        options
+      );
       setStep(STEP.REASONS);
       onSaved();
       showToast(t(reason ? 'notes.saved' : 'notes.removed', { count: epcs.length }), {
