@@ -120,7 +120,7 @@ export const ProductRow = memo(({ product, session, onOpenScope }) => {
         ) : null}
         {locationCounts.length > 0 && session.filter.location === null ? (
           <Typography variant="caption" color="textMuted">
-            {formatLocationCounts(locationCounts, formatters)}
+            {formatLocationCounts(locationCounts, formatters, '\n')}
           </Typography>
         ) : null}
         <DifferenceAmounts product={product} amountUnits={session.amountUnits} />
