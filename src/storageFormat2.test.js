@@ -41,6 +41,13 @@ describe('storage of format 2', () => {
     });
   });
 
+  it('keeps the counted and uncounted locations', () => {
+    expect(findSession('Safe')).toMatchObject({
+      countedLocations: ['Tray 1', 'Tray 2'],
+      uncountedLocations: [],
+    });
+  });
+
   it('keeps the note, the manual find and the misplaced item of its results', async () => {
     expect((await database.readResults(findSession('Safe').id)).slice(0, 4)).toMatchObject([
       { category: 'missing', note: { reason: 'sold', notedBy: 'Evening shift' } },
