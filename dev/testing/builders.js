@@ -42,6 +42,7 @@ export const buildStockList = overrides => ({
     decimalMark: null,
     tagEncoding: TAG_ENCODING.HEX,
     tagLayout: null,
+    pendingTagLayout: null,
   },
   amountUnits: {},
   snapshotId: createUuid(),

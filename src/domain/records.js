@@ -14,7 +14,7 @@
  * @property {?string} decimalMark The user's answer for numbers whose file does not show it.
  * @property {string} tagEncoding A `TAG_ENCODING` value.
  * @property {?import('./tagLayout').TagLayout} tagLayout Set when a check corrects the list.
- * @property {?import('./tagLayout').TagLayout} [pendingTagLayout] From the server: one that the
+ * @property {?import('./tagLayout').TagLayout} pendingTagLayout From the server: one that the
  *   items lack, because the phone that refreshed them did not know of it yet.
  */
 

@@ -32,6 +32,7 @@ export const getImportOptions = (
   decimalMark,
   tagEncoding,
   tagLayout,
+  pendingTagLayout: null,
 });
 
 const removeDates = name =>

@@ -52,7 +52,13 @@ const upgradeSessionEntry = (entry, store) => {
 
 const upgradeList = list => ({
   ...list,
-  importOptions: { ...list.importOptions, decimalMark: null, tagEncoding: 'hex', tagLayout: null },
+  importOptions: {
+    ...list.importOptions,
+    decimalMark: null,
+    tagEncoding: 'hex',
+    tagLayout: null,
+    pendingTagLayout: null,
+  },
   productTotals: null,
   amountUnits: {},
   skippedRows: [],
