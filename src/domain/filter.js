@@ -51,13 +51,18 @@ export const createLabelComparator = () => {
  * @returns {{ value: string, itemCount: number }[]}
  */
 export const listFilterValues = (items, field, countItem = () => 1) => {
-  const getKey = createTextNormalizer();
-  const entriesByKey = new Map();
+  const spellings = new Map();
   for (const item of items) {
-    const key = getKey(item[field]);
-    const entry = entriesByKey.get(key);
-    if (entry) entry.itemCount += countItem(item);
-    else entriesByKey.set(key, { value: item[field] ?? '', itemCount: countItem(item) });
+    const spelling = spellings.get(item[field]);
+    if (spelling) spelling.itemCount += countItem(item);
+    else spellings.set(item[field], { value: item[field] ?? '', itemCount: countItem(item) });
+  }
+
+  const entriesByKey = new Map();
+  for (const spelling of spellings.values()) {
+    const key = normalizeText(spelling.value);
+    if (entriesByKey.has(key)) entriesByKey.get(key).itemCount += spelling.itemCount;
+    else entriesByKey.set(key, spelling);
   }
 
   const compareLabels = createLabelComparator();

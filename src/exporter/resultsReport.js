@@ -8,6 +8,7 @@ import { listCategoryResults, orderForReview } from '../queries/resultOrder';
 import { sortByValue } from '../queries/resultSummary';
 import { calculateResultTotals } from '../queries/resultTotals';
 import { rollUpResults } from '../queries/rollUps';
+import { createYieldFunction } from '../tasks';
 import { formatRemovedRows } from './removedText';
 import { fitColumns, listAmountFormats } from './reportColumns';
 import { buildSummarySheet } from './reportSummary';
@@ -35,7 +36,9 @@ const buildProductTable = async (report, options) => ({
 });
 
 const buildCategoryTable = async (category, report, options) => {
+  const yieldIfDue = createYieldFunction(options);
   const rows = await listCategoryResults(report.results, category, options);
+  await yieldIfDue();
   return {
     name: report.t(`common:category.${category}`),
     columns: listCategoryColumns(category, report),
@@ -60,7 +63,12 @@ const buildFoundLocationTable = async (report, options) => ({
 
 const buildTables = async (report, { products }, options) => {
   const tables = [];
-  const addTable = async table => tables.push(await fitColumns(table, options));
+  const yieldIfDue = createYieldFunction(options);
+  const addTable = async table => {
+    await yieldIfDue();
+    tables.push(await fitColumns(table, options));
+    await yieldIfDue();
+  };
 
   for (const field of products?.hasJoinedLocations ? ['group'] : ['location', 'group']) {
     const table = await buildRollUpTable(field, report, options);

@@ -20,7 +20,9 @@ const SHARED_STRINGS_PATH = 'xl/sharedStrings.xml';
 /** Returns the XML parts of a workbook with `sheets`, by path. */
 const writeParts = async sheets => {
   const options = { ...DEFAULT_FONT, features: [PRINT_LAYOUT_FEATURE] };
+  const yieldIfDue = createYieldFunction();
   const buffer = await writeExcelFile(sheets, options).toArrayBuffer();
+  await yieldIfDue();
   const entries = Object.entries(unzipSync(new Uint8Array(buffer)));
   return new Map(entries.map(([path, bytes]) => [path, strFromU8(bytes)]));
 };

@@ -86,10 +86,12 @@ export const getSeparatorLine = text => text.match(SEPARATOR_LINE_PATTERN)?.[0] 
 
 /** @returns {Promise<import('./SheetBuilder').Sheet>} */
 export const readDelimitedText = async (fileText, options) => {
+  const yieldIfDue = createYieldFunction(options);
   const normalizedText = fileText.replace(/\r\r\n|\r\n?/g, '\n');
   const [separatorLine = '', separator] = normalizedText.match(SEPARATOR_LINE_PATTERN) ?? [];
   const text = normalizedText.slice(separatorLine.length);
   const delimiter = separator ?? guessDelimiter(text);
+  await yieldIfDue(0);
 
   // The repair is slow, and few files need it.
   const rows = await readRows(text, delimiter, options).catch(error => {

@@ -1,4 +1,5 @@
 import { AppError } from '../../domain/AppError';
+import { createYieldFunction } from '../../tasks';
 import { checkFileSize } from '../sizeLimits';
 import { decodeText, isCompoundFile, isMarkup, isSpreadsheetMl, isZipArchive } from './fileFormat';
 import { readDelimitedText } from './readDelimitedText';
@@ -10,7 +11,9 @@ const readByContent = async (bytes, options) => {
   if (isZipArchive(bytes)) return readXlsx(bytes, options);
   if (isCompoundFile(bytes)) return readXls(bytes, options);
 
+  const yieldIfDue = createYieldFunction(options);
   const text = decodeText(bytes);
+  await yieldIfDue(0);
   if (!isMarkup(text)) return [await readDelimitedText(text, options)];
   return (isSpreadsheetMl(text) ? readSpreadsheetMl : readHtmlTables)(text, options);
 };

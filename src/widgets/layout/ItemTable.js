@@ -89,6 +89,7 @@ export const ItemTable = ({
         </>
       }
       ListEmptyComponent={emptyState}
+      initialNumToRender={6}
       windowSize={3}
       maxToRenderPerBatch={5}
       updateCellsBatchingPeriod={20}

@@ -2,8 +2,13 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { FILTER_FIELDS, createFilterPredicate, listFilterValues } from '../../domain/filter';
-import { countExpected, createItemCounter, getTextContext } from '../../domain/tagEncoding';
+import {
+  FILTER_FIELDS,
+  isWholeFile,
+  createFilterPredicate,
+  listFilterValues,
+} from '../../domain/filter';
+import { createItemCounter, getTextContext } from '../../domain/tagEncoding';
 import { useDisclosure, useFormatters } from '../../hooks';
 import { Chip } from '../controls/Chip';
 import { BottomSheet } from '../sheets/BottomSheet';
@@ -15,7 +20,10 @@ const FilterOptions = ({ items, importOptions, filter, field, onSelect }) => {
   const { formatFilterValue } = useFormatters();
 
   const options = useMemo(() => {
-    const candidates = items.filter(createFilterPredicate({ ...filter, [field]: null }));
+    const otherFilter = { ...filter, [field]: null };
+    const candidates = isWholeFile(otherFilter)
+      ? items
+      : items.filter(createFilterPredicate(otherFilter));
     const valueOptions = listFilterValues(candidates, field, createItemCounter(importOptions)).map(
       ({ value, itemCount }) => ({
         value,
@@ -26,7 +34,7 @@ const FilterOptions = ({ items, importOptions, filter, field, onSelect }) => {
     const allOption = {
       value: null,
       label: t(`filter.${field}.all`),
-      itemCount: countExpected(candidates, importOptions),
+      itemCount: valueOptions.reduce((sum, { itemCount }) => sum + itemCount, 0),
     };
     return [allOption, ...valueOptions];
   }, [items, importOptions, filter, field, formatFilterValue, t]);
