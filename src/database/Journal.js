@@ -114,12 +114,13 @@ export class Journal {
     const changedCount = this.#pendingReadsByEpc.size + tagReads.length;
     const compacted = selectSegmentsToCompact(this.#segments, changedCount);
     const kept = this.#segments.filter(segment => !compacted.includes(segment));
-    const readsByEpc = new Map(compacted.flatMap(({ liveReads }) => [...liveReads]));
-    this.#pendingReadsByEpc.forEach((tagRead, epc) => readsByEpc.set(epc, tagRead));
-    tagReads.forEach(tagRead => readsByEpc.set(tagRead.epc, tagRead));
+    const movedReads = compacted
+      .flatMap(({ liveReads }) => [...liveReads.values()])
+      .filter(({ epc }) => !this.#pendingReadsByEpc.has(epc));
+    const reads = movedReads.concat([...this.#pendingReadsByEpc.values()], tagReads);
 
     putLocalSession(transaction, session);
-    this.#putSegments(transaction, session.id, kept, [...readsByEpc.values()]);
+    this.#putSegments(transaction, session.id, kept, reads);
     const drafts = this.listPendingDrafts();
     appendEvents(transaction, session, drafts);
     transaction.afterCommit(() => this.#pendingDrafts.splice(0, drafts.length));
@@ -148,7 +149,8 @@ export class Journal {
 
   #addSegment(chunkId, tagReads) {
     const segment = { chunkId, liveReads: new Map() };
-    for (const tagRead of tagReads) {
+    for (let index = 0; index < tagReads.length; index += 1) {
+      const tagRead = tagReads[index];
       const { epc } = tagRead;
       this.#segmentsByEpc.get(epc)?.liveReads.delete(epc);
       this.#segmentsByEpc.set(epc, segment);

@@ -89,6 +89,7 @@ export const listDecidingSessions = (allSessions, list) => {
 
 /** Returns the `events` after which no whole-file check has read the stock of `list` afresh. */
 export const listUnsettledEvents = (events, sessions, list) => {
+  if (events.length === 0) return events;
   const session = findLastWholeFileSession(listComparableSessions(sessions, list));
   return events.filter(({ occurredAt }) => !session || getFirstReadTime(session) <= occurredAt);
 };

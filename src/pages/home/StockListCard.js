@@ -13,10 +13,22 @@ const getIcon = ({ productTotals, sourceType }) => {
   return sourceType === SOURCE_TYPE.SHEET ? 'link-variant' : 'file-table-outline';
 };
 
-/** A list and its present state. With `isCollapsed`, it shows only if the list has a loss. */
-export const StockListCard = ({ list, status, isCollapsed }) => {
+const TitleRow = ({ list }) => {
   const navigation = useNavigation();
   const summary = useListSummary(list);
+
+  return (
+    <ListRow
+      leading={<IconTile name={getIcon(list)} />}
+      title={list.name}
+      subtitle={summary}
+      onPress={() => navigation.navigate(ROUTE.LIST_DETAIL, { listId: list.id })}
+    />
+  );
+};
+
+/** A list and its present state. With `isCollapsed`, it shows only if the list has a loss. */
+export const StockListCard = ({ list, status, isCollapsed }) => {
   const hiddenLosses = useHiddenLosses(list);
   const hasHiddenLoss = hiddenLosses.length > 0;
   const hasLoss = hasHiddenLoss || status?.state?.summary.unexplained.count > 0;
@@ -24,12 +36,7 @@ export const StockListCard = ({ list, status, isCollapsed }) => {
 
   return (
     <Card hasRows testID="list-card">
-      <ListRow
-        leading={<IconTile name={getIcon(list)} />}
-        title={list.name}
-        subtitle={summary}
-        onPress={() => navigation.navigate(ROUTE.LIST_DETAIL, { listId: list.id })}
-      />
+      <TitleRow list={list} />
       <ListStateRow list={list} status={status} hasHiddenLoss={hasHiddenLoss} />
       {hasHiddenLoss ? <HiddenLossRow events={hiddenLosses} /> : null}
     </Card>

@@ -72,10 +72,14 @@ export class ListStateTracker {
   #getInputs() {
     if (this.#inputs) return this.#inputs;
     const { database, resultRepository } = this.#services;
-    const allSessions = resultRepository.listSessions();
+    const lists = database.getRecords(RECORD_TYPE.STOCK_LIST);
+    const sessionsByListId = new Map(lists.map(({ id }) => [id, []]));
+    for (const session of resultRepository.listSessions()) {
+      sessionsByListId.get(session.listId)?.push(session);
+    }
 
-    this.#inputs = database.getRecords(RECORD_TYPE.STOCK_LIST).map(list => {
-      const sessions = listDecidingSessions(allSessions, list);
+    this.#inputs = lists.map(list => {
+      const sessions = listDecidingSessions(sessionsByListId.get(list.id), list);
       const revisions = sessions.map(({ id, revision }) => `${id}/${revision}`);
       const text = [list.snapshotId, database.getNotesVersion(list.id), ...revisions].join();
       return { list, sessions, key: hashToUuid(text, hashToUuid.URL) };
