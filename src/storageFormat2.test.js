@@ -44,7 +44,7 @@ describe('storage of format 2', () => {
   it('keeps the counted and uncounted locations', () => {
     expect(findSession('Safe')).toMatchObject({
       countedLocations: ['Tray 1', 'Tray 2'],
-      uncountedLocations: [],
+      uncountedLocations: ['Tray 10'],
     });
   });
 
