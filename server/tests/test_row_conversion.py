@@ -5,9 +5,9 @@ import zlib
 import psycopg
 import pytest
 from pydantic_core import from_json
+from tests.test_database_format import DUMP
 
 from dev.database import create_temporary_database, migrate_database
-from tests.test_database_format import DUMP
 
 SESSION_ID = "13fcf8a7-4107-44ea-8714-320bdf8ea49d"
 
