@@ -5,10 +5,11 @@ import zlib
 import psycopg
 import pytest
 from pydantic_core import from_json
-from tests.test_database_format import DUMP
 
 from dev.database import create_temporary_database, migrate_database
+from tests.database_dumps import read_dump
 
+DUMP = read_dump(1)
 SESSION_ID = "13fcf8a7-4107-44ea-8714-320bdf8ea49d"
 
 
